@@ -1,0 +1,59 @@
+import dayjs, { type Dayjs } from 'dayjs'
+import utc from 'dayjs/plugin/utc.js'
+
+dayjs.extend(utc)
+
+/** A calendar day, `YYYY-MM-DD`. Days compare correctly as strings. */
+export type Day = string
+
+const DAY_FORMAT = 'YYYY-MM-DD'
+const DAY_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/
+
+// Africa/Johannesburg has no summer time, so a fixed offset is exact and needs no Intl data.
+const JOHANNESBURG_OFFSET_HOURS = 2
+
+/** An instant as Johannesburg's wall clock shows it, whatever the device's time zone. */
+export const wallClock = (instant: number | string | Date): Dayjs =>
+  dayjs.utc(instant).add(JOHANNESBURG_OFFSET_HOURS, 'hour')
+
+export const dayOf = (instant: number | string | Date): Day => wallClock(instant).format(DAY_FORMAT)
+
+export const midnightOf = (day: Day): Dayjs => dayjs.utc(day)
+
+export const isDay = (value: string): boolean =>
+  DAY_PATTERN.test(value) &&
+  midnightOf(value).date() === Number(value.slice(8)) &&
+  midnightOf(value).month() + 1 === Number(value.slice(5, 7))
+
+export function dayFromParts(year: number, month: number, date: number): Day | null {
+  const day = `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`
+  return isDay(day) ? day : null
+}
+
+export const addToDay = (day: Day, amount: number, unit: 'day' | 'month' | 'year' = 'day'): Day =>
+  midnightOf(day).add(amount, unit).format(DAY_FORMAT)
+
+export const daysBetween = (from: Day, to: Day): number =>
+  midnightOf(to).diff(midnightOf(from), 'day')
+
+export const yearsBetween = (from: Day, to: Day): number =>
+  midnightOf(to).diff(midnightOf(from), 'year')
+
+/** The latest day with this two-digit year that is not after `latest`. */
+export function dayInLatestCentury(
+  twoDigitYear: number,
+  month: number,
+  date: number,
+  latest: Day,
+): Day | null {
+  const year = Number(latest.slice(0, 2)) * 100 + twoDigitYear
+  const day = dayFromParts(year, month, date)
+  return day && day > latest ? dayFromParts(year - 100, month, date) : day
+}
+
+/** Weeks run Sunday to Saturday, and week 1 is the first with four days in the year. */
+export function epidemiologicalWeek(day: Day): { year: number; week: number } {
+  const wednesday = midnightOf(day).day(3)
+  const daysIntoYear = wednesday.diff(wednesday.startOf('year'), 'day')
+  return { year: wednesday.year(), week: Math.floor(daysIntoYear / 7) + 1 }
+}

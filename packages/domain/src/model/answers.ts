@@ -1,0 +1,73 @@
+import { z } from 'zod'
+import { caseRecordSchema } from './case'
+import { pageSchema } from './fields'
+import { knownPatientSchema } from './patient'
+
+/** Every error that the API gives. An answer without this shape is not ours. */
+export const problemSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+})
+
+export const caseExistsSchema = problemSchema.extend({
+  reference: z.string(),
+  case: caseRecordSchema,
+})
+
+/** The codes on which the phone acts, beyond the HTTP status. */
+export const PROBLEM_CODES = {
+  accountSuspended: 'account_suspended',
+  accountPending: 'account_pending',
+  passwordReset: 'password_reset',
+  caseExists: 'case_exists',
+  notLinked: 'not_linked',
+} as const
+
+export const ROLE_DOES_NOT_ALLOW = 'Your role does not allow this'
+export const WRONG_CREDENTIALS = 'Username or password incorrect'
+export const NO_CONNECTION = 'No connection'
+
+export const healthSchema = z.object({
+  status: z.literal('ok'),
+  time: z.string(),
+  /** True when nothing sent here is really reported. */
+  demo: z.boolean(),
+})
+
+export const batchAnswerSchema = z.object({
+  results: z.array(z.object({ id: z.string().nullable(), status: z.number(), body: z.unknown() })),
+})
+
+/** The `changedSince` value that asks for everything. */
+export const FROM_THE_START = 'start'
+
+/** Follow `nextCursor` to the end, then keep the last page's `syncPoint` for the next time. */
+const changesSchema = <Item extends z.ZodType>(item: Item) =>
+  pageSchema(item).extend({ syncPoint: z.string() })
+
+export const caseChangesSchema = changesSchema(caseRecordSchema)
+export const patientChangesSchema = changesSchema(knownPatientSchema)
+
+/** One small answer that tells a phone which of its four downloads are out of date. */
+export const syncStateSchema = z.object({
+  time: z.string(),
+  userTag: z.string(),
+  referenceTag: z.string(),
+  casesChanged: z.boolean(),
+  patientsChanged: z.boolean(),
+})
+
+/** An earlier notification, with nothing that a colleague may not see. */
+export const duplicateNoticeSchema = z.object({
+  diagnosisDate: z.string(),
+  reference: z.string().nullable(),
+})
+
+export type Problem = z.infer<typeof problemSchema>
+export type Health = z.infer<typeof healthSchema>
+export type BatchAnswer = z.infer<typeof batchAnswerSchema>
+export type CaseChanges = z.infer<typeof caseChangesSchema>
+export type PatientChanges = z.infer<typeof patientChangesSchema>
+export type SyncState = z.infer<typeof syncStateSchema>
+export type DuplicateNotice = z.infer<typeof duplicateNoticeSchema>

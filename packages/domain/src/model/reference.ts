@@ -1,0 +1,60 @@
+import { z } from 'zod'
+
+export const CATEGORIES = ['category1', 'category2', 'category3', 'category4'] as const
+export const FACILITY_TYPES = ['clinic', 'hospital', 'laboratory', 'other'] as const
+/** Narrowest first. */
+export const SCOPES = ['facility', 'district', 'province', 'national'] as const
+
+export const conditionSchema = z.object({
+  id: z.guid(),
+  code: z.string(),
+  name: z.string(),
+  category: z.enum(CATEGORIES),
+  requiresSpecimen: z.boolean(),
+  active: z.boolean(),
+  /** A search hint only: unofficial and not unique. */
+  icd10: z.string().nullable(),
+  synonyms: z.array(z.string()),
+})
+
+export const facilitySchema = z.object({
+  id: z.guid(),
+  code: z.string(),
+  name: z.string(),
+  district: z.string(),
+  province: z.string(),
+  type: z.enum(FACILITY_TYPES),
+  /** Who to phone about an urgent case: the sub-district's focal person. */
+  notifyPhone: z.string().nullable(),
+})
+
+export const roleSchema = z.object({
+  id: z.guid(),
+  name: z.string(),
+  canApprove: z.boolean(),
+  scope: z.enum(SCOPES),
+})
+
+export const referenceSchema = z.object({
+  conditions: z.array(conditionSchema),
+  facilities: z.array(facilitySchema),
+  roles: z.array(roleSchema),
+  /** For facilities with no number of their own. */
+  notifyPhone: z.string().nullable(),
+})
+
+export const notificationFormSchema = z.object({
+  id: z.guid(),
+  title: z.string(),
+  category: z.string(),
+  fileKey: z.string(),
+  version: z.string(),
+})
+
+export type Category = (typeof CATEGORIES)[number]
+export type Scope = (typeof SCOPES)[number]
+export type Condition = z.infer<typeof conditionSchema>
+export type Facility = z.infer<typeof facilitySchema>
+export type Role = z.infer<typeof roleSchema>
+export type Reference = z.infer<typeof referenceSchema>
+export type NotificationForm = z.infer<typeof notificationFormSchema>

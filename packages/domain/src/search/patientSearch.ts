@@ -1,0 +1,101 @@
+import type { Day } from '../dates/calendar'
+import { readTypedDate } from '../dates/typedDate'
+import { NAME_NOT_KNOWN, type Patient } from '../model/patient'
+import { foldCompact, foldWords, nameTokens, withinOneTypo } from './fold'
+
+/** A shorter word is one typo away from too many surnames. */
+export const MIN_TYPO_LENGTH = 4
+/** A shorter number must match whole, not as the start of a longer one. */
+export const MIN_NUMBER_PREFIX = 4
+
+/** What search compares, worked out once for each patient. */
+export interface PatientKeys {
+  surnames: string[]
+  firstNames: string[]
+  /** The ID or passport number and the folder number. */
+  numbers: string[]
+  dateOfBirth: Day | null
+}
+
+/** One reading of the search box. Every word must match, and the number or the date if given. */
+export interface PatientQuery {
+  words: string[]
+  number: string | null
+  dateOfBirth: Day | null
+}
+
+const UNIDENTIFIED = foldCompact(NAME_NOT_KNOWN)
+
+export const isUnidentified = (surname: string): boolean => foldCompact(surname) === UNIDENTIFIED
+
+export function patientKeysOf(patient: Patient): PatientKeys {
+  const named = !isUnidentified(patient.surname)
+  return {
+    surnames: named ? nameTokens(patient.surname) : [],
+    firstNames: named ? nameTokens(patient.firstName) : [],
+    numbers: [patient.idNumber, patient.folderNumber]
+      .map(n => foldCompact(n ?? ''))
+      .filter(Boolean),
+    dateOfBirth: patient.dateOfBirth,
+  }
+}
+
+/** The readings of what was typed: none for blank text, and more than one where digits are in it. */
+export function readPatientQuery(typed: string, today: Day): PatientQuery[] {
+  const reading = (names: string, rest: string): PatientQuery => ({
+    words: foldWords(names),
+    number: foldCompact(rest) || null,
+    dateOfBirth: readTypedDate(rest, today, 'birth').day,
+  })
+  const parts = typed.trim().split(/[\s,]+/)
+  const hasDigit = parts.map(part => /\d/.test(part))
+  const [from, to] = [hasDigit.indexOf(true), hasDigit.lastIndexOf(true) + 1]
+  if (from < 0) return foldCompact(typed) ? [reading(typed, '')] : []
+
+  // "AB 123456" may be a passport number, or a name beside a number.
+  const names = [...parts.slice(0, from), ...parts.slice(to)].join(' ')
+  const whole = reading('', typed)
+  return foldCompact(names) ? [whole, reading(names, parts.slice(from, to).join(' '))] : [whole]
+}
+
+const SCORE = { number: 20, birth: 10, numberStart: 6, surname: 5, firstName: 4, start: 3, typo: 1 }
+
+function wordScore(word: string, keys: PatientKeys): number {
+  if (keys.surnames.includes(word)) return SCORE.surname
+  if (keys.firstNames.includes(word)) return SCORE.firstName
+  const starts = (token: string): boolean => token.startsWith(word)
+  if (keys.surnames.some(starts) || keys.firstNames.some(starts)) return SCORE.start
+  return isTypoOf(word, keys) ? SCORE.typo : 0
+}
+
+const isTypoOf = (word: string, keys: PatientKeys): boolean =>
+  keys.surnames.some(
+    token => Math.max(word.length, token.length) >= MIN_TYPO_LENGTH && withinOneTypo(word, token),
+  )
+
+function numberScore({ number, dateOfBirth }: PatientQuery, keys: PatientKeys): number {
+  if (!number) return 0
+  if (keys.numbers.includes(number)) return SCORE.number
+  if (dateOfBirth && dateOfBirth === keys.dateOfBirth) return SCORE.birth
+  const starts = number.length >= MIN_NUMBER_PREFIX && keys.numbers.some(n => n.startsWith(number))
+  return starts ? SCORE.numberStart : 0
+}
+
+function readingScore(query: PatientQuery, keys: PatientKeys): number {
+  let total = numberScore(query, keys)
+  if (query.number && !total) return 0
+  let typos = 0
+  for (const word of query.words) {
+    const score = wordScore(word, keys)
+    if (!score || (score === SCORE.typo && ++typos > 1)) return 0
+    total += score
+  }
+  return total
+}
+
+/** How well a patient fits; 0 is not at all. Phone and server both rank by this. */
+export function patientScore(readings: PatientQuery[], keys: PatientKeys): number {
+  let best = 0
+  for (const reading of readings) best = Math.max(best, readingScore(reading, keys))
+  return best
+}
