@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { palette, space } from '@/constants/theme'
+import { Words } from './Words'
+
+interface Props {
+  label: string
+  /** An empty value leaves the row out. */
+  value: string | null | undefined
+  wrong?: boolean
+}
+
+/** A label and its value on one line; a long value drops beneath. */
+export function Fact({ label, value, wrong }: Props): ReactElement | null {
+  if (!value) return null
+  return (
+    <View style={styles.row}>
+      <Words kind="detail" muted>
+        {label}
+      </Words>
+      <Words kind="detail" color={wrong ? palette.error : undefined} style={styles.value}>
+        {value}
+      </Words>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+  value: { maxWidth: '100%' },
+})

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { radius, space, tones, type Tone } from '@/constants/theme'
+import { Glyph, type GlyphName } from './Glyph'
+import { Tappable } from './Tappable'
+import { Words } from './Words'
+
+interface Props {
+  tone: Tone
+  glyph: GlyphName
+  title?: string
+  message?: string
+  /** An outlined button at the end, such as Call. */
+  action?: { label: string; onPress: () => void }
+  /** Makes the whole notice a button that leads somewhere. */
+  onPress?: () => void
+}
+
+export function Notice({ tone, glyph, title, message, action, onPress }: Props): ReactElement {
+  const { ink, fill } = tones[tone]
+  const frame = [styles.notice, { backgroundColor: fill }]
+  const body = (
+    <View style={styles.body}>
+      <Glyph name={glyph} color={ink} />
+      <View style={styles.words}>
+        {title !== undefined && (
+          <Words kind="emphasis" color={ink}>
+            {/* The space keeps the two sentences apart when they are read out as one. */}
+            {`${title} `}
+          </Words>
+        )}
+        {message !== undefined && (
+          <Words kind="detail" color={ink}>
+            {message}
+          </Words>
+        )}
+      </View>
+      {onPress && <Glyph name="chevron-forward" color={ink} />}
+    </View>
+  )
+  if (onPress)
+    return (
+      <Tappable onPress={onPress} style={frame}>
+        {body}
+      </Tappable>
+    )
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={frame}>
+      {body}
+      {action && (
+        <Tappable onPress={action.onPress} style={[styles.action, { borderColor: ink }]}>
+          <Words kind="emphasis" color={ink}>
+            {action.label}
+          </Words>
+        </Tappable>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.control,
+  },
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  words: { flex: 1 },
+  action: {
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    borderWidth: 1.5,
+    borderRadius: radius.control,
+  },
+})

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { palette, radius, size, space } from '@/constants/theme'
+import { Glyph } from './Glyph'
+import { Tappable } from './Tappable'
+import { Words } from './Words'
+
+interface Props extends PropsWithChildren {
+  title: string
+  /** Without it the title is a tab's large one. */
+  onBack?: () => void
+}
+
+/** A title, with its children (such as the connection badge) at the far end. */
+export function PageHead({ title, onBack, children }: Props): ReactElement {
+  return (
+    <View style={styles.head}>
+      {onBack && (
+        <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
+          <Glyph name="arrow-back" color={palette.text} />
+        </Tappable>
+      )}
+      <View style={styles.rest}>
+        <Words
+          kind={onBack ? 'heading' : 'title'}
+          role="heading"
+          aria-level={1}
+          style={styles.title}
+        >
+          {title}
+        </Words>
+        <View style={styles.end}>{children}</View>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  back: {
+    width: size.target,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.page,
+  },
+  rest: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  title: { flexShrink: 1 },
+  end: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+})

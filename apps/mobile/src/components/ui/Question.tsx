@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { palette, radius, space } from '@/constants/theme'
+import { Action } from './Action'
+import { ActionRow } from './ActionRow'
+import { Words } from './Words'
+
+interface Props extends PropsWithChildren {
+  title: string
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  destructive?: boolean
+  busy?: boolean
+  onConfirm: () => void
+  onCancel: () => void
+}
+
+/** A centred dialog, open for as long as it is rendered. Children sit above its buttons. */
+export function Question(props: Props): ReactElement {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <View style={styles.dialog}>
+            <Words kind="heading" role="heading" aria-level={2}>
+              {title}
+            </Words>
+            {message !== undefined && <Words muted>{message}</Words>}
+            {props.children}
+            <ActionRow>
+              <Action grow look="quiet" label={cancelLabel} onPress={onCancel} />
+              <Action
+                grow
+                look={props.destructive ? 'danger' : 'main'}
+                label={confirmLabel}
+                busy={props.busy}
+                onPress={props.onConfirm}
+              />
+            </ActionRow>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    gap: space.lg,
+    padding: space.xl,
+    borderRadius: radius.dialog,
+    backgroundColor: palette.card,
+  },
+})
