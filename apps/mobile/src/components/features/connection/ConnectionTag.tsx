@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import { Tag } from '@/components/ui/Tag'
+import { useDeviceState } from '@/hooks/useDevice'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+
+const LOOKS = {
+  online: { label: 'Online', tone: 'good', glyph: 'cloud-done-outline' },
+  syncing: { label: 'Syncing', tone: 'info', glyph: 'sync-outline' },
+  offline: { label: 'Offline', tone: 'warning', glyph: 'cloud-offline-outline' },
+} as const
+
+export function ConnectionTag(): ReactElement {
+  const online = useDeviceState(state => state.online)
+  const busy = useWorkspaceState(state => state.progress !== null || state.refreshing)
+  return <Tag role="status" {...LOOKS[online ? (busy ? 'syncing' : 'online') : 'offline']} />
+}

@@ -1,0 +1,3 @@
+import type { Device } from '@mcr/offline'
+
+export declare const device: Device

@@ -1,0 +1,21 @@
+import { deadlineOf, readTypedDate, type CaseEvent, type CheckContext, type Day } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+
+/** Mokoena, Lerato */
+export const listedName = (patient: { surname: string; firstName: string }): string =>
+  [patient.surname.trim(), patient.firstName.trim()].filter(Boolean).join(', ') || 'No name yet'
+
+/** The legal deadline of a case that the server has not had yet, once it can be told. */
+export function deadlineOfUnsent(item: LocalCase, context: CheckContext): Day | null {
+  if (item.reference) return null
+  const category = context.conditionById(item.form.conditionId)?.category
+  const { day } = readTypedDate(item.form.diagnosisDate, context.today, 'event')
+  return category && day ? deadlineOf(category, day) : null
+}
+
+export const isUrgentAndUnsent = (item: LocalCase, context: CheckContext): boolean =>
+  !item.reference && context.conditionById(item.form.conditionId)?.category === 'category1'
+
+/** What the official asked for when last returning the case. */
+export const returnReason = (events: CaseEvent[]): string | undefined =>
+  events.filter(event => event.toStatus === 'returned' && event.note).at(-1)?.note
