@@ -1,0 +1,84 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { test as base, expect, type Page } from '@playwright/test'
+import axe from 'axe-core'
+import { apiUser } from './apiUser'
+import { demoServer, PASSWORD, type DemoServer } from './demoServer'
+
+export { expect, PASSWORD }
+
+interface EachTest {
+  /** Extra settings for the server: `test.use({ settings: { NOTIFY_PHONE: '…' } })`. */
+  settings: Record<string, string>
+  server: DemoServer
+  api: (username: string) => ReturnType<typeof apiUser>
+  noPageErrors: undefined
+}
+
+export const test = base.extend<EachTest, { seededData: string }>({
+  // Copying a seeded database is much quicker than seeding one for each test.
+  seededData: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+    async ({}, use) => {
+      const scratch = await mkdtemp(join(tmpdir(), 'mcr-browser-'))
+      await (await demoServer(join(scratch, 'seeded'))).stop()
+      await use(join(scratch, 'seeded'))
+      await rm(scratch, { recursive: true })
+    },
+    { scope: 'worker' },
+  ],
+  settings: [{}, { option: true }],
+  server: async ({ seededData, settings }, use) => {
+    const dataDir = `${seededData}-copy`
+    await cp(seededData, dataDir, { recursive: true })
+    const server = await demoServer(dataDir, settings)
+    await use(server)
+    await server.stop()
+    await rm(dataDir, { recursive: true })
+  },
+  baseURL: ({ server }, use) => use(server.url),
+  api: ({ server }, use) => use(username => apiUser(server.url, username)),
+  noPageErrors: [
+    async ({ context }, use) => {
+      const errors: string[] = []
+      context.on('weberror', event => errors.push(event.error().message))
+      await use(undefined)
+      expect(errors).toEqual([])
+    },
+    { auto: true },
+  ],
+})
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
+
+/** Screens beneath the top one stay in the page, hidden, so only what shows counts. */
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true })
+
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first()
+
+/** Fills in the Sign-in screen that is showing. */
+export async function enterCredentials(page: Page, username: string, password = PASSWORD) {
+  await field(page, 'Username').fill(username)
+  await field(page, 'Password').fill(password)
+  await button(page, 'Sign in').click()
+}
+
+/** Opens the app, signs in, and waits on Home until the first downloads are done. */
+export async function signIn(page: Page, username: string) {
+  await page.goto('/app/')
+  await enterCredentials(page, username)
+  await expect(button(page, 'New case')).toBeVisible()
+  await expect(shown(page, /^Online$/)).toBeVisible()
+}
+
+export async function expectAccessible(page: Page) {
+  await page.evaluate(axe.source)
+  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()')
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html.slice(0, 200)).join('\n')}`)
+  expect(serious).toEqual([])
+}
