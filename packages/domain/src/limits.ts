@@ -2,7 +2,7 @@
 export const TEXT_LIMITS = {
   name: 100,
   identifier: 40,
-  phone: 40,
+  phone: 100,
   email: 254,
   shortText: 200,
   address: 500,

@@ -112,7 +112,7 @@ export function checkCase(input: unknown, context: CheckContext): CheckedCase {
   const report: Report = (path, message) => {
     errors[path] ??= message
   }
-  checkIdentity(fields.patient, context.today, report)
+  if (!errors.body && !errors.patient) checkIdentity(fields.patient, context.today, report)
   checkDates(fields, context, report)
   checkClinical(fields, context, report)
   return { content: parsed.data ?? null, fields, errors }

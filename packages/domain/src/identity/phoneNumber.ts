@@ -2,10 +2,13 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import { TEXT_LIMITS } from '../limits'
 import { textField } from '../model/fields'
 
-/** The number in international form, read as South African unless it names a country. */
+const BETWEEN_NUMBERS = /[/,;]|\bor\b/i
+
+/** The first number in international form, read as South African unless it names a country. */
 export function dialableNumber(typed: string): string | null {
-  const phone = parsePhoneNumberFromString(typed, 'ZA')
-  return phone?.isPossible() ? phone.number : null
+  const readings = [typed, ...typed.split(BETWEEN_NUMBERS)]
+  const phones = readings.map(reading => parsePhoneNumberFromString(reading, 'ZA'))
+  return phones.find(phone => phone?.isPossible())?.number ?? null
 }
 
 /** Kept as written, since "082 555 0123 (sister)" tells a contact tracer more than the digits. */

@@ -1,0 +1,83 @@
+import { describe, expect, it } from 'vitest'
+import {
+  conditionTerms,
+  listSearcher,
+  NAME_NOT_KNOWN,
+  patientKeysOf,
+  patientScore,
+  readPatientQuery,
+} from '../src'
+import { conditions, contentWith, TODAY } from './samples'
+
+const patients = [
+  {
+    surname: 'Mokoena',
+    firstName: 'Lerato',
+    idNumber: '9003140123089',
+    folderNumber: 'GH-2231/26',
+  },
+  { surname: 'Mokwena', firstName: 'Sipho', dateOfBirth: '1/2/1980' },
+  { surname: "O'Brien", firstName: 'Zoë', dateOfBirth: '1/2/1981' },
+  { surname: 'O’Brien', firstName: 'Sean', dateOfBirth: '1/2/1982' },
+  { surname: 'van der Merwe', firstName: 'Anri', dateOfBirth: '1/2/1983' },
+  {
+    surname: 'Muḓau',
+    firstName: 'Tshilidzi',
+    idType: 'passport' as const,
+    idNumber: 'FN123456',
+    dateOfBirth: '',
+  },
+  { surname: NAME_NOT_KNOWN, firstName: 'Male', folderNumber: '77', dateOfBirth: '1/2/1984' },
+].map(patient => contentWith({ patient }).patient)
+
+const found = (typed: string) =>
+  patients
+    .map(patient => ({
+      patient,
+      score: patientScore(readPatientQuery(typed, TODAY), patientKeysOf(patient)),
+    }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)
+    .map(({ patient }) => patient.firstName)
+
+describe('patient search', () => {
+  it.each([
+    ['MOKOENA', ['Lerato', 'Sipho']],
+    ['mokwena', ['Sipho', 'Lerato']],
+    ['mokoean', ['Lerato']],
+    ['lerato mokena', ['Lerato']],
+    ['Mokoena, L', ['Lerato']],
+    ['obrien', ['Zoë', 'Sean']],
+    ['O’Brien zoe', ['Zoë']],
+    ['o brien', ['Zoë', 'Sean']],
+    ['vandermerwe', ['Anri']],
+    ['merwe', ['Anri']],
+    ['mudau', ['Tshilidzi']],
+    ['900314 0123 08 9', ['Lerato']],
+    ['fn 123456', ['Tshilidzi']],
+    ['gh2231/26', ['Lerato']],
+    ['14 March 1990', ['Lerato']],
+    ['obrien 1/2/82', ['Sean']],
+    ['obrien 1 Feb 1982', ['Sean']],
+    ['77', ['Male']],
+    ['name not known', []],
+    ['%', []],
+    ['_', []],
+    ['', []],
+    ['mokoxxa', []],
+  ])('%j finds %j', (typed, names) => expect(found(typed)).toEqual(names))
+})
+
+describe('condition search', () => {
+  const search = listSearcher(Object.values(conditions).reverse(), conditionTerms)
+
+  it.each([
+    ['measles', [conditions.measles, conditions.rubella]],
+    ['measels', [conditions.rubella, conditions.measles]],
+    ['MDR', [conditions.mdr]],
+    ['tb', [conditions.mdr]],
+    ['rat poison', [conditions.poison]],
+    ['b05', [conditions.measles]],
+    ['%', []],
+  ])('%j finds its conditions', (typed, expected) => expect(search(typed)).toEqual(expected))
+})
