@@ -1,0 +1,34 @@
+import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { cases, facilities, links } from '../db/schema'
+import type { Actor } from './actor'
+
+/** Who may see what, as conditions for a query. No other module decides this. */
+
+export const linkedTo = (userId: string | SQLWrapper, facilityId: SQLWrapper): SQL =>
+  sql`exists (select from ${links} as own_link
+    where own_link.user_id = ${userId} and own_link.facility_id = ${facilityId})`
+
+/** The area of a role's scope is the home facility's own district or province, or the country. */
+function inArea({ role, home }: Actor, facilityId: SQLWrapper): SQL {
+  if (role.scope === 'facility' || role.scope === 'national') return sql`true`
+  return sql`${facilityId} in (select area.id from ${facilities} as area
+    where area.${sql.identifier(role.scope)} = ${home[role.scope]})`
+}
+
+/** The facilities whose patients the actor may search. */
+export const facilityInView = (actor: Actor, facilityId: SQLWrapper): SQL =>
+  sql`(${linkedTo(actor.id, facilityId)} and ${inArea(actor, facilityId)})`
+
+/** The facilities whose requests an approver may decide. An official needs no link for this. */
+export const facilityInScope = (actor: Actor, facilityId: SQLWrapper): SQL =>
+  actor.role.scope === 'facility' ? linkedTo(actor.id, facilityId) : inArea(actor, facilityId)
+
+/** One's own cases, and for an official everyone's in the area, at linked facilities alone. */
+export function caseInView(actor: Actor): SQL | undefined {
+  const own = eq(cases.createdBy, actor.id)
+  const reviews = actor.permissions.includes('review')
+  return and(
+    linkedTo(actor.id, cases.facilityId),
+    reviews ? or(own, inArea(actor, cases.facilityId)) : own,
+  )
+}

@@ -1,0 +1,119 @@
+import { CASE_STATUSES, HELD_STATUSES, type CaseContent, type Patient } from '@mcr/domain'
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { users } from './accounts'
+import { changedIn, instant, tsvector } from './columns'
+import { conditions, facilities } from './reference'
+
+export const caseSerials = pgSequence('case_serials')
+
+/** Where a case stands, and what it is looked up by. Its content is in `caseVersions`. */
+export const cases = pgTable(
+  'cases',
+  {
+    id: uuid().primaryKey(),
+    /** Counts cases in the order received, and ends the reference. */
+    serial: bigint({ mode: 'number' }).notNull().unique(),
+    reference: text().notNull(),
+    status: text({ enum: HELD_STATUSES }).notNull(),
+    version: integer().notNull(),
+    /** The row of `caseVersions` in force. A return raises `version` and leaves this. */
+    contentVersion: integer().notNull(),
+    facilityId: uuid()
+      .notNull()
+      .references(() => facilities.id),
+    conditionId: uuid()
+      .notNull()
+      .references(() => conditions.id),
+    patientId: uuid().notNull(),
+    diagnosisDate: date().notNull(),
+    identityKeys: text().array().notNull(),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    submittedAt: instant().notNull(),
+    changedIn: changedIn(),
+  },
+  row => [
+    index().on(row.facilityId, row.serial),
+    index().on(row.createdBy, row.serial),
+    index().on(row.conditionId, row.serial),
+    index().on(row.diagnosisDate, row.serial),
+    index().on(row.changedIn, row.serial),
+  ],
+)
+
+/** Each version that a reporter sent and the server accepted. The content never changes. */
+export const caseVersions = pgTable(
+  'case_versions',
+  {
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id),
+    version: integer().notNull(),
+    content: jsonb().$type<CaseContent>().notNull(),
+    receivedAt: instant().notNull(),
+    /** Null until the national system has it. */
+    passedOnAt: instant(),
+  },
+  row => [primaryKey({ columns: [row.caseId, row.version] })],
+)
+
+export const caseEvents = pgTable(
+  'case_events',
+  {
+    caseId: uuid()
+      .notNull()
+      .references(() => cases.id),
+    id: uuid().notNull(),
+    /** Orders a history, since a phone's clock cannot be trusted to. */
+    position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    fromStatus: text({ enum: CASE_STATUSES }),
+    toStatus: text({ enum: CASE_STATUSES }).notNull(),
+    at: instant().notNull(),
+    byUserId: uuid().notNull(),
+    note: text().notNull(),
+    version: integer(),
+  },
+  row => [primaryKey({ columns: [row.caseId, row.id] })],
+)
+
+/**
+ * A patient as last notified at one facility, for search. Phones choose the ids, so the facility
+ * is part of the key: no id can reach another facility's row.
+ */
+export const patients = pgTable(
+  'patients',
+  {
+    facilityId: uuid().notNull(),
+    id: uuid().notNull(),
+    details: jsonb().$type<Patient>().notNull(),
+    terms: tsvector().notNull(),
+    updatedAt: instant().notNull(),
+    changedIn: changedIn(),
+  },
+  row => [
+    primaryKey({ columns: [row.facilityId, row.id] }),
+    index().on(row.facilityId, row.updatedAt),
+    index().on(row.updatedAt),
+    index().using('gin', row.terms).with({ gin_pending_list_limit: 128 }),
+  ],
+)
+
+/** Every distinct folded surname, to find what a mistyped one may have meant. */
+export const surnames = pgTable('surnames', { token: text().primaryKey() }, row => [
+  index('surnames_by_start').on(sql`length(${row.token})`, sql`${row.token} collate "C"`),
+  index('surnames_by_end').on(sql`length(${row.token})`, sql`reverse(${row.token}) collate "C"`),
+])

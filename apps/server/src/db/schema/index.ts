@@ -1,0 +1,4 @@
+export * from './accounts'
+export * from './audit'
+export * from './cases'
+export * from './reference'

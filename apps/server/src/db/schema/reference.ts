@@ -1,0 +1,56 @@
+import { CATEGORIES, FACILITY_TYPES, SCOPES } from '@mcr/domain'
+import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { bytes, idColumn, instant } from './columns'
+
+/** One row, written by the migration. */
+export const installation = pgTable('installation', {
+  signingSecret: text().notNull(),
+  /** A trigger renews it whenever roles, facilities or conditions change. */
+  referenceTag: uuid().notNull().defaultRandom(),
+  /** Set in a demo database alone: the hash of the password that its accounts share. */
+  demoPasswordHash: text(),
+})
+
+export const roles = pgTable('roles', {
+  id: idColumn(),
+  /** What an administrator types. */
+  code: text().notNull().unique(),
+  name: text().notNull(),
+  canApprove: boolean().notNull(),
+  scope: text({ enum: SCOPES }).notNull(),
+})
+
+export const facilities = pgTable('facilities', {
+  id: idColumn(),
+  code: text().notNull().unique(),
+  name: text().notNull(),
+  district: text().notNull(),
+  province: text().notNull(),
+  type: text({ enum: FACILITY_TYPES }).notNull(),
+  notifyPhone: text(),
+})
+
+export const conditions = pgTable('conditions', {
+  id: idColumn(),
+  code: text().notNull().unique(),
+  name: text().notNull(),
+  category: text({ enum: CATEGORIES }).notNull(),
+  requiresSpecimen: boolean().notNull(),
+  active: boolean().notNull().default(true),
+  icd10: text('icd10'),
+  synonyms: text().array().notNull().default([]),
+})
+
+export const forms = pgTable(
+  'forms',
+  {
+    id: idColumn(),
+    title: text().notNull(),
+    category: text().notNull(),
+    fileKey: text().notNull(),
+    version: text().notNull(),
+    file: bytes().notNull(),
+    updatedAt: instant().notNull().defaultNow(),
+  },
+  form => [unique().on(form.category, form.title)],
+)

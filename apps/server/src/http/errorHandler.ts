@@ -1,0 +1,37 @@
+import type { FieldErrors } from '@mcr/domain'
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
+import { isDatabaseAway } from '../db/outage'
+import { ApiProblem, problems } from './problems'
+
+export const MAX_BODY_BYTES = 2 * 1024 * 1024
+
+/** What the caller is told of an error. Anything unforeseen is a 500 that says nothing of it. */
+export function problemOf(error: unknown): ApiProblem {
+  if (error instanceof ApiProblem) return error
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const fields: FieldErrors = {}
+    for (const { instancePath, message = 'Not valid' } of error.validation)
+      fields[instancePath.slice(1).replaceAll('/', '.') || 'body'] ??= message
+    return problems.invalid(fields)
+  }
+  if (isDatabaseAway(error)) return problems.unavailable()
+  const { statusCode = 500 } = error as FastifyError
+  if (statusCode === 404) return problems.notFound('address')
+  if (statusCode === 413)
+    return problems.tooLarge(`A request may hold at most ${MAX_BODY_BYTES / 1024 / 1024} MB.`)
+  if (statusCode === 415) return problems.unsupportedType()
+  if (statusCode < 500) return problems.malformed('The address or the JSON body is malformed.')
+  return problems.internal()
+}
+
+export function answerWithProblem(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, body, retryAfterSeconds } = problemOf(error)
+  if (status >= 500) request.log.error({ err: error }, body.code)
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds)
+  reply.code(status).type('application/json').send(JSON.stringify(body))
+}
