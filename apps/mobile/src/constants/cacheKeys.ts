@@ -1,4 +1,13 @@
 /** Every react-query key. Each user has a cache of their own, so no key names the user. */
 export const cacheKeys = {
   heldCase: (id: string) => ['cases', 'one', id],
+  cases: ['cases'],
+  caseList: (filter: object) => ['cases', 'list', filter],
+  formList: ['forms', 'list'],
+  formShelf: ['forms', 'shelf'],
+  formViewer: ['forms', 'viewer'],
+  formFile: (id: string, fileKey: string) => ['forms', 'file', id, fileKey],
+  requests: ['requests'],
+  requestList: (filter: object) => ['requests', 'list', filter],
+  request: (id: string) => ['requests', 'one', id],
 } as const

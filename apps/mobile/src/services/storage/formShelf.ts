@@ -2,18 +2,19 @@ import type { NotificationForm } from '@mcr/domain'
 import type { Cipher } from '@mcr/offline'
 import { formFileNames, readFormFile, removeFormFile, writeFormFile } from './formFiles'
 
-export interface ShelvedForm extends NotificationForm {
-  /** Which version of the form this device holds. */
-  copy: 'current' | 'older' | 'none'
+export type HeldCopy = 'current' | 'older' | 'none'
+
+export interface ShelfContents {
+  /** Null until a list has been kept. */
+  forms: NotificationForm[] | null
+  copyOf(form: NotificationForm): HeldCopy
 }
 
 /** One user's encrypted copies of the form list and of the forms they have opened, as base64. */
 export interface FormShelf {
-  /** Null until a list has been kept. */
-  list(): Promise<ShelvedForm[] | null>
+  contents(): Promise<ShelfContents>
   /** Also removes the copies of forms that were withdrawn. */
   keepList(forms: NotificationForm[]): Promise<void>
-  withCopies(forms: NotificationForm[]): Promise<ShelvedForm[]>
   currentCopy(form: NotificationForm): Promise<string | null>
   olderCopy(form: NotificationForm): Promise<string | null>
   /** Older versions go only once this one is stored. */
@@ -48,19 +49,16 @@ export function formShelfOf(userId: string, cipher: Cipher): FormShelf {
     return cipher.open(sealed, name).catch(() => removeFormFile(userId, name).then(() => null))
   }
 
-  async function withCopies(forms: NotificationForm[]): Promise<ShelvedForm[]> {
-    const names = await formFileNames(userId)
-    return forms.map(form => {
-      if (names.includes(nameOf(form))) return { ...form, copy: 'current' }
-      return { ...form, copy: names.some(name => isCopyOf(form, name)) ? 'older' : 'none' }
-    })
-  }
-
   return {
-    withCopies,
-    async list() {
-      const stored = await read(LIST)
-      return stored === null ? null : withCopies(JSON.parse(stored))
+    async contents() {
+      const [list, names] = await Promise.all([read(LIST), formFileNames(userId)])
+      return {
+        forms: list === null ? null : JSON.parse(list),
+        copyOf(form) {
+          if (names.includes(nameOf(form))) return 'current'
+          return names.some(name => isCopyOf(form, name)) ? 'older' : 'none'
+        },
+      }
     },
     async keepList(forms) {
       await write(LIST, JSON.stringify(forms))

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { ServerWait } from '@/components/features/connection/ServerWait'
+import { FormViewer } from '@/components/features/forms/FormViewer'
+import { Page } from '@/components/ui/Page'
+import { PageHead } from '@/components/ui/PageHead'
+import { PageScroll } from '@/components/ui/PageScroll'
+import { Vacancy } from '@/components/ui/Vacancy'
+import { useForms } from '@/hooks/useForms'
+import { useGoBack } from '@/hooks/useGoBack'
+
+export default function FormScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const goBack = useGoBack()
+  const { forms, readingShelf, error, retry } = useForms()
+  const form = forms?.find(candidate => candidate.id === id)
+  return (
+    <Page head={<PageHead title={form?.title ?? 'Form'} onBack={goBack} />}>
+      {form ? (
+        <FormViewer key={form.fileKey} form={form} refreshList={retry} />
+      ) : (
+        <PageScroll>
+          {forms && (
+            <Vacancy
+              glyph="document-text-outline"
+              title="Form not found"
+              advice="It may have been withdrawn. Go back to see the forms in use."
+            />
+          )}
+          {!forms && !readingShelf && (
+            <ServerWait purpose="open this form" waiting error={error} retry={retry} />
+          )}
+        </PageScroll>
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,64 @@
+import type { NotificationForm } from '@mcr/domain'
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Glyph } from '@/components/ui/Glyph'
+import { Panel } from '@/components/ui/Panel'
+import { Tappable } from '@/components/ui/Tappable'
+import { Words } from '@/components/ui/Words'
+import { palette, radius, space } from '@/constants/theme'
+import type { HeldCopy } from '@/services/storage/formShelf'
+
+const AVAILABILITY: Record<HeldCopy, string> = {
+  current: 'Available offline',
+  older: 'Older version on this phone',
+  none: 'Available when online',
+}
+
+interface Props {
+  category: string
+  forms: NotificationForm[]
+  copyOf: (form: NotificationForm) => HeldCopy
+}
+
+export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
+  const router = useRouter()
+  return (
+    <Panel title={category}>
+      {forms.map(form => {
+        const held = copyOf(form) === 'current'
+        return (
+          <Tappable
+            key={form.id}
+            onPress={() => router.navigate(`/forms/${form.id}`)}
+            style={styles.row}
+          >
+            <View style={[styles.tile, held && styles.heldTile]}>
+              <Glyph
+                name={held ? 'document-text-outline' : 'cloud-download-outline'}
+                color={held ? palette.accent : palette.secondary}
+              />
+            </View>
+            <View style={styles.words}>
+              <Words kind="control">{form.title}</Words>
+              <Words kind="meta" muted>
+                Version {form.version}
+              </Words>
+              <Words kind="label" color={held ? palette.accent : palette.secondary}>
+                {AVAILABILITY[copyOf(form)]}
+              </Words>
+            </View>
+            <Glyph name="chevron-forward" size={18} />
+          </Tappable>
+        )
+      })}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  tile: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.page },
+  heldTile: { backgroundColor: palette.accentTint },
+  words: { flex: 1 },
+})

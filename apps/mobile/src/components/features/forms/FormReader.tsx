@@ -1,0 +1,102 @@
+import { countOf } from '@mcr/domain'
+import { openBrowserAsync } from 'expo-web-browser'
+import { useState, type ComponentType, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { flash } from '@/components/ui/flash'
+import { Notice } from '@/components/ui/Notice'
+import { RoundAction } from '@/components/ui/RoundAction'
+import { Words } from '@/components/ui/Words'
+import { column, palette, space } from '@/constants/theme'
+import type { FormFile } from '@/hooks/useForms'
+import type { PdfPagesProps } from './PdfPages'
+
+const MAX_ZOOM = 4
+const ZOOM_STEP = 1
+// The page scrolls inside the web view, and the screen has already cleared the safe areas.
+const WEB_VIEW = { scrollEnabled: false, contentInsetAdjustmentBehavior: 'never' } as const
+
+interface Props {
+  title: string
+  file: FormFile
+  Pages: ComponentType<PdfPagesProps>
+}
+
+async function openLink(url: string): Promise<void> {
+  await openBrowserAsync(url).catch(() => flash('This phone has no browser to open the link'))
+}
+
+export function FormReader({ title, file, Pages }: Props): ReactElement {
+  const [zoom, setZoom] = useState(1)
+  const [pageCount, setPageCount] = useState<number>()
+  const [unreadable, setUnreadable] = useState(false)
+  return (
+    <>
+      {(file.older || unreadable) && (
+        <View style={styles.notices}>
+          {file.older && (
+            <Notice
+              tone="warning"
+              glyph="time-outline"
+              title="This is an older version"
+              message="The new one could not be downloaded. Open the form again when online."
+            />
+          )}
+          {unreadable && (
+            <Notice
+              tone="danger"
+              glyph="alert-circle-outline"
+              title="This form cannot be shown"
+              message="Ask your administrator to load it again, with no password on it."
+            />
+          )}
+        </View>
+      )}
+      <View style={styles.pages}>
+        <Pages
+          title={title}
+          zoom={zoom}
+          readPdf={async () => file.pdf}
+          onOpen={async count => setPageCount(count)}
+          onLink={openLink}
+          onUnreadable={async () => setUnreadable(true)}
+          dom={WEB_VIEW}
+        />
+      </View>
+      <View style={styles.bar}>
+        <View style={styles.tools}>
+          <Words kind="detail" muted style={styles.count}>
+            {pageCount ? countOf(pageCount, 'page') : !unreadable && 'Opening…'}
+          </Words>
+          <RoundAction
+            label="Zoom out"
+            glyph="remove"
+            disabled={zoom <= 1}
+            onPress={() => setZoom(zoom - ZOOM_STEP)}
+          />
+          <Words kind="control" aria-live="polite">{`${zoom * 100}%`}</Words>
+          <RoundAction
+            label="Zoom in"
+            glyph="add"
+            disabled={zoom >= MAX_ZOOM}
+            onPress={() => setZoom(zoom + ZOOM_STEP)}
+          />
+        </View>
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notices: { ...column, gap: space.sm, padding: space.sm, paddingBottom: 0 },
+  pages: { flex: 1 },
+  bar: { backgroundColor: palette.card },
+  tools: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  count: { flex: 1 },
+})

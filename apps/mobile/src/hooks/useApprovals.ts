@@ -1,0 +1,55 @@
+import type { AccessRequest } from '@mcr/domain'
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { cacheKeys } from '@/constants/cacheKeys'
+import {
+  decideRequest,
+  fetchRequest,
+  fetchRequests,
+  type RequestFilter,
+  type Verdict,
+} from '@/services/api/requests'
+import { useServerAccess } from './useServerAccess'
+import { useServerPages, type ServerPages } from './useServerPages'
+import { useWorkspace, useWorkspaceState } from './useWorkspace'
+
+type RequestPages = ServerPages<Awaited<ReturnType<typeof fetchRequests>>>
+
+export const TO_DECIDE = { view: 'toDecide', status: 'pending' } as const
+
+export const useIsApprover = (): boolean =>
+  useWorkspaceState(state => state.user.permissions.includes('approve'))
+
+export function useRequestPages(filter: RequestFilter, wanted = true): RequestPages {
+  const workspace = useWorkspace()
+  return useServerPages(
+    cacheKeys.requestList(filter),
+    cursor => fetchRequests(workspace, { ...filter, cursor }),
+    wanted,
+  )
+}
+
+/** Undefined for someone who cannot approve, and until the server has answered. */
+export function usePendingCount(): number | undefined {
+  const approver = useIsApprover()
+  return useRequestPages(TO_DECIDE, approver).pages[0]?.total
+}
+
+export function useAccessRequest(id: string): UseQueryResult<AccessRequest> {
+  const workspace = useWorkspace()
+  return useQuery({
+    queryKey: cacheKeys.request(id),
+    queryFn: () => fetchRequest(workspace, id),
+    enabled: useServerAccess() === 'open',
+  })
+}
+
+export function useDecide(id: string): (verdict: Verdict) => Promise<AccessRequest> {
+  const workspace = useWorkspace()
+  const cache = useQueryClient()
+  return useMutation({
+    mutationFn: (verdict: Verdict) => decideRequest(workspace, id, verdict),
+    onSuccess: decided => cache.setQueryData(cacheKeys.request(id), decided),
+    // After a refusal too, since a colleague may have decided first.
+    onSettled: () => void cache.invalidateQueries({ queryKey: cacheKeys.requests }),
+  }).mutateAsync
+}

@@ -1,0 +1,87 @@
+import { NO_CONNECTION, type NotificationForm } from '@mcr/domain'
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { flash } from '@/components/ui/flash'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { downloadForm, fetchForms } from '@/services/api/forms'
+import { formShelfOf, type FormShelf, type HeldCopy } from '@/services/storage/formShelf'
+import { useServerAccess } from './useServerAccess'
+import { useWorkspace, useWorkspaceState } from './useWorkspace'
+
+export interface Forms {
+  /** Undefined until the shelf or the server has given a list. */
+  forms: NotificationForm[] | undefined
+  copyOf: (form: NotificationForm) => HeldCopy
+  readingShelf: boolean
+  error: Error | null
+  retry: () => void
+}
+
+export interface FormFile {
+  pdf: string
+  /** True when the current version could not be had. */
+  older: boolean
+}
+
+function useShelf(): FormShelf {
+  const userId = useWorkspaceState(state => state.user.id)
+  return formShelfOf(userId, useWorkspace().cipher)
+}
+
+const sayNotKept = (): void => flash('Not kept for offline use: this phone is out of room')
+
+/** The list that was kept shows at once; the server's takes its place when it comes. */
+export function useForms(): Forms {
+  const workspace = useWorkspace()
+  const shelf = useShelf()
+  const cache = useQueryClient()
+  const kept = useQuery({ queryKey: cacheKeys.formShelf, queryFn: shelf.contents })
+  const listed = useQuery({
+    queryKey: cacheKeys.formList,
+    enabled: useServerAccess() === 'open',
+    async queryFn() {
+      const forms = await fetchForms(workspace)
+      await shelf.keepList(forms).catch(sayNotKept)
+      void cache.invalidateQueries({ queryKey: cacheKeys.formShelf })
+      return forms
+    },
+  })
+  return {
+    forms: listed.data ?? kept.data?.forms ?? undefined,
+    copyOf: form => kept.data?.copyOf(form) ?? 'none',
+    readingShelf: kept.isPending,
+    error: listed.isFetching ? null : listed.error,
+    retry: () => void listed.refetch(),
+  }
+}
+
+/** The current version from the shelf, else from the server, else an older one from the shelf. */
+export function useFormFile(form: NotificationForm): UseQueryResult<FormFile> {
+  const workspace = useWorkspace()
+  const shelf = useShelf()
+  const cache = useQueryClient()
+  const access = useServerAccess()
+
+  async function download(): Promise<string> {
+    if (access !== 'open') throw new Error(NO_CONNECTION)
+    const pdf = await downloadForm(workspace, form)
+    await shelf.keepCopy(form, pdf).catch(sayNotKept)
+    void cache.invalidateQueries({ queryKey: cacheKeys.formShelf })
+    return pdf
+  }
+
+  return useQuery({
+    queryKey: cacheKeys.formFile(form.id, form.fileKey),
+    // The shelf holds the file; memory need not.
+    gcTime: 0,
+    staleTime: Infinity,
+    async queryFn() {
+      try {
+        return { pdf: (await shelf.currentCopy(form)) ?? (await download()), older: false }
+      } catch (error) {
+        const pdf = await shelf.olderCopy(form)
+        if (pdf === null) throw error
+        return { pdf, older: true }
+      }
+    },
+  })
+}

@@ -1,0 +1,24 @@
+import {
+  caseRecordSchema,
+  heldCaseSchema,
+  pageSchema,
+  type CaseRecord,
+  type HeldCase,
+  type Page,
+} from '@mcr/domain'
+import type { Workspace } from '@mcr/offline'
+import type { CaseFilter } from '@/utils/caseFilter'
+import { callBackend } from './backend'
+
+export const fetchCases = (
+  workspace: Workspace,
+  params: CaseFilter & { mine?: true; limit?: number; cursor?: string },
+): Promise<Page<HeldCase>> =>
+  callBackend(workspace, pageSchema(heldCaseSchema), { url: '/cases', params })
+
+export const returnCase = (
+  workspace: Workspace,
+  id: string,
+  data: { reason: string; version: number },
+): Promise<CaseRecord> =>
+  callBackend(workspace, caseRecordSchema, { method: 'POST', url: `/cases/${id}/return`, data })
