@@ -1,0 +1,57 @@
+import type { Bundle } from '@medplum/fhirtypes'
+import { z } from 'zod'
+
+const ANSWER_TIMEOUT_MS = 20_000
+const NEWER_VERSION_HELD = 412
+
+export interface Receiver {
+  url: string
+  token?: string
+}
+
+/** Says why in our own words: a receiver's answer may quote the patient, so none of it is kept. */
+export class HandoffFailure extends Error {}
+
+const transactionAnswerSchema = z.object({
+  resourceType: z.literal('Bundle'),
+  type: z.literal('transaction-response'),
+  entry: z.array(z.object({ response: z.object({ status: z.string() }).optional() })).default([]),
+})
+
+/** Resolves once the receiver holds this version or a newer one. */
+export async function postBundle(receiver: Receiver, bundle: Bundle): Promise<void> {
+  const { status, body } = await exchange(receiver, bundle)
+  if (status === NEWER_VERSION_HELD) return
+  if (status < 200 || status >= 300) throw new HandoffFailure(`The receiver answered ${status}`)
+  const answer = transactionAnswerSchema.safeParse(body)
+  if (!answer.success)
+    throw new HandoffFailure(
+      `The receiver answered ${status}, but with no FHIR transaction-response`,
+    )
+  if (answer.data.entry.some(({ response }) => /^[45]/.test(response?.status ?? '')))
+    throw new HandoffFailure('The receiver refused a part of the Bundle')
+}
+
+async function exchange(
+  { url, token }: Receiver,
+  bundle: Bundle,
+): Promise<{ status: number; body: unknown }> {
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: {
+        'content-type': 'application/fhir+json',
+        accept: 'application/fhir+json',
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+      body: JSON.stringify(bundle),
+      // Patients' details go to the address that was set, and to no other.
+      redirect: 'manual',
+      signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS),
+    })
+    return { status: response.status, body: await response.json().catch(() => null) }
+  } catch (error) {
+    const { name, cause } = error as Error & { cause?: { code?: string } }
+    throw new HandoffFailure(`The receiver could not be reached (${cause?.code ?? name})`)
+  }
+}

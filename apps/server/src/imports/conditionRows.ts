@@ -1,0 +1,96 @@
+import {
+  CATEGORIES,
+  foldCompact,
+  foldWords,
+  TEXT_LIMITS,
+  textField,
+  type Category,
+  type Condition,
+} from '@mcr/domain'
+import { CommandError } from '../admin/CommandError'
+import {
+  checked,
+  optionalCell,
+  planImport,
+  readCode,
+  readYesOrNo,
+  saysNothing,
+  type ImportPlan,
+} from './plan'
+import type { Table, TableLayout } from './table'
+
+export type ListedCondition = Omit<Condition, 'id'>
+type Field = keyof ListedCondition
+
+export const CONDITION_LAYOUT: TableLayout<Field> = {
+  headings: {
+    name: ['name', 'condition name', 'condition', 'notifiable medical condition', 'disease'],
+    category: ['category', 'NMC category'],
+    code: ['condition code', 'code'],
+    requiresSpecimen: ['requires specimen', 'specimen required'],
+    active: ['active'],
+    icd10: ['ICD-10', 'ICD-10 code'],
+    synonyms: ['synonyms', 'search words'],
+  },
+  required: ['name', 'category'],
+}
+
+const nameRule = textField(TEXT_LIMITS.shortText)
+const icd10Rule = textField(TEXT_LIMITS.identifier)
+const synonymsRule = textField(TEXT_LIMITS.longText)
+
+function readCategory(written = ''): Category {
+  const number = /^(?:cat(?:egory)?\W*)?([1-4])(?:[.,]0+)?$/i.exec(written)?.[1]
+  const category = CATEGORIES[Number(number) - 1]
+  if (!category) throw new CommandError(`The category must be 1, 2, 3 or 4, not "${written}"`)
+  return category
+}
+
+const readSynonyms = (written: string): string[] =>
+  checked('Synonyms', synonymsRule, written)
+    .split(/[|;,]/)
+    .map(synonym => synonym.trim())
+    .filter(Boolean)
+
+function derivedCode(name: string): string {
+  const words = foldWords(name).join('-').toUpperCase()
+  if (words.length > TEXT_LIMITS.identifier || !/^[\w-]+$/.test(words))
+    throw new CommandError('No code can be made from this name. Give one in a "code" column')
+  return words
+}
+
+/** A condition is known by its code. A row with no code is known by its name. */
+export function planConditions(
+  table: Table<Field>,
+  conditions: Condition[],
+): ImportPlan<ListedCondition & { id?: string }> {
+  const byCode = new Map(conditions.map(condition => [condition.code, condition]))
+  const codeOfName = new Map(conditions.map(({ name, code }) => [foldCompact(name), code]))
+
+  return planImport(table, 'name', values => {
+    const name = checked('Name', nameRule, values.name)
+    if (saysNothing(name)) throw new CommandError('No condition name')
+    const category = readCategory(values.category)
+    const namesakeCode = codeOfName.get(foldCompact(name))
+    const code = optionalCell(values.code, null, readCode) ?? namesakeCode ?? derivedCode(name)
+    if (namesakeCode && namesakeCode !== code)
+      throw new CommandError(`This name already has the code ${namesakeCode}, not ${code}`)
+    const held = byCode.get(code)
+    const laboratoryOnly = category === 'category3' || category === 'category4'
+    const item = {
+      ...held,
+      code,
+      name,
+      category,
+      requiresSpecimen:
+        readYesOrNo('Requires specimen', values.requiresSpecimen) ??
+        held?.requiresSpecimen ??
+        laboratoryOnly,
+      active: readYesOrNo('Active', values.active) ?? held?.active ?? true,
+      icd10: optionalCell(values.icd10, held?.icd10, icd => checked('ICD-10', icd10Rule, icd)),
+      synonyms: optionalCell(values.synonyms, held?.synonyms, readSynonyms) ?? [],
+    }
+    codeOfName.set(foldCompact(name), code)
+    return { item, held, key: code }
+  })
+}

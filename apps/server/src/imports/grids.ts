@@ -1,0 +1,90 @@
+import { extname } from 'node:path'
+import { CsvError, parse, type Options } from 'csv-parse/sync'
+import { CommandError } from '../admin/CommandError'
+import { readWithinLimit } from '../admin/readWithinLimit'
+
+const MAX_FILE_MB = 50
+const SEPARATORS = [',', ';', '\t', '|']
+const UNREADABLE_FORMATS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf']
+const LINE_BREAK = /\r\n|\r|\n/g
+
+/** How far down a file its column names may be, below titles and notes. */
+export const HEADER_SEARCH_ROWS = 50
+
+export interface GridRow {
+  /** The line of a text file on which the row starts, or its number in a worksheet. */
+  line: number
+  cells: string[]
+}
+
+/** One way to read a file: a worksheet of a workbook, or text split at one separator. */
+export interface Grid {
+  sheet?: string
+  topRows: string[][]
+  readRows: () => GridRow[]
+}
+
+export async function readGrids(path: string): Promise<Grid[]> {
+  const extension = extname(path).toLowerCase()
+  if (UNREADABLE_FORMATS.includes(extension))
+    throw new CommandError(`${extension} files cannot be read. Save the list as .xlsx or CSV.`)
+  const bytes = await readWithinLimit(path, MAX_FILE_MB)
+  if (extension === '.xlsx' || extension === '.xlsm') return worksheetGrids(bytes)
+  return SEPARATORS.map(delimiter => textGrid(bytes, delimiter))
+}
+
+async function worksheetGrids(bytes: Buffer): Promise<Grid[]> {
+  const { default: readWorkbook } = await import('read-excel-file/node')
+  // Numbers stay as written, so a long code loses no digits.
+  const sheets = await readWorkbook(bytes, { parseNumber: written => written }).catch(() => {
+    throw new CommandError('The file is not a readable workbook. Save it again as .xlsx or CSV.')
+  })
+  return sheets.map(({ sheet, data }) => {
+    const rows = data.map(cells => cells.map(cell => String(cell ?? '')))
+    return {
+      sheet,
+      topRows: rows.slice(0, HEADER_SEARCH_ROWS),
+      readRows: () => rows.map((cells, index) => ({ line: index + 1, cells })),
+    }
+  })
+}
+
+function textGrid(bytes: Buffer, delimiter: string): Grid {
+  const options: Options = {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    bom: true,
+    ltrim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+  }
+  return {
+    topRows: parse(bytes, { ...options, to: HEADER_SEARCH_ROWS, skip_records_with_error: true }),
+    readRows: () => numberedRows(bytes, options),
+  }
+}
+
+/** Counts lines itself, since csv-parse counts a Windows line end inside a cell as two. */
+function numberedRows(bytes: Buffer, options: Options): GridRow[] {
+  const rows: GridRow[] = []
+  let line = 1
+  const unclosedQuote = (): CommandError =>
+    new CommandError(`Line ${line} opens a quotation mark (") and does not close it.`)
+
+  function takeRow(cells: string[]): null {
+    // A quote left open runs on to the next one, and would swallow the rows between.
+    if (cells.some(cell => cell.startsWith('"') && cell.match(LINE_BREAK))) throw unclosedQuote()
+    rows.push({ line, cells })
+    line += 1 + (cells.join(' ').match(LINE_BREAK)?.length ?? 0)
+    return null
+  }
+
+  try {
+    parse(bytes, { ...options, on_record: takeRow })
+  } catch (error) {
+    throw error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED'
+      ? unclosedQuote()
+      : error
+  }
+  return rows
+}

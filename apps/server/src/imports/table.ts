@@ -1,0 +1,148 @@
+import { foldCompact } from '@mcr/domain'
+import { CommandError } from '../admin/CommandError'
+import { readGrids, type Grid, type GridRow } from './grids'
+
+export interface TableLayout<Field extends string> {
+  /** The column names that each field goes by, best first. Case and punctuation do not count. */
+  headings: Record<Field, string[]>
+  required: NoInfer<Field>[]
+}
+
+export interface TableRow<Field extends string> {
+  line: number
+  /** A field is absent when the file has no column for it, and '' when its cell is blank. */
+  values: Partial<Record<Field, string>>
+  /** Why the row cannot be trusted, whatever its values. */
+  fault?: string
+}
+
+export interface Table<Field extends string> {
+  rows: TableRow<Field>[]
+  /** Says which columns were read and which were not. */
+  notes: string[]
+}
+
+interface Header<Field extends string> {
+  grid: Grid
+  rowIndex: number
+  cells: string[]
+  positions: Map<Field, number>
+}
+
+/** Reads a CSV or xlsx file as people save them, finding its separator and its header row. */
+export async function readTable<Field extends string>(
+  path: string,
+  layout: TableLayout<Field>,
+  sheet?: string,
+): Promise<Table<Field>> {
+  const grids = gridsNamed(await readGrids(path), sheet)
+  const header = chooseHeader(grids, layout)
+  const rows = header.grid
+    .readRows()
+    .slice(header.rowIndex + 1)
+    .filter(({ cells }) => cells.some(tidy) && !repeatsHeader(cells, header))
+    .map(row => tableRow(row, header))
+  if (!rows.length) throw new CommandError('The file has column names but no rows below them.')
+  return { rows, notes: notesOn(header) }
+}
+
+const tidy = (cell = ''): string =>
+  cell
+    .replace(/[\u00ad\u200b\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC')
+
+const quoted = (texts: (string | undefined)[]): string =>
+  texts.map(text => JSON.stringify(tidy(text))).join(', ')
+
+/** "Phone (optional)" names the same column as "PHONE". */
+const headingKey = (cell = ''): string => foldCompact(cell.replace(/\((optional|required)\)/i, ''))
+
+function gridsNamed(grids: Grid[], sheet: string | undefined): Grid[] {
+  if (sheet === undefined) return grids
+  const named = grids.filter(grid => grid.sheet?.toLowerCase() === sheet.toLowerCase())
+  if (!named.length) throw new CommandError(`The file has no worksheet named "${sheet}".`)
+  return named
+}
+
+function positionsIn<Field extends string>(
+  cells: string[],
+  { headings }: TableLayout<Field>,
+): Map<Field, number> {
+  const keys = cells.map(headingKey)
+  const positions = new Map<Field, number>()
+  for (const field of Object.keys(headings) as Field[]) {
+    const key = headings[field].map(headingKey).find(known => keys.includes(known))
+    if (key) positions.set(field, keys.indexOf(key))
+  }
+  return positions
+}
+
+function chooseHeader<Field extends string>(
+  grids: Grid[],
+  layout: TableLayout<Field>,
+): Header<Field> {
+  const missingFrom = (header?: Header<Field>): Field[] =>
+    layout.required.filter(field => !header?.positions.has(field))
+  const candidates = grids
+    .flatMap(grid =>
+      grid.topRows.map((cells, rowIndex) => {
+        return { grid, rowIndex, cells, positions: positionsIn(cells, layout) }
+      }),
+    )
+    .filter(header => header.positions.size > 0)
+    .sort(
+      (a, b) =>
+        missingFrom(a).length - missingFrom(b).length || b.positions.size - a.positions.size,
+    )
+  const [best] = candidates
+
+  if (!best || missingFrom(best).length) {
+    const missing = missingFrom(best).map(field => `no "${layout.headings[field][0]}" column`)
+    const found = best ? ` Its columns are ${quoted(best.cells.filter(tidy))}.` : ''
+    throw new CommandError(`The file has ${missing.join(' and ')}.${found}`)
+  }
+  const sheets = new Set(candidates.filter(h => !missingFrom(h).length).map(h => h.grid.sheet))
+  if (sheets.size > 1)
+    throw new CommandError(
+      `Several worksheets hold such a list: ${quoted([...sheets])}. Choose one with --sheet.`,
+    )
+  const keys = best.cells.map(headingKey)
+  for (const position of best.positions.values())
+    if (keys.findLastIndex(key => key === keys[position]) !== position)
+      throw new CommandError(
+        `Two columns are named ${quoted([best.cells[position]])}. Rename or remove one.`,
+      )
+  return best
+}
+
+/** Lists that were pasted together, or laid out for printing, repeat their column names. */
+const repeatsHeader = (cells: string[], header: Header<string>): boolean =>
+  [...header.positions.values()].every(position => cells[position] === header.cells[position])
+
+function tableRow<Field extends string>(
+  { line, cells }: GridRow,
+  header: Header<Field>,
+): TableRow<Field> {
+  const values: TableRow<Field>['values'] = {}
+  for (const [field, position] of header.positions) values[field] = tidy(cells[position])
+  const text = Object.values(values).join(' ')
+  let fault: string | undefined
+  if (cells.slice(header.cells.length).some(tidy))
+    fault = 'More cells than the header has columns. Put quotes around text that holds a separator'
+  else if (text.includes('\ufffd'))
+    fault = 'Holds a letter that is not UTF-8. Save the file as "CSV UTF-8" or as .xlsx'
+  else if (/\p{Cc}/u.test(text)) fault = 'Holds a control character. Type the cell again'
+  return { line, values, fault }
+}
+
+function notesOn({ grid, cells, positions }: Header<string>): string[] {
+  const read = [...positions.values()]
+  const ignored = cells.filter((cell, position) => tidy(cell) && !read.includes(position))
+  return [
+    ...(grid.sheet === undefined ? [] : [`Worksheet: ${grid.sheet}`]),
+    `Columns read: ${quoted(read.map(position => cells[position]))}`,
+    ...(ignored.length ? [`Columns ignored: ${quoted(ignored)}`] : []),
+  ]
+}
