@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline/promises'
 import { Writable, type Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 
 /** What a command sees of the process that runs it. */
 export interface Terminal {
@@ -54,7 +54,7 @@ async function ask(terminal: Terminal, question: string, echo: boolean): Promise
 export async function confirm(terminal: Terminal, question: string): Promise<void> {
   const answer = await ask(terminal, `${question} [y/N] `, true)
   if (!/^y(es)?$/i.test(answer.trim()))
-    throw new CommandError('Nothing was changed. Answer y, or pass --yes, to go ahead.')
+    throw new OperatorError('Nothing was changed. Answer y, or pass --yes, to go ahead.')
 }
 
 /** Asks twice, unseen, at a terminal. Otherwise it takes the one line of standard input. */
@@ -62,6 +62,6 @@ export async function readPassword(terminal: Terminal): Promise<string> {
   if (!terminal.stdin.isTTY) return (await text(terminal.stdin)).replace(/\r?\n$/, '')
   const password = await ask(terminal, 'New password: ', false)
   if (password && password !== (await ask(terminal, 'The same again: ', false)))
-    throw new CommandError('The two passwords differ. Nothing was changed.')
+    throw new OperatorError('The two passwords differ. Nothing was changed.')
   return password
 }

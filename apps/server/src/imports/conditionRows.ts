@@ -7,7 +7,7 @@ import {
   type Category,
   type Condition,
 } from '@mcr/domain'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 import {
   checked,
   optionalCell,
@@ -42,7 +42,7 @@ const synonymsRule = textField(TEXT_LIMITS.longText)
 function readCategory(written = ''): Category {
   const number = /^(?:cat(?:egory)?\W*)?([1-4])(?:[.,]0+)?$/i.exec(written)?.[1]
   const category = CATEGORIES[Number(number) - 1]
-  if (!category) throw new CommandError(`The category must be 1, 2, 3 or 4, not "${written}"`)
+  if (!category) throw new OperatorError(`The category must be 1, 2, 3 or 4, not "${written}"`)
   return category
 }
 
@@ -55,7 +55,7 @@ const readSynonyms = (written: string): string[] =>
 function derivedCode(name: string): string {
   const words = foldWords(name).join('-').toUpperCase()
   if (words.length > TEXT_LIMITS.identifier || !/^[\w-]+$/.test(words))
-    throw new CommandError('No code can be made from this name. Give one in a "code" column')
+    throw new OperatorError('No code can be made from this name. Give one in a "code" column')
   return words
 }
 
@@ -69,12 +69,12 @@ export function planConditions(
 
   return planImport(table, 'name', values => {
     const name = checked('Name', nameRule, values.name)
-    if (saysNothing(name)) throw new CommandError('No condition name')
+    if (saysNothing(name)) throw new OperatorError('No condition name')
     const category = readCategory(values.category)
     const namesakeCode = codeOfName.get(foldCompact(name))
     const code = optionalCell(values.code, null, readCode) ?? namesakeCode ?? derivedCode(name)
     if (namesakeCode && namesakeCode !== code)
-      throw new CommandError(`This name already has the code ${namesakeCode}, not ${code}`)
+      throw new OperatorError(`This name already has the code ${namesakeCode}, not ${code}`)
     const held = byCode.get(code)
     const laboratoryOnly = category === 'category3' || category === 'category4'
     const item = {

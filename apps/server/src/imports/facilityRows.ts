@@ -8,7 +8,7 @@ import {
   type District,
   type Facility,
 } from '@mcr/domain'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 import { matchDistrict, matchProvince } from './places'
 import {
   checked,
@@ -69,12 +69,14 @@ function typeNamedIn(text: string): Facility['type'] {
 }
 
 function readDistrict(written = '', province = ''): District {
-  if (saysNothing(written)) throw new CommandError('No district')
+  if (saysNothing(written)) throw new OperatorError('No district')
   const district = matchDistrict(written)
-  if (!district) throw new CommandError(`"${written}" is not one of the 52 districts`)
+  if (!district) throw new OperatorError(`"${written}" is not one of the 52 districts`)
   const named = matchProvince(province)
   if (named && named !== district.province)
-    throw new CommandError(`${district.name} is in ${district.province}, but the row says ${named}`)
+    throw new OperatorError(
+      `${district.name} is in ${district.province}, but the row says ${named}`,
+    )
   return district
 }
 
@@ -100,7 +102,7 @@ export function planFacilities(
     const namesakes = byIdentity.get(identityOf(name, district.name)) ?? []
     if (!code) {
       if (namesakes.length > 1)
-        throw new CommandError(
+        throw new OperatorError(
           `Give the code: it could be ${namesakes.map(f => f.code).join(' or ')}`,
         )
       return namesakes[0]
@@ -108,7 +110,7 @@ export function planFacilities(
     // A spreadsheet that dropped a code's leading zeros must not double the facility.
     const [namesake] = namesakes.filter(facility => !codesInFile.has(facility.code))
     if (namesake && namesake.code !== derivedCode(name, district))
-      throw new CommandError(
+      throw new OperatorError(
         `Already held under the code ${namesake.code}, not ${code}. If these are two facilities, list both`,
       )
     return namesake
@@ -116,7 +118,7 @@ export function planFacilities(
 
   return planImport(table, 'name', values => {
     const name = checked('Name', nameRule, values.name)
-    if (saysNothing(name)) throw new CommandError('No facility name')
+    if (saysNothing(name)) throw new OperatorError('No facility name')
     const district = readDistrict(values.district, values.province)
     const givenCode = optionalCell(values.code, null, readCode)
     const held = findHeld(givenCode, name, district)

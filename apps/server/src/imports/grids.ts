@@ -1,6 +1,6 @@
 import { extname } from 'node:path'
 import { CsvError, parse, type Options } from 'csv-parse/sync'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 import { readWithinLimit } from '../admin/readWithinLimit'
 
 const MAX_FILE_MB = 50
@@ -27,7 +27,7 @@ export interface Grid {
 export async function readGrids(path: string): Promise<Grid[]> {
   const extension = extname(path).toLowerCase()
   if (UNREADABLE_FORMATS.includes(extension))
-    throw new CommandError(`${extension} files cannot be read. Save the list as .xlsx or CSV.`)
+    throw new OperatorError(`${extension} files cannot be read. Save the list as .xlsx or CSV.`)
   const bytes = await readWithinLimit(path, MAX_FILE_MB)
   if (extension === '.xlsx' || extension === '.xlsm') return worksheetGrids(bytes)
   return SEPARATORS.map(delimiter => textGrid(bytes, delimiter))
@@ -37,7 +37,7 @@ async function worksheetGrids(bytes: Buffer): Promise<Grid[]> {
   const { default: readWorkbook } = await import('read-excel-file/node')
   // Numbers stay as written, so a long code loses no digits.
   const sheets = await readWorkbook(bytes, { parseNumber: written => written }).catch(() => {
-    throw new CommandError('The file is not a readable workbook. Save it again as .xlsx or CSV.')
+    throw new OperatorError('The file is not a readable workbook. Save it again as .xlsx or CSV.')
   })
   return sheets.map(({ sheet, data }) => {
     const rows = data.map(cells => cells.map(cell => String(cell ?? '')))
@@ -68,8 +68,8 @@ function textGrid(bytes: Buffer, delimiter: string): Grid {
 function numberedRows(bytes: Buffer, options: Options): GridRow[] {
   const rows: GridRow[] = []
   let line = 1
-  const unclosedQuote = (): CommandError =>
-    new CommandError(`Line ${line} opens a quotation mark (") and does not close it.`)
+  const unclosedQuote = (): OperatorError =>
+    new OperatorError(`Line ${line} opens a quotation mark (") and does not close it.`)
 
   function takeRow(cells: string[]): null {
     // A quote left open runs on to the next one, and would swallow the rows between.

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { foldCompact } from '@mcr/domain'
 import type { z } from 'zod'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 import type { Table, TableRow } from './table'
 
 /** What an import would do, worked out before anything is written. */
@@ -21,7 +21,7 @@ export interface RowReading<Item> {
   held: Item | undefined
 }
 
-/** Sorts the rows by what becomes of them. `readRow` refuses a row by throwing a CommandError. */
+/** Sorts the rows by what becomes of them. `readRow` refuses a row by throwing an OperatorError. */
 export function planImport<Field extends string, Item>(
   table: Table<Field>,
   nameField: NoInfer<Field>,
@@ -37,13 +37,13 @@ export function planImport<Field extends string, Item>(
   const lineOfKey = new Map<string, number>()
   for (const { line, values, fault } of table.rows) {
     try {
-      if (fault) throw new CommandError(fault)
+      if (fault) throw new OperatorError(fault)
       const { item, key, held } = readRow(values)
-      if (lineOfKey.has(key)) throw new CommandError(`Repeats line ${lineOfKey.get(key)}`)
+      if (lineOfKey.has(key)) throw new OperatorError(`Repeats line ${lineOfKey.get(key)}`)
       lineOfKey.set(key, line)
       plan[!held ? 'added' : isDeepStrictEqual(item, held) ? 'unchanged' : 'changed'].push(item)
     } catch (error) {
-      if (!(error instanceof CommandError)) throw error
+      if (!(error instanceof OperatorError)) throw error
       plan.refused.push({ line, name: values[nameField] ?? '', cause: error.message })
     }
   }
@@ -53,7 +53,7 @@ export function planImport<Field extends string, Item>(
 /** Checks a typed value against a rule of the domain, and names it in the refusal. */
 export function checked<Output>(label: string, rule: z.ZodType<Output>, value: unknown): Output {
   const result = rule.safeParse(value)
-  if (!result.success) throw new CommandError(`${label}: ${result.error.issues[0]?.message}`)
+  if (!result.success) throw new OperatorError(`${label}: ${result.error.issues[0]?.message}`)
   return result.data
 }
 
@@ -62,7 +62,7 @@ const CODE = /^[A-Z0-9][A-Z0-9._/-]{0,39}$/
 export function readCode(written: string): string {
   const code = written.toUpperCase()
   if (!CODE.test(code))
-    throw new CommandError(`The code "${written}" must be up to 40 letters, digits and . _ / -`)
+    throw new OperatorError(`The code "${written}" must be up to 40 letters, digits and . _ / -`)
   return code
 }
 
@@ -74,7 +74,7 @@ export function readYesOrNo(label: string, written: string | undefined): boolean
   if (!written) return undefined
   const word = written.toLowerCase()
   if (YES.includes(word) || NO.includes(word)) return YES.includes(word)
-  throw new CommandError(`${label} must be yes or no, not "${written}"`)
+  throw new OperatorError(`${label} must be yes or no, not "${written}"`)
 }
 
 /** What people type in a cell that has no value. */
@@ -98,4 +98,9 @@ export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map
     groups.set(key, [...(groups.get(key) ?? []), item])
   }
   return groups
+}
+
+/** Small enough for one statement's parameters. */
+export function* inBatches<Item>(items: Item[], size = 1000): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size)
 }

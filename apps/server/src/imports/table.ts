@@ -1,5 +1,5 @@
 import { foldCompact } from '@mcr/domain'
-import { CommandError } from '../admin/CommandError'
+import { OperatorError } from '../OperatorError'
 import { readGrids, type Grid, type GridRow } from './grids'
 
 export interface TableLayout<Field extends string> {
@@ -42,7 +42,7 @@ export async function readTable<Field extends string>(
     .slice(header.rowIndex + 1)
     .filter(({ cells }) => cells.some(tidy) && !repeatsHeader(cells, header))
     .map(row => tableRow(row, header))
-  if (!rows.length) throw new CommandError('The file has column names but no rows below them.')
+  if (!rows.length) throw new OperatorError('The file has column names but no rows below them.')
   return { rows, notes: notesOn(header) }
 }
 
@@ -62,7 +62,7 @@ const headingKey = (cell = ''): string => foldCompact(cell.replace(/\((optional|
 function gridsNamed(grids: Grid[], sheet: string | undefined): Grid[] {
   if (sheet === undefined) return grids
   const named = grids.filter(grid => grid.sheet?.toLowerCase() === sheet.toLowerCase())
-  if (!named.length) throw new CommandError(`The file has no worksheet named "${sheet}".`)
+  if (!named.length) throw new OperatorError(`The file has no worksheet named "${sheet}".`)
   return named
 }
 
@@ -101,17 +101,17 @@ function chooseHeader<Field extends string>(
   if (!best || missingFrom(best).length) {
     const missing = missingFrom(best).map(field => `no "${layout.headings[field][0]}" column`)
     const found = best ? ` Its columns are ${quoted(best.cells.filter(tidy))}.` : ''
-    throw new CommandError(`The file has ${missing.join(' and ')}.${found}`)
+    throw new OperatorError(`The file has ${missing.join(' and ')}.${found}`)
   }
   const sheets = new Set(candidates.filter(h => !missingFrom(h).length).map(h => h.grid.sheet))
   if (sheets.size > 1)
-    throw new CommandError(
+    throw new OperatorError(
       `Several worksheets hold such a list: ${quoted([...sheets])}. Choose one with --sheet.`,
     )
   const keys = best.cells.map(headingKey)
   for (const position of best.positions.values())
     if (keys.findLastIndex(key => key === keys[position]) !== position)
-      throw new CommandError(
+      throw new OperatorError(
         `Two columns are named ${quoted([best.cells[position]])}. Rename or remove one.`,
       )
   return best

@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto'
+import type { NotificationForm } from '@mcr/domain'
+import { eq, sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../db/connection'
+import { forms } from '../db/schema'
+import { OperatorError } from '../OperatorError'
+
+export interface FormUpload {
+  title: string
+  category?: string
+  version?: string
+  file: Buffer
+}
+
+const DEFAULT_CATEGORY = 'General'
+const { id, title, category, fileKey, version } = forms
+
+export const titled = (typed: string): SQL => sql`lower(${title}) = lower(${typed})`
+
+export const listForms = (db: Db, where?: SQL): Promise<NotificationForm[]> =>
+  db
+    .select({ id, title, category, fileKey, version })
+    .from(forms)
+    .where(where)
+    .orderBy(category, title)
+
+/** Phones keep a form by its version, so a changed file must bring a new one. */
+function versionOf(upload: FormUpload, key: string, held: NotificationForm | undefined): string {
+  if (held?.fileKey === key) return upload.version ?? held.version
+  if (upload.version === undefined) {
+    const number = Number(held?.version ?? 0)
+    if (Number.isSafeInteger(number)) return String(number + 1)
+  } else if (upload.version !== held?.version) return upload.version
+  throw new OperatorError(
+    `"${upload.title}" is at version ${held?.version}, and this file differs. Give a new --version.`,
+  )
+}
+
+/** Adds a form, or replaces the one with the same title. */
+export async function storeForm(db: Db, upload: FormUpload): Promise<Omit<NotificationForm, 'id'>> {
+  const [held] = await listForms(db, titled(upload.title))
+  const key = createHash('sha256').update(upload.file).digest('hex')
+  const form = {
+    title: upload.title,
+    category: upload.category ?? held?.category ?? DEFAULT_CATEGORY,
+    version: versionOf(upload, key, held),
+    fileKey: key,
+  }
+  const row = { ...form, file: upload.file, updatedAt: new Date() }
+  await (held ? db.update(forms).set(row).where(eq(id, held.id)) : db.insert(forms).values(row))
+  return form
+}

@@ -1,0 +1,21 @@
+import { getTableColumns, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
+import type { Db } from '../db/connection'
+import type { conditions, facilities } from '../db/schema'
+import { inBatches, type ImportPlan } from './plan'
+
+/** Writes what a plan adds and changes. An item that is already held carries its id. */
+export async function applyPlan<Table extends typeof conditions | typeof facilities>(
+  db: Db,
+  table: Table,
+  plan: ImportPlan<Table['$inferInsert']>,
+): Promise<void> {
+  const set = Object.fromEntries(
+    Object.keys(getTableColumns(table)).map(field => [
+      field,
+      sql`excluded.${sql.identifier(toSnakeCase(field))}`,
+    ]),
+  )
+  for (const batch of inBatches([...plan.changed, ...plan.added]))
+    await db.insert(table).values(batch).onConflictDoUpdate({ target: table.id, set })
+}
