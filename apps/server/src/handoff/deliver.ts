@@ -3,7 +3,7 @@ import { touchCase } from '../cases/touchCase'
 import type { Db } from '../db/connection'
 import { cases, caseVersions, conditions, facilities, users } from '../db/schema'
 import { bundleFor } from './bundle'
-import { wakeJobsOf, type HandoffJob } from './queue'
+import { wakeJobsAfter, type HandoffJob } from './queue'
 import { HandoffFailure, postBundle, type Receiver } from './receiver'
 import type { Notification } from './resources'
 
@@ -63,6 +63,6 @@ export async function deliver(db: Db, receiver: Receiver, job: HandoffJob): Prom
       .update(caseVersions)
       .set({ passedOnAt: sql`now()` })
       .where(isVersion(job))
-    await tx.execute(wakeJobsOf(job))
+    await tx.execute(wakeJobsAfter(job))
   })
 }

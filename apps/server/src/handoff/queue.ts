@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm'
+import { caseVersions } from '../db/schema'
 
 export const HANDOFF_QUEUE = 'handoff'
 
@@ -8,18 +9,29 @@ export interface HandoffJob {
   version: number
 }
 
+/** Follows from the version, so that a version never has two jobs. */
+const JOB_ID = sql`md5(case_id::text || '/' || version)::uuid`
+
 /**
  * Makes one pg-boss job for each row of `source`, which has the columns `case_id` and `version`.
  * It is SQL, not a call to pg-boss, so that it can be part of the one statement that stores a case.
- * The id follows from the version, so a version never has two jobs.
  */
 export const enqueueHandoffs = (source: SQL): SQL => sql`
   insert into pgboss.job
     (id, name, data, retry_limit, retry_delay, retry_backoff, expire_in, keep_until)
   select
-    md5(case_id::text || '/' || version)::uuid,
+    ${JOB_ID},
     ${sql.raw(`'${HANDOFF_QUEUE}'`)},
     jsonb_build_object('caseId', case_id, 'version', version),
     1000000, 2, true, interval '1 minute', now() + interval '100 years'
   from ${source}
   on conflict do nothing`
+
+/** The jobs that wait for another try. */
+export const RETRYING = sql`name = ${HANDOFF_QUEUE} and state = 'retry'`
+
+/** Lets the later versions of a case go at once, now that this one has. */
+export const wakeJobsAfter = ({ caseId, version }: HandoffJob): SQL => sql`
+  update pgboss.job set start_after = now()
+  where ${RETRYING} and id in
+    (select ${JOB_ID} from ${caseVersions} where case_id = ${caseId} and version > ${version})`

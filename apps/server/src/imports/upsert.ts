@@ -4,11 +4,13 @@ import type { Db } from '../db/connection'
 import type { conditions, facilities } from '../db/schema'
 import { inBatches, type ImportPlan } from './plan'
 
+type ListTable = typeof conditions | typeof facilities
+
 /** Writes what a plan adds and changes. An item that is already held carries its id. */
-export async function applyPlan<Table extends typeof conditions | typeof facilities>(
+export async function applyPlan(
   db: Db,
-  table: Table,
-  plan: ImportPlan<Table['$inferInsert']>,
+  table: ListTable,
+  plan: ImportPlan<ListTable['$inferInsert']>,
 ): Promise<void> {
   const set = Object.fromEntries(
     Object.keys(getTableColumns(table)).map(field => [
