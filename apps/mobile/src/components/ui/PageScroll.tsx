@@ -1,21 +1,42 @@
-import type { ReactElement, Ref } from 'react'
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native'
-import { column, space } from '@/constants/theme'
+import {
+  createContext,
+  use,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type RefObject,
+} from 'react'
+import { StyleSheet, type ScrollViewProps, type View } from 'react-native'
+import { column, size, space } from '@/constants/theme'
+import { KeyboardScroll } from './keyboard'
+import { FootHeightContext } from './Page'
 
-interface Props extends ScrollViewProps {
-  ref?: Ref<ScrollView>
-}
+/** Scrolls a control into view. A phone does that by itself only for a text field. */
+export const RevealContext = createContext<((control: View) => void) | null>(null)
 
-/** A scrolling stack of cards. */
-export function PageScroll({ contentContainerStyle, ...rest }: Props): ReactElement {
+/** A scrolling stack of cards that keeps the field in use clear of the keyboard and the foot. */
+export function PageScroll({ contentContainerStyle, ...rest }: ScrollViewProps): ReactElement {
+  const footHeight = use(FootHeightContext)
+  const scroll = useRef<ComponentRef<typeof KeyboardScroll>>(null)
+  const content = useRef<View>(null) as RefObject<View>
+  const reveal = (control: View): void =>
+    control.measureLayout(content.current, (_, top) =>
+      scroll.current?.scrollTo({ y: Math.max(0, top - size.field), animated: false }),
+    )
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      // A page with nothing to tap must still scroll from a keyboard.
-      tabIndex={0}
-      {...rest}
-      contentContainerStyle={[styles.stack, contentContainerStyle]}
-    />
+    <RevealContext value={reveal}>
+      <KeyboardScroll
+        ref={scroll}
+        innerViewRef={content}
+        // The extra is for the hint or error beneath the field.
+        bottomOffset={footHeight + size.field}
+        keyboardShouldPersistTaps="handled"
+        // A page with nothing to tap must still scroll from a keyboard.
+        tabIndex={0}
+        {...rest}
+        contentContainerStyle={[styles.stack, contentContainerStyle]}
+      />
+    </RevealContext>
   )
 }
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { palette, radius, space } from '@/constants/theme'
 import { Action } from './Action'
 import { ActionRow } from './ActionRow'
+import { AboveKeyboard } from './keyboard'
 import { Words } from './Words'
 
 interface Props extends PropsWithChildren {
@@ -28,7 +28,7 @@ export function Question(props: Props): ReactElement {
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
             <Words kind="heading" role="heading" aria-level={2}>
@@ -48,7 +48,7 @@ export function Question(props: Props): ReactElement {
             </ActionRow>
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   )
 }

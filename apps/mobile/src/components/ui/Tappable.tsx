@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native'
 import { size } from '@/constants/theme'
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
+  ref?: Ref<View>
 }
 
 /** Anything that takes a tap: big enough for a thumb, and dimmed while pressed. */

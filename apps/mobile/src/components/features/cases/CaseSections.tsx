@@ -1,0 +1,96 @@
+import {
+  ageInWords,
+  countOf,
+  maskId,
+  reviewForm,
+  type CaseForm,
+  type ContentValue,
+  type FieldErrors,
+  type PartialContent,
+} from '@mcr/domain'
+import type { EditorStep } from '@mcr/offline'
+import type { ReactElement } from 'react'
+import { get } from 'react-hook-form'
+import { Action } from '@/components/ui/Action'
+import { Fact } from '@/components/ui/Fact'
+import { Panel } from '@/components/ui/Panel'
+import { FIELD_LABELS, FIELD_NAMES, valueInWords, type FieldName } from '@/constants/caseFields'
+import { EDITOR_STEPS, stepOfField } from '@/constants/editorSteps'
+import { useCheckContext, useReference } from '@/hooks/useReference'
+
+interface Props {
+  /** For a case that the server holds, pass `caseFormOf(held)`. */
+  form: CaseForm
+  /** These fields show in red, and as typed. */
+  errors?: FieldErrors
+  onEdit?: (step: EditorStep) => void
+}
+
+// These show as part of another row.
+const FOLDED_IN: FieldName[] = ['patient.idType', 'patient.firstName']
+
+function ageAtDiagnosis({ patient, diagnosisDate }: PartialContent): string {
+  const { dateOfBirth } = patient
+  const known = dateOfBirth && diagnosisDate && dateOfBirth <= diagnosisDate
+  return known ? ` · ${ageInWords(dateOfBirth, diagnosisDate)}` : ''
+}
+
+/** Everything entered for a case, read-only: a card each for facility, patient and clinical. */
+export function CaseSections({ form, errors = {}, onEdit }: Props): ReactElement {
+  const reference = useReference()
+  const { fields, errors: faults } = reviewForm(form, useCheckContext())
+
+  function factOf(name: FieldName): { label: string; value: string } {
+    const label = FIELD_LABELS[name]
+    // What could not be read shows as it was typed.
+    const held = (get(fields, name) ?? (faults[name] && get(form, name))) as
+      ContentValue | undefined
+    const value = valueInWords(name, held, reference)
+    if (name === 'facilityId') return { label: 'Name', value }
+    if (name === 'patient.surname')
+      return { label: 'Name', value: `${form.patient.firstName.trim()} ${value}`.trim() }
+    if (name === 'patient.idNumber')
+      return {
+        label: form.patient.idType === 'passport' ? 'Passport' : label,
+        value: errors[name] ? value : maskId(value),
+      }
+    if (name === 'patient.dateOfBirth') return { label, value: value + ageAtDiagnosis(fields) }
+    return { label, value: typeof held === 'number' ? countOf(held, 'year') : value }
+  }
+
+  return (
+    <>
+      {EDITOR_STEPS.slice(0, -1).map(({ step, title }) => (
+        <Panel
+          key={step}
+          title={title}
+          aside={
+            onEdit && (
+              <Action
+                look="link"
+                label="Edit"
+                aria-label={`Edit ${step} details`}
+                onPress={() => onEdit(step)}
+              />
+            )
+          }
+        >
+          {FIELD_NAMES.filter(name => stepOfField(name) === step && !FOLDED_IN.includes(name)).map(
+            name => {
+              const { label, value } = factOf(name)
+              const wrong = name in errors
+              return (
+                <Fact
+                  key={name}
+                  label={label}
+                  value={value || (wrong ? 'Missing' : '')}
+                  wrong={wrong}
+                />
+              )
+            },
+          )}
+        </Panel>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,67 @@
+import {
+  addToDay,
+  echoBirthDay,
+  echoEventDay,
+  readTypedDate,
+  typedDateOf,
+  type DateKind,
+} from '@mcr/domain'
+import type { ReactElement } from 'react'
+import type { FieldValues } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import { DayEntry } from '@/components/ui/DayEntry'
+import { Pill, PillRow } from '@/components/ui/Pill'
+import { useDeviceState, useToday } from '@/hooks/useDevice'
+import type { OwnEntryProps } from './BoundEntry'
+import { useTypedField, type Binding } from './useTypedField'
+
+interface Props<Values extends FieldValues> extends Binding<Values>, OwnEntryProps {
+  kind?: DateKind
+  /** Offers Today and Yesterday. A word, such as "Died", tells a screen's second pair from its first. */
+  shortcuts?: true | string
+}
+
+/** Nothing more can follow a four-digit year, or a day written after one. */
+export const isWholeDate = (typed: string): boolean =>
+  /^\d{8}$|\D\d{4}$|^\d{4}\D\d\d\D\d\d$/.test(typed.trim())
+
+/** A date held as typed, and echoed in words. Read it with the domain's `readTypedDate`. */
+export function BoundDay<Values extends FieldValues>(props: Props<Values>): ReactElement {
+  const { control, name, kind = 'event', shortcuts, hint, ...entry } = props
+  const field = useTypedField({ control, name }, isWholeDate)
+  const today = useToday()
+  const clockSuspect = useDeviceState(state => state.clockSuspect)
+  const { day } = readTypedDate(field.value, today, kind)
+  const echo = day && (kind === 'birth' ? echoBirthDay : echoEventDay)(day, today)
+  const pick = (picked: string): void => {
+    Keyboard.dismiss()
+    field.onChangeText(typedDateOf(picked))
+  }
+  return (
+    <>
+      <DayEntry
+        {...entry}
+        {...field}
+        hint={[echo, hint].filter(Boolean).join('\n')}
+        chosen={day}
+        latest={clockSuspect ? undefined : today}
+        onPick={pick}
+      />
+      {shortcuts && (
+        <PillRow>
+          {Object.entries({ Today: today, Yesterday: addToDay(today, -1) }).map(
+            ([label, named]) => (
+              <Pill
+                key={label}
+                label={label}
+                aria-label={shortcuts === true ? label : `${shortcuts} ${label.toLowerCase()}`}
+                chosen={day === named}
+                onPress={() => pick(named)}
+              />
+            ),
+          )}
+        </PillRow>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,99 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react'
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { palette, size, space } from '@/constants/theme'
+import { bareInput, fieldBox, FieldFrame, type FieldProps } from './FieldFrame'
+import { GlyphAction } from './GlyphAction'
+import { Words } from './Words'
+
+export interface EntryBoxProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
+  value: string
+  /** A password, with a button that shows it. */
+  secret?: boolean
+  /** Said beside the label while the box is empty. */
+  optional?: boolean
+  /** Sits inside the box, at its end. */
+  end?: ReactNode
+  ref?: Ref<TextInput>
+}
+
+const LABEL_ROOM = 25
+
+/** A text field whose label floats above what is typed. Nothing is autocorrected unless asked. */
+export function EntryBox(props: EntryBoxProps): ReactElement {
+  const { label, hint, error, secret, optional, end, placeholder, ...input } = props
+  const noteId = useId()
+  const [focused, setFocused] = useState(false)
+  const [revealed, setRevealed] = useState(false)
+  const [grownHeight, setGrownHeight] = useState(0)
+  const floating = focused || input.value !== ''
+  return (
+    <FieldFrame hint={hint} error={error} noteId={noteId}>
+      <View style={fieldBox(error, focused)}>
+        <View style={styles.column}>
+          <Words
+            aria-hidden
+            muted
+            kind={floating ? 'meta' : 'input'}
+            style={floating ? styles.floating : styles.resting}
+          >
+            {optional && !floating ? `${label} (optional)` : label}
+          </Words>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={error || hint ? noteId : undefined}
+            accessibilityHint={error ?? hint}
+            autoComplete="off"
+            autoCorrect={false}
+            secureTextEntry={secret && !revealed}
+            placeholder={focused ? placeholder : undefined}
+            placeholderTextColor={palette.secondary}
+            cursorColor={palette.accent}
+            {...input}
+            onFocus={event => {
+              setFocused(true)
+              input.onFocus?.(event)
+            }}
+            onBlur={event => {
+              setFocused(false)
+              input.onBlur?.(event)
+            }}
+            // A browser's text area does not grow by itself.
+            onContentSizeChange={({ nativeEvent }) =>
+              setGrownHeight(nativeEvent.contentSize.height)
+            }
+            style={[
+              styles.input,
+              floating ? styles.underLabel : StyleSheet.absoluteFill,
+              input.multiline && input.value !== '' && { minHeight: grownHeight },
+            ]}
+          />
+        </View>
+        {secret && (
+          <GlyphAction
+            label={revealed ? 'Hide password' : 'Show password'}
+            glyph={revealed ? 'eye-off-outline' : 'eye-outline'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+        {end}
+      </View>
+    </FieldFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, minHeight: size.field - 2, justifyContent: 'center' },
+  resting: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  floating: { paddingHorizontal: space.lg, paddingTop: 7 },
+  input: {
+    ...bareInput,
+    paddingHorizontal: space.lg,
+    paddingTop: LABEL_ROOM + 1,
+    paddingBottom: space.sm,
+    textAlignVertical: 'top',
+  },
+  // The input reaches up behind its label, so that the whole box takes the tap.
+  underLabel: { marginTop: -LABEL_ROOM },
+})

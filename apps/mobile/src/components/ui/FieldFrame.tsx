@@ -1,0 +1,70 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native'
+import { palette, radius, size, space, typeScale } from '@/constants/theme'
+import { Words } from './Words'
+
+export interface FieldProps {
+  label: string
+  hint?: string
+  error?: string
+}
+
+interface Props extends PropsWithChildren, Omit<FieldProps, 'label'> {
+  /** What the control's `aria-describedby` points to. */
+  noteId: string
+}
+
+/** A control with its error, or else its hint, beneath. */
+export function FieldFrame({ hint, error, noteId, children }: Props): ReactElement {
+  // A browser reads out the alert role by itself; a phone must be told.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error)
+  }, [error])
+  return (
+    <View style={styles.frame}>
+      {children}
+      {Boolean(error || hint) && (
+        <Words
+          key={error ? 'error' : 'hint'}
+          id={noteId}
+          kind={error ? 'label' : 'meta'}
+          role={error ? 'alert' : undefined}
+          color={error ? palette.error : palette.secondary}
+          style={styles.note}
+        >
+          {error || hint}
+        </Words>
+      )}
+    </View>
+  )
+}
+
+/** The outline that typed and chosen fields share. */
+export const fieldBox = (error: string | undefined, focused = false): ViewStyle[] => {
+  const edge = error ? palette.error : focused ? palette.accent : palette.fieldEdge
+  // A shadow thickens the edge without moving what is inside it.
+  return [styles.box, { borderColor: edge, boxShadow: focused ? `0 0 0 1px ${edge}` : undefined }]
+}
+
+/** A text input inside a `fieldBox`, which shows the focus for it. */
+export const bareInput: TextStyle = {
+  // No line height: iOS misplaces an input's text when it has one.
+  fontFamily: typeScale.input.fontFamily,
+  fontSize: typeScale.input.fontSize,
+  color: palette.text,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.xs },
+  note: { paddingHorizontal: space.xs },
+  box: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    backgroundColor: palette.card,
+  },
+})

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { palette, radius, space } from '@/constants/theme'
+import { Tappable, type TappableProps } from './Tappable'
+import { Words } from './Words'
+
+interface Props extends TappableProps {
+  label: string
+  chosen: boolean
+  /** For a pill on the page's grey, not on a card. */
+  raised?: boolean
+}
+
+export function Pill({ label, chosen, raised, ...rest }: Props): ReactElement {
+  const fill = chosen ? palette.accent : raised ? palette.card : palette.page
+  return (
+    <Tappable {...rest} style={[styles.pill, { backgroundColor: fill }]}>
+      <Words kind="control" color={chosen ? palette.onAccent : palette.text} style={styles.label}>
+        {label}
+      </Words>
+    </Tappable>
+  )
+}
+
+export function PillRow(props: ViewProps): ReactElement {
+  return <View {...props} style={styles.row} />
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pill: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  label: { textAlign: 'center' },
+})

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, palette, radius, space } from '@/constants/theme'
+import { GlyphAction } from './GlyphAction'
+import { AboveKeyboard } from './keyboard'
+import { Overlay } from './Overlay'
+import { Words } from './Words'
+
+interface Props extends PropsWithChildren {
+  title: string
+  /** Takes the screen's height whatever it holds, so that rows stay put as a list narrows. */
+  tall?: boolean
+  onShow?: () => void
+  onClose: () => void
+}
+
+/** A panel that rises from the foot of the screen, open for as long as it is rendered. */
+export function Sheet({ title, tall, onShow, onClose, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <Overlay aria-label={title} onShow={onShow} onRequestClose={onClose}>
+      <AboveKeyboard
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.scrim, { paddingTop: top + space.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+          <View style={styles.head}>
+            <Words kind="heading" role="heading" aria-level={2} style={styles.tall}>
+              {title}
+            </Words>
+            <GlyphAction label="Close" glyph="close" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </AboveKeyboard>
+    </Overlay>
+  )
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    ...column,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+    backgroundColor: palette.card,
+  },
+  tall: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+})

@@ -1,0 +1,2 @@
+/** A phone's own focus handling already serves a radio group. */
+export const radioKeys = {}
