@@ -139,8 +139,7 @@ CREATE TABLE "forms" (
 	"file_key" text NOT NULL,
 	"version" text NOT NULL,
 	"file" "bytea" NOT NULL,
-	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "forms_category_title_unique" UNIQUE("category","title")
+	CONSTRAINT "forms_title_unique" UNIQUE("title")
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -173,6 +172,7 @@ ALTER TABLE "cases" ADD CONSTRAINT "cases_condition_id_conditions_id_fk" FOREIGN
 ALTER TABLE "cases" ADD CONSTRAINT "cases_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "requests_requester_id_index" ON "requests" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "requests_status_created_at_index" ON "requests" USING btree ("status","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "requests_pending_once" ON "requests" USING btree ("requester_id","type",coalesce("target_facility_id", "target_role_id")) WHERE "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "sign_in_failures_source_index" ON "sign_in_failures" USING btree ("source");--> statement-breakpoint
 CREATE INDEX "sign_in_failures_last_at_index" ON "sign_in_failures" USING btree ("last_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_at_index" ON "audit_entries" USING brin ("at");--> statement-breakpoint

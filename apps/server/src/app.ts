@@ -1,15 +1,29 @@
+import compress from '@fastify/compress'
 import Fastify from 'fastify'
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
 import { guardRoutes } from './access/guard'
+import { WEB_DIR } from './assets'
 import { authRoutes } from './auth/routes'
 import { readTokens } from './auth/tokens'
+import { caseReadRoutes } from './cases/readRoutes'
+import { caseWriteRoutes } from './cases/writeRoutes'
 import type { Context } from './context'
 import { readInstallation } from './db/installation'
+import { formRoutes } from './forms/routes'
 import type { Api, Routes } from './http/api'
-import { answerWithProblem, MAX_BODY_BYTES } from './http/errorHandler'
+import { answerWithProblem } from './http/errorHandler'
+import { sendApiHeaders } from './http/headers'
+import { limitBodies, limitRate, MAX_BODY_BYTES } from './http/limits'
 import { loggerOptions, type LogOptions } from './http/logging'
+import { describeRoutes } from './http/openapi'
 import { problems } from './http/problems'
+import { meRoutes } from './me/routes'
+import { patientRoutes } from './patients/routes'
 import { catalogueCache, type Catalogue } from './reference/catalogue'
+import { referenceRoutes } from './reference/routes'
+import { requestRoutes } from './requests/routes'
+import { syncRoutes } from './sync/routes'
+import { webRoutes } from './web/routes'
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -17,14 +31,31 @@ declare module 'fastify' {
   }
 }
 
-const RESOURCES: Routes[] = [authRoutes]
+const RESOURCES: Routes[] = [
+  syncRoutes,
+  authRoutes,
+  meRoutes,
+  referenceRoutes,
+  patientRoutes,
+  caseReadRoutes,
+  caseWriteRoutes,
+  requestRoutes,
+  formRoutes,
+]
+
+/** Long enough for a full batch on a slow link. */
+const UPLOAD_TIMEOUT_MS = 5 * 60_000
 
 export async function buildApp(context: Context, log: LogOptions): Promise<Api> {
-  const { signingSecret } = await readInstallation(context.db)
+  const { db, settings } = context
+  const { signingSecret } = await readInstallation(db)
   const app: Api = Fastify({
     logger: loggerOptions(log),
     bodyLimit: MAX_BODY_BYTES,
-    trustProxy: context.settings.TRUST_PROXY,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    trustProxy: settings.TRUST_PROXY,
+    // Fastify's own 503 has a body that a phone would take for a stranger's.
+    return503OnClosing: false,
     frameworkErrors: answerWithProblem,
   })
   app.setValidatorCompiler(validatorCompiler)
@@ -33,10 +64,17 @@ export async function buildApp(context: Context, log: LogOptions): Promise<Api> 
   app.setNotFoundHandler(() => {
     throw problems.notFound('address')
   })
-  app.decorate('catalogueAt', catalogueCache(context.db))
+  app.decorate('catalogueAt', catalogueCache(db))
 
+  sendApiHeaders(app)
   await readTokens(app, signingSecret)
+  await limitRate(app, settings.RATE_LIMIT)
   guardRoutes(app, context)
+  limitBodies(app)
+  await app.register(compress, { threshold: 512, requestEncodings: ['gzip', 'identity'] })
+
+  await describeRoutes(app)
   for (const addRoutes of RESOURCES) addRoutes(app, context)
+  await app.register(webRoutes, { root: WEB_DIR })
   return app
 }

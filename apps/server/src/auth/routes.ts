@@ -7,6 +7,7 @@ import { readInstallation } from '../db/installation'
 import { users } from '../db/schema'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
+import { networkOf } from '../http/limits'
 import { problems } from '../http/problems'
 import { userOf } from '../me/user'
 import { hashPassword, newPassword, passwordMatches } from './passwords'
@@ -27,13 +28,17 @@ export const authRoutes: Routes = (app, { db, now }) => {
         response: { 200: signInAnswerSchema },
       },
     },
-    async ({ body, claims, ip, stamp }) => {
+    async request => {
+      const { body, claims, stamp } = request
       const username = normalUsername(body.username)
       const [account] = await db.select().from(users).where(eq(users.username, username))
       // A phone that shows this user's earlier token is counted apart from its shared address.
       const ownPhone =
         account && claims?.sub === account.id && claims.mark === passwordMark(account)
-      const guesser = { usernameDigest: digest(username), source: ownPhone ? digest(claims) : ip }
+      const guesser = {
+        usernameDigest: digest(username),
+        source: ownPhone ? digest(claims) : networkOf(request),
+      }
 
       await refuseIfWaiting(db, guesser, now())
       const right = await passwordMatches(account?.passwordHash ?? (await decoyHash), body.password)

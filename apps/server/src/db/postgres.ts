@@ -40,6 +40,8 @@ export async function openPostgres(url: string, connections: number): Promise<Co
     max: connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // Times are parsed from ISO text, and compiling a query takes longer than any of ours runs.
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
   })
   pool.on('error', ignore).on('connect', client => client.on('error', ignore))
   await migrateAlone(pool)

@@ -46,7 +46,7 @@ export async function storeForm(db: Db, upload: FormUpload): Promise<Omit<Notifi
     version: versionOf(upload, key, held),
     fileKey: key,
   }
-  const row = { ...form, file: upload.file, updatedAt: new Date() }
+  const row = { ...form, file: upload.file }
   await (held ? db.update(forms).set(row).where(eq(id, held.id)) : db.insert(forms).values(row))
   return form
 }

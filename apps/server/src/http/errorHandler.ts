@@ -2,12 +2,11 @@ import type { FieldErrors } from '@mcr/domain'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 import { isDatabaseAway } from '../db/outage'
+import { MAX_BODY_BYTES } from './limits'
 import { ApiProblem, problems } from './problems'
 
-export const MAX_BODY_BYTES = 2 * 1024 * 1024
-
 /** What the caller is told of an error. Anything unforeseen is a 500 that says nothing of it. */
-export function problemOf(error: unknown): ApiProblem {
+function problemOf(error: unknown): ApiProblem {
   if (error instanceof ApiProblem) return error
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields: FieldErrors = {}
@@ -25,13 +24,23 @@ export function problemOf(error: unknown): ApiProblem {
   return problems.internal()
 }
 
+/** Logs the error if it is ours and not the caller's. */
+export function reportProblem(error: unknown, request: FastifyRequest): ApiProblem {
+  const problem = problemOf(error)
+  if (problem.status >= 500) request.log.error({ err: error }, problem.body.code)
+  return problem
+}
+
 export function answerWithProblem(
   error: unknown,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, body, retryAfterSeconds } = problemOf(error)
-  if (status >= 500) request.log.error({ err: error }, body.code)
+  const { status, body, retryAfterSeconds } = reportProblem(error, request)
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds)
-  reply.code(status).type('application/json').send(JSON.stringify(body))
+  reply
+    .code(status)
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .send(JSON.stringify(body))
 }

@@ -1,10 +1,12 @@
 import { dayOf } from '@mcr/domain'
+import { and, eq } from 'drizzle-orm'
 import { afterAll, beforeAll } from 'vitest'
 import { buildApp } from '../app'
 import { hashPassword } from '../auth/passwords'
 import type { Context } from '../context'
 import { conditions, facilities, links, roles, users } from '../db/schema'
 import { addDemoAccounts } from '../demo/accounts'
+import { seedConditions } from '../imports/conditions'
 import { readSettings, type Environment } from '../settings'
 import { freshDatabase } from './database'
 
@@ -28,9 +30,7 @@ export async function startTestServer({ env, now = Date.now }: ServerOptions = {
   const connection = await freshDatabase()
   const { db } = connection
   const passwordHash = await hashPassword(PASSWORD)
-  await db
-    .insert(conditions)
-    .values({ code: 'measles', name: 'Measles', category: 'category1', requiresSpecimen: true })
+  await seedConditions(db)
   await addDemoAccounts(db, passwordHash)
 
   let advancedBy = 0
@@ -39,7 +39,6 @@ export async function startTestServer({ env, now = Date.now }: ServerOptions = {
     db,
     settings: readSettings({ RATE_LIMIT: '1000000000', ...env }),
     now: () => new Date(now() + advancedBy),
-    handoff: null,
   }
   const app = await buildApp(context, { level: 'info', stream: { write: line => logs.push(line) } })
 
@@ -136,12 +135,19 @@ export async function startTestServer({ env, now = Date.now }: ServerOptions = {
     /** A signed-in user whom no other test shares. */
     asNew: async (role: string, linkedTo: string[]) => as(await addUser(role, linkedTo)),
     newCase,
+    setUser: (username: string, changes: Partial<typeof users.$inferInsert>) =>
+      db.update(users).set(changes).where(eq(users.username, username)),
+    link: (userId: string, code: string) =>
+      db.insert(links).values({ userId, facilityId: facilityId!(code) }),
+    unlink: (userId: string, code: string) =>
+      db
+        .delete(links)
+        .where(and(eq(links.userId, userId), eq(links.facilityId, facilityId!(code)))),
     advance: (milliseconds: number) => void (advancedBy += milliseconds),
     /** Gives the address, on a free loopback port. */
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     close: async () => {
       await app.close()
-      await context.handoff?.stop()
       await connection.close()
     },
   }

@@ -1,5 +1,6 @@
 import { REQUEST_STATUSES, REQUEST_TYPES, USER_STATUSES } from '@mcr/domain'
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { idColumn, instant } from './columns'
 import { facilities, roles } from './reference'
 
@@ -56,7 +57,17 @@ export const requests = pgTable(
     reason: text(),
     decidedAt: instant(),
   },
-  request => [index().on(request.requesterId), index().on(request.status, request.createdAt)],
+  request => [
+    index().on(request.requesterId),
+    index().on(request.status, request.createdAt),
+    uniqueIndex('requests_pending_once')
+      .on(
+        request.requesterId,
+        request.type,
+        sql`coalesce(${request.targetFacilityId}, ${request.targetRoleId})`,
+      )
+      .where(sql`${request.status} = 'pending'`),
+  ],
 )
 
 /** Recent wrong passwords for one username, known or not, from one address or phone. */

@@ -1,6 +1,6 @@
 import { CATEGORIES, FACILITY_TYPES, SCOPES } from '@mcr/domain'
-import { boolean, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
-import { bytes, idColumn, instant } from './columns'
+import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { bytes, idColumn } from './columns'
 
 /** One row, written by the migration. */
 export const installation = pgTable('installation', {
@@ -41,16 +41,11 @@ export const conditions = pgTable('conditions', {
   synonyms: text().array().notNull().default([]),
 })
 
-export const forms = pgTable(
-  'forms',
-  {
-    id: idColumn(),
-    title: text().notNull(),
-    category: text().notNull(),
-    fileKey: text().notNull(),
-    version: text().notNull(),
-    file: bytes().notNull(),
-    updatedAt: instant().notNull().defaultNow(),
-  },
-  form => [unique().on(form.category, form.title)],
-)
+export const forms = pgTable('forms', {
+  id: idColumn(),
+  title: text().notNull().unique(),
+  category: text().notNull(),
+  fileKey: text().notNull(),
+  version: text().notNull(),
+  file: bytes().notNull(),
+})

@@ -1,0 +1,157 @@
+import {
+  dayOf,
+  HELD_STATUSES,
+  identityKeys,
+  type CaseContent,
+  type caseEnvelopeSchema,
+  type CaseReceipt,
+} from '@mcr/domain'
+import { sql, type SQL } from 'drizzle-orm'
+import type { z } from 'zod'
+import { linkedTo } from '../access/rules'
+import type { Stamp } from '../audit/trail'
+import type { Context } from '../context'
+import { enqueueHandoffs } from '../handoff/queue'
+import { indexEntriesOf } from '../patients/terms'
+
+/**
+ * Storing a version is one prepared statement: one round trip, and atomic with no transaction to
+ * hold open. Its parts read the row `sent`, and write only if the part `stored` gives a row.
+ */
+
+export interface Submission extends z.output<typeof caseEnvelopeSchema> {
+  content: CaseContent
+  stamp: Stamp
+}
+
+/** Gives nothing when the case is not as expected or the facility is not linked. */
+type Write = (submission: Submission) => Promise<CaseReceipt | undefined>
+
+const SENT = sql`select * from jsonb_to_record(${sql.placeholder('sent')}::text::jsonb) as sent(
+  id uuid, version int, content jsonb, facility_id uuid, condition_id uuid, patient_id uuid,
+  diagnosis_date date, identity_keys text[], terms text[], surnames text[], events jsonb,
+  created_at timestamptz, at timestamptz, day date, user_id uuid, address text)`
+
+function sentRow({ id, version, createdAt, events, content, stamp }: Submission): string {
+  const { at, userId, address } = stamp
+  // A phone cannot vouch for the server's own moves.
+  const phoneEvents = events.filter(
+    ({ toStatus }) => !HELD_STATUSES.some(held => held === toStatus),
+  )
+  return JSON.stringify({
+    id,
+    version,
+    content,
+    facility_id: content.facilityId,
+    condition_id: content.conditionId,
+    patient_id: content.patient.id,
+    diagnosis_date: content.diagnosisDate,
+    identity_keys: identityKeys(content),
+    ...indexEntriesOf(content.patient),
+    events: [
+      ...phoneEvents.map(event => ({ ...event, at: new Date(event.at) })),
+      { id: crypto.randomUUID(), fromStatus: 'submitting', toStatus: 'submitted', at, note: '' },
+    ],
+    created_at: new Date(createdAt ?? at),
+    at,
+    day: dayOf(at),
+    user_id: userId,
+    address,
+  })
+}
+
+const isLinked = (facilityId: SQL): SQL => linkedTo(sql`sent.user_id`, facilityId)
+const STORED = sql`returning cases.id as case_id, cases.version, cases.reference, cases.status`
+
+const FIRST_VERSION = sql`
+  insert into cases (id, serial, reference, status, version, content_version, facility_id,
+    condition_id, patient_id, diagnosis_date, identity_keys, created_by, created_at, submitted_at)
+  select id, serial, to_char(day, 'YYMMDD-') || to_char(serial, 'FM999999000000'), 'submitted', 1, 1,
+    facility_id, condition_id, patient_id, diagnosis_date, identity_keys, user_id, created_at, at
+  from (
+    select *, nextval('case_serials') as serial from sent
+    where ${isLinked(sql`sent.facility_id`)} and not exists (select from cases where id = sent.id)
+  ) as numbered
+  on conflict (id) do nothing ${STORED}`
+
+const NEXT_VERSION = sql`
+  update cases set status = 'submitted', version = sent.version + 1,
+    content_version = sent.version + 1, facility_id = sent.facility_id,
+    condition_id = sent.condition_id, patient_id = sent.patient_id,
+    diagnosis_date = sent.diagnosis_date, identity_keys = sent.identity_keys, changed_in = default
+  from sent
+  where cases.id = sent.id and cases.version = sent.version and cases.created_by = sent.user_id
+    and ${isLinked(sql`sent.facility_id`)} and ${isLinked(sql`cases.facility_id`)}
+  ${STORED}`
+
+const KEEP_CONTENT = sql`
+  insert into case_versions (case_id, version, content, received_at)
+  select case_id, stored.version, content, at from stored, sent`
+
+const KEEP_EVENTS = sql`
+  insert into case_events (case_id, id, from_status, to_status, at, by_user_id, note, version)
+  select case_id, event.id, "fromStatus", "toStatus", event.at, user_id, note,
+    case when "toStatus" = 'submitted' then stored.version end
+  from stored, sent, jsonb_to_recordset(events)
+    as event(id uuid, "fromStatus" text, "toStatus" text, at timestamptz, note text)
+  on conflict do nothing`
+
+// Resending an old case with its patient unchanged must not undo what a later case said of them.
+const KEEP_PATIENT = sql`
+  insert into patients (facility_id, id, details, terms, updated_at)
+  select facility_id, patient_id, content -> 'patient', array_to_tsvector(terms), at
+  from stored, sent
+  where not exists (
+    select from case_versions as earlier
+    where earlier.case_id = sent.id
+      and earlier.version = (select content_version from cases where id = sent.id)
+      and earlier.content -> 'patient' = sent.content -> 'patient'
+      and earlier.content -> 'facilityId' = sent.content -> 'facilityId')
+  on conflict (facility_id, id) do update set details = excluded.details, terms = excluded.terms,
+    updated_at = excluded.updated_at, changed_in = default`
+
+const KEEP_SURNAMES = sql`
+  insert into surnames select unnest(sent.surnames) from stored, sent on conflict do nothing`
+
+// A correction may take a patient's only case to another patient or facility.
+const DROP_FORMER_PATIENT = sql`
+  delete from patients using stored, sent, cases as former
+  where former.id = sent.id
+    and (patients.facility_id, patients.id) = (former.facility_id, former.patient_id)
+    and (patients.facility_id, patients.id) <> (sent.facility_id, sent.patient_id)
+    and not exists (select from cases as other where other.id <> former.id
+      and other.facility_id = former.facility_id and other.patient_id = former.patient_id)`
+
+const AUDIT = sql`
+  insert into audit_entries (at, action, user_id, address, case_ids, patient_ids, detail)
+  select at, 'case.submit', user_id, address, array[case_id], array[patient_id],
+    jsonb_build_object('version', stored.version)
+  from stored, sent`
+
+export function caseStore({ db, settings }: Context): { create: Write; update: Write } {
+  const always = [KEEP_CONTENT, KEEP_EVENTS, KEEP_PATIENT, KEEP_SURNAMES, AUDIT]
+  if (settings.SURVEILLANCE_URL) always.push(enqueueHandoffs(sql`stored`))
+
+  function prepare(name: string, stored: SQL, effects: SQL[]): Write {
+    const parts = {
+      sent: SENT,
+      stored,
+      ...Object.fromEntries(effects.map((effect, n) => [`effect_${n}`, effect])),
+    }
+    const statement = db
+      .with(...Object.entries(parts).map(([alias, part]) => db.$with(alias, {}).as(part)))
+      .select({
+        reference: sql<string>`reference`,
+        version: sql<number>`version`,
+        status: sql<'submitted'>`status`,
+      })
+      .from(sql`stored`)
+      .prepare(name)
+    return async submission => (await statement.execute({ sent: sentRow(submission) }))[0]
+  }
+
+  return {
+    create: prepare('create_case', FIRST_VERSION, always),
+    update: prepare('update_case', NEXT_VERSION, [...always, DROP_FORMER_PATIENT]),
+  }
+}

@@ -1,0 +1,69 @@
+import { buildApp } from './app'
+import type { Context } from './context'
+import type { Connection } from './db/connection'
+import { readInstallation } from './db/installation'
+import { openDatabase } from './db/openDatabase'
+import { seedConditions } from './imports/conditions'
+import { OperatorError } from './OperatorError'
+import type { Settings } from './settings'
+
+export type Mode = 'demo' | 'serve'
+
+const DRAIN_TIMEOUT_MS = 25_000
+
+/** Gives what to print beneath the address. */
+async function prepare(mode: Mode, context: Context): Promise<string> {
+  await seedConditions(context.db)
+  if (mode === 'demo') {
+    const { prepareDemo } = await import('./demo/prepareDemo')
+    return `\nThis is a demo: nothing is really reported.\n\n${await prepareDemo(context)}\n`
+  }
+  if ((await readInstallation(context.db)).demoPasswordHash)
+    throw new OperatorError(
+      'DATABASE_URL is a demo database, whose accounts share a printed password. ' +
+        'Real cases need a database of their own.',
+    )
+  return ''
+}
+
+/** Gives the function that stops taking requests and waits for those under way. */
+async function listen(
+  mode: Mode,
+  settings: Settings,
+  connection: Connection,
+): Promise<() => Promise<void>> {
+  const context: Context = { db: connection.db, settings, now: () => new Date() }
+  const welcome = await prepare(mode, context)
+  const app = await buildApp(context, {
+    level: settings.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
+  })
+  const { HOST: host, PORT: port } = settings
+  const address = await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message
+    throw new OperatorError(`Cannot listen on ${host} port ${port}: ${cause}. Set PORT or HOST.`)
+  })
+  process.stdout.write(`Medical Case Reporting is at ${address}/app/\n${welcome}`)
+  return async () => {
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS)
+    await app.close()
+    clearTimeout(deadline)
+  }
+}
+
+/** Serves until SIGINT or SIGTERM, then drains. */
+export async function startServer(mode: Mode, settings: Settings): Promise<void> {
+  if (mode === 'serve' && !settings.DATABASE_URL)
+    throw new OperatorError(
+      'Set DATABASE_URL to a PostgreSQL database. To try the app without one, run `mcr demo`.',
+    )
+  // npm passes a terminal's Ctrl-C on, so the signal may come twice.
+  const stopAsked = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+  const connection = await openDatabase(settings)
+  try {
+    const drain = await listen(mode, settings, connection)
+    await stopAsked
+    await drain()
+  } finally {
+    await connection.close()
+  }
+}

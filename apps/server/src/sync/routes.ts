@@ -1,0 +1,72 @@
+import { FROM_THE_START, healthSchema, syncStateSchema } from '@mcr/domain'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+import { caseInView } from '../access/rules'
+import { readInstallation } from '../db/installation'
+import { cases, links, patients } from '../db/schema'
+import { digest } from '../digest'
+import type { Routes } from '../http/api'
+import { isRecentAtHome } from '../patients/recent'
+import { referenceTagOf } from '../reference/routes'
+import { changedBetween, changedSinceField, syncPointNow } from './syncPoint'
+
+const anyRow = (table: typeof cases | typeof patients, where: SQL | undefined): SQL =>
+  sql`exists (select from ${table} where ${where})`
+
+export const syncRoutes: Routes = (app, { db, now, settings }) => {
+  app.get(
+    '/health',
+    {
+      config: { access: 'anyone' },
+      // Phones and load balancers ask all day.
+      logLevel: 'silent',
+      schema: {
+        summary: 'Whether the server and its database answer',
+        response: { 200: healthSchema },
+      },
+    },
+    async () => {
+      const { demoPasswordHash } = await readInstallation(db)
+      return { status: 'ok' as const, time: now().toISOString(), demo: demoPasswordHash !== null }
+    },
+  )
+
+  app.get(
+    '/sync',
+    {
+      config: { access: 'signedIn' },
+      schema: {
+        summary: "Which of a phone's downloads are out of date",
+        querystring: z.object({
+          cases: changedSinceField.default(FROM_THE_START),
+          patients: changedSinceField.default(FROM_THE_START),
+        }),
+        response: { 200: syncStateSchema },
+      },
+    },
+    async ({ actor, query }) => {
+      const point = await syncPointNow(db)
+      const newCases = changedBetween(cases.changedIn, query.cases, point)
+      const newPatients = changedBetween(patients.changedIn, query.patients, point)
+      const { rows } = await db.execute<{
+        cases: boolean
+        patients: boolean
+        links: string
+      }>(sql`select
+        ${anyRow(cases, and(newCases, eq(cases.createdBy, actor.id), caseInView(actor)))} as cases,
+        ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients,
+        (select bit_xor(uuid_hash_extended(${links.facilityId}, 0))::text from ${links}
+          where ${eq(links.userId, actor.id)}) as links`)
+      const [found] = rows
+      const { account, role, catalogue } = actor
+      return {
+        time: now().toISOString(),
+        userTag: digest([account, role, catalogue.tag, found?.links]),
+        referenceTag: referenceTagOf(catalogue, settings),
+        // With no usable point, the phone needs a download to get one.
+        casesChanged: !newCases || Boolean(found?.cases),
+        patientsChanged: !newPatients || Boolean(found?.patients),
+      }
+    },
+  )
+}
