@@ -1,6 +1,7 @@
 import compress from '@fastify/compress'
 import Fastify from 'fastify'
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
+import { existsSync } from 'node:fs'
 import { guardRoutes } from './access/guard'
 import { WEB_DIR } from './assets'
 import { authRoutes } from './auth/routes'
@@ -46,7 +47,7 @@ const RESOURCES: Routes[] = [
 /** Long enough for a full batch on a slow link. */
 const UPLOAD_TIMEOUT_MS = 5 * 60_000
 
-export async function buildApp(context: Context, log: LogOptions): Promise<Api> {
+export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_DIR): Promise<Api> {
   const { db, settings } = context
   const { signingSecret } = await readInstallation(db)
   const app: Api = Fastify({
@@ -75,6 +76,7 @@ export async function buildApp(context: Context, log: LogOptions): Promise<Api> 
 
   await describeRoutes(app)
   for (const addRoutes of RESOURCES) addRoutes(app, context)
-  await app.register(webRoutes, { root: WEB_DIR })
+  // Only a build has the web app.
+  if (existsSync(webRoot)) await app.register(webRoutes, { root: webRoot })
   return app
 }

@@ -64,7 +64,7 @@ export async function listChanges(
   since: string,
 ): Promise<CaseChanges> {
   const { cursor, limit } = query
-  const until = cursor?.feed?.until ?? (await syncPointNow(context.db))
+  const until = cursor?.feed?.until ?? (await syncPointNow(context.db, actor))
   const rows = await readCaseRecords(context, {
     where: and(
       matching(actor, query),

@@ -55,7 +55,7 @@ export const problems = {
   conflict: (message: string) => problem(409, 'conflict', message),
   tooLarge: (message: string) => problem(413, 'too_large', message),
   unsupportedType: () =>
-    problem(415, 'unsupported_type', 'Send application/json, plain or gzipped.'),
+    problem(415, 'unsupported_type', 'Send application/json, or gzipped JSON as application/gzip.'),
   invalid: (fields: FieldErrors) =>
     new ApiProblem(422, {
       code: 'invalid',

@@ -22,7 +22,7 @@ export async function recentPatients(
   actor: Actor,
   since: string,
 ): Promise<PatientChanges> {
-  const syncPoint = await syncPointNow(db)
+  const syncPoint = await syncPointNow(db, actor)
   const rows = await db
     .select(KNOWN_PATIENT_COLUMNS)
     .from(patients)

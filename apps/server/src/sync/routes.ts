@@ -3,12 +3,12 @@ import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import { caseInView } from '../access/rules'
 import { readInstallation } from '../db/installation'
-import { cases, links, patients } from '../db/schema'
+import { cases, patients } from '../db/schema'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
 import { isRecentAtHome } from '../patients/recent'
 import { referenceTagOf } from '../reference/routes'
-import { changedBetween, changedSinceField, syncPointNow } from './syncPoint'
+import { changedBetween, changedSinceField, eraOf, syncPointNow } from './syncPoint'
 
 const anyRow = (table: typeof cases | typeof patients, where: SQL | undefined): SQL =>
   sql`exists (select from ${table} where ${where})`
@@ -45,7 +45,7 @@ export const syncRoutes: Routes = (app, { db, now, settings }) => {
       },
     },
     async ({ actor, query }) => {
-      const point = await syncPointNow(db)
+      const point = await syncPointNow(db, actor)
       const newCases = changedBetween(cases.changedIn, query.cases, point)
       const newPatients = changedBetween(patients.changedIn, query.patients, point)
       const { rows } = await db.execute<{
@@ -54,14 +54,12 @@ export const syncRoutes: Routes = (app, { db, now, settings }) => {
         links: string
       }>(sql`select
         ${anyRow(cases, and(newCases, eq(cases.createdBy, actor.id), caseInView(actor)))} as cases,
-        ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients,
-        (select bit_xor(uuid_hash_extended(${links.facilityId}, 0))::text from ${links}
-          where ${eq(links.userId, actor.id)}) as links`)
+        ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients`)
       const [found] = rows
       const { account, role, catalogue } = actor
       return {
         time: now().toISOString(),
-        userTag: digest([account, role, catalogue.tag, found?.links]),
+        userTag: digest([account, role, catalogue.tag, eraOf(point)]),
         referenceTag: referenceTagOf(catalogue, settings),
         // With no usable point, the phone needs a download to get one.
         casesChanged: !newCases || Boolean(found?.cases),

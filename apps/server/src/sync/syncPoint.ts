@@ -1,14 +1,16 @@
 import { FROM_THE_START } from '@mcr/domain'
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { z } from 'zod'
+import type { Actor } from '../access/actor'
 import type { Db } from '../db/connection'
+import { links } from '../db/schema'
 
 /**
  * A sync point says which transactions had finished at a moment: all below `next` but those still
  * `running`. A time or a counter would not do, because transactions commit out of order.
  *
- * Transaction ids restart in a restored database, so a point holds only for the run of PostgreSQL
- * that gave it, its `era`. It is written `era-next-running-running…`.
+ * A point holds only within its `era`, which ends when the user's view changes, and when PostgreSQL
+ * restarts, since a restored database counts transactions afresh. Written `era-next-running-…`.
  */
 interface Moment {
   era: string
@@ -31,17 +33,19 @@ function momentOf(point: string): Moment {
   return { era, next, running }
 }
 
+export const eraOf = (point: string): string => momentOf(point).era
+
 /** Take it before reading the changes that it is to follow. */
-export async function syncPointNow(db: Db): Promise<string> {
-  const { rows } = await db.execute<{ era: string; snapshot: string }>(
-    sql`select (extract(epoch from pg_postmaster_start_time()) * 1000)::bigint::text as era,
-      pg_current_snapshot()::text as snapshot`,
-  )
+export async function syncPointNow(db: Db, { id, role, home }: Actor): Promise<string> {
+  const { rows } = await db.execute<{ era: string; snapshot: string }>(sql`
+    select pg_current_snapshot()::text as snapshot,
+      abs(hashtextextended(concat(pg_postmaster_start_time(), ${role.scope + home.id}::text,
+        count(*), max(${links.createdAt})), 0) / 10)::text as era
+    from ${links} where ${links.userId} = ${id}`)
   const [oldest, next, ...running] = rows[0]?.snapshot.split(/[:,]/).filter(Boolean) ?? []
   // Stepping back to the oldest running transaction costs a few repeats and keeps the point short.
-  return [rows[0]?.era, ...(running.length > MOST_RUNNING ? [oldest] : [next, ...running])].join(
-    '-',
-  )
+  const transactions = running.length > MOST_RUNNING ? [oldest] : [next, ...running]
+  return [rows[0]?.era, ...transactions].join('-')
 }
 
 /** Rows written after `since`, up to `until`. Undefined, meaning all, when `since` cannot say. */

@@ -14,6 +14,7 @@ export const PASSWORD = 'correct horse battery'
 
 export interface ServerOptions {
   env?: Environment
+  webRoot?: string
   /** Milliseconds, as `Date.now` gives them. `server.advance` adds to it. */
   now?: () => number
 }
@@ -26,7 +27,7 @@ export interface Answer {
 }
 
 /** A server with a database of its own, holding the demo's accounts and facilities and no cases. */
-export async function startTestServer({ env, now = Date.now }: ServerOptions = {}) {
+export async function startTestServer({ env, now = Date.now, webRoot }: ServerOptions = {}) {
   const connection = await freshDatabase()
   const { db } = connection
   const passwordHash = await hashPassword(PASSWORD)
@@ -40,7 +41,11 @@ export async function startTestServer({ env, now = Date.now }: ServerOptions = {
     settings: readSettings({ RATE_LIMIT: '1000000000', ...env }),
     now: () => new Date(now() + advancedBy),
   }
-  const app = await buildApp(context, { level: 'info', stream: { write: line => logs.push(line) } })
+  const app = await buildApp(
+    context,
+    { level: 'info', stream: { write: line => logs.push(line) } },
+    webRoot,
+  )
 
   const finder = async (table: typeof facilities | typeof roles | typeof conditions) => {
     const rows = await db.select({ id: table.id, code: table.code, name: table.name }).from(table)

@@ -1,9 +1,7 @@
 import helmet from '@fastify/helmet'
 import staticFiles from '@fastify/static'
-import { existsSync } from 'node:fs'
-import { extname, join } from 'node:path'
+import { extname } from 'node:path'
 import type { Api } from '../http/api'
-import { problems } from '../http/problems'
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/
 
@@ -38,10 +36,8 @@ export async function webRoutes(app: Api, { root }: { root: string }): Promise<v
     preCompressed: true,
     cacheControl: false,
   })
-  const built = existsSync(join(root, 'index.html'))
 
   app.get<{ Params: { '*': string } }>('/app/*', open, ({ params }, reply) => {
-    if (!built) throw problems.notFound('web app in this build')
     // A path with no extension is one of the app's own screens.
     const file = extname(params['*']) ? params['*'] : 'index.html'
     const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'
