@@ -1,2 +1,7 @@
+export { createDevice } from './device/createDevice'
+export { ApiError, ConnectionError, ShownError, StorageError } from './errors'
 export type * from './ports'
+export { MAX_TRIES } from './queue/outcomes'
+export { createHttpTransport } from './transport/httpTransport'
+export type * from './transport/transport'
 export type * from './types'

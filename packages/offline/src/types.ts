@@ -13,7 +13,9 @@ import type {
   User,
 } from '@mcr/domain'
 import type { StoreApi } from 'zustand/vanilla'
-import type { Cipher } from './ports'
+import type { Cipher, Clock, Cryptography, KeyValueStorage, SecretStore } from './ports'
+import type { Migration } from './store/format'
+import type { Transport } from './transport/transport'
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>
 
@@ -53,7 +55,7 @@ export interface WorkspaceState {
   open: LocalCase[]
   /** Own submitted cases, newest first. Null until `loadNotified`, so that unlocking stays quick. */
   notified: LocalCase[] | null
-  /** False when the server holds older own cases than the phone keeps. */
+  /** False when the server may hold own cases that the phone does not keep. */
   notifiedIsWhole: boolean
   recentConditionIds: string[]
   /** Set while the queue runs. */
@@ -86,7 +88,10 @@ export interface Workspace {
   deleteDraft(id: string): Promise<void>
   /** Rejects with the domain's message when the date does not fit the case. */
   reportDeath(id: string, dateOfDeath: Day): Promise<void>
-  /** `merged` is the server's copy with the re-applied fields; null discards the local edits. */
+  /**
+   * `merged` is the server's copy with the re-applied fields; null discards the local edits. A
+   * submitted case is queued as its next version, and an editable one is left for Submit.
+   */
   resolveConflict(id: string, merged: CaseForm | null): Promise<void>
   retry(id: string): Promise<void>
   submitAll(): Promise<void>
@@ -136,6 +141,19 @@ export interface DeviceState {
 export interface Announcement {
   kind: 'failed' | 'returned' | 'signInToSend'
   count: number
+}
+
+export interface DeviceOptions {
+  storage: KeyValueStorage
+  secrets: SecretStore
+  cryptography: Cryptography
+  clock: Clock
+  transport: Transport
+  announce(announcement: Announcement): void
+  /** Removes whatever the app keeps for this user outside the store. */
+  onWipe(userId: string): Promise<void>
+  /** The steps from the store's first format to its present one. A test may bring its own. */
+  migrations?: readonly Migration[]
 }
 
 /** The phone as a whole. Methods that the user calls reject with a message fit to show. */

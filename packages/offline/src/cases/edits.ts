@@ -1,0 +1,62 @@
+import { isEditable, isInOutbox, sameContent, type CaseContent, type CaseForm } from '@mcr/domain'
+import { ShownError } from '../errors'
+import { instantOf } from '../time'
+import type { EditorStep } from '../types'
+import { saySame, typedAlike } from './forms'
+import {
+  blankCase,
+  holdEdit,
+  move,
+  NOT_WAITING,
+  withEvent,
+  type Moment,
+  type StoredCase,
+} from './storedCase'
+
+/** What the user does to a case. Each gives the same object back when there is nothing to store. */
+
+export interface Edit {
+  form: CaseForm
+  step: EditorStep
+  baseVersion: number
+}
+
+export const WAITING_TO_SEND = 'This case is waiting to be sent, so it cannot be changed now.'
+
+export const newDraft = (id: string, order: number, edit: Edit, moment: Moment): StoredCase =>
+  withEvent(
+    { ...blankCase(id, edit.form, instantOf(moment.now)), order, step: edit.step, edited: true },
+    null,
+    moment,
+  )
+
+export function applyEdit(stored: StoredCase, edit: Edit, now: number): StoredCase {
+  const { form, step, baseVersion } = edit
+  if (isEditable(stored.status) && baseVersion === stored.version) {
+    const changed = !typedAlike(form, stored.form)
+    if (!changed && step === stored.step) return stored
+    return { ...stored, form, step, edited: stored.edited || changed }
+  }
+  // An autosave that trails Submit has nothing new in it.
+  if (saySame(form, stored.form, now)) return stored
+  if (isInOutbox(stored.status) && baseVersion === stored.version)
+    throw new ShownError(WAITING_TO_SEND)
+  return holdEdit(stored, { baseVersion, form })
+}
+
+/** The send is recorded here, before it is made, so that sending itself needs no free space. */
+export function enqueue(
+  stored: StoredCase,
+  content: CaseContent,
+  status: 'queued' | 'submitting',
+  moment: Moment,
+): StoredCase {
+  const others = stored.sends.filter(send => !sameContent(send.content, content))
+  return {
+    ...move(stored, status, moment),
+    ...NOT_WAITING,
+    step: 'review',
+    edited: false,
+    sends: [...others, { version: stored.version, content }],
+  }
+}

@@ -1,0 +1,174 @@
+import { shallow } from 'zustand/vanilla/shallow'
+import { createStore } from 'zustand/vanilla'
+import { ShownError, StorageError } from '../errors'
+import { MINUTE } from '../time'
+import { createTurns, ignore, succeeds } from '../turns'
+import type { Device, DeviceOptions, DeviceState } from '../types'
+import type { OpenWorkspace } from '../workspace/openWorkspace'
+import { closeAccount, openAccount } from './accounts'
+import { createConnection } from './connection'
+import { newAccount, NOT_STARTED, type DeviceContext, type Standing } from './context'
+import { deviceStateOf, sessionFactsOf } from './deviceState'
+import { createGates } from './gates'
+import { openKeychain } from './keychain'
+import { createSlots } from './slots'
+import { createTimekeeper } from './timekeeper'
+
+const LOCK_AFTER_AWAY = 5 * MINUTE
+const REFRESH_EVERY = MINUTE
+const KEY_LOST =
+  'Some cases on this phone cannot be read, because their key is gone. Sign in to carry on, and enter again any case that was not sent.'
+const STORAGE_UNREADABLE = 'The storage on this phone cannot be read. Restart the app.'
+
+export function createDevice(options: DeviceOptions): Device {
+  const { clock, transport } = options
+  const turns = createTurns()
+  const keychain = openKeychain(options.secrets)
+  const slots = createSlots(options, keychain)
+  const time = createTimekeeper(clock, keychain, () => update())
+  const connection = createConnection({
+    clock,
+    health: () => transport.health(),
+    onHealth({ time: serverTime, demo }) {
+      time.learn(Date.parse(serverTime))
+      update({ demo })
+    },
+    onChange(online) {
+      update()
+      if (online) void catchUpAll(open => open.cancelWaits())
+    },
+  })
+  let standing = NOT_STARTED
+  let starting: Promise<void> | null = null
+  let leftAt: { time: number; suspect: boolean } | null = null
+  let cancelTick: () => void = ignore
+
+  const currentState = (): DeviceState =>
+    deviceStateOf(standing, {
+      now: time.now(),
+      online: connection.isOnline(),
+      clockSuspect: time.isSuspect(),
+    })
+  const state = createStore(currentState)
+
+  function update(changes: Partial<Standing> = {}): void {
+    standing = { ...standing, ...changes }
+    for (const account of standing.accounts)
+      account.open?.showSession(sessionFactsOf(account, time.now()))
+    const [last, next] = [state.getState(), currentState()]
+    if (JSON.stringify(next.accounts) === JSON.stringify(last.accounts))
+      next.accounts = last.accounts
+    if (!shallow(last, next)) state.setState(next)
+  }
+
+  const inTurn: DeviceContext['inTurn'] = work => turns.take('accounts', work)
+  const device = { options, keychain, slots, time, connection, update, inTurn }
+  const context: DeviceContext = { ...device, standing: () => standing }
+
+  async function findAccounts(): Promise<void> {
+    if (!starting) throw new ShownError('The app is not open here. Reload it and try again.')
+    const found = await slots.find()
+    const unknown = found.slots.filter(({ userId }) =>
+      standing.accounts.every(({ slot }) => slot.userId !== userId),
+    )
+    const accounts = await Promise.all(
+      unknown.map(async slot => newAccount(slot, await keychain.session(slot.id).read())),
+    )
+    const notice = (await keychain.notice.read()) ?? (found.keyLost ? KEY_LOST : null)
+    update({ accounts: [...standing.accounts, ...accounts], notice })
+  }
+
+  /** Every signed-in account sends and refreshes under its own token, locked or not. */
+  async function catchUpAll(first?: (open: OpenWorkspace) => Promise<void>): Promise<void> {
+    const catchingUp = standing.accounts.map(async account => {
+      const open =
+        account.open ??
+        (await inTurn(async () => account.session && openAccount(context, account)).catch(ignore))
+      if (!open) return
+      await first?.(open)
+      await Promise.all([open.send(), open.refresh()])
+    })
+    await Promise.all(catchingUp)
+  }
+
+  function tick(): void {
+    cancelTick = clock.after(REFRESH_EVERY, tick)
+    void time.save()
+    update()
+    for (const { open } of standing.accounts) void open?.send()
+    if (!leftAt) void standing.atWork?.open?.refresh()
+  }
+
+  function start(): Promise<void> {
+    starting ??= inTurn(async () => {
+      await findAccounts().catch((error: unknown) =>
+        update({ notice: error instanceof ShownError ? error.message : STORAGE_UNREADABLE }),
+      )
+      await time.load()
+      await time.save()
+      update({ ready: true })
+      connection.start()
+      cancelTick = clock.after(REFRESH_EVERY, tick)
+    })
+    return starting
+  }
+
+  async function checkAndCatchUp(): Promise<void> {
+    if (await connection.check()) await catchUpAll()
+  }
+
+  return {
+    ...createGates(context, findAccounts),
+    state,
+    now: time.now,
+    start,
+    askToSignIn: () => update({ askedToSignIn: true }),
+    dismissSignIn: () => update({ askedToSignIn: false }),
+    switchUser: () =>
+      inTurn(async () => update({ atWork: null, locked: true, askedToSignIn: false })),
+
+    signOut: () =>
+      inTurn(async () => {
+        const account = standing.atWork
+        if (!account) return
+        if (!(await succeeds(keychain.session(account.slot.id).remove()))) throw new StorageError()
+        update({ askedToSignIn: true })
+        await closeAccount(context, account)
+      }),
+
+    networkChanged: connection.networkChanged,
+
+    movedToBackground() {
+      leftAt ??= { time: time.now(), suspect: time.isSuspect() }
+      connection.setForeground(false)
+      void time.save()
+    },
+
+    movedToForeground() {
+      // A clock that was set back meanwhile hides how long the user was away.
+      const awayLong =
+        leftAt && (time.now() - leftAt.time >= LOCK_AFTER_AWAY || time.isSuspect() > leftAt.suspect)
+      leftAt = null
+      connection.setForeground(true)
+      update(awayLong && !standing.locked ? { locked: true, askedToSignIn: false } : {})
+      void time.save()
+      void checkAndCatchUp()
+    },
+
+    async sendInBackground() {
+      await start()
+      await checkAndCatchUp()
+    },
+
+    stop() {
+      starting = null
+      return inTurn(async () => {
+        cancelTick()
+        connection.stop()
+        for (const account of standing.accounts) await closeAccount(context, account)
+        await time.save()
+        update(NOT_STARTED)
+      })
+    },
+  }
+}

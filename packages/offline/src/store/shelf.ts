@@ -1,0 +1,113 @@
+import { latestFirst } from '../time'
+import { oneRunAtATime, succeeds } from '../turns'
+import type { Vault } from './vault'
+
+const BUCKETS = 128
+const ITEMS_PER_BUCKET = 64
+
+/**
+ * A bounded cache, spread over buckets by id, so that finding or storing one item costs the same
+ * however many there are. What storage cannot take is still held in memory.
+ */
+export interface Shelf<Item> {
+  find(id: string): Promise<Item | undefined>
+  loadAll(): Promise<void>
+  /** The items read or put so far. */
+  loaded(): Item[]
+  /** False when an item was dropped for room, or could not be stored. */
+  put(items: Item[]): Promise<boolean>
+  /** A note about the shelf as a whole. It goes as soon as the shelf loses anything. */
+  readMark(): Promise<string | undefined>
+  writeMark(mark: string): Promise<void>
+  clear(): Promise<void>
+}
+
+export interface ShelfOptions<Item> {
+  vault: Vault
+  name: string
+  /** A full bucket drops the item for which this instant is earliest. */
+  recency(item: Item): string
+}
+
+interface Bucket<Item> {
+  items: Map<string, Item>
+  ready: Promise<unknown>
+  save(): Promise<boolean>
+}
+
+export function openShelf<Item extends { id: string }>(options: ShelfOptions<Item>): Shelf<Item> {
+  const { vault, name, recency } = options
+  const buckets = new Map<string, Bucket<Item>>()
+
+  const bucketNameOf = (id: string): string => `${name}.${parseInt(id.slice(-2), 16) % BUCKETS}`
+
+  async function save(bucketName: string, items: Map<string, Item>): Promise<boolean> {
+    const newestFirst = [...items.values()].sort((a, b) => latestFirst(recency(a), recency(b)))
+    const dropped = newestFirst.splice(ITEMS_PER_BUCKET)
+    for (const { id } of dropped) items.delete(id)
+    if (dropped.length) await succeeds(vault.remove([name]))
+    if (await succeeds(vault.write(bucketName, newestFirst))) return !dropped.length
+    // A missing bucket is better than one that is out of date.
+    await succeeds(vault.remove([name, bucketName]))
+    return false
+  }
+
+  function bucketAt(bucketName: string): Bucket<Item> {
+    const known = buckets.get(bucketName)
+    if (known) return known
+    const items = new Map<string, Item>()
+    const reading = vault.read<Item[]>(bucketName).then(stored => {
+      for (const item of stored ?? []) items.set(item.id, item)
+    })
+    const bucket = {
+      items,
+      ready: succeeds(reading),
+      save: oneRunAtATime(() => save(bucketName, items)),
+    }
+    buckets.set(bucketName, bucket)
+    return bucket
+  }
+
+  return {
+    async find(id) {
+      const { items, ready } = bucketAt(bucketNameOf(id))
+      await ready
+      return items.get(id)
+    },
+
+    async loadAll() {
+      await Promise.all((await vault.names(`${name}.`)).map(stored => bucketAt(stored).ready))
+    },
+
+    loaded: () => [...buckets.values()].flatMap(({ items }) => [...items.values()]),
+
+    async put(items) {
+      const saving = items.map(async item => {
+        const bucket = bucketAt(bucketNameOf(item.id))
+        await bucket.ready
+        bucket.items.set(item.id, item)
+        return bucket.save()
+      })
+      return (await Promise.all(saving)).every(Boolean)
+    },
+
+    readMark: () => vault.read<string>(name),
+
+    async writeMark(mark) {
+      await succeeds(vault.write(name, mark))
+    },
+
+    async clear() {
+      await vault.remove([name])
+      // Saving the emptied buckets puts them behind any write that is still under way.
+      const emptying = [...buckets.values()].map(async bucket => {
+        await bucket.ready
+        bucket.items.clear()
+        await bucket.save()
+      })
+      await Promise.all(emptying)
+      await vault.remove(await vault.names(name))
+      buckets.clear()
+    },
+  }
+}

@@ -1,0 +1,34 @@
+import type {
+  CaseChanges,
+  CaseReceipt,
+  CaseRecord,
+  CaseSubmission,
+  Credentials,
+  Health,
+  PatientChanges,
+  Reference,
+  SignInAnswer,
+  SyncState,
+  User,
+} from '@mcr/domain'
+import type { ApiError } from '../errors'
+
+export interface SyncPoints {
+  cases: string
+  patients: string
+}
+
+/** The server as the phone needs it. A call rejects with an `ApiError` or a `ConnectionError`. */
+export interface Transport {
+  health(): Promise<Health>
+  signIn(credentials: Credentials): Promise<SignInAnswer>
+  syncState(token: string, points: SyncPoints): Promise<SyncState>
+  me(token: string): Promise<User>
+  fetchReference(token: string): Promise<Reference>
+  caseChanges(token: string, since: string, cursor: string | null): Promise<CaseChanges>
+  patientChanges(token: string, since: string, cursor: string | null): Promise<PatientChanges>
+  fetchCase(token: string, id: string): Promise<CaseRecord>
+  sendCase(token: string, submission: CaseSubmission): Promise<CaseReceipt>
+  /** One answer for each case, in order. */
+  sendBatch(token: string, submissions: CaseSubmission[]): Promise<(CaseReceipt | ApiError)[]>
+}

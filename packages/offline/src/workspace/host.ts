@@ -1,0 +1,45 @@
+import type { StoreApi } from 'zustand/vanilla'
+import type { CaseStore } from '../cases/caseStore'
+import type { Moment } from '../cases/storedCase'
+import type { Clock } from '../ports'
+import type { Vault } from '../store/vault'
+import type { Transport } from '../transport/transport'
+import type { Announcement, WorkspaceState } from '../types'
+import type { Notebook } from './notebook'
+
+/** The server, as one account reaches it. */
+export interface ServerLink {
+  connection: {
+    isOnline(): boolean
+    /** Asks `/health` now. */
+    check(): Promise<boolean>
+    reportLost(): void
+  }
+  /** Online, and with a token that is not known to be bad. */
+  canSend(): boolean
+  /** Makes a call with the token, and acts on what a refusal says about the account. */
+  call<Result>(request: (transport: Transport, token: string) => Promise<Result>): Promise<Result>
+}
+
+/** What a workspace needs from the device that holds it. */
+export interface WorkspaceHost {
+  now(): number
+  learnTime(serverTime: string): void
+  clockSuspect(): boolean
+  after: Clock['after']
+  newId(): string
+  /** False while another account is at work, or none is. */
+  isAtWork(): boolean
+  announce(announcement: Announcement): void
+}
+
+/** What the pieces of one workspace share. */
+export interface WorkspaceParts {
+  host: WorkspaceHost
+  server: ServerLink
+  vault: Vault
+  state: StoreApi<WorkspaceState>
+  cases: CaseStore
+  notes: Notebook
+  moment(): Moment
+}

@@ -1,0 +1,174 @@
+import { dayOf, type User } from '@mcr/domain'
+import { createStore } from 'zustand/vanilla'
+import { openCaseStore, type Changed } from '../cases/caseStore'
+import { duplicatesAmong } from '../cases/localDuplicates'
+import { hasLocalWork, type Moment } from '../cases/storedCase'
+import { ShownError } from '../errors'
+import { isWaiting, requeue } from '../queue/outcomes'
+import { createSender } from '../queue/sender'
+import { RECORDS } from '../store/layout'
+import type { Vault } from '../store/vault'
+import { latestFirst } from '../time'
+import { succeeds } from '../turns'
+import type { Workspace, WorkspaceState } from '../types'
+import { createCaseActions } from './caseActions'
+import { readUser } from './directory'
+import type { ServerLink, WorkspaceHost, WorkspaceParts } from './host'
+import { openNotebook } from './notebook'
+import { openPatientCache } from './patientCache'
+import { createRefresher } from './refresher'
+
+export type SessionFacts = Pick<WorkspaceState, 'needsSignIn' | 'unlockEndsAt'>
+
+/** A workspace, with the controls that only its device uses. */
+export interface OpenWorkspace {
+  workspace: Workspace
+  /** Reads what the screens need beyond the queue. */
+  prepare(): Promise<void>
+  takeUser(user: User): Promise<void>
+  showSession(facts: SessionFacts): void
+  send(): Promise<void>
+  refresh(): Promise<void>
+  cancelWaits(): Promise<void>
+  close(): Promise<void>
+}
+
+export interface WorkspaceOptions {
+  vault: Vault
+  host: WorkspaceHost
+  server: ServerLink
+  withToken: Workspace['withToken']
+  /** From a sign-in, for an account whose user is not stored yet. */
+  signedInUser?: User
+}
+
+export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWorkspace> {
+  const { vault, host, server, withToken, signedInUser } = options
+  const storedUser = await readUser(vault)
+  const user = storedUser?.value ?? signedInUser
+  if (!user)
+    throw new ShownError('Your details on this phone cannot be read. Sign in with a connection.')
+
+  const state = createStore<WorkspaceState>(() => ({
+    user,
+    reference: null,
+    open: [],
+    notified: null,
+    notifiedIsWhole: false,
+    recentConditionIds: [],
+    progress: null,
+    refreshing: false,
+    lastSentAt: null,
+    needsSignIn: false,
+    unlockEndsAt: 0,
+    unreadableRecords: 0,
+    accessEpoch: 0,
+  }))
+  const cases = await openCaseStore(vault, publishCases)
+  const notes = await openNotebook(vault, ({ lastSentAt, recentConditionIds }) =>
+    state.setState({ lastSentAt, recentConditionIds }),
+  )
+  const moment = (): Moment => ({ userId: user.id, now: host.now(), newId: host.newId })
+  const parts: WorkspaceParts = { host, server, vault, state, cases, notes, moment }
+  const patients = openPatientCache(parts)
+  const { refresh, takeUser, loadReference } = createRefresher({
+    parts,
+    patients,
+    userTag: storedUser?.tag ?? null,
+    onHistoryChange: async () => void (state.getState().notified && (await loadNotified())),
+  })
+  const sender = createSender(parts, () => void refresh())
+
+  const notified = (): WorkspaceState['notified'] =>
+    cases
+      .loaded()
+      .filter(({ status }) => status === 'submitted')
+      .sort((a, b) => latestFirst(a.submittedAt ?? '', b.submittedAt ?? '') || b.order - a.order)
+
+  async function loadNotified(): Promise<void> {
+    await cases.history.loadAll()
+    const marks = await Promise.all([cases.history.readMark(), vault.read(RECORDS.casesSyncPoint)])
+    state.setState({ notified: notified(), notifiedIsWhole: marks.every(Boolean) })
+  }
+
+  function remindToSignIn(): void {
+    const { needsSignIn } = state.getState()
+    const count = needsSignIn ? cases.open().filter(isWaiting).length : 0
+    if (count === notes.read().remindedOf || (count && !server.connection.isOnline())) return
+    void notes.update({ remindedOf: count })
+    if (count) host.announce({ kind: 'signInToSend', count })
+  }
+
+  function publishCases(changes: Changed[]): void {
+    const open = cases.open()
+    const touchesHistory = changes.some(({ before, after }) =>
+      [before?.status, after?.status].includes('submitted'),
+    )
+    state.setState({
+      open,
+      ...(touchesHistory && state.getState().notified && { notified: notified() }),
+    })
+    for (const kind of ['failed', 'returned'] as const)
+      if (changes.some(({ before, after }) => after?.status === kind && before?.status !== kind))
+        host.announce({ kind, count: open.filter(({ status }) => status === kind).length })
+    const justSent = changes.flatMap(({ before, after }) =>
+      before?.status === 'submitting' && after && !hasLocalWork(after) ? [after] : [],
+    )
+    if (justSent.length) void succeeds(patients.rememberFrom(justSent))
+    remindToSignIn()
+  }
+
+  await cases.advance(
+    cases.open().map(({ id }) => id),
+    stored => stored && requeue(stored, 'The app closed while sending', moment()),
+  )
+  state.setState({ open: cases.open() })
+
+  const workspace: Workspace = {
+    ...createCaseActions(parts, sender),
+    state,
+    withToken,
+    cipher: vault.cipher,
+    findCase: cases.find,
+    loadNotified,
+    loadPatients: patients.load,
+    searchPatients: patients.search,
+    rememberPatients: patients.remember,
+
+    async localDuplicates(id, probe) {
+      await cases.history.loadAll()
+      const others = cases.loaded().filter(stored => stored.id !== id)
+      return duplicatesAmong(others, probe, dayOf(host.now()))
+    },
+
+    async refresh() {
+      if (server.connection.isOnline() || (await server.connection.check())) await refresh()
+    },
+  }
+
+  return {
+    workspace,
+    refresh,
+    send: sender.run,
+    cancelWaits: sender.cancelWaits,
+    takeUser: value => takeUser({ value, tag: null }),
+
+    async prepare() {
+      await loadReference()
+      state.setState({ unreadableRecords: await vault.countUnreadable() })
+    },
+
+    showSession(facts) {
+      const { needsSignIn, unlockEndsAt } = state.getState()
+      if (facts.needsSignIn !== needsSignIn || facts.unlockEndsAt !== unlockEndsAt)
+        state.setState(facts)
+      remindToSignIn()
+    },
+
+    async close() {
+      sender.stop()
+      await cases.finished()
+      await vault.close()
+    },
+  }
+}
