@@ -54,6 +54,11 @@ async function bundleServer(): Promise<void> {
 await buildIfChanged('server', ['apps/server', 'packages/domain'], bundleServer)
 await buildIfChanged(
   'web',
-  ['apps/mobile/{app,src,assets,public}', 'apps/mobile/*.config.*', 'packages', 'scripts/*Web*.ts'],
+  [
+    'apps/mobile/{app,src,assets,public,plugins}',
+    'apps/mobile/{index.ts,*.config.*}',
+    'packages',
+    'scripts/*Web*.ts',
+  ],
   () => exportWeb('dist/web'),
 )

@@ -3,7 +3,7 @@ import { resolve } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { glob } from 'tinyglobby'
-import { run, say } from './run.js'
+import { EXPO_SETTINGS, run, say } from './run.js'
 import { subsetWebFonts } from './subsetWebFonts'
 
 const FONT_SUBSETS = 'apps/mobile/assets/subsets'
@@ -17,7 +17,6 @@ async function writeServiceWorker(folder: string): Promise<void> {
     swDest: `${folder}/sw.js`,
     globDirectory: folder,
     globPatterns: ['index.html', 'favicon.ico', 'manifest.json', '**/*.woff2', ...startScripts],
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: 'index.html',
@@ -54,9 +53,8 @@ export async function exportWeb(folder: string): Promise<void> {
   run(`npx expo export --platform web --output-dir "${resolve(folder)}"`, {
     cwd: 'apps/mobile',
     env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...EXPO_SETTINGS,
+      APP_VARIANT: 'web',
       WEB_FONT_SUBSETS: resolve(FONT_SUBSETS),
     },
   })

@@ -3,6 +3,9 @@ import { fileURLToPath } from 'node:url'
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url))
 
+/** Expo's commands then call no outside service. */
+export const EXPO_SETTINGS = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
+
 /**
  * Progress goes to standard error, because `npm pack` prints the tarball's name on standard output.
  * @param {string} message

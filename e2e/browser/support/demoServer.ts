@@ -8,7 +8,11 @@ export const PASSWORD = 'demo-password-for-tests'
 const MCR = resolve(import.meta.dirname, '../../../bin/mcr.js')
 
 /** The built `mcr demo` on a port of its own. It can be stopped and started again on that port. */
-export async function demoServer(dataDir: string, settings: Record<string, string> = {}) {
+export async function demoServer(
+  dataDir: string,
+  settings: Record<string, string> = {},
+  bin = MCR,
+) {
   const port = await getPort({ host: '127.0.0.1' })
   const env = {
     ...process.env,
@@ -23,7 +27,7 @@ export async function demoServer(dataDir: string, settings: Record<string, strin
   let child: ReturnType<typeof spawn> | undefined
 
   async function start() {
-    const started = (child = spawn(process.execPath, [MCR, 'demo'], { env }))
+    const started = (child = spawn(process.execPath, [bin, 'demo'], { env }))
     let output = ''
     await new Promise((ready, failed) => {
       const read = (chunk: Buffer) => (output += chunk).includes(url) && ready(null)
@@ -42,7 +46,7 @@ export async function demoServer(dataDir: string, settings: Record<string, strin
   /** Runs an admin command. The embedded database allows one process, so the server pauses. */
   async function mcr(...args: string[]) {
     await stop()
-    const { stdout } = await promisify(execFile)(process.execPath, [MCR, ...args], { env })
+    const { stdout } = await promisify(execFile)(process.execPath, [bin, ...args], { env })
     await start()
     return stdout
   }
