@@ -4,22 +4,32 @@ import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
 import { device } from '@/lib/device'
 
-const DAY_CHECK_MS = 15_000
-
 export function useDeviceState<Part>(select: (state: DeviceState) => Part): Part {
   return useStore(device.state, select)
 }
 
-function watchTheDay(check: () => void): () => void {
-  const timer = setInterval(check, DAY_CHECK_MS)
-  const unsubscribe = device.state.subscribe(check)
-  return () => {
-    clearInterval(timer)
-    unsubscribe()
+const watchEvery =
+  (milliseconds: number) =>
+  (check: () => void): (() => void) => {
+    const timer = setInterval(check, milliseconds)
+    const unsubscribe = device.state.subscribe(check)
+    return () => {
+      clearInterval(timer)
+      unsubscribe()
+    }
   }
-}
+
+const watchSlowly = watchEvery(15_000)
+const watchClosely = watchEvery(1000)
 
 /** Today in South Africa. It turns over at midnight, and when the server corrects the clock. */
 export function useToday(): Day {
-  return useSyncExternalStore(watchTheDay, () => dayOf(device.now()))
+  return useSyncExternalStore(watchSlowly, () => dayOf(device.now()))
+}
+
+/** Counts down to an instant, in whole units of `unitMs` rounded up, and stops at 0. */
+export function useTimeLeft(until: number, unitMs: number): number {
+  return useSyncExternalStore(unitMs > 1000 ? watchSlowly : watchClosely, () =>
+    Math.max(0, Math.ceil((until - device.now()) / unitMs)),
+  )
 }

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
 import { Action } from './Action'
 import { ActionRow } from './ActionRow'
 import { AboveKeyboard } from './keyboard'
+import { Overlay } from './Overlay'
 import { Words } from './Words'
 
 interface Props extends PropsWithChildren {
@@ -21,13 +22,7 @@ interface Props extends PropsWithChildren {
 export function Question(props: Props): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay aria-label={title} onRequestClose={onCancel}>
       <AboveKeyboard behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
@@ -49,7 +44,7 @@ export function Question(props: Props): ReactElement {
           </View>
         </ScrollView>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   )
 }
 

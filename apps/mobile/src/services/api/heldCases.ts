@@ -22,3 +22,6 @@ export const returnCase = (
   data: { reason: string; version: number },
 ): Promise<CaseRecord> =>
   callBackend(workspace, caseRecordSchema, { method: 'POST', url: `/cases/${id}/return`, data })
+
+export const fetchCase = (workspace: Workspace, id: string): Promise<CaseRecord> =>
+  callBackend(workspace, caseRecordSchema, { url: `/cases/${encodeURIComponent(id)}` })

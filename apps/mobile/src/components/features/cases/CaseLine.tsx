@@ -2,11 +2,10 @@ import { deadlineInWords, shortDay, type HeldCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { Words } from '@/components/ui/Words'
+import { EDITOR_STEPS, placeOfStep } from '@/constants/editorSteps'
 import { palette } from '@/constants/theme'
 import { useCheckContext } from '@/hooks/useReference'
 import { deadlineOfUnsent, isUrgentAndUnsent } from '@/utils/caseFacts'
-
-const STEP_NUMBERS = { facility: 1, patient: 2, clinical: 3, review: 4 } as const
 
 /** A case in one line: its condition, then its reference or how long there is to send it. */
 export function CaseLine({ item }: { item: LocalCase | HeldCase }): ReactElement {
@@ -14,7 +13,9 @@ export function CaseLine({ item }: { item: LocalCase | HeldCase }): ReactElement
   const local = 'form' in item
   const facts = [
     context.conditionById((local ? item.form : item).conditionId)?.name ?? 'No condition yet',
-    local && item.status === 'draft' && `step ${STEP_NUMBERS[item.step]} of 4`,
+    local &&
+      item.status === 'draft' &&
+      `step ${placeOfStep(item.step) + 1} of ${EDITOR_STEPS.length}`,
     item.reference,
     !local && shortDay(item.diagnosisDate),
   ]

@@ -1,13 +1,14 @@
-import { countOf, isInOutbox } from '@mcr/domain'
+import { countOf } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { Action } from '@/components/ui/Action'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { Notice } from '@/components/ui/Notice'
 import { Question } from '@/components/ui/Question'
+import { Trouble } from '@/components/ui/Trouble'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useDeviceState } from '@/hooks/useDevice'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { useOutbox } from '@/hooks/useOutbox'
 import { device } from '@/lib/device'
+import { handOver } from '@/stores/handOver'
 
 const UNSENT_WARNING =
   'Unsent cases stay on this phone, hidden from other users, and are not sent until you sign in again.'
@@ -17,7 +18,7 @@ const OFFLINE_WARNING =
 /** The two ways to leave. Signing out asks first when it would hold up cases or lock the user out. */
 export function SignOut(): ReactElement {
   const online = useDeviceState(state => state.online)
-  const unsent = useWorkspaceState(state => state.open.filter(c => isInOutbox(c.status)).length)
+  const unsent = useOutbox().length
   const [asking, setAsking] = useState(false)
   const { attempt, error } = useAttempt()
   const warning = [unsent > 0 && UNSENT_WARNING, !online && OFFLINE_WARNING]
@@ -31,14 +32,9 @@ export function SignOut(): ReactElement {
 
   return (
     <>
-      {error && <Notice tone="danger" glyph="alert-circle-outline" message={error} />}
+      <Trouble message={error} />
       <ActionRow>
-        <Action
-          grow
-          look="raised"
-          label="Switch user"
-          onPress={() => attempt(() => device.switchUser())}
-        />
+        <Action grow look="raised" label="Switch user" onPress={() => attempt(handOver)} />
         <Action
           grow
           look="raised"

@@ -1,0 +1,50 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Glyph } from '@/components/ui/Glyph'
+import { fonts, palette, space } from '@/constants/theme'
+
+const TABS = [
+  { name: 'index', title: 'Home', glyph: 'home' },
+  { name: 'cases', title: 'My cases', glyph: 'documents' },
+  { name: 'outbox', title: 'Outbox', glyph: 'paper-plane' },
+  { name: 'profile', title: 'Profile', glyph: 'person' },
+] as const
+const BAR_HEIGHT = 62
+
+export default function TabsLayout(): ReactElement {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      {TABS.map(({ name, title, glyph }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused, color }) => (
+              <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: palette.card, borderTopWidth: 0, elevation: 0, paddingTop: space.xs },
+  label: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+})

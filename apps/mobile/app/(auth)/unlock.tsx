@@ -1,0 +1,1 @@
+export { UnlockPage as default } from '@/components/features/session/UnlockPage'

@@ -1,0 +1,17 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { DeadEnd } from '@/components/features/navigation/DeadEnd'
+import { Action } from '@/components/ui/Action'
+import { useDeviceState } from '@/hooks/useDevice'
+
+export default function NotFoundScreen(): ReactElement {
+  const router = useRouter()
+  const start = useDeviceState(({ workspace, gate }) =>
+    workspace ? '/' : gate === 'unlock' ? '/unlock' : '/sign-in',
+  )
+  return (
+    <DeadEnd glyph="compass-outline" title="There is no such page" advice="Check the address.">
+      <Action label="Go to Home" onPress={() => router.dismissTo(start)} />
+    </DeadEnd>
+  )
+}

@@ -1,0 +1,35 @@
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, type ReactElement } from 'react'
+import { RootSiblingParent } from 'react-native-root-siblings'
+import { RootStack } from '@/components/features/navigation/RootStack'
+import { TabRefusal } from '@/components/features/navigation/TabRefusal'
+import { KeyboardWatch } from '@/components/ui/keyboard'
+import { useRunningDevice } from '@/hooks/useRunningDevice'
+import { keepOffline } from '@/lib/keepOffline'
+import { useTypefaces } from '@/lib/useTypefaces'
+import { useTabClaim } from '@/stores/tabClaim'
+
+export { CrashPage as ErrorBoundary } from '@/components/features/navigation/CrashPage'
+
+void SplashScreen.preventAutoHideAsync()
+keepOffline()
+
+export default function RootLayout(): ReactElement {
+  const typefacesReady = useTypefaces()
+  const claim = useTabClaim()
+  const ready = useRunningDevice(claim === 'here') && typefacesReady
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide()
+  }, [ready])
+
+  return (
+    <KeyboardWatch>
+      <RootSiblingParent>
+        <StatusBar style="dark" />
+        {ready ? <RootStack /> : typefacesReady && <TabRefusal claim={claim} />}
+      </RootSiblingParent>
+    </KeyboardWatch>
+  )
+}

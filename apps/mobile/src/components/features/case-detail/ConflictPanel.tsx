@@ -1,0 +1,75 @@
+import type { CaseForm } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Action } from '@/components/ui/Action'
+import { ActionRow } from '@/components/ui/ActionRow'
+import { flash } from '@/components/ui/flash'
+import { Panel } from '@/components/ui/Panel'
+import { Question } from '@/components/ui/Question'
+import { Trouble } from '@/components/ui/Trouble'
+import { Words } from '@/components/ui/Words'
+import type { FieldName } from '@/constants/caseFields'
+import { space } from '@/constants/theme'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useToday } from '@/hooks/useDevice'
+import { useWorkspace } from '@/hooks/useWorkspace'
+import { differences, reapplied } from '@/utils/conflicts'
+import { ConflictRow } from './ConflictRow'
+
+/** The server's copy beside the edits that lost to it, to re-apply field by field or discard. */
+export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseForm }): ReactElement {
+  const workspace = useWorkspace()
+  const fields = differences(item.form, edits, useToday())
+  // The server's value stands until the user picks their own: it may be a newer correction.
+  const [kept, setKept] = useState<FieldName[]>([])
+  const [discarding, setDiscarding] = useState(false)
+  const { attempt, busy, error } = useAttempt()
+
+  const resolve = (merged: CaseForm | null, outcome: string): Promise<void> =>
+    attempt(async () => {
+      setDiscarding(false)
+      await workspace.resolveConflict(item.id, merged)
+      flash(outcome)
+    })
+  const reapply = (): Promise<void> =>
+    resolve(
+      reapplied(item.form, edits, kept),
+      item.status === 'submitted' ? 'Edits re-applied' : 'Edits re-applied. Open Edit to submit.',
+    )
+
+  return (
+    <Panel title="Changed on the server" style={styles.panel}>
+      <Words kind="detail" muted>
+        This case changed while you were editing it. Tap each edit of yours that should stand.
+      </Words>
+      {fields.map(field => (
+        <ConflictRow
+          key={field.name}
+          field={field}
+          keepsEdit={kept.includes(field.name)}
+          onChoose={keep =>
+            setKept([...kept.filter(name => name !== field.name), ...(keep ? [field.name] : [])])
+          }
+        />
+      ))}
+      <Trouble message={error} />
+      <ActionRow>
+        <Action grow look="quiet" label="Discard mine" onPress={() => setDiscarding(true)} />
+        <Action grow label="Re-apply" disabled={!kept.length} busy={busy} onPress={reapply} />
+      </ActionRow>
+      {discarding && (
+        <Question
+          destructive
+          title="Discard your edits?"
+          message="The case stays as the server has it."
+          confirmLabel="Discard edits"
+          onConfirm={() => resolve(null, 'Edits discarded')}
+          onCancel={() => setDiscarding(false)}
+        />
+      )}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({ panel: { gap: space.md } })

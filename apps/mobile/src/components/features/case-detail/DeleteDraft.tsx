@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react'
+import { Action } from '@/components/ui/Action'
+import { flash } from '@/components/ui/flash'
+import { Question } from '@/components/ui/Question'
+import { Trouble } from '@/components/ui/Trouble'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useGoBack } from '@/hooks/useGoBack'
+import { useWorkspace } from '@/hooks/useWorkspace'
+
+export function DeleteDraft({ id }: { id: string }): ReactElement {
+  const workspace = useWorkspace()
+  const goBack = useGoBack()
+  const [asking, setAsking] = useState(false)
+  const { attempt, busy, error } = useAttempt()
+
+  const remove = async (): Promise<void> => {
+    await workspace.deleteDraft(id)
+    flash('Draft deleted')
+    goBack()
+  }
+
+  return (
+    <>
+      <Action grow look="quiet" label="Delete" onPress={() => setAsking(true)} />
+      {asking && (
+        <Question
+          destructive
+          title="Delete this draft?"
+          message="It has not been notified, and it cannot be brought back."
+          confirmLabel="Delete draft"
+          busy={busy}
+          onConfirm={() => attempt(remove)}
+          onCancel={() => setAsking(false)}
+        >
+          <Trouble message={error} />
+        </Question>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,73 @@
+import { deadlineInWords, type HandoffState } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Glyph } from '@/components/ui/Glyph'
+import { Panel } from '@/components/ui/Panel'
+import { Words } from '@/components/ui/Words'
+import { CASE_STATUS } from '@/constants/caseStatus'
+import { palette, space, tones } from '@/constants/theme'
+import { useCheckContext } from '@/hooks/useReference'
+import type { ShownCase } from '@/hooks/useShownCase'
+import { useWaitReason } from '@/hooks/useWaitReason'
+import { deadlineOfUnsent, returnReason } from '@/utils/caseFacts'
+
+const HANDOFF: Record<HandoffState, string> = {
+  passedOn: 'Passed on to the national system.',
+  waiting: 'Waiting to be passed on to the national system.',
+  off: 'This server passes nothing on to the national system.',
+}
+
+/** Where the case stands, at a glance. */
+export function StatusPanel({ shown }: { shown: ShownCase }): ReactElement {
+  const { status, reference, handoff, local } = shown
+  const { label, tone, glyph } = CASE_STATUS[status]
+  const reason = status === 'returned' && returnReason(shown.events)
+  return (
+    <Panel style={styles.panel}>
+      <Glyph name={glyph} size={44} color={tone === 'good' ? palette.accent : tones[tone].ink} />
+      <Words kind="heading" role="heading" aria-level={2} aria-live="polite">
+        {label}
+      </Words>
+      {reason && <Words style={styles.centred}>“{reason}”</Words>}
+      {local && <Waiting item={local} />}
+      {reference && (
+        <View style={styles.reference}>
+          <Words kind="detail" muted>
+            Reference
+          </Words>
+          <Words kind="title" selectable>
+            {reference}
+          </Words>
+        </View>
+      )}
+      {status === 'submitted' && handoff && (
+        <Words kind="meta" muted style={styles.centred}>
+          {HANDOFF[handoff]}
+        </Words>
+      )}
+    </Panel>
+  )
+}
+
+function Waiting({ item }: { item: LocalCase }): ReactElement {
+  const context = useCheckContext()
+  const reason = useWaitReason(item)
+  const deadline = deadlineOfUnsent(item, context)
+  return (
+    <>
+      {reason !== undefined && <Words style={styles.centred}>{reason}</Words>}
+      {deadline && (
+        <Words kind="detail" muted style={styles.centred}>
+          Saved on this phone · {deadlineInWords(deadline, context.today)}
+        </Words>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', gap: space.xs },
+  reference: { alignItems: 'center', gap: 2 },
+  centred: { textAlign: 'center' },
+})

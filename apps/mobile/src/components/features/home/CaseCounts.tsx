@@ -1,0 +1,52 @@
+import type { CaseStatus } from '@mcr/domain'
+import { useRouter, type Href } from 'expo-router'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SendingLine } from '@/components/features/outbox/SendingLine'
+import { Panel } from '@/components/ui/Panel'
+import { Tappable } from '@/components/ui/Tappable'
+import { Words } from '@/components/ui/Words'
+import { palette, space } from '@/constants/theme'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+
+const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string }[] = [
+  { label: 'Drafts', statuses: ['draft'], route: '/cases' },
+  { label: 'Queued', statuses: ['queued', 'submitting'], route: '/outbox' },
+  { label: 'Failed', statuses: ['failed'], route: '/outbox', ink: palette.error },
+]
+
+export function CaseCounts(): ReactElement {
+  const router = useRouter()
+  const open = useWorkspaceState(state => state.open)
+  return (
+    <Panel>
+      <View style={styles.row}>
+        {COUNTS.map(({ label, statuses, route, ink }, place) => {
+          const count = open.filter(item => statuses.includes(item.status)).length
+          return (
+            <Tappable
+              key={label}
+              aria-label={`${label} ${count}`}
+              onPress={() => router.navigate(route)}
+              style={[styles.count, place > 0 && styles.divided]}
+            >
+              <Words kind="detail" muted>
+                {label}
+              </Words>
+              <Words kind="title" color={count ? ink : undefined}>
+                {count}
+              </Words>
+            </Tappable>
+          )
+        })}
+      </View>
+      <SendingLine />
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  count: { flexGrow: 1, gap: 2 },
+  divided: { paddingLeft: space.md, borderLeftWidth: 1, borderLeftColor: palette.line },
+})

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
+import { Initials } from '@/components/features/session/Initials'
+import { Words } from '@/components/ui/Words'
+import { space } from '@/constants/theme'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+
+export function Greeting(): ReactElement {
+  const { fullName, role, facilities, activeFacilityId } = useWorkspaceState(state => state.user)
+  const home = facilities.find(facility => facility.id === activeFacilityId)
+  return (
+    <View style={styles.row}>
+      <Initials fullName={fullName} />
+      <View style={styles.rest}>
+        <View style={styles.who}>
+          <Words kind="title" role="heading" aria-level={1} numberOfLines={2}>
+            {fullName}
+          </Words>
+          <Words kind="detail" muted numberOfLines={3}>
+            {role.name} · {home?.name ?? 'No home facility'}
+          </Words>
+        </View>
+        <ConnectionTag />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+  rest: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+})

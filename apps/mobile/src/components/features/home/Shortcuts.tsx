@@ -1,0 +1,88 @@
+import { useRouter, type Href } from 'expo-router'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Glyph, type GlyphName } from '@/components/ui/Glyph'
+import { Panel } from '@/components/ui/Panel'
+import { Tag } from '@/components/ui/Tag'
+import { Tappable } from '@/components/ui/Tappable'
+import { Words } from '@/components/ui/Words'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { palette, radius, size, space } from '@/constants/theme'
+import { useIsApprover, usePendingCount } from '@/hooks/useApprovals'
+import { useFreshening } from '@/hooks/useFreshening'
+
+export function Shortcuts(): ReactElement {
+  const approves = useIsApprover()
+  return (
+    <>
+      <Panel style={styles.tiles}>
+        <Tile label="Search patients" glyph="search-outline" route="/patients" />
+        <Tile label="My cases" glyph="documents-outline" route="/cases" />
+        <Tile label="Outbox" glyph="paper-plane-outline" route="/outbox" />
+        <Tile label="Forms" glyph="document-text-outline" route="/forms" />
+      </Panel>
+      {approves && <ApprovalsTile />}
+    </>
+  )
+}
+
+function Emblem({ glyph }: { glyph: GlyphName }): ReactElement {
+  return (
+    <View style={styles.emblem}>
+      <Glyph name={glyph} size={24} color={palette.accent} />
+    </View>
+  )
+}
+
+function Tile(props: { label: string; glyph: GlyphName; route: Href }): ReactElement {
+  const router = useRouter()
+  return (
+    <Tappable onPress={() => router.navigate(props.route)} style={styles.tile}>
+      <Emblem glyph={props.glyph} />
+      <Words kind="label" style={styles.centred}>
+        {props.label}
+      </Words>
+    </Tappable>
+  )
+}
+
+function ApprovalsTile(): ReactElement {
+  const router = useRouter()
+  const pending = usePendingCount()
+  useFreshening(cacheKeys.requests)
+  return (
+    <Tappable onPress={() => router.navigate('/requests')}>
+      <Panel style={styles.wideTile}>
+        <Emblem glyph="people-outline" />
+        <Words kind="section" style={styles.grow}>
+          Approvals
+        </Words>
+        {pending !== undefined && (
+          <Tag label={`${pending} pending`} tone={pending ? 'warning' : 'neutral'} />
+        )}
+        <Glyph name="chevron-forward" />
+      </Panel>
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: space.sm,
+    columnGap: space.xs,
+  },
+  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  wideTile: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  emblem: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: palette.accentTint,
+  },
+  centred: { textAlign: 'center' },
+  grow: { flexGrow: 1 },
+})

@@ -1,0 +1,42 @@
+import { countOf, deadlineInWords } from '@mcr/domain'
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { Notice } from '@/components/ui/Notice'
+import { useDeviceState } from '@/hooks/useDevice'
+import { useCheckContext } from '@/hooks/useReference'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { deadlineOfUnsent, isUrgentAndUnsent } from '@/utils/caseFacts'
+
+/** Calls out category 1 cases that the server has not had, and opens the oldest. */
+export function UrgentNotice(): ReactElement | null {
+  const router = useRouter()
+  const context = useCheckContext()
+  const online = useDeviceState(state => state.online)
+  const urgent = useWorkspaceState(state => state.open).filter(item =>
+    isUrgentAndUnsent(item, context),
+  )
+  const [oldest] = urgent
+  if (!oldest) return null
+
+  const deadline = deadlineOfUnsent(oldest, context)
+  const what = [
+    context.conditionById(oldest.form.conditionId)?.name,
+    deadline && deadlineInWords(deadline, context.today),
+  ]
+  const one = urgent.length === 1
+  const next =
+    oldest.status === 'draft'
+      ? 'finish the draft'
+      : online
+        ? 'see what holds it up'
+        : 'connect as soon as you can'
+  return (
+    <Notice
+      tone="warning"
+      glyph="time-outline"
+      title={`${countOf(urgent.length, 'urgent case')} ${one ? 'is' : 'are'} not sent yet`}
+      message={`${one ? '' : 'Oldest: '}${what.filter(Boolean).join(', ')}. Phone it in now, and ${next}.`}
+      onPress={() => router.navigate(`/case/${oldest.id}`)}
+    />
+  )
+}

@@ -1,0 +1,56 @@
+import type { CachedAccount } from '@mcr/offline'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Action } from '@/components/ui/Action'
+import { Panel } from '@/components/ui/Panel'
+import { Trouble } from '@/components/ui/Trouble'
+import { space } from '@/constants/theme'
+import { useDeviceState } from '@/hooks/useDevice'
+import { useScreenLock } from '@/hooks/useScreenLock'
+import { device } from '@/lib/device'
+import { AccountList } from './AccountList'
+import { GatePage } from './GatePage'
+import { PasswordForm } from './PasswordForm'
+
+export function UnlockPage(): ReactElement | null {
+  const accounts = useDeviceState(state => state.accounts)
+  const [chosenId, setChosenId] = useState<string>()
+  const chosen = accounts.find(({ userId }) => userId === chosenId) ?? accounts[0]
+  if (!chosen) return null
+  return (
+    <GatePage
+      title={accounts.length > 1 ? 'Who is working?' : 'Welcome back'}
+      advice="Unlocking needs no connection."
+    >
+      <Panel style={styles.form}>
+        <AccountList accounts={accounts} chosen={chosen} onChoose={setChosenId} />
+        <WaysIn key={chosen.userId} account={chosen} />
+      </Panel>
+      <Action look="link" label="Use another account" onPress={() => device.askToSignIn()} />
+    </GatePage>
+  )
+}
+
+function WaysIn({ account }: { account: CachedAccount }): ReactElement | null {
+  const screenLock = useScreenLock(account.userId)
+  const [wantsPassword, setWantsPassword] = useState(false)
+  if (screenLock.offered === undefined) return null
+  if (screenLock.offered && !wantsPassword)
+    return (
+      <>
+        <Trouble message={screenLock.error} />
+        <Action label="Unlock" glyph="finger-print" onPress={screenLock.ask} />
+        <Action look="quiet" label="Use my password" onPress={() => setWantsPassword(true)} />
+      </>
+    )
+  return (
+    <PasswordForm
+      usernameHidden
+      action="Unlock"
+      username={account.username}
+      onSubmit={({ password }) => device.unlockWithPassword(account.userId, password)}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ form: { gap: space.md } })

@@ -1,0 +1,22 @@
+import { isInOutbox } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+import { useShallow } from 'zustand/react/shallow'
+import { flash } from '@/components/ui/flash'
+import { device } from '@/lib/device'
+import { messageOf } from '@/utils/messageOf'
+import { useWorkspace, useWorkspaceState } from './useWorkspace'
+
+/** Queued, submitting and failed cases, in the order they go. */
+export function useOutbox(): LocalCase[] {
+  return useWorkspaceState(useShallow(state => state.open.filter(item => isInOutbox(item.status))))
+}
+
+export function useSending(): { submitAll: () => void; retry: (id: string) => void } {
+  const workspace = useWorkspace()
+  const send = (queued: Promise<void>): void => {
+    queued.catch((error: unknown) => flash(messageOf(error)))
+    if (workspace.state.getState().needsSignIn && device.state.getState().online)
+      device.askToSignIn()
+  }
+  return { submitAll: () => send(workspace.submitAll()), retry: id => send(workspace.retry(id)) }
+}
