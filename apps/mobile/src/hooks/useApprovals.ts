@@ -1,5 +1,11 @@
-import type { AccessRequest } from '@mcr/domain'
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import type { AccessRequest, Page } from '@mcr/domain'
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
 import {
   decideRequest,
@@ -36,10 +42,17 @@ export function usePendingCount(): number | undefined {
 
 export function useAccessRequest(id: string): UseQueryResult<AccessRequest> {
   const workspace = useWorkspace()
+  const cache = useQueryClient()
   return useQuery({
     queryKey: cacheKeys.request(id),
     queryFn: () => fetchRequest(workspace, id),
     enabled: useServerAccess() === 'open',
+    // What the list showed stays readable while it is fetched, and offline.
+    placeholderData: () =>
+      cache
+        .getQueryData<InfiniteData<Page<AccessRequest>>>(cacheKeys.requestList(TO_DECIDE))
+        ?.pages.flatMap(page => page.items)
+        .find(request => request.id === id),
   })
 }
 

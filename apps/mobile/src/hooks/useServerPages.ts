@@ -6,7 +6,6 @@ export interface ServerPages<Answer> {
   pages: Answer[]
   /** True until the last page is here, and so also before the first. */
   more: boolean
-  fetching: boolean
   error: Error | null
   /** Does nothing while a call is under way, after one failed, or when none can be made. */
   loadMore: () => void
@@ -32,7 +31,6 @@ export function useServerPages<Answer extends Page<unknown>>(
   return {
     pages: data?.pages ?? [],
     more: !data || hasNextPage,
-    fetching: isFetching,
     error: isFetching ? null : error,
     loadMore: () => void (enabled && hasNextPage && !isFetching && !error && fetchNextPage()),
     retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { RoundAction } from '@/components/ui/RoundAction'
+import { GlyphAction } from '@/components/ui/GlyphAction'
 import type { Freshening } from '@/hooks/useFreshening'
 
 /** A browser has no pull to refresh, and a screen reader makes it hard. */
 export function RefreshAction({ refreshing, onRefresh }: Freshening): ReactElement {
-  return <RoundAction label="Refresh" glyph="refresh" busy={refreshing} onPress={onRefresh} />
+  return <GlyphAction label="Refresh" glyph="refresh" disabled={refreshing} onPress={onRefresh} />
 }

@@ -4,7 +4,7 @@ import { useState, type ComponentType, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { flash } from '@/components/ui/flash'
 import { Notice } from '@/components/ui/Notice'
-import { RoundAction } from '@/components/ui/RoundAction'
+import { GlyphAction } from '@/components/ui/GlyphAction'
 import { Words } from '@/components/ui/Words'
 import { column, palette, space } from '@/constants/theme'
 import type { FormFile } from '@/hooks/useForms'
@@ -67,14 +67,14 @@ export function FormReader({ title, file, Pages }: Props): ReactElement {
           <Words kind="detail" muted style={styles.count}>
             {pageCount ? countOf(pageCount, 'page') : !unreadable && 'Opening…'}
           </Words>
-          <RoundAction
+          <GlyphAction
             label="Zoom out"
             glyph="remove"
             disabled={zoom <= 1}
             onPress={() => setZoom(zoom - ZOOM_STEP)}
           />
           <Words kind="control" aria-live="polite">{`${zoom * 100}%`}</Words>
-          <RoundAction
+          <GlyphAction
             label="Zoom in"
             glyph="add"
             disabled={zoom >= MAX_ZOOM}

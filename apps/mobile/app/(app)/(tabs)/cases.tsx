@@ -1,0 +1,108 @@
+import type { HeldCase } from '@mcr/domain'
+import { useState, type ReactElement } from 'react'
+import { CaseFilters } from '@/components/features/case-list/CaseFilters'
+import { NoCases } from '@/components/features/case-list/NoCases'
+import { CaseRow } from '@/components/features/cases/CaseRow'
+import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
+import { RefreshAction } from '@/components/features/connection/RefreshAction'
+import { ServerWait } from '@/components/features/connection/ServerWait'
+import { CardList } from '@/components/ui/CardList'
+import { ChoicePills } from '@/components/ui/ChoicePills'
+import { FilterChip } from '@/components/ui/FilterChip'
+import { GhostRows } from '@/components/ui/GhostRows'
+import { Page } from '@/components/ui/Page'
+import { PageHead } from '@/components/ui/PageHead'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { useCaseList } from '@/hooks/useCaseList'
+import { useFreshening } from '@/hooks/useFreshening'
+import { useReference } from '@/hooks/useReference'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { isFiltering, type CaseFilter } from '@/utils/caseFilter'
+
+const TABS = [
+  { value: 'captured', label: 'Captured' },
+  { value: 'notified', label: 'Notified' },
+] as const
+
+export default function CasesScreen(): ReactElement {
+  const reviews = useWorkspaceState(state => state.user.permissions.includes('review'))
+  const { facilityById } = useReference()
+  const [tab, setTab] = useState<'captured' | 'notified'>('captured')
+  const [onlyMine, setOnlyMine] = useState(false)
+  const [filter, setFilter] = useState<CaseFilter>({})
+  const hasScope = reviews && tab === 'notified'
+  const view = hasScope && !onlyMine ? 'facilities' : tab
+  const { items, awaiting, error, retry, loadMore } = useCaseList(view, filter)
+  const freshening = useFreshening(cacheKeys.cases)
+
+  const originOf = ({ notifier, facilityId }: HeldCase): string =>
+    [facilityById(facilityId)?.name, notifier.fullName].filter(Boolean).join(' · ')
+
+  return (
+    <Page
+      inTabs
+      head={
+        <PageHead title="My cases">
+          <RefreshAction {...freshening} />
+          <ConnectionTag />
+        </PageHead>
+      }
+    >
+      <CardList
+        {...freshening}
+        items={items}
+        onEndReached={loadMore}
+        renderCard={item => (
+          <CaseRow
+            item={item}
+            remark={view === 'facilities' && 'notifier' in item ? originOf(item) : undefined}
+          />
+        )}
+        above={
+          <>
+            <ChoicePills
+              raised
+              labelHidden
+              label="Cases"
+              options={TABS}
+              value={tab}
+              onChange={setTab}
+            />
+            <CaseFilters filter={filter} onChange={setFilter}>
+              {hasScope && (
+                <FilterChip
+                  role="checkbox"
+                  aria-checked={onlyMine}
+                  label="Only my own cases"
+                  glyph={onlyMine ? 'checkbox' : 'square-outline'}
+                  active={onlyMine}
+                  onPress={() => setOnlyMine(!onlyMine)}
+                />
+              )}
+            </CaseFilters>
+            {error && !awaiting && <ServerWait purpose="refresh" error={error} retry={retry} />}
+          </>
+        }
+        below={
+          <>
+            {awaiting === 'store' && <GhostRows />}
+            {awaiting === 'server' && (
+              <ServerWait
+                purpose={view === 'facilities' ? "see your facilities' cases" : 'see older cases'}
+                waiting
+                error={error}
+                retry={retry}
+              />
+            )}
+            {!awaiting && items.length === 0 && (
+              <NoCases
+                view={view}
+                clearFilters={isFiltering(filter) ? () => setFilter({}) : undefined}
+              />
+            )}
+          </>
+        }
+      />
+    </Page>
+  )
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react'
+import { RefreshControl } from 'react-native'
+import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
+import { RefreshAction } from '@/components/features/connection/RefreshAction'
+import { ServerWait } from '@/components/features/connection/ServerWait'
+import { OwnDetails } from '@/components/features/profile/OwnDetails'
+import { OwnFacilities } from '@/components/features/profile/OwnFacilities'
+import { OwnRequests } from '@/components/features/profile/OwnRequests'
+import { OwnRole } from '@/components/features/profile/OwnRole'
+import { SignOut } from '@/components/features/session/SignOut'
+import { Page } from '@/components/ui/Page'
+import { PageHead } from '@/components/ui/PageHead'
+import { PageScroll } from '@/components/ui/PageScroll'
+import { Panel } from '@/components/ui/Panel'
+import { Words } from '@/components/ui/Words'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { useRequestPages } from '@/hooks/useApprovals'
+import { useFreshening } from '@/hooks/useFreshening'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+
+export default function ProfileScreen(): ReactElement {
+  const { fullName, username } = useWorkspaceState(state => state.user)
+  const { pages, more, error, retry, loadMore } = useRequestPages({ view: 'mine' })
+  const freshening = useFreshening(cacheKeys.requests)
+  const requests = pages.flatMap(page => page.items)
+  return (
+    <Page
+      inTabs
+      head={
+        <PageHead title="Profile">
+          <RefreshAction {...freshening} />
+          <ConnectionTag />
+        </PageHead>
+      }
+    >
+      <PageScroll refreshControl={<RefreshControl {...freshening} />}>
+        <Panel title={fullName}>
+          <Words kind="detail" muted>
+            Signed in as {username}
+          </Words>
+        </Panel>
+        <SignOut />
+        <ServerWait
+          purpose="change your details, or make and see requests"
+          error={error}
+          retry={retry}
+        />
+        <OwnDetails />
+        <OwnRole requests={requests} />
+        <OwnFacilities />
+        {requests.length > 0 && (
+          <OwnRequests requests={requests} showOlder={more ? loadMore : undefined} />
+        )}
+      </PageScroll>
+    </Page>
+  )
+}

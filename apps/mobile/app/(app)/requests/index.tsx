@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react'
+import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
+import { RefreshAction } from '@/components/features/connection/RefreshAction'
+import { ServerWait } from '@/components/features/connection/ServerWait'
+import { RequestFilters, type ApprovalFilter } from '@/components/features/requests/RequestFilters'
+import { RequestRow } from '@/components/features/requests/RequestRow'
+import { Action } from '@/components/ui/Action'
+import { CardList } from '@/components/ui/CardList'
+import { Page } from '@/components/ui/Page'
+import { PageHead } from '@/components/ui/PageHead'
+import { Vacancy } from '@/components/ui/Vacancy'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { TO_DECIDE, useRequestPages } from '@/hooks/useApprovals'
+import { useFreshening } from '@/hooks/useFreshening'
+import { useGoBack } from '@/hooks/useGoBack'
+import { isFiltering } from '@/utils/caseFilter'
+
+export default function ApprovalsScreen(): ReactElement {
+  const goBack = useGoBack()
+  const [filter, setFilter] = useState<ApprovalFilter>({})
+  const { pages, more, error, retry, loadMore } = useRequestPages({ ...TO_DECIDE, ...filter })
+  const freshening = useFreshening(cacheKeys.requests)
+  const requests = pages.flatMap(page => page.items)
+  const vacancy = isFiltering(filter) ? (
+    <Vacancy glyph="funnel-outline" title="No requests match these filters">
+      <Action look="raised" label="Clear filters" onPress={() => setFilter({})} />
+    </Vacancy>
+  ) : (
+    <Vacancy
+      glyph="checkmark-done-outline"
+      title="No requests are waiting"
+      advice="New users and requests for a role or a facility show here."
+    />
+  )
+  return (
+    <Page
+      head={
+        <PageHead title="Approvals" onBack={goBack}>
+          <RefreshAction {...freshening} />
+          <ConnectionTag />
+        </PageHead>
+      }
+    >
+      <CardList
+        {...freshening}
+        items={requests}
+        renderCard={request => <RequestRow request={request} />}
+        onEndReached={loadMore}
+        above={<RequestFilters filter={filter} onChange={setFilter} />}
+        below={
+          <>
+            <ServerWait
+              purpose="see and decide requests"
+              waiting={more}
+              error={error}
+              retry={retry}
+            />
+            {!more && requests.length === 0 && vacancy}
+          </>
+        }
+      />
+    </Page>
+  )
+}

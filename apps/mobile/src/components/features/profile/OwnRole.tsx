@@ -1,0 +1,40 @@
+import type { AccessRequest } from '@mcr/domain'
+import type { ReactElement } from 'react'
+import { Fact } from '@/components/ui/Fact'
+import { Notice } from '@/components/ui/Notice'
+import { Panel } from '@/components/ui/Panel'
+import { roleReach } from '@/constants/requestWords'
+import { useReference } from '@/hooks/useReference'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { device } from '@/lib/device'
+import { AskForAccess } from './AskForAccess'
+
+export function OwnRole({ requests }: { requests: AccessRequest[] }): ReactElement {
+  const { role, nextRoleId } = useWorkspaceState(state => state.user)
+  const { roleById } = useReference()
+  const asked = requests.find(({ type, status }) => type === 'role' && status === 'pending')
+  const comingId = nextRoleId ?? asked?.targetRoleId
+  const coming = (comingId && roleById(comingId)?.name) ?? 'Your new role'
+  return (
+    <Panel title="Role">
+      <Fact label="Current role" value={role.name} />
+      <Fact label="You see" value={roleReach(role)} />
+      {comingId && (
+        <Notice
+          tone="warning"
+          glyph="time-outline"
+          title="Pending approval"
+          message={
+            nextRoleId
+              ? `${coming} is granted, and starts when you sign in again.`
+              : `${coming} waits for an approver.`
+          }
+          action={
+            nextRoleId ? { label: 'Sign in again', onPress: () => device.askToSignIn() } : undefined
+          }
+        />
+      )}
+      <AskForAccess type="role" />
+    </Panel>
+  )
+}

@@ -1,0 +1,43 @@
+import { momentInWords, type AccessRequest } from '@mcr/domain'
+import type { ReactElement } from 'react'
+import { Fact } from '@/components/ui/Fact'
+import { Panel } from '@/components/ui/Panel'
+import { TitleLine } from '@/components/ui/TitleLine'
+import { Words } from '@/components/ui/Words'
+import { REQUEST_STATUS, REQUEST_TYPE_LABELS, roleReach } from '@/constants/requestWords'
+import { useToday } from '@/hooks/useDevice'
+import { useReference } from '@/hooks/useReference'
+
+export function RequestCards({ request }: { request: AccessRequest }): ReactElement {
+  const { facilityById, roleById } = useReference()
+  const today = useToday()
+  const { requester, targetFacilityId, targetRoleId, decidedAt } = request
+  const facility = targetFacilityId ? facilityById(targetFacilityId) : undefined
+  const role = targetRoleId ? roleById(targetRoleId) : undefined
+  return (
+    <>
+      <Panel>
+        <TitleLine title={REQUEST_TYPE_LABELS[request.type]} tag={REQUEST_STATUS[request.status]} />
+        <Fact label="Facility" value={facility?.name} />
+        <Fact label="District" value={facility?.district} />
+        <Fact label="Role" value={role?.name} />
+        <Fact label="Would see" value={role && roleReach(role)} />
+        <Fact label="Asked" value={momentInWords(request.createdAt, today)} />
+        <Fact label="Decided" value={decidedAt && momentInWords(decidedAt, today)} />
+        <Fact label="Reason" value={request.reason} />
+      </Panel>
+      <Panel title="Requester">
+        <Fact label="Name" value={requester.fullName} />
+        <Fact label="Username" value={requester.username} />
+        <Fact label="Job title" value={requester.jobTitle} />
+        <Fact label="Role" value={roleById(requester.roleId)?.name} />
+        <Fact label="Home facility" value={facilityById(requester.activeFacilityId)?.name} />
+        <Fact label="Phone" value={requester.phone} />
+        <Fact label="E-mail" value={requester.email} />
+      </Panel>
+      <Panel title="Justification">
+        <Words>{request.justification}</Words>
+      </Panel>
+    </>
+  )
+}

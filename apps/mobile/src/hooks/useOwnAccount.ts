@@ -1,0 +1,24 @@
+import type { AccessRequest, NewRequest, Profile, User } from '@mcr/domain'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { saveOwnDetails } from '@/services/api/ownDetails'
+import { sendRequest } from '@/services/api/requests'
+import { useWorkspace } from './useWorkspace'
+
+export function useSaveOwnDetails(): (details: Profile) => Promise<User> {
+  const workspace = useWorkspace()
+  return useMutation({
+    mutationFn: (details: Profile) => saveOwnDetails(workspace, details),
+    onSuccess: () => void workspace.refresh(),
+  }).mutateAsync
+}
+
+export function useSendRequest(): (request: NewRequest) => Promise<AccessRequest> {
+  const workspace = useWorkspace()
+  const cache = useQueryClient()
+  return useMutation({
+    mutationFn: (request: NewRequest) => sendRequest(workspace, request),
+    // After a failure too: the request may have arrived and only its answer been lost.
+    onSettled: () => void cache.invalidateQueries({ queryKey: cacheKeys.requests }),
+  }).mutateAsync
+}
