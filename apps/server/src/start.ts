@@ -38,7 +38,13 @@ async function listen(
     level: settings.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
   })
   const { HOST: host, PORT: port } = settings
-  const address = await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+  const { SURVEILLANCE_URL: url, SURVEILLANCE_TOKEN: token } = settings
+  if (url) {
+    const { startHandoff } = await import('./handoff/startHandoff')
+    app.addHook('onClose', await startHandoff(connection, { url, token }, app.log))
+  }
+  const address = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close()
     const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message
     throw new OperatorError(`Cannot listen on ${host} port ${port}: ${cause}. Set PORT or HOST.`)
   })

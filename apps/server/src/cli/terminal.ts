@@ -3,9 +3,7 @@ import { Writable, type Readable } from 'node:stream'
 import { text } from 'node:stream/consumers'
 import { OperatorError } from '../OperatorError'
 
-/** What a command sees of the process that runs it. */
 export interface Terminal {
-  env: Record<string, string | undefined>
   stdin: Readable & { isTTY?: boolean }
   stdout: Writable
   stderr: Writable

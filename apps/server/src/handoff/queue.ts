@@ -28,10 +28,23 @@ export const enqueueHandoffs = (source: SQL): SQL => sql`
   on conflict do nothing`
 
 /** The jobs that wait for another try. */
-export const RETRYING = sql`name = ${HANDOFF_QUEUE} and state = 'retry'`
+const RETRYING = sql`name = ${HANDOFF_QUEUE} and state = 'retry'`
 
 /** Lets the later versions of a case go at once, now that this one has. */
 export const wakeJobsAfter = ({ caseId, version }: HandoffJob): SQL => sql`
   update pgboss.job set start_after = now()
   where ${RETRYING} and id in
     (select ${JOB_ID} from ${caseVersions} where case_id = ${caseId} and version > ${version})`
+
+/** Ends every wait for another try. New cases still go first. */
+export const WAKE_RETRIES = sql`
+  update pgboss.job set start_after = now(), priority = -1 where ${RETRYING}`
+
+/** Makes jobs for up to `limit` versions that were accepted while there was no receiver. */
+export const enqueueBacklog = (limit: number): SQL => sql`
+  ${enqueueHandoffs(sql`(
+    select case_id, version from ${caseVersions}
+    where passed_on_at is null
+      and not exists (select from pgboss.job where name = ${HANDOFF_QUEUE} and id = ${JOB_ID})
+    limit ${limit}) as backlog`)}
+  returning id`

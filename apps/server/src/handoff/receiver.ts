@@ -7,6 +7,8 @@ const NEWER_VERSION_HELD = 412
 export interface Receiver {
   url: string
   token?: string
+  /** Gives up on every request under way. */
+  stopping?: AbortSignal
 }
 
 /** Says why in our own words: a receiver's answer may quote the patient, so none of it is kept. */
@@ -33,9 +35,13 @@ export async function postBundle(receiver: Receiver, bundle: Bundle): Promise<vo
 }
 
 async function exchange(
-  { url, token }: Receiver,
+  { url, token, stopping }: Receiver,
   bundle: Bundle,
 ): Promise<{ status: number; body: unknown }> {
+  const attempt = new AbortController()
+  const giveUp = (): void => attempt.abort()
+  const deadline = setTimeout(giveUp, ANSWER_TIMEOUT_MS)
+  stopping?.addEventListener('abort', giveUp)
   try {
     const response = await fetch(url, {
       method: 'POST',
@@ -47,11 +53,15 @@ async function exchange(
       body: JSON.stringify(bundle),
       // Patients' details go to the address that was set, and to no other.
       redirect: 'manual',
-      signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS),
+      signal: attempt.signal,
     })
     return { status: response.status, body: await response.json().catch(() => null) }
   } catch (error) {
+    if (attempt.signal.aborted) throw new HandoffFailure('The receiver did not answer in time')
     const { name, cause } = error as Error & { cause?: { code?: string } }
     throw new HandoffFailure(`The receiver could not be reached (${cause?.code ?? name})`)
+  } finally {
+    clearTimeout(deadline)
+    stopping?.removeEventListener('abort', giveUp)
   }
 }

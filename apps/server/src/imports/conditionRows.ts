@@ -7,16 +7,10 @@ import {
   type Category,
   type Condition,
 } from '@mcr/domain'
+import { checked } from '../admin/checked'
 import { OperatorError } from '../OperatorError'
-import {
-  checked,
-  optionalCell,
-  planImport,
-  readCode,
-  readYesOrNo,
-  saysNothing,
-  type ImportPlan,
-} from './plan'
+import { optionalCell, readCode, readYesOrNo, saysNothing } from './cells'
+import { planImport, type ImportPlan } from './plan'
 import type { Table, TableLayout } from './table'
 
 export type ListedCondition = Omit<Condition, 'id'>

@@ -8,17 +8,13 @@ import {
   type District,
   type Facility,
 } from '@mcr/domain'
+import { checked } from '../admin/checked'
+import { groupBy } from '../admin/collections'
+import { findDistrict } from '../admin/lookups'
 import { OperatorError } from '../OperatorError'
-import { matchDistrict, matchProvince } from './places'
-import {
-  checked,
-  groupBy,
-  optionalCell,
-  planImport,
-  readCode,
-  saysNothing,
-  type ImportPlan,
-} from './plan'
+import { optionalCell, readCode, saysNothing } from './cells'
+import { matchProvince } from './places'
+import { planImport, type ImportPlan } from './plan'
 import type { Table, TableLayout } from './table'
 
 export type ListedFacility = Omit<Facility, 'id'>
@@ -70,8 +66,7 @@ function typeNamedIn(text: string): Facility['type'] {
 
 function readDistrict(written = '', province = ''): District {
   if (saysNothing(written)) throw new OperatorError('No district')
-  const district = matchDistrict(written)
-  if (!district) throw new OperatorError(`"${written}" is not one of the 52 districts`)
+  const district = findDistrict(written)
   const named = matchProvince(province)
   if (named && named !== district.province)
     throw new OperatorError(

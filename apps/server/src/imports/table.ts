@@ -46,11 +46,13 @@ export async function readTable<Field extends string>(
   return { rows, notes: notesOn(header) }
 }
 
+/** Also drops the apostrophe with which an export keeps a cell from being run as a formula. */
 const tidy = (cell = ''): string =>
   cell
     .replace(/[\u00ad\u200b\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(/^'(?=[=+@-])/, '')
     .normalize('NFC')
 
 const quoted = (texts: (string | undefined)[]): string =>

@@ -1,8 +1,9 @@
 import { getTableColumns, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
+import { inBatches } from '../admin/collections'
 import type { Db } from '../db/connection'
 import type { conditions, facilities } from '../db/schema'
-import { inBatches, type ImportPlan } from './plan'
+import type { ImportPlan } from './plan'
 
 type ListTable = typeof conditions | typeof facilities
 

@@ -5,6 +5,11 @@ import { requests, users } from '../db/schema'
 
 const byRequester = eq(users.id, requests.requesterId)
 
+export const AWAITS_FIRST_APPROVAL = and(
+  eq(requests.type, 'newUser'),
+  eq(requests.status, 'pending'),
+)
+
 /** Newest first. `where` may name the columns of `requests`, and of `users` for the requester. */
 export async function findRequests(
   db: Db,

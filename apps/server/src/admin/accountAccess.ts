@@ -1,0 +1,135 @@
+import { countOf } from '@mcr/domain'
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
+import { hashPassword } from '../auth/passwords'
+import { confirm, print } from '../cli/terminal'
+import type { Db } from '../db/connection'
+import { facilities, links, requests, users } from '../db/schema'
+import { OperatorError } from '../OperatorError'
+import { AWAITS_FIRST_APPROVAL } from '../requests/queries'
+import { findAccount, findDistrict, finderOf, findProvince } from './lookups'
+import { choosePassword } from './newAccount'
+import { auditedChange, type Admin } from './session'
+
+interface Area {
+  district?: string
+  province?: string
+  all?: boolean
+}
+
+/** A condition on `facilities` that at least one of them meets. */
+async function chosenFacilities(db: Db, typed: string[], area: Area): Promise<SQL> {
+  const findFacility = await finderOf(db, 'facility')
+  const ids = typed.map(key => findFacility(key).id)
+  const chosen = or(
+    ids.length ? inArray(facilities.id, ids) : undefined,
+    area.district ? eq(facilities.district, findDistrict(area.district).name) : undefined,
+    area.province ? eq(facilities.province, findProvince(area.province)) : undefined,
+    area.all ? sql`true` : undefined,
+  )
+  if (!chosen) throw new OperatorError('Name a facility, or give --district, --province or --all')
+  if (!(await db.$count(facilities, chosen)))
+    throw new OperatorError('There is no facility in that area. See `mcr facilities import --help`')
+  return chosen
+}
+
+export async function linkUser(
+  { db, stdout }: Admin,
+  typed: string,
+  named: string[],
+  area: Area,
+): Promise<void> {
+  const { id, username } = await findAccount(db, typed)
+  const chosen = await chosenFacilities(db, named, area)
+  const { rows } = await auditedChange(db, 'user.linked', { username, named, ...area }, async tx =>
+    tx.execute(sql`
+      insert into ${links} (user_id, facility_id)
+      select ${id}::uuid, id from ${facilities} where ${chosen}
+      on conflict do nothing returning facility_id`),
+  )
+  print(stdout, `Added ${countOf(rows.length, 'link')} for ${username}.`)
+}
+
+export async function unlinkUser(
+  { db, stdout }: Admin,
+  typed: string,
+  named: string[],
+  area: Area,
+): Promise<void> {
+  const { id, username, activeFacilityId } = await findAccount(db, typed)
+  const chosen = await chosenFacilities(db, named, area)
+  const chosenIds = db.select({ id: facilities.id }).from(facilities).where(chosen)
+  const removed = await auditedChange(db, 'user.unlinked', { username, named, ...area }, async tx =>
+    tx
+      .delete(links)
+      .where(and(eq(links.userId, id), inArray(links.facilityId, chosenIds)))
+      .returning(),
+  )
+  print(stdout, `Removed ${countOf(removed.length, 'link')} for ${username}.`)
+  if (removed.some(link => link.facilityId === activeFacilityId))
+    print(
+      stdout,
+      `${username} can no longer report at their home facility.`,
+      `To give them another: mcr users set ${username} --facility CODE`,
+    )
+}
+
+async function updateAccount(
+  db: Db,
+  { id, username }: { id: string; username: string },
+  action: `user.${string}`,
+  change: Partial<typeof users.$inferInsert>,
+): Promise<void> {
+  await auditedChange(db, action, { username }, async tx =>
+    tx.update(users).set(change).where(eq(users.id, id)),
+  )
+}
+
+export async function suspendUser(
+  admin: Admin,
+  typed: string,
+  { yes }: { yes?: boolean },
+): Promise<void> {
+  const account = await findAccount(admin.db, typed)
+  const { username } = account
+  if (account.status === 'suspended')
+    return print(admin.stdout, `${username} is already suspended.`)
+  print(
+    admin.stderr,
+    `Suspending wipes ${username}'s data from each phone when it next connects.`,
+    'Drafts and unsent cases are then lost for good.',
+    `To lock the account and lose nothing, reset its password: mcr users password ${username}`,
+  )
+  if (!yes) await confirm(admin, `Suspend ${username}?`)
+  await updateAccount(admin.db, account, 'user.suspended', { status: 'suspended' })
+  print(admin.stdout, `Suspended ${username}.`)
+}
+
+/** Also admits a new account that an approver rejected. One that awaits a decision still does. */
+export async function reinstateUser({ db, stdout }: Admin, typed: string): Promise<void> {
+  const account = await findAccount(db, typed)
+  const { id, username } = account
+  const awaitsApproval = await db.$count(
+    requests,
+    and(eq(requests.requesterId, id), AWAITS_FIRST_APPROVAL),
+  )
+  const status = awaitsApproval ? 'pending' : 'active'
+  if (account.status !== status) await updateAccount(db, account, 'user.reinstated', { status })
+  print(
+    stdout,
+    awaitsApproval
+      ? `${username} still waits for approval. See \`mcr requests list\`.`
+      : `${username} is active.`,
+  )
+}
+
+export async function resetPassword(
+  admin: Admin,
+  typed: string,
+  { passwordStdin }: { passwordStdin?: boolean },
+): Promise<void> {
+  const account = await findAccount(admin.db, typed)
+  const { password, notice } = await choosePassword(admin, passwordStdin)
+  const passwordHash = await hashPassword(password)
+  await updateAccount(admin.db, account, 'user.passwordReset', { passwordHash })
+  print(admin.stdout, `Reset the password of ${account.username}, and ended every session.`, notice)
+}

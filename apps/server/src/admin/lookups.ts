@@ -1,0 +1,64 @@
+import { foldCompact, normalUsername, PROVINCES, type District } from '@mcr/domain'
+import { eq } from 'drizzle-orm'
+import type { Account } from '../access/actor'
+import type { Db } from '../db/connection'
+import { conditions, facilities, roles, users } from '../db/schema'
+import { matchDistrict, matchProvince } from '../imports/places'
+import { OperatorError } from '../OperatorError'
+import { groupBy } from './collections'
+
+export interface Named {
+  id: string
+  code: string
+  name: string
+}
+
+/** Finds by code, or by a name that only one has. It throws an OperatorError otherwise. */
+export type Finder = (typed: string) => Named
+
+const LISTS = {
+  facility: { table: facilities, command: 'facilities' },
+  role: { table: roles, command: 'roles' },
+  condition: { table: conditions, command: 'conditions' },
+}
+
+export async function finderOf(db: Db, kind: keyof typeof LISTS): Promise<Finder> {
+  const { table, command } = LISTS[kind]
+  const rows = await db.select({ id: table.id, code: table.code, name: table.name }).from(table)
+  const byCode = groupBy(rows, row => row.code.toLowerCase())
+  const byName = groupBy(rows, row => foldCompact(row.name))
+  return typed => {
+    const matches = byCode.get(typed.trim().toLowerCase()) ?? byName.get(foldCompact(typed)) ?? []
+    const [match, another] = matches
+    if (!match)
+      throw new OperatorError(
+        `No ${kind} has the code or name "${typed}". See \`mcr ${command} list\``,
+      )
+    if (another)
+      throw new OperatorError(
+        `"${typed}" could be ${matches.map(row => row.code).join(' or ')}. Give the code`,
+      )
+    return match
+  }
+}
+
+export async function findAccount(db: Db, typed: string): Promise<Account> {
+  const [account] = await db
+    .select()
+    .from(users)
+    .where(eq(users.username, normalUsername(typed)))
+  if (!account) throw new OperatorError(`There is no user "${typed}". See \`mcr users list\``)
+  return account
+}
+
+export function findDistrict(typed: string): District {
+  const district = matchDistrict(typed)
+  if (!district) throw new OperatorError(`"${typed}" is not one of the 52 districts`)
+  return district
+}
+
+export function findProvince(typed: string): string {
+  const province = matchProvince(typed)
+  if (!province) throw new OperatorError(`"${typed}" is not one of ${PROVINCES.join(', ')}`)
+  return province
+}

@@ -1,0 +1,43 @@
+import type { Command } from 'commander'
+import type { Host } from '../host'
+import { lazyActions } from '../lazyAction'
+
+export function addRecordCommands(program: Command, host: Host): void {
+  const lineList = lazyActions(host, () => import('../../exports/lineList'))
+  const auditTrail = lazyActions(host, () => import('../../exports/auditTrail'))
+  const handoffActions = lazyActions(host, () => import('../../admin/handoff'))
+
+  program
+    .command('cases')
+    .description('the notified cases')
+    .command('export')
+    .description('write a line list as CSV, in the order received')
+    .option('--district <name>', "only cases notified at this district's facilities")
+    .option('--condition <condition>', 'only this condition, by code or name')
+    .option('--from <YYYY-MM-DD>', 'diagnosed on or after this day')
+    .option('--to <YYYY-MM-DD>', 'diagnosed on or before this day')
+    .option('--identifiers', 'add names, ID numbers, contact details and free text')
+    .addHelpText('after', '\nExample: mcr cases export --condition measles > measles.csv')
+    .action(lineList(m => m.exportCases))
+
+  program
+    .command('audit')
+    .description('the trail of who saw and did what')
+    .command('export')
+    .description('write the audit trail as CSV, oldest first')
+    .option('--case <reference>', 'only entries about this case or its patient')
+    .option('--user <username>', 'only what this user did')
+    .option('--from <YYYY-MM-DD>', 'on or after this day')
+    .option('--to <YYYY-MM-DD>', 'on or before this day')
+    .action(auditTrail(m => m.exportAudit))
+
+  const handoff = program.command('handoff').description('passing cases on to the national system')
+  handoff
+    .command('status')
+    .description('show what waits to be passed on, and why')
+    .action(handoffActions(m => m.showBacklog))
+  handoff
+    .command('retry')
+    .description('have the server try every failed hand-off again now')
+    .action(handoffActions(m => m.retryBacklog))
+}

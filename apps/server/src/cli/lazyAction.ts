@@ -1,0 +1,13 @@
+import type { Admin } from '../admin/session'
+import type { Host } from './host'
+
+/** Makes a command's action from a function that is loaded, and given the database, on use. */
+export const lazyActions =
+  <Actions>(host: Host, load: () => Promise<Actions>) =>
+  <Args extends unknown[]>(
+    pick: (actions: Actions) => (admin: Admin, ...args: Args) => Promise<void>,
+  ) =>
+  async (...args: Args): Promise<void> => {
+    const [{ asAdmin }, actions] = await Promise.all([import('../admin/session'), load()])
+    await asAdmin(host, admin => pick(actions)(admin, ...args))
+  }

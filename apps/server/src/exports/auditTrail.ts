@@ -1,0 +1,90 @@
+import { addToDay, countOf, wallClock, type Day } from '@mcr/domain'
+import { and, arrayOverlaps, eq, gt, gte, lt, or, type SQL } from 'drizzle-orm'
+import { findAccount } from '../admin/lookups'
+import { auditCommand, type Admin } from '../admin/session'
+import { print } from '../cli/terminal'
+import type { Db } from '../db/connection'
+import { auditEntries, cases, users } from '../db/schema'
+import { OperatorError } from '../OperatorError'
+import { writeCsv, type Columns } from './csv'
+import { PAGE_ROWS, pagesOf } from './pages'
+import { readPeriod, type Period } from './period'
+
+interface AuditOptions extends Period {
+  case?: string
+  user?: string
+}
+
+interface Subject {
+  id: string
+  patientId: string
+}
+
+type ListedEntry = { key: number; entry: typeof auditEntries.$inferSelect; username: string | null }
+
+const SOUTH_AFRICAN_OFFSET = '+02:00'
+const startOf = (day: Day): Date => new Date(`${day}T00:00${SOUTH_AFRICAN_OFFSET}`)
+
+/** An answer to one patient must not list the others who were in the same search or export. */
+function columnsAbout(subject: Subject | undefined): Columns<ListedEntry> {
+  const shown = (ids: string[], only?: string): string =>
+    ids.filter(id => !only || id === only).join(' ')
+  return {
+    at: ({ entry }) => wallClock(entry.at).format('YYYY-MM-DDTHH:mm:ss') + SOUTH_AFRICAN_OFFSET,
+    action: ({ entry }) => entry.action,
+    username: ({ username }) => username,
+    address: ({ entry }) => entry.address,
+    case_ids: ({ entry }) => shown(entry.caseIds, subject?.id),
+    patient_ids: ({ entry }) => shown(entry.patientIds, subject?.patientId),
+    detail: ({ entry }) => (Object.keys(entry.detail).length ? JSON.stringify(entry.detail) : ''),
+  }
+}
+
+async function findSubject(db: Db, reference: string): Promise<Subject> {
+  const [found] = await db
+    .select({ id: cases.id, patientId: cases.patientId })
+    .from(cases)
+    .where(eq(cases.reference, reference.trim()))
+  if (!found) throw new OperatorError(`No case has the reference "${reference}"`)
+  return found
+}
+
+async function filterOf(
+  db: Db,
+  options: AuditOptions,
+  subject?: Subject,
+): Promise<SQL | undefined> {
+  const { from, to } = readPeriod(options)
+  return and(
+    subject &&
+      or(
+        arrayOverlaps(auditEntries.caseIds, [subject.id]),
+        arrayOverlaps(auditEntries.patientIds, [subject.patientId]),
+      ),
+    options.user === undefined
+      ? undefined
+      : eq(auditEntries.userId, (await findAccount(db, options.user)).id),
+    from ? gte(auditEntries.at, startOf(from)) : undefined,
+    to ? lt(auditEntries.at, startOf(addToDay(to, 1))) : undefined,
+  )
+}
+
+export async function exportAudit(
+  { db, stdout, stderr }: Admin,
+  options: AuditOptions,
+): Promise<void> {
+  const subject = options.case === undefined ? undefined : await findSubject(db, options.case)
+  const filter = await filterOf(db, options, subject)
+  await auditCommand(db, 'audit.exported', { ...options })
+  const pages = pagesOf(after =>
+    db
+      .select({ key: auditEntries.id, entry: auditEntries, username: users.username })
+      .from(auditEntries)
+      .leftJoin(users, eq(users.id, auditEntries.userId))
+      .where(and(filter, gt(auditEntries.id, after)))
+      .orderBy(auditEntries.id)
+      .limit(PAGE_ROWS),
+  )
+  const count = await writeCsv(stdout, columnsAbout(subject), pages)
+  print(stderr, `Exported ${countOf(count, 'row')} of the audit trail.`)
+}
