@@ -17,12 +17,17 @@ export async function findDuplicates(
   db: Db,
   actor: Actor,
   probe: DuplicateProbe & { id: string },
-): Promise<(DuplicateNotice & { id: string })[]> {
+): Promise<(DuplicateNotice & { id: string; patientId: string })[]> {
   const keys = identityKeys(probe)
   if (!keys.length) return []
   const dayAway = (days: number): string => addToDay(probe.diagnosisDate, days)
   return db
-    .select({ id: cases.id, diagnosisDate: cases.diagnosisDate, reference: cases.reference })
+    .select({
+      id: cases.id,
+      patientId: cases.patientId,
+      diagnosisDate: cases.diagnosisDate,
+      reference: cases.reference,
+    })
     .from(cases)
     .where(
       and(

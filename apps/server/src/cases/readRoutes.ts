@@ -71,7 +71,7 @@ export const caseReadRoutes: Routes = (app, context) => {
       await recordAudit(db, {
         ...stamp,
         action: 'case.checkDuplicates',
-        caseIds: items.map(({ id }) => id),
+        ...idsOf(items),
       })
       return { items, nextCursor: null }
     },

@@ -80,7 +80,9 @@ export async function readCaseRecord(
 }
 
 /** What an audit entry says was shown. */
-export const idsOf = (shown: HeldCase[]): { caseIds: string[]; patientIds: string[] } => ({
+export const idsOf = (
+  shown: Pick<HeldCase, 'id' | 'patientId'>[],
+): { caseIds: string[]; patientIds: string[] } => ({
   caseIds: shown.map(({ id }) => id),
   patientIds: shown.map(({ patientId }) => patientId),
 })

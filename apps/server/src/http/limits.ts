@@ -5,7 +5,9 @@ import type { Api } from './api'
 import { problems } from './problems'
 
 export const MAX_BODY_BYTES = 2 * 1024 * 1024
-export const MAX_NESTING = 8
+const MAX_NESTING = 8
+/** Counting these by address could shut out a whole hospital. Sign-in has its own throttle. */
+const UNCOUNTED = ['/health', '/auth/login']
 
 /** The caller's address. One IPv6 subscriber has a whole /64, which counts as one. */
 export const networkOf = ({ ip }: FastifyRequest): string =>
@@ -40,8 +42,7 @@ export async function limitRate(app: Api, perMinute: number): Promise<void> {
     max: perMinute,
     timeWindow: 60_000,
     keyGenerator: request => request.claims?.sub ?? networkOf(request),
-    // A refused health check would show every phone at that address as offline.
-    allowList: request => request.routeOptions.url === '/health',
+    allowList: request => UNCOUNTED.includes(request.routeOptions.url ?? ''),
   })
   const count = app.createRateLimit()
   app.addHook('onRequest', async request => {

@@ -51,7 +51,6 @@ export const syncRoutes: Routes = (app, { db, now, settings }) => {
       const { rows } = await db.execute<{
         cases: boolean
         patients: boolean
-        links: string
       }>(sql`select
         ${anyRow(cases, and(newCases, eq(cases.createdBy, actor.id), caseInView(actor)))} as cases,
         ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients`)
