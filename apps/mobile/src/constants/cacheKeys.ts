@@ -10,4 +10,11 @@ export const cacheKeys = {
   requests: ['requests'],
   requestList: (filter: object) => ['requests', 'list', filter],
   request: (id: string) => ['requests', 'one', id],
+  patientSearch: (typed: string) => ['patients', typed],
+  duplicates: (source: 'phone' | 'server', id: string, probe: object | null) => [
+    'duplicates',
+    source,
+    id,
+    probe,
+  ],
 } as const

@@ -1,15 +1,19 @@
-import { blankCaseForm, type CaseForm, type PatientForm } from '@mcr/domain'
+import { blankCaseForm, type CaseForm } from '@mcr/domain'
 import { randomUUID } from 'expo-crypto'
 import { useFocusEffect, useRouter } from 'expo-router'
 import { useCallback, useRef } from 'react'
+import type { Opening } from '@/lib/editor/caseEditor'
+import type { PatientPick } from '@/lib/editor/patientRules'
 import { caseStart } from '@/stores/caseStart'
 import { useWorkspace } from './useWorkspace'
 
+type Likeness = Pick<CaseForm, 'facilityId' | 'conditionId'>
+
 interface StartCase {
   startBlank: () => void
-  startWithPatient: (patient: PatientForm) => void
+  startWithPatient: (pick: PatientPick) => void
   /** For an outbreak: the same facility and condition, and nothing of the patient. */
-  startLike: (other: Pick<CaseForm, 'facilityId' | 'conditionId'>) => void
+  startLike: (other: Likeness) => void
 }
 
 /** Opens the editor on a new case. Nothing is stored until something is entered. */
@@ -24,25 +28,30 @@ export function useStartCase(navigation: 'push' | 'replace' = 'push'): StartCase
     }, []),
   )
 
-  const start = (given: Partial<CaseForm> = {}): void => {
+  const start = (like?: Likeness, pick?: PatientPick): void => {
     if (started.current) return
     started.current = true
-    const { activeFacilityId, facilities } = workspace.state.getState().user
-    const linked = facilities.some(facility => facility.id === given.facilityId)
-    const blank = blankCaseForm(activeFacilityId, randomUUID())
-    const form = {
-      ...blank,
-      ...given,
-      facilityId: (linked && given.facilityId) || blank.facilityId,
+    const { user, reference } = workspace.state.getState()
+    const linked = user.facilities.find(facility => facility.id === like?.facilityId)
+    const offered = reference?.conditions.find(
+      ({ id, active }) => active && id === like?.conditionId,
+    )
+    const blank = blankCaseForm(linked?.id ?? user.activeFacilityId, randomUUID())
+    const opening: Opening = {
+      id: randomUUID(),
+      form: { ...blank, conditionId: offered?.id ?? '' },
+      step: linked || pick ? 'patient' : 'facility',
+      status: null,
+      version: 0,
+      fieldErrors: {},
+      pick,
     }
-    const id = randomUUID()
-    const step = linked || given.patient ? 'patient' : 'facility'
-    caseStart.setState({ id, workspace, form, step, patientChosen: Boolean(given.patient) }, true)
-    router[navigation](`/record/${id}`)
+    caseStart.setState({ workspace, opening }, true)
+    router[navigation](`/record/${opening.id}`)
   }
   return {
     startBlank: () => start(),
-    startWithPatient: patient => start({ patient }),
-    startLike: ({ facilityId, conditionId }) => start({ facilityId, conditionId }),
+    startWithPatient: pick => start(undefined, pick),
+    startLike: other => start(other),
   }
 }

@@ -1,15 +1,11 @@
-import type { CaseForm } from '@mcr/domain'
-import type { EditorStep, Workspace } from '@mcr/offline'
+import type { Workspace } from '@mcr/offline'
 import { createStore } from 'zustand'
+import type { Opening } from '@/lib/editor/caseEditor'
 
-export interface CaseStart {
-  id: string
+interface CaseStart {
   /** Whose it is: on a shared browser, Back can reach a colleague's address. */
   workspace: Workspace
-  form: CaseForm
-  step: EditorStep
-  /** Skips Patient Search. */
-  patientChosen?: boolean
+  opening: Opening
 }
 
 /** Hands a case that is not stored yet to the editor, since no patient detail goes in an address. */

@@ -12,6 +12,7 @@ import { Keyboard } from 'react-native'
 import { DayEntry } from '@/components/ui/DayEntry'
 import { Pill, PillRow } from '@/components/ui/Pill'
 import { useDeviceState, useToday } from '@/hooks/useDevice'
+import { isWholeDate } from '@/utils/isWholeDate'
 import type { OwnEntryProps } from './BoundEntry'
 import { useTypedField, type Binding } from './useTypedField'
 
@@ -20,10 +21,6 @@ interface Props<Values extends FieldValues> extends Binding<Values>, OwnEntryPro
   /** Offers Today and Yesterday. A word, such as "Died", tells a screen's second pair from its first. */
   shortcuts?: true | string
 }
-
-/** Nothing more can follow a four-digit year, or a day written after one. */
-export const isWholeDate = (typed: string): boolean =>
-  /^\d{8}$|\D\d{4}$|^\d{4}\D\d\d\D\d\d$/.test(typed.trim())
 
 /** A date held as typed, and echoed in words. Read it with the domain's `readTypedDate`. */
 export function BoundDay<Values extends FieldValues>(props: Props<Values>): ReactElement {

@@ -1,5 +1,5 @@
 import { use, useImperativeHandle, useRef, type Ref, type RefObject } from 'react'
-import type { View } from 'react-native'
+import { Keyboard, type View } from 'react-native'
 import { RevealContext } from './PageScroll'
 
 export interface Focusable {
@@ -15,6 +15,7 @@ export function useFocusTarget(ref: Ref<Focusable> | undefined): RefObject<View 
     () => ({
       focus: () => {
         if (!target.current) return
+        Keyboard.dismiss()
         target.current.focus()
         reveal?.(target.current)
       },

@@ -1,0 +1,63 @@
+import { useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { Notice } from '@/components/ui/Notice'
+import { useDeviceState } from '@/hooks/useDevice'
+import { useEditor, usePlace } from '@/hooks/useEditor'
+import { useLocalCase } from '@/hooks/useLocalCase'
+import { returnReason } from '@/utils/caseFacts'
+
+/** What the user must know of this case while editing it. */
+export function CaseAlerts(): ReactElement {
+  const { status } = useEditor().opening
+  const clockSuspect = useDeviceState(state => state.clockSuspect)
+  const hasDates = usePlace(place => place.step === 'clinical')
+  return (
+    <>
+      {(status === 'failed' || status === 'returned') && <WhyItCameBack />}
+      {clockSuspect && hasDates && (
+        <Notice
+          tone="warning"
+          glyph="time-outline"
+          title="This phone's clock may be wrong."
+          message="Type each date, and check it in the words beneath."
+        />
+      )}
+    </>
+  )
+}
+
+function WhyItCameBack(): ReactElement | null {
+  const { opening, autosave } = useEditor()
+  const router = useRouter()
+  const item = useLocalCase(opening.id)
+  if (!item) return null
+  if (item.conflict || item.version !== opening.version)
+    return (
+      <Notice
+        tone="warning"
+        glyph="git-compare-outline"
+        title="This case changed on the server."
+        message="Your edits are kept. Compare the two before you submit."
+        action={{
+          label: 'Compare',
+          onPress: () =>
+            void autosave.flush().then(saved => saved && router.dismissTo(`/case/${opening.id}`)),
+        }}
+      />
+    )
+  return item.status === 'failed' ? (
+    <Notice
+      tone="danger"
+      glyph="alert-circle-outline"
+      title="This case was not accepted."
+      message={item.lastError ?? undefined}
+    />
+  ) : (
+    <Notice
+      tone="attention"
+      glyph="return-down-back-outline"
+      title="Returned for correction."
+      message={returnReason(item.events)}
+    />
+  )
+}

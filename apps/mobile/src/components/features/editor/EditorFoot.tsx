@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { Action } from '@/components/ui/Action'
+import { ActionRow } from '@/components/ui/ActionRow'
+import { Notice } from '@/components/ui/Notice'
+import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
+import { useSubmitCase } from '@/hooks/useSubmitCase'
+
+// Submit takes the place of Next, and the second half of a double tap must not notify a case.
+const DOUBLE_TAP_MS = 350
+
+/** The two buttons. A failure to save shows here, where it cannot be scrolled out of sight. */
+export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactElement {
+  const { autosave, next } = useEditor()
+  const reviewing = usePlace(place => place.step === 'review')
+  const saveError = useStore(autosave.state, state => state.error)
+  const { submit, busy, error } = useSubmitCase()
+  const failure = saveError ?? (reviewing ? error : null)
+  return (
+    <>
+      {failure !== null && <Notice tone="danger" glyph="warning-outline" message={failure} />}
+      <ActionRow>
+        <Action grow look="quiet" label="Save draft" disabled={busy} onPress={onSaveDraft} />
+        {reviewing ? (
+          <SubmitAction busy={busy} onPress={submit} />
+        ) : (
+          <Action grow label="Next" onPress={next} />
+        )}
+      </ActionRow>
+    </>
+  )
+}
+
+function SubmitAction(props: { busy: boolean; onPress: () => void }): ReactElement {
+  const valid = useDraft(({ review }) => review.content !== null)
+  const [armed, setArmed] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <Action
+      grow
+      label="Submit"
+      disabled={!valid}
+      style={!armed && { pointerEvents: 'none' }}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react'
+import { PatientSearch } from '@/components/features/patients/PatientSearch'
+import { Question } from '@/components/ui/Question'
+import { useDraft, useEditor } from '@/hooks/useEditor'
+import { isBlankPatient, type PatientPick } from '@/lib/editor/patientRules'
+import { listedName } from '@/utils/caseFacts'
+
+/** Patient Search inside the editor. Details that the case already holds are not replaced unasked. */
+export function FindPatient(): ReactElement {
+  const { choosePatient } = useEditor()
+  const patient = useDraft(({ values }) => values.patient)
+  const [pick, setPick] = useState<PatientPick | null>(null)
+  return (
+    <>
+      <PatientSearch onPick={isBlankPatient(patient) ? choosePatient : setPick} />
+      {pick && (
+        <Question
+          title="Replace the patient?"
+          message={`The details entered for this case (${listedName(patient)}) are replaced.`}
+          confirmLabel="Replace"
+          onConfirm={() => choosePatient(pick)}
+          onCancel={() => setPick(null)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { BoundPicker } from '@/components/react-hook-form/BoundPicker'
+import { Glyph } from '@/components/ui/Glyph'
+import { Tappable } from '@/components/ui/Tappable'
+import { Words } from '@/components/ui/Words'
+import { FIELD_CHOICES } from '@/constants/caseFields'
+import { space } from '@/constants/theme'
+import { useDraft } from '@/hooks/useEditor'
+import { CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
+import { FieldPanel } from './FieldPanel'
+
+const ADMISSIONS = [{ value: null, label: 'Not answered' }, ...FIELD_CHOICES.admission]
+
+/** Optional extras. They start folded unless one of them has an answer. */
+export function MoreDetails(): ReactElement {
+  const answered = useDraft(({ values }) =>
+    Boolean(values.pregnant ?? values.vaccinated ?? values.admission ?? values.travelHistory),
+  )
+  const [open, setOpen] = useState(answered)
+  const mayBePregnant = useShown('pregnant')
+  const admission = useCaseField('admission')
+  return (
+    <FieldPanel>
+      <Tappable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[styles.fold, open && styles.open]}
+      >
+        <Words kind="section" style={styles.title}>
+          More details
+        </Words>
+        <Glyph name={open ? 'chevron-up' : 'chevron-down'} />
+      </Tappable>
+      {open && (
+        <>
+          {mayBePregnant && <CasePills name="pregnant" />}
+          <CasePills name="vaccinated" />
+          <BoundPicker {...admission} options={ADMISSIONS} />
+          <CaseEntry
+            name="travelHistory"
+            limit="longText"
+            multiline
+            placeholder="Places and dates"
+          />
+        </>
+      )}
+    </FieldPanel>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The card's padding takes the tap too.
+  fold: { flexDirection: 'row', alignItems: 'center', margin: -space.lg, padding: space.lg },
+  open: { paddingBottom: space.md, marginBottom: -space.md },
+  title: { flex: 1 },
+})

@@ -1,0 +1,40 @@
+import { TEXT_LIMITS } from '@mcr/domain'
+import { useDeferredValue, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Action } from '@/components/ui/Action'
+import { SearchBox } from '@/components/ui/SearchBox'
+import { Words } from '@/components/ui/Words'
+import { palette, space } from '@/constants/theme'
+import type { PatientPick } from '@/lib/editor/patientRules'
+import { PatientResults } from './PatientResults'
+
+/** One box for a name, a number or a date of birth, over recent patients. Goes in a `PageScroll`. */
+export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void }): ReactElement {
+  const [typed, setTyped] = useState('')
+  // The letter shows first, and the list follows.
+  const sought = useDeferredValue(typed)
+  return (
+    <View style={styles.stack}>
+      <SearchBox
+        autoFocus
+        placeholder="Name, ID, folder or birth date"
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {typed.length > TEXT_LIMITS.search && (
+        <Words kind="label" role="alert" color={palette.error}>
+          Use at most {TEXT_LIMITS.search} characters
+        </Words>
+      )}
+      <Action
+        look="raised"
+        glyph="person-add-outline"
+        label="New patient"
+        onPress={() => onPick({ typed: {} })}
+      />
+      <PatientResults typed={sought} onPick={onPick} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.md } })

@@ -1,0 +1,38 @@
+import { isEditable } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+import { useRouter } from 'expo-router'
+import { useEffect, useEffectEvent, useState } from 'react'
+import type { Opening } from '@/lib/editor/caseEditor'
+import { caseStart } from '@/stores/caseStart'
+import { useStartCase } from './useStartCase'
+import { useWorkspace } from './useWorkspace'
+
+/**
+ * The case to edit, read once; undefined meanwhile. One that cannot be edited goes to Case Detail,
+ * and an id that is not this user's gives way to a new case.
+ */
+export function useOpening(id: string): Opening | undefined {
+  const workspace = useWorkspace()
+  const router = useRouter()
+  const { startBlank } = useStartCase('replace')
+  const [opening, setOpening] = useState(() => {
+    const start = caseStart.getState()
+    return start?.workspace === workspace && start.opening.id === id ? start.opening : undefined
+  })
+
+  const open = useEffectEvent((stored: LocalCase | undefined) => {
+    if (!stored) startBlank()
+    else if (isEditable(stored.status) && !stored.conflict) setOpening(stored)
+    else router.dismissTo(`/case/${id}`)
+  })
+  useEffect(() => {
+    // A start is good once: coming back to its address must read what has been stored since.
+    if (opening) return caseStart.setState(null, true)
+    let wanted = true
+    void workspace.findCase(id).then(stored => wanted && open(stored))
+    return () => {
+      wanted = false
+    }
+  }, [workspace, id, opening])
+  return opening
+}

@@ -1,0 +1,73 @@
+import { foldCompact, TEXT_LIMITS, type KnownPatient } from '@mcr/domain'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { cacheKeys } from '@/constants/cacheKeys'
+import { fetchPatients } from '@/services/api/patients'
+import { useServerAccess } from './useServerAccess'
+import { useWorkspace, useWorkspaceState } from './useWorkspace'
+
+export interface PatientResults {
+  /** Undefined while the phone's own patients are being read. */
+  patients: KnownPatient[] | undefined
+  /** `phone` means that the server cannot be asked, or failed. */
+  source: 'phone' | 'asking' | 'both'
+}
+
+const PAUSE_MS = 250
+
+function usePausedText(typed: string): string {
+  const [paused, setPaused] = useState('')
+  useEffect(() => {
+    const timer = setTimeout(() => setPaused(typed), PAUSE_MS)
+    return () => clearTimeout(timer)
+  }, [typed])
+  return paused
+}
+
+function useCachedPatients(typed: string): KnownPatient[] | undefined {
+  const workspace = useWorkspace()
+  const refreshing = useWorkspaceState(state => state.refreshing)
+  const [cache, setCache] = useState<{ search: (typed: string) => KnownPatient[] }>()
+  const found = cache?.search(typed)
+  // A download may fill an empty list, but never shuffles one that a thumb is about to tap.
+  const empty = !found?.length
+  useEffect(() => {
+    if (empty)
+      void workspace
+        .loadPatients()
+        .finally(() => setCache({ search: text => workspace.searchPatients(text) }))
+  }, [workspace, refreshing, empty])
+  return found
+}
+
+/** The phone's rows keep their places, with the server's newer details; its other rows follow. */
+function merged(cached: KnownPatient[], served: KnownPatient[]): KnownPatient[] {
+  const rows = new Map(cached.map(patient => [patient.id, patient]))
+  for (const patient of served)
+    if (patient.updatedAt > (rows.get(patient.id)?.updatedAt ?? '')) rows.set(patient.id, patient)
+  return [...rows.values()]
+}
+
+/** Searches the phone at once, and the server when typing pauses. Blank text gives recent patients. */
+export function usePatientSearch(typed: string): PatientResults {
+  const workspace = useWorkspace()
+  const open = useServerAccess() === 'open'
+  const text = typed.trim()
+  const cached = useCachedPatients(text)
+  const askable = foldCompact(text) !== '' && text.length <= TEXT_LIMITS.search
+  const paused = usePausedText(text) === text
+  const { data, isError } = useQuery({
+    queryKey: cacheKeys.patientSearch(text),
+    enabled: open && askable && paused,
+    queryFn: async () => {
+      const served = await fetchPatients(workspace, text)
+      // A full phone costs only the copy for later; the results still show.
+      workspace.rememberPatients(served).catch(() => {})
+      return served
+    },
+  })
+  return {
+    patients: cached && merged(cached, data ?? []),
+    source: !open || isError ? 'phone' : askable && !data ? 'asking' : 'both',
+  }
+}
