@@ -2,30 +2,25 @@ import { MAX_EVENTS_PER_SEND, type CaseEvent } from '@mcr/domain'
 
 const isServers = (event: CaseEvent): boolean => event.version !== null
 
-const indexOrEnd = (events: CaseEvent[], index: number): number =>
-  index < 0 ? events.length : index
-
-/** Another phone's move belongs before the acceptance that brought it to the server. */
-function placeOfPhoneEvent(events: CaseEvent[], { at }: CaseEvent): number {
-  const acceptances = events.filter(event => isServers(event) && event.toStatus === 'submitted')
-  const carrier = acceptances.find(event => event.at >= at) ?? acceptances.at(-1)
-  return carrier ? events.indexOf(carrier) : 0
-}
-
 /**
- * One history from this phone's events and the server's. Clocks may be wrong, so this phone's
- * events keep the order in which they happened, and the server's go by version.
+ * One history from this phone's events and the server's. Clocks may be wrong, so times play no
+ * part: each side keeps its own order, and the two meet at the server's versions.
  */
 export function mergeEvents(local: CaseEvent[], remote: CaseEvent[]): CaseEvent[] {
   const merged = [...local]
-  for (const event of remote.filter(isServers)) {
-    const place = merged.findIndex(({ version }) => (version ?? 0) >= (event.version ?? 0))
-    const replaced = merged[place]?.version === event.version ? 1 : 0
-    merged.splice(indexOrEnd(merged, place), replaced, event)
+  const known = new Set(local.map(({ id }) => id))
+  let fromOtherPhones: CaseEvent[] = []
+  for (const event of remote) {
+    const { id, version } = event
+    if (version === null) {
+      if (!known.has(id)) fromOtherPhones.push(event)
+      continue
+    }
+    const found = merged.findIndex(other => (other.version ?? 0) >= version)
+    const place = found < 0 ? merged.length : found
+    merged.splice(place, merged[place]?.version === version ? 1 : 0, ...fromOtherPhones, event)
+    fromOtherPhones = []
   }
-  const known = new Set(merged.map(({ id }) => id))
-  for (const event of remote)
-    if (!known.has(event.id)) merged.splice(placeOfPhoneEvent(merged, event), 0, event)
   return merged
 }
 

@@ -32,15 +32,17 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   }
 
   async function askServer(credentials: Credentials): Promise<SignInAnswer> {
+    const username = normalUsername(credentials.username)
+    const named = (): Account | undefined =>
+      standing().accounts.find(({ slot }) => slot.username === username)
     try {
-      return await connection.guard(options.transport.signIn(credentials))
+      return await connection.guard(options.transport.signIn(credentials, named()?.session?.token))
     } catch (error) {
       if (error instanceof ApiError && error.status === 401)
         throw new ApiError(401, { ...error.problem, message: WRONG_CREDENTIALS })
       if (!isSuspension(error)) throw error
       const notice = await inTurn(async () => {
-        const username = normalUsername(credentials.username)
-        const account = standing().accounts.find(({ slot }) => slot.username === username)
+        const account = named()
         return account && wipeAccount(device, account)
       })
       throw notice ? new ShownError(notice) : error

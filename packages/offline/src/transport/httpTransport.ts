@@ -73,8 +73,14 @@ export function createHttpTransport(http: AxiosInstance): Transport {
 
   return {
     health: () => exchange({ url: '/health', timeout: HEALTH_TIMEOUT }, healthSchema.parse),
-    signIn: data =>
-      call(signInAnswerSchema, { method: 'POST', url: '/auth/login', data, timeout: MINUTE }),
+    signIn: (data, lastToken) =>
+      call(signInAnswerSchema, {
+        method: 'POST',
+        url: '/auth/login',
+        data,
+        headers: lastToken ? bearing(lastToken) : {},
+        timeout: MINUTE,
+      }),
     syncState: (token, points) =>
       call(syncStateSchema, { ...download('/sync', token, points), timeout: ANSWER_TIMEOUT }),
     me: token => call(userSchema, download('/me', token)),

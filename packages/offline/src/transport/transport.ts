@@ -21,7 +21,8 @@ export interface SyncPoints {
 /** The server as the phone needs it. A call rejects with an `ApiError` or a `ConnectionError`. */
 export interface Transport {
   health(): Promise<Health>
-  signIn(credentials: Credentials): Promise<SignInAnswer>
+  /** With the user's last token, strangers' wrong guesses do not make this phone wait. */
+  signIn(credentials: Credentials, lastToken?: string): Promise<SignInAnswer>
   syncState(token: string, points: SyncPoints): Promise<SyncState>
   me(token: string): Promise<User>
   fetchReference(token: string): Promise<Reference>

@@ -1,0 +1,122 @@
+import { DAY, HOUR, MINUTE, SECOND } from '../../packages/offline/src/time'
+import { idle } from '../../packages/offline/test/handset'
+import { carriesCases, type Packet, type Reply } from './network'
+import { visibleOn, type Phone, type World } from './world'
+
+const SERVER_FAULT: Reply = { status: 500, data: { code: 'fault', message: 'A fault' } }
+const WRONG_REPLIES: Reply[] = [
+  { status: 200, data: '<html>Log in to Clinic Wi-Fi</html>' },
+  { status: 403, data: '<html>Log in to Clinic Wi-Fi</html>' },
+  { status: 502, data: '<html>Bad gateway</html>' },
+  SERVER_FAULT,
+  { status: 429, data: { code: 'busy', message: 'Busy' }, headers: { 'retry-after': '20' } },
+]
+const REFUSAL: Reply = { status: 400, data: { code: 'bad_request', message: 'Refused' } }
+
+/** The server stores whatever is sent, and no answer gets back, until the tries run out. */
+async function loseEveryAnswer(world: World, first: Packet) {
+  const { network } = world
+  const { clock } = world.phones.find(({ name }) => name === first.phone)!
+  await network.serve(first)
+  for (let packet: Packet | undefined = first, left = 20; packet && left; left--) {
+    network.take(packet)
+    packet.answer(SERVER_FAULT)
+    await idle()
+    clock.advance(10 * MINUTE)
+    await idle()
+    packet = network.packets.find(other => other.phone === first.phone && carriesCases(other))
+  }
+}
+
+/** Takes any one packet, so order is lost too, and decides its fate. */
+export async function disturb(world: World, packet: Packet) {
+  const { network } = world
+  const serve = async () => packet.reply ?? network.serve(packet)
+  const fates = {
+    'drop a packet': async () => network.take(packet),
+    'reset a connection': async () => {
+      network.take(packet)
+      if (world.chance(0.5)) await serve()
+      packet.reset()
+    },
+    'delay an answer': async () => void (packet.reply = await serve()),
+    'repeat a request': async () => {
+      network.packets.push({ ...packet, reply: undefined, answer() {}, reset() {} })
+      await world.deliver(packet)
+    },
+    ...(carriesCases(packet) && {
+      'lose every answer': () => loseEveryAnswer(world, packet),
+      // The case fails at once, though the server may have stored it, or may yet.
+      'refuse a send': async () => {
+        if (world.chance(0.7)) await serve()
+        if (world.chance(0.7)) network.take(packet)
+        packet.answer(REFUSAL)
+      },
+    }),
+    'answer wrongly': async () => {
+      if (world.chance(0.5)) network.take(packet)
+      if (world.chance(0.6)) await serve()
+      packet.answer(world.pick(WRONG_REPLIES))
+    },
+  }
+  const [name, fate] = world.pick(Object.entries(fates))
+  world.note(name, packet.phone, packet.request.url)
+  await fate()
+  await idle()
+}
+
+async function returnCase(world: World) {
+  const { id } = world.pick(world.stories)
+  const { body: held } = await world.official.get(`/cases/${id}`)
+  if (held.status !== 'submitted') return
+  await world.official.post(`/cases/${id}/return`, { reason: 'Check it', version: held.version })
+  world.note('return', id, held.version + 1)
+  for (const phone of world.phones)
+    if (world.chance(0.6))
+      world.begin(visibleOn(phone)?.refresh() ?? phone.device.sendInBackground())
+}
+
+export async function toggleLink(world: World) {
+  const reporter = world.reporters[0]!
+  reporter.unlinked = !reporter.unlinked
+  world.note(reporter.unlinked ? 'unlink' : 'link')
+  await world.server[reporter.unlinked ? 'unlink' : 'link'](reporter.id, 'DEMO-HOSP')
+}
+
+/** What can befall a phone or the server, each with its weight. */
+export function troubles(world: World, phone: Phone) {
+  const trouble = (
+    weight: number,
+    name: string,
+    act: (detail: any) => unknown,
+    from: unknown[] = [''],
+  ) => ({
+    weight,
+    value: async () => {
+      const detail = world.pick(from)
+      world.note(name, phone.name, detail)
+      await act(detail)
+    },
+  })
+  const connect = () => phone.device.networkChanged((phone.connected = !phone.connected))
+  const jump = (by: number) => phone.clock.setWall(by ? phone.clock.now() + by : 0)
+  const leave = async () => {
+    phone.device.movedToBackground()
+    await world.pass(world.pick([MINUTE, 6 * MINUTE]))
+    phone.device.movedToForeground()
+  }
+  return [
+    trouble(phone.connected ? 3 : 10, 'toggle the connection', connect),
+    trouble(5, 'kill at a write', phone.killAfterWrites, [0, 0, 1, 1, 2, 3, 4, 6, 9]),
+    trouble(1, 'kill', phone.kill),
+    phone.space === 'free'
+      ? trouble(2, 'fill storage', space => (phone.space = space), ['tight', 'full'])
+      : trouble(8, 'free storage', () => (phone.space = 'free')),
+    trouble(2, 'jump the clock', jump, [0, -3 * DAY, -HOUR, HOUR, 9 * DAY]),
+    trouble(4, 'wait', world.pass, [2 * SECOND, 20 * SECOND, 2 * MINUTE]),
+    trouble(1, 'expire tokens', world.pass, [13 * HOUR, 13 * HOUR, 8 * DAY]),
+    trouble(1, 'leave the app', leave),
+    { weight: world.stories.length && 20, value: () => returnCase(world) },
+    { weight: 1, value: () => toggleLink(world) },
+  ].filter(({ weight }) => weight > 0)
+}
