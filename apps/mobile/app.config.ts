@@ -19,6 +19,7 @@ const GREEN = '#15803D'
 /** Libraries and Expo's template declare these for features that this app does not use. */
 const UNUSED_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
   'FOREGROUND_SERVICE',
   'READ_EXTERNAL_STORAGE',
   'SCHEDULE_EXACT_ALARM',

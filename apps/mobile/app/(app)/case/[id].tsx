@@ -22,9 +22,9 @@ export default function CaseDetailScreen(): ReactElement {
           <ConnectionTag />
         </PageHead>
       }
-      foot={shown && <CaseActions shown={shown} />}
+      foot={shown && <CaseActions key={id} shown={shown} />}
     >
-      <PageScroll>
+      <PageScroll key={id}>
         {shown ? (
           <CaseBody shown={shown} />
         ) : missing ? (

@@ -23,6 +23,7 @@ export async function notify(notification: LocalNotification): Promise<void> {
   })
   await notifyKit.displayNotification({
     ...notification,
-    android: { channelId, pressAction: { id: 'default' } },
+    // The status bar draws only an icon's outline, and the whole launcher icon would be a disc.
+    android: { channelId, smallIcon: 'ic_launcher_foreground', pressAction: { id: 'default' } },
   })
 }

@@ -2,9 +2,11 @@ import { addToDay, dayOf, isInOutbox, type Day } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { PhoneNotice } from '@/components/features/cases/PhoneNotice'
+import { ReturnCase } from '@/components/features/cases/ReturnCase'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
 import { useToday } from '@/hooks/useDevice'
 import type { ShownCase } from '@/hooks/useShownCase'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { ConflictPanel } from './ConflictPanel'
 import { HistoryPanel } from './HistoryPanel'
 import { NotifierPanel } from './NotifierPanel'
@@ -20,7 +22,8 @@ const isTimeToPhone = ({ local, status, events }: ShownCase, today: Day): boolea
 
 export function CaseBody({ shown }: { shown: ShownCase }): ReactElement {
   const today = useToday()
-  const { status, form, local, notifier } = shown
+  const reviews = useWorkspaceState(state => state.user.permissions.includes('review'))
+  const { id, status, form, local, notifier } = shown
   const submitted = status === 'submitted'
   return (
     <>
@@ -34,6 +37,7 @@ export function CaseBody({ shown }: { shown: ShownCase }): ReactElement {
       {submitted && local && !local.conflict && form.outcome !== 'died' && (
         <ReportDeath item={local} />
       )}
+      {submitted && reviews && <ReturnCase caseId={id} version={shown.version} />}
     </>
   )
 }

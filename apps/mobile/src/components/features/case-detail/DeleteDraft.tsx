@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ComponentProps, type ReactElement } from 'react'
 import { Action } from '@/components/ui/Action'
 import { flash } from '@/components/ui/flash'
 import { Question } from '@/components/ui/Question'
@@ -7,21 +7,28 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
-export function DeleteDraft({ id }: { id: string }): ReactElement {
+interface Props extends Pick<ComponentProps<typeof Action>, 'look'> {
+  id: string
+  /** In place of going back. */
+  onDeleted?: () => void
+}
+
+export function DeleteDraft({ id, look = 'quiet', onDeleted }: Props): ReactElement {
   const workspace = useWorkspace()
   const goBack = useGoBack()
+  const leave = onDeleted ?? goBack
   const [asking, setAsking] = useState(false)
   const { attempt, busy, error } = useAttempt()
 
   const remove = async (): Promise<void> => {
     await workspace.deleteDraft(id)
     flash('Draft deleted')
-    goBack()
+    leave()
   }
 
   return (
     <>
-      <Action grow look="quiet" label="Delete" onPress={() => setAsking(true)} />
+      <Action grow look={look} label="Delete" onPress={() => setAsking(true)} />
       {asking && (
         <Question
           destructive

@@ -2,10 +2,10 @@ import type { HeldCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import { useRouter } from 'expo-router'
 import type { PropsWithChildren, ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Panel } from '@/components/ui/Panel'
-import { Tag } from '@/components/ui/Tag'
 import { Tappable } from '@/components/ui/Tappable'
+import { TitleLine } from '@/components/ui/TitleLine'
 import { Words } from '@/components/ui/Words'
 import { CASE_STATUS } from '@/constants/caseStatus'
 import { space } from '@/constants/theme'
@@ -30,7 +30,6 @@ function ownRemark(item: LocalCase): string | undefined {
 export function CaseRow({ item, remark, onPress, children }: Props): ReactElement {
   const router = useRouter()
   const local = 'form' in item
-  const { label, tone } = CASE_STATUS[item.status]
   const lastLine = remark ?? (local ? ownRemark(item) : undefined)
   return (
     <Panel>
@@ -38,12 +37,10 @@ export function CaseRow({ item, remark, onPress, children }: Props): ReactElemen
         onPress={onPress ?? (() => router.navigate(`/case/${item.id}`))}
         style={styles.summary}
       >
-        <View style={styles.top}>
-          <Words kind="section" style={styles.name}>
-            {listedName((local ? item.form : item).patient)}
-          </Words>
-          <Tag label={label} tone={tone} />
-        </View>
+        <TitleLine
+          title={listedName((local ? item.form : item).patient)}
+          tag={CASE_STATUS[item.status]}
+        />
         <CaseLine item={item} />
         {lastLine !== undefined && (
           <Words kind="detail" numberOfLines={6}>
@@ -59,11 +56,4 @@ export function CaseRow({ item, remark, onPress, children }: Props): ReactElemen
 const styles = StyleSheet.create({
   // The card's padding takes the tap too.
   summary: { gap: space.xs, margin: -space.lg, padding: space.lg },
-  top: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: space.sm,
-  },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 })
