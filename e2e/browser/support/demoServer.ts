@@ -26,8 +26,12 @@ export async function demoServer(
   const url = `http://127.0.0.1:${port}`
   let child: ReturnType<typeof spawn> | undefined
 
-  async function start() {
-    const started = (child = spawn(process.execPath, [bin, 'demo'], { env }))
+  /** `aheadMs` runs the server's clock that far in the future. */
+  async function start(aheadMs = 0) {
+    const clock = aheadMs ? ['--import', new URL('clockAhead.js', import.meta.url).href] : []
+    const started = (child = spawn(process.execPath, [...clock, bin, 'demo'], {
+      env: { ...env, CLOCK_AHEAD_MS: String(aheadMs) },
+    }))
     let output = ''
     await new Promise((ready, failed) => {
       const read = (chunk: Buffer) => (output += chunk).includes(url) && ready(null)
