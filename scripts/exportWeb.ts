@@ -16,7 +16,13 @@ async function writeServiceWorker(folder: string): Promise<void> {
   await generateSW({
     swDest: `${folder}/sw.js`,
     globDirectory: folder,
-    globPatterns: ['index.html', 'favicon.ico', 'manifest.json', '**/*.woff2', ...startScripts],
+    globPatterns: [
+      'index.html',
+      'favicon.ico',
+      'manifest.json',
+      'assets/assets/**',
+      ...startScripts,
+    ],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: 'index.html',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { radius, space, tones, type Tone } from '@/constants/theme'
+import { fonts, radius, space, tones, type Tone } from '@/constants/theme'
 import { Glyph, type GlyphName } from './Glyph'
 import { Tappable } from './Tappable'
 import { Words } from './Words'
@@ -21,16 +21,16 @@ export function Notice({ tone, glyph, title, message, action, onPress }: Props):
   const frame = [styles.notice, { backgroundColor: fill }]
   const body = (
     <View style={styles.body}>
-      <Glyph name={glyph} color={ink} />
+      <Glyph name={glyph} size={20} color={ink} />
       <View style={styles.words}>
         {title !== undefined && (
-          <Words kind="emphasis" color={ink}>
+          <Words kind="meta" color={ink} style={styles.title}>
             {/* The space keeps the two sentences apart when they are read out as one. */}
             {`${title} `}
           </Words>
         )}
         {message !== undefined && (
-          <Words kind="detail" color={ink}>
+          <Words kind="meta" color={ink}>
             {message}
           </Words>
         )}
@@ -74,9 +74,10 @@ const styles = StyleSheet.create({
     flexBasis: 200,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: space.sm,
   },
   words: { flex: 1 },
+  title: { fontFamily: fonts.semibold },
   action: {
     alignItems: 'center',
     paddingHorizontal: space.md,
