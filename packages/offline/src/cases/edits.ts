@@ -23,12 +23,13 @@ export interface Edit {
 
 export const WAITING_TO_SEND = 'This case is waiting to be sent, so it cannot be changed now.'
 
-export const newDraft = (id: string, order: number, edit: Edit, moment: Moment): StoredCase =>
-  withEvent(
-    { ...blankCase(id, edit.form, instantOf(moment.now)), order, step: edit.step, edited: true },
-    null,
-    moment,
-  )
+export function firstEdit(id: string, order: number, edit: Edit, moment: Moment): StoredCase {
+  const { form, step, baseVersion: version } = edit
+  const draft = { ...blankCase(id, form, instantOf(moment.now)), order, step, edited: true }
+  if (!version) return withEvent(draft, null, moment)
+  // A returned case that went with the caches while its editor was open.
+  return withEvent({ ...draft, status: 'returned', version }, 'submitted', moment, { version })
+}
 
 export function applyEdit(stored: StoredCase, edit: Edit, now: number): StoredCase {
   const { form, step, baseVersion } = edit

@@ -7,6 +7,7 @@ import { openWorkspace, type OpenWorkspace } from '../workspace/openWorkspace'
 import type { Account, DeviceContext } from './context'
 import { hasUsableToken } from './deviceState'
 import { hasLiveToken, type Session } from './session'
+import { timeIn } from './timekeeper'
 
 /** The life of one account on the phone. Whatever changes an account is called in turn. */
 
@@ -38,19 +39,16 @@ export async function closeAccount(device: DeviceContext, account: Account): Pro
 
 /** Gives the words that tell the user what went. */
 export async function wipeAccount(device: DeviceContext, account: Account): Promise<string> {
-  const wasAtWork = device.standing().atWork === account
+  const { atWork, locked } = device.standing()
+  // The notice shows on Sign-in, but a colleague who is at work is not disturbed by it.
+  if (atWork === account || locked) device.update({ askedToSignIn: true })
   await closeAccount(device, account)
   const unsent = await device.slots.countUnsent(account.slot)
   const cases = unsent === 1 ? '1 unsent case' : `${unsent || 'no'} unsent cases`
   const notice = `The account ${account.slot.username} is suspended. Its data was removed from this phone, with ${cases}.`
   await succeeds(device.keychain.notice.write(notice))
   await succeeds(device.slots.wipe(account.slot))
-  const { accounts, askedToSignIn, locked } = device.standing()
-  device.update({
-    accounts: accounts.filter(other => other !== account),
-    askedToSignIn: askedToSignIn || wasAtWork || locked,
-    notice,
-  })
+  device.update({ accounts: device.standing().accounts.filter(other => other !== account), notice })
   return notice
 }
 
@@ -128,7 +126,7 @@ export async function openAccount(
         }),
       host: {
         now: time.now,
-        learnTime: serverTime => time.learn(Date.parse(serverTime)),
+        learnTimeFrom: asking => time.learnFrom(asking, timeIn),
         clockSuspect: time.isSuspect,
         after: (wait, call) => options.clock.after(wait, call),
         newId: () => options.cryptography.newId(),

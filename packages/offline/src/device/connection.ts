@@ -72,7 +72,10 @@ export function createConnection(options: ConnectionOptions): Connection {
     // Probes overlap, so that one which hangs does not delay noticing that the server is back.
     probeLater()
     const answer = await guard(health()).catch(ignore)
-    if (answer) onHealth(answer)
+    if (answer) {
+      hasNetwork = true
+      onHealth(answer)
+    }
     if (answer || wasOnline) setOnline(answer !== undefined)
     return online
   }

@@ -12,7 +12,7 @@ import { deviceStateOf, sessionFactsOf } from './deviceState'
 import { createGates } from './gates'
 import { openKeychain } from './keychain'
 import { createSlots } from './slots'
-import { createTimekeeper } from './timekeeper'
+import { createTimekeeper, timeIn } from './timekeeper'
 
 const LOCK_AFTER_AWAY = 5 * MINUTE
 const REFRESH_EVERY = MINUTE
@@ -28,11 +28,8 @@ export function createDevice(options: DeviceOptions): Device {
   const time = createTimekeeper(clock, keychain, () => update())
   const connection = createConnection({
     clock,
-    health: () => transport.health(),
-    onHealth({ time: serverTime, demo }) {
-      time.learn(Date.parse(serverTime))
-      update({ demo })
-    },
+    health: () => time.learnFrom(transport.health(), timeIn),
+    onHealth: ({ demo }) => update({ demo }),
     onChange(online) {
       update()
       if (online) void catchUpAll(open => open.cancelWaits())
@@ -62,17 +59,22 @@ export function createDevice(options: DeviceOptions): Device {
   }
 
   const inTurn: DeviceContext['inTurn'] = work => turns.take('accounts', work)
-  const device = { options, keychain, slots, time, connection, update, inTurn }
-  const context: DeviceContext = { ...device, standing: () => standing }
+  const context: DeviceContext = {
+    options,
+    keychain,
+    slots,
+    time,
+    connection,
+    update,
+    inTurn,
+    standing: () => standing,
+  }
 
   async function findAccounts(): Promise<void> {
     if (!starting) throw new ShownError('The app is not open here. Reload it and try again.')
-    const found = await slots.find()
-    const unknown = found.slots.filter(({ userId }) =>
-      standing.accounts.every(({ slot }) => slot.userId !== userId),
-    )
+    const found = await slots.find(standing.accounts.map(({ slot }) => slot.userId))
     const accounts = await Promise.all(
-      unknown.map(async slot => newAccount(slot, await keychain.session(slot.id).read())),
+      found.slots.map(async slot => newAccount(slot, await keychain.session(slot.id).read())),
     )
     const notice = (await keychain.notice.read()) ?? (found.keyLost ? KEY_LOST : null)
     update({ accounts: [...standing.accounts, ...accounts], notice })
@@ -152,6 +154,8 @@ export function createDevice(options: DeviceOptions): Device {
       connection.setForeground(true)
       update(awayLong && !standing.locked ? { locked: true, askedToSignIn: false } : {})
       void time.save()
+      // The keychain stays shut if the system starts the app before the phone is first unlocked.
+      if (standing.notice === KEY_LOST) void succeeds(inTurn(findAccounts))
       void checkAndCatchUp()
     },
 
@@ -166,7 +170,7 @@ export function createDevice(options: DeviceOptions): Device {
         cancelTick()
         connection.stop()
         for (const account of standing.accounts) await closeAccount(context, account)
-        await time.save()
+        await time.unload()
         update(NOT_STARTED)
       })
     },

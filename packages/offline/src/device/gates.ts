@@ -7,7 +7,7 @@ import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { isSuspension, notePasswordReset, openAccount, saveSession, wipeAccount } from './accounts'
 import { newAccount, type Account, type DeviceContext } from './context'
 import { UNLOCK_ENDED } from './deviceState'
-import { canUnlock, guessWait, sessionOf, type Session } from './session'
+import { canUnlock, guessWait, issuedAt, sessionOf, type Session } from './session'
 
 export type Gates = Pick<Device, 'signIn' | 'unlockWithPassword' | 'unlockWithScreenLock'>
 
@@ -36,7 +36,8 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
     const named = (): Account | undefined =>
       standing().accounts.find(({ slot }) => slot.username === username)
     try {
-      return await connection.guard(options.transport.signIn(credentials, named()?.session?.token))
+      const asking = options.transport.signIn(credentials, named()?.session?.token)
+      return await connection.guard(time.learnFrom(asking, issuedAt))
     } catch (error) {
       if (error instanceof ApiError && error.status === 401)
         throw new ApiError(401, { ...error.problem, message: WRONG_CREDENTIALS })
@@ -50,7 +51,6 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   }
 
   async function startSession(account: Account, session: Session): Promise<void> {
-    time.learn(session.signedInAt)
     account.refusedToken = null
     await saveSession(device, account, session).catch(notStored)
   }
@@ -58,7 +58,8 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   const catchUp = (open: OpenWorkspace): Promise<unknown> =>
     Promise.all([open.send(), open.refresh()])
 
-  async function signIn(credentials: Credentials): Promise<void> {
+  /** The gate at which the user stands stays up until they are in. */
+  async function signIn(credentials: Credentials, gate: 'signIn' | 'unlock'): Promise<void> {
     const answer = await askServer(credentials)
     const salt = options.cryptography.newId()
     const hash = await options.cryptography.slowHash(credentials.password, salt)
@@ -69,10 +70,11 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
       if (!known) update({ accounts: [...standing().accounts, account] })
       const open = await openAccount(device, account, answer.user)
       await open.takeUser(answer.user)
+      update({ askedToSignIn: gate === 'signIn' })
       await startSession(account, sessionOf(answer, { salt, hash }))
       await open.prepare()
       await succeeds(device.keychain.notice.remove())
-      update({ atWork: account, locked: true, askedToSignIn: true })
+      update({ atWork: account, locked: true })
       return { account, open }
     })
     if (!connection.isOnline()) await connection.check()
@@ -141,7 +143,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   }
 
   return {
-    signIn,
+    signIn: credentials => signIn(credentials, 'signIn'),
 
     async unlockWithPassword(userId, password) {
       const { account } = signedIn(userId)
@@ -150,9 +152,11 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
       } catch (refusal) {
         if (!connection.isOnline()) throw refusal
         // The server has the last word: the password may be a new one, or the 7 days may be over.
-        return signIn({ username: account.slot.username, password }).catch((error: unknown) => {
-          throw error instanceof ConnectionError ? refusal : error
-        })
+        return signIn({ username: account.slot.username, password }, 'unlock').catch(
+          (error: unknown) => {
+            throw error instanceof ConnectionError ? refusal : error
+          },
+        )
       }
       if (account.renewing) void renew(account, password)
     },

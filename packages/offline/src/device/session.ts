@@ -25,19 +25,19 @@ const FREE_GUESSES = 5
 const FIRST_GUESS_WAIT = 30 * SECOND
 const LONGEST_GUESS_WAIT = 60 * MINUTE
 
-export function sessionOf({ accessToken, user }: SignInAnswer, verifier: Verifier): Session {
-  const { iat, exp } = jwtDecode<TokenClaims>(accessToken)
-  return {
-    fullName: user.fullName,
-    token: accessToken,
-    signedInAt: iat * SECOND,
-    expiresAt: exp * SECOND,
-    lastUsedAt: iat * SECOND,
-    verifier,
-    wrongGuesses: 0,
-    lastGuessAt: 0,
-  }
-}
+export const issuedAt = ({ accessToken }: SignInAnswer): number =>
+  jwtDecode<TokenClaims>(accessToken).iat * SECOND
+
+export const sessionOf = (answer: SignInAnswer, verifier: Verifier): Session => ({
+  fullName: answer.user.fullName,
+  token: answer.accessToken,
+  signedInAt: issuedAt(answer),
+  expiresAt: jwtDecode<TokenClaims>(answer.accessToken).exp * SECOND,
+  lastUsedAt: issuedAt(answer),
+  verifier,
+  wrongGuesses: 0,
+  lastGuessAt: 0,
+})
 
 export const unlockEndsAt = (session: Session): number => session.signedInAt + OFFLINE_UNLOCK
 

@@ -23,8 +23,11 @@ export interface FoundSlots {
 }
 
 export interface Slots {
-  /** Also finishes whatever a crash cut short. Rejects, touching nothing, on a newer format. */
-  find(): Promise<FoundSlots>
+  /**
+   * The slots of users who are not `known` yet. Also finishes whatever a crash cut short. Rejects,
+   * touching nothing, on a newer format.
+   */
+  find(known: string[]): Promise<FoundSlots>
   create(user: User): Promise<Slot>
   vaultOf(slot: Slot): Promise<Vault>
   countUnsent(slot: Slot): Promise<number>
@@ -89,16 +92,17 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
   return {
     vaultOf,
 
-    async find() {
+    async find(known) {
       const stored = (await storage.getAllKeys()).flatMap(key => slotIn(key) ?? [])
       await checkInstallation(stored.length > 0)
       const slotByUser = new Map<string, Slot>()
       let keyLost = false
-      for (const id of new Set([...stored, ...(await listed())].reverse()).values()) {
+      const newestFirst = new Set([...stored, ...(await listed())].reverse())
+      for (const id of newestFirst) {
         const owner = await keychain.owner(id).read()
         if (!owner) keyLost ||= stored.includes(id)
         else if (!owner.key) await succeeds(erase(id, owner.userId))
-        else {
+        else if (!known.includes(owner.userId)) {
           const slot = { ...owner, id, key: owner.key }
           const newer = slotByUser.get(slot.userId)
           if (newer) await succeeds(merge(slot, newer))

@@ -7,11 +7,16 @@ import { beliefFromServer, FIRST_BELIEF, observe, type TimeBelief } from './trus
 export interface Timekeeper {
   now(): number
   isSuspect(): boolean
-  learn(serverTime: number): void
+  /** Passes an answer on, and sets the time by it unless it was long on its way. */
+  learnFrom<Answer>(asking: Promise<Answer>, timeIn: (answer: Answer) => number): Promise<Answer>
   load(): Promise<void>
+  /** Saves for the last time: another tab may own the keychain next. */
+  unload(): Promise<void>
   /** Stores how late it has been, so that a clock set back while the app is closed is noticed. */
   save(): Promise<unknown>
 }
+
+export const timeIn = ({ time }: { time: string }): number => Date.parse(time)
 
 export function createTimekeeper(
   clock: Clock,
@@ -47,16 +52,27 @@ export function createTimekeeper(
       return belief.suspect
     },
 
-    learn(serverTime) {
-      if (Number.isNaN(serverTime)) return
-      observedAt = clock.uptime()
-      believe(beliefFromServer(serverTime, clock.now()))
+    async learnFrom(asking, timeIn) {
+      const askedAt = clock.now()
+      const answer = await asking
+      // An app that was suspended may be handed an answer hours after it was written.
+      if (Math.abs(clock.now() - askedAt) < MINUTE && Number.isFinite(timeIn(answer))) {
+        observedAt = clock.uptime()
+        believe(beliefFromServer(timeIn(answer), clock.now()))
+      }
+      return answer
     },
 
     async load() {
       belief = (await keychain.time.read()) ?? FIRST_BELIEF
       observedAt = clock.uptime()
       loaded = true
+    },
+
+    async unload() {
+      now()
+      await save()
+      loaded = false
     },
 
     save() {

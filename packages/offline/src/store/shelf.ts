@@ -76,7 +76,10 @@ export function openShelf<Item extends { id: string }>(options: ShelfOptions<Ite
     },
 
     async loadAll() {
-      await Promise.all((await vault.names(`${name}.`)).map(stored => bucketAt(stored).ready))
+      const stored = (await vault.names(`${name}.`)).map(bucketAt)
+      await Promise.all(stored.map(({ ready }) => ready))
+      const anyUnreadable = stored.some(({ items }) => !items.size)
+      if (anyUnreadable) await succeeds(vault.remove([name]))
     },
 
     loaded: () => [...buckets.values()].flatMap(({ items }) => [...items.values()]),

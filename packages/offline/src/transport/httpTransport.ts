@@ -4,6 +4,7 @@ import {
   caseReceiptSchema,
   caseRecordSchema,
   healthSchema,
+  MAX_PAGE_SIZE,
   patientChangesSchema,
   referenceSchema,
   signInAnswerSchema,
@@ -86,7 +87,10 @@ export function createHttpTransport(http: AxiosInstance): Transport {
     me: token => call(userSchema, download('/me', token)),
     fetchReference: token => call(referenceSchema, download('/reference', token)),
     caseChanges: (token, changedSince, cursor) =>
-      call(caseChangesSchema, download('/cases', token, { changedSince, mine: true, cursor })),
+      call(
+        caseChangesSchema,
+        download('/cases', token, { changedSince, mine: true, limit: MAX_PAGE_SIZE, cursor }),
+      ),
     patientChanges: (token, changedSince, cursor) =>
       call(patientChangesSchema, download('/patients/recent', token, { changedSince, cursor })),
     fetchCase: (token, id) =>

@@ -8,7 +8,7 @@ import {
   type CaseContent,
   type CaseForm,
 } from '@mcr/domain'
-import { applyEdit, enqueue, newDraft, WAITING_TO_SEND } from '../cases/edits'
+import { applyEdit, enqueue, firstEdit, WAITING_TO_SEND } from '../cases/edits'
 import { saySame } from '../cases/forms'
 import { withHeldEdits, type StoredCase } from '../cases/storedCase'
 import { ShownError } from '../errors'
@@ -68,9 +68,7 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
       cases.commit(id, stored => {
         const edit = { form, step, baseVersion }
         if (stored) return applyEdit(stored, edit, host.now())
-        if (deleted.has(id)) return undefined
-        // With a version, this is a returned case that was dropped with the caches mid-edit.
-        return { ...newDraft(id, ++lastOrder, edit, moment()), version: baseVersion }
+        return deleted.has(id) ? undefined : firstEdit(id, ++lastOrder, edit, moment())
       }),
 
     async submit(id) {

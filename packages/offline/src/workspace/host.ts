@@ -24,7 +24,7 @@ export interface ServerLink {
 /** What a workspace needs from the device that holds it. */
 export interface WorkspaceHost {
   now(): number
-  learnTime(serverTime: string): void
+  learnTimeFrom<Answer extends { time: string }>(asking: Promise<Answer>): Promise<Answer>
   clockSuspect(): boolean
   after: Clock['after']
   newId(): string

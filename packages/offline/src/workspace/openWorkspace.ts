@@ -108,8 +108,11 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
       open,
       ...(touchesHistory && state.getState().notified && { notified: notified() }),
     })
+    const moved = changes.filter(
+      ({ before, after }) => before?.status !== after?.status || before?.version !== after?.version,
+    )
     for (const kind of ['failed', 'returned'] as const)
-      if (changes.some(({ before, after }) => after?.status === kind && before?.status !== kind))
+      if (moved.some(({ after }) => after?.status === kind))
         host.announce({ kind, count: open.filter(({ status }) => status === kind).length })
     const justSent = changes.flatMap(({ before, after }) =>
       before?.status === 'submitting' && after && !hasLocalWork(after) ? [after] : [],

@@ -116,8 +116,9 @@ export function createRefresher(options: RefresherOptions): Refresher {
       cases: (await vault.read<string>(RECORDS.casesSyncPoint)) ?? FROM_THE_START,
       patients: await patients.syncPoint(),
     }
-    const news = await server.call((transport, token) => transport.syncState(token, points))
-    host.learnTime(news.time)
+    const news = await server.call((transport, token) =>
+      host.learnTimeFrom(transport.syncState(token, points)),
+    )
     if (news.userTag !== userTag) {
       const value = await server.call((transport, token) => transport.me(token))
       await takeUser({ tag: news.userTag, value })

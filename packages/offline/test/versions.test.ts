@@ -1,0 +1,300 @@
+import { describe, expect, it, vi } from 'vitest'
+import { MAX_TRIES } from '../src'
+import { MINUTE } from '../src/time'
+import { holdAnswers, ward } from './ward'
+
+const serversMoves = ({ events }) =>
+  events.filter(({ version }) => version).map(({ toStatus, version }) => `${toStatus} ${version}`)
+
+/** The server has stored the case, but the phone heard nothing and has given up. */
+async function withEveryAnswerLost() {
+  const scene = await ward()
+  scene.server.answerNext(...Array(MAX_TRIES).fill('lostAnswer'))
+  const id = await scene.phone.notify('Mokoena', { notes: 'first' })
+  for (let wait = 1; wait < MAX_TRIES; wait++) await scene.pass(10 * MINUTE)
+  expect(scene.phone.statuses()).toEqual(['failed'])
+  return { ...scene, id }
+}
+
+/** The nurse has a returned case on each of two phones. */
+async function withReturnedCase() {
+  const scene = await ward()
+  const id = await scene.phone.notify('Mokoena', { notes: 'first' })
+  scene.server.returnCase(id, 'Check the date')
+  await scene.phone.refresh()
+  const other = await scene.addPhone()
+  const resubmitElsewhere = async (notes: string) => {
+    await other.refresh()
+    await other.edit(id, { notes })
+    await other.submit(id)
+  }
+  return { ...scene, id, other, resubmitElsewhere }
+}
+
+describe('a case whose answers were all lost', () => {
+  it('ends as one case with one reference and the edited content', async () => {
+    const { phone, server, id } = await withEveryAnswerLost()
+    const { reference } = server.cases.get(id)
+    await phone.edit(id, { notes: 'second' })
+    await phone.restart()
+    await phone.retry(id)
+    expect([...server.cases.values()]).toMatchObject([{ reference, version: 2, notes: 'second' }])
+    expect(await phone.find(id)).toMatchObject({ status: 'submitted', reference, conflict: null })
+  })
+
+  it('can be edited back to what it first said', async () => {
+    const { phone, server, id, pass } = await withEveryAnswerLost()
+    await phone.edit(id, { notes: 'second' })
+    server.answerNext('ok', ...Array(MAX_TRIES).fill('lostAnswer'))
+    await phone.submit(id)
+    for (let wait = 1; wait < MAX_TRIES; wait++) await pass(10 * MINUTE)
+    await phone.edit(id, { notes: 'first' })
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ version: 3, notes: 'first' })
+  })
+
+  it('is left as it is by a refresh', async () => {
+    const { phone, id } = await withEveryAnswerLost()
+    await phone.edit(id, { notes: 'second' })
+    await phone.refresh()
+    expect(await phone.find(id)).toMatchObject({ status: 'failed', form: { notes: 'second' } })
+  })
+
+  it('learns on Retry that it was returned meanwhile, and why', async () => {
+    const { phone, server, id } = await withEveryAnswerLost()
+    server.returnCase(id, 'Check the date')
+    await phone.refresh()
+    await phone.retry(id)
+    const returned = await phone.find(id)
+    expect(returned).toMatchObject({ status: 'returned', version: 2, conflict: null })
+    expect(returned.events.at(-1).note).toBe('Check the date')
+    expect(serversMoves(returned)).toEqual(['submitted 1', 'returned 2'])
+  })
+
+  it('does not undo a return with its edit, but holds the edit', async () => {
+    const { phone, server, id } = await withEveryAnswerLost()
+    server.returnCase(id, 'Check the date')
+    await phone.edit(id, { notes: 'second' })
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ status: 'returned', notes: 'first' })
+    expect(await phone.find(id)).toMatchObject({
+      status: 'returned',
+      form: { notes: 'first' },
+      conflict: { notes: 'second' },
+    })
+  })
+})
+
+describe('a returned case', () => {
+  it('is announced once, and resubmitted under the same reference', async () => {
+    const { phone, server, id } = await withReturnedCase()
+    const { reference } = await phone.find(id)
+    await phone.edit(id, { notes: 'corrected' })
+    await phone.refresh()
+    expect(phone.statuses()).toEqual(['returned'])
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ reference, version: 3, notes: 'corrected' })
+    expect(serversMoves(await phone.find(id))).toEqual(['submitted 1', 'returned 2', 'submitted 3'])
+    expect(phone.announcements).toEqual([{ kind: 'returned', count: 1 }])
+  })
+
+  it('is noticed within a minute while the app is open', async () => {
+    const { phone, server, pass } = await ward()
+    server.returnCase(await phone.notify(), 'Check the date')
+    await pass(MINUTE)
+    expect(phone.statuses()).toEqual(['returned'])
+  })
+
+  it('is noticed when the return overtakes the receipt', async () => {
+    const { phone, server } = await ward()
+    const release = holdAnswers(server, 'sendCase')
+    server.returnCase(await phone.notify(), 'Check the date')
+    await phone.refresh()
+    expect(phone.statuses()).toEqual(['submitting'])
+    await release()
+    expect(phone.holds().open).toMatchObject([{ status: 'returned', version: 2 }])
+  })
+
+  it('is not brought back by a slow refresh that predates its resubmission', async () => {
+    const { phone, server, id } = await withReturnedCase()
+    const stale = { items: [structuredClone(server.cases.get(id))], nextCursor: null }
+    await phone.submit(id)
+    await phone.notify()
+    server.returnCase(await phone.notify(), 'Another')
+    vi.spyOn(server, 'caseChanges').mockResolvedValueOnce({ ...stale, syncPoint: '0' })
+    await phone.refresh()
+    expect(await phone.find(id)).toMatchObject({ status: 'submitted', version: 3 })
+  })
+
+  it('is not missed when storage was full as it arrived', async () => {
+    const { phone, server } = await ward()
+    server.returnCase(await phone.notify(), 'Check the date')
+    phone.storage.limits.value = 500
+    await phone.refresh()
+    phone.storage.limits.value = Infinity
+    await phone.restart()
+    expect(phone.statuses()).toEqual(['returned'])
+  })
+
+  it('follows a resubmission from another phone when it was only looked at', async () => {
+    const { phone, other, id, resubmitElsewhere } = await withReturnedCase()
+    await phone.workspace().saveEdit(id, (await phone.find(id)).form, 'patient', 2)
+    await resubmitElsewhere('theirs')
+    await phone.refresh()
+    const followed = await phone.find(id)
+    expect(followed).toMatchObject({
+      status: 'submitted',
+      form: { notes: 'theirs' },
+      conflict: null,
+    })
+    expect(followed.events).toEqual((await other.find(id)).events)
+  })
+})
+
+describe('an edit that loses to the server', () => {
+  const LOST = { status: 'submitted', form: { notes: 'theirs' }, conflict: { notes: 'mine' } }
+
+  async function withConflict() {
+    const scene = await withReturnedCase()
+    await scene.phone.edit(scene.id, { notes: 'mine' })
+    await scene.resubmitElsewhere('theirs')
+    await scene.phone.refresh()
+    return scene
+  }
+
+  it('is held when a refresh finds the change, also after a restart', async () => {
+    const { phone } = await withConflict()
+    await phone.restart()
+    expect(phone.holds().open).toMatchObject([LOST])
+  })
+
+  it('is held when a send finds the change', async () => {
+    const { phone, server, id, resubmitElsewhere } = await withReturnedCase()
+    await resubmitElsewhere('theirs')
+    await phone.edit(id, { notes: 'mine' })
+    await phone.submit(id)
+    expect(await phone.find(id)).toMatchObject(LOST)
+    expect(server.cases.get(id).notes).toBe('theirs')
+  })
+
+  it('keeps up with an editor that is still open on the older version', async () => {
+    const { phone, id } = await withConflict()
+    const { conflict } = await phone.find(id)
+    await phone.workspace().saveEdit(id, { ...conflict, notes: 'mine, longer' }, 'review', 2)
+    expect(await phone.find(id)).toMatchObject({ ...LOST, conflict: { notes: 'mine, longer' } })
+    await phone.workspace().resolveConflict(id, null)
+    expect(phone.holds().open).toEqual([])
+  })
+
+  it('becomes the next version when it is re-applied', async () => {
+    const { phone, server, id } = await withConflict()
+    await phone.does(phone.workspace().resolveConflict(id, (await phone.find(id)).conflict))
+    expect(server.cases.get(id)).toMatchObject({ version: 4, notes: 'mine' })
+    expect(phone.holds().open).toEqual([])
+  })
+
+  it('waits for Submit when it is re-applied to a case that was returned again', async () => {
+    const { phone, server, id } = await withConflict()
+    server.returnCase(id, 'Again')
+    await phone.refresh()
+    await expect(phone.submit(id)).rejects.toThrow('changed on the server')
+    await phone.does(phone.workspace().resolveConflict(id, (await phone.find(id)).conflict))
+    expect(await phone.find(id)).toMatchObject({ status: 'returned', form: { notes: 'mine' } })
+  })
+
+  it('is not displaced by a second edit that loses too', async () => {
+    const { phone, server, id, resubmitElsewhere } = await withConflict()
+    server.returnCase(id, 'Again')
+    await phone.refresh()
+    await phone.edit(id, { notes: 'mine again' })
+    await resubmitElsewhere('theirs again')
+    await phone.refresh()
+    expect((await phone.find(id)).conflict.notes).toBe('mine again')
+    await phone.workspace().resolveConflict(id, null)
+    expect((await phone.find(id)).conflict.notes).toBe('mine')
+  })
+
+  it('is no conflict when both say the same', async () => {
+    const { phone, id, resubmitElsewhere } = await withReturnedCase()
+    await phone.edit(id, { notes: ' same ', diagnosisDate: '6 Jan 2027' })
+    await resubmitElsewhere('same')
+    await phone.refresh()
+    expect(phone.holds().open).toEqual([])
+  })
+})
+
+describe('a later death', () => {
+  it('is queued as the next version, once however often it is reported', async () => {
+    const { phone, server } = await ward()
+    const id = await phone.notify()
+    const report = () => phone.workspace().reportDeath(id, '2027-01-06')
+    await phone.does(Promise.all([report(), report()]))
+    const died = { version: 2, outcome: 'died', dateOfDeath: '2027-01-06' }
+    expect(server.cases.get(id)).toMatchObject(died)
+  })
+
+  it('is refused when its date does not fit the case', async () => {
+    const { phone } = await ward()
+    const id = await phone.notify('Mokoena', { onsetDate: '5/1/2027' })
+    await expect(phone.workspace().reportDeath(id, '2027-01-04')).rejects.toThrow(
+      'Date of death must be on or after the onset date',
+    )
+    expect(await phone.find(id)).toMatchObject({
+      status: 'submitted',
+      form: { outcome: 'unknown' },
+    })
+  })
+})
+
+describe('an autosave', () => {
+  it('that trails Submit changes nothing', async () => {
+    const { phone, server } = await ward()
+    const id = await phone.draft('Mokoena', { diagnosisDate: '6-1-27' })
+    const { form } = await phone.find(id)
+    const release = holdAnswers(server, 'sendCase')
+    await phone.submit(id)
+    await phone.workspace().saveEdit(id, form, 'review', 0)
+    await release()
+    await phone.workspace().saveEdit(id, form, 'review', 0)
+    expect(await phone.find(id)).toMatchObject({ status: 'submitted', conflict: null })
+  })
+
+  it('that would change a queued case is refused', async () => {
+    const { phone } = await ward()
+    const [id] = await phone.queue(1)
+    await expect(phone.edit(id, { notes: 'late' })).rejects.toThrow('waiting to be sent')
+  })
+
+  it('that trails a delete does not bring the draft back', async () => {
+    const { phone } = await ward()
+    const id = await phone.draft()
+    const workspace = phone.workspace()
+    await Promise.all([
+      workspace.deleteDraft(id),
+      workspace.saveEdit(id, phone.form(), 'review', 0),
+    ])
+    await phone.restart()
+    expect(phone.holds().open).toEqual([])
+  })
+
+  it('is never overtaken by an earlier one, and Submit sends the last', async () => {
+    const { phone, server } = await ward()
+    const { setItem } = phone.storage
+    let delay = 20
+    phone.storage.setItem = (key, value) =>
+      new Promise(resolve => setTimeout(resolve, Math.max(0, (delay -= 5)))).then(() =>
+        setItem(key, value),
+      )
+    const [id, form] = [crypto.randomUUID(), phone.form()]
+    for (const notes of ['c', 'co', 'cough'])
+      void phone.workspace().saveEdit(id, { ...form, notes }, 'review', 0)
+    await phone.submit(id)
+    await vi.waitFor(() => expect(server.cases.get(id)?.notes).toBe('cough'))
+  })
+})
+
+it('deletes only a draft', async () => {
+  const { phone } = await ward()
+  const [id] = await phone.queue(1)
+  await expect(phone.workspace().deleteDraft(id)).rejects.toThrow('Only a draft can be deleted')
+})
