@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { afterEach, beforeAll, expect, it, onTestFinished, vi } from 'vitest'
 import { commandLineOf } from '../cli/test/commandLine'
+import { onPostgres } from '../test/database'
 import { startTestServer, useTestServer } from '../test/harness'
 import { startHandoff } from './startHandoff'
 import { conditionIn, startReceiver, validationFaults, versionIn } from './test/fhirReceiver'
@@ -129,7 +130,8 @@ it('sends the cases that were accepted before there was a receiver', async () =>
   expect((await earlyMcr('handoff status')).out).toMatch(/passes nothing on[^]*Waiting: 2/)
   expect((await earlyMcr('handoff retry')).code).toBe(0)
 
-  await Promise.all([1, 2].map(() => startWorker(receiver, early)))
+  // Only PostgreSQL can have two servers start on it at once.
+  await Promise.all((onPostgres ? [1, 2] : [1]).map(() => startWorker(receiver, early)))
   await allPassedOn(earlyMcr)
   expect(receiver.requests.map(({ bundle }) => versionIn(bundle))).toEqual([1, 2])
 })

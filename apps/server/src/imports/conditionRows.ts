@@ -34,8 +34,8 @@ const icd10Rule = textField(TEXT_LIMITS.identifier)
 const synonymsRule = textField(TEXT_LIMITS.longText)
 
 function readCategory(written = ''): Category {
-  const number = /^(?:cat(?:egory)?\W*)?([1-4])(?:[.,]0+)?$/i.exec(written)?.[1]
-  const category = CATEGORIES[Number(number) - 1]
+  const number = Number(written.replace(/^cat(egory)?\W*/i, '').replace(',', '.'))
+  const category = CATEGORIES[number - 1]
   if (!category) throw new OperatorError(`The category must be 1, 2, 3 or 4, not "${written}"`)
   return category
 }

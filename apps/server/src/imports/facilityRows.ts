@@ -57,11 +57,12 @@ const TYPE_WORDS: [Facility['type'], RegExp][] = [
   ['laboratory', /\b(lab|labs|laboratory|laboratories|nhls)\b/],
   ['hospital', /\b(hospital|hospitals|hosp|hospitaal)\b/],
   ['clinic', /\b(clinic|clinics|kliniek|chc|cdc|phc|health cent(re|er)|day cent(re|er))\b/],
+  ['other', /^other$/],
 ]
 
-function typeNamedIn(text: string): Facility['type'] {
+function typeNamedIn(text = ''): Facility['type'] | undefined {
   const words = foldWords(text).join(' ')
-  return TYPE_WORDS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'other'
+  return TYPE_WORDS.find(([, pattern]) => pattern.test(words))?.[0]
 }
 
 function readDistrict(written = '', province = ''): District {
@@ -124,7 +125,7 @@ export function planFacilities(
       name,
       district: district.name,
       province: district.province,
-      type: values.type ? typeNamedIn(values.type) : (held?.type ?? typeNamedIn(name)),
+      type: typeNamedIn(values.type) ?? held?.type ?? typeNamedIn(name) ?? 'other',
       notifyPhone: optionalCell(values.notifyPhone, held?.notifyPhone, phone =>
         checked('Notify phone', phoneRule, phone),
       ),

@@ -71,7 +71,9 @@ function numberedRows(bytes: Buffer, options: Options): GridRow[] {
   const unclosedQuote = (): OperatorError =>
     new OperatorError(`Line ${line} opens a quotation mark (") and does not close it.`)
 
-  function takeRow(cells: string[]): null {
+  function takeRow(parsed: string[]): null {
+    // With relax_quotes, a cell keeps its quotes when spaces follow them.
+    const cells = parsed.map(cell => cell.replace(/^"(.*)"[ \t]+$/s, '$1'))
     // A quote left open runs on to the next one, and would swallow the rows between.
     if (cells.some(cell => cell.startsWith('"') && cell.match(LINE_BREAK))) throw unclosedQuote()
     rows.push({ line, cells })
