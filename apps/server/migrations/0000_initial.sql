@@ -91,8 +91,7 @@ CREATE TABLE "cases" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
-	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
-	CONSTRAINT "cases_serial_unique" UNIQUE("serial")
+	"changed_in" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "patients" (
@@ -176,10 +175,11 @@ CREATE UNIQUE INDEX "requests_pending_once" ON "requests" USING btree ("requeste
 CREATE INDEX "sign_in_failures_source_index" ON "sign_in_failures" USING btree ("source");--> statement-breakpoint
 CREATE INDEX "sign_in_failures_last_at_index" ON "sign_in_failures" USING btree ("last_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_at_index" ON "audit_entries" USING brin ("at");--> statement-breakpoint
-CREATE INDEX "cases_facility_id_serial_index" ON "cases" USING btree ("facility_id","serial");--> statement-breakpoint
+CREATE INDEX "cases_serial_diagnosis_date_index" ON "cases" USING btree ("serial","diagnosis_date");--> statement-breakpoint
+CREATE INDEX "cases_facility_id_serial_diagnosis_date_index" ON "cases" USING btree ("facility_id","serial","diagnosis_date");--> statement-breakpoint
+CREATE INDEX "cases_condition_id_serial_diagnosis_date_index" ON "cases" USING btree ("condition_id","serial","diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_created_by_serial_index" ON "cases" USING btree ("created_by","serial");--> statement-breakpoint
-CREATE INDEX "cases_condition_id_serial_index" ON "cases" USING btree ("condition_id","serial");--> statement-breakpoint
-CREATE INDEX "cases_diagnosis_date_serial_index" ON "cases" USING btree ("diagnosis_date","serial");--> statement-breakpoint
+CREATE INDEX "cases_diagnosis_date_index" ON "cases" USING btree ("diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_changed_in_serial_index" ON "cases" USING btree ("changed_in","serial");--> statement-breakpoint
 CREATE INDEX "patients_facility_id_updated_at_index" ON "patients" USING btree ("facility_id","updated_at");--> statement-breakpoint
 CREATE INDEX "patients_updated_at_index" ON "patients" USING btree ("updated_at");--> statement-breakpoint

@@ -26,6 +26,7 @@ const settingsSchema = z.object({
   NOTIFY_PHONE: phoneField().optional(),
   SURVEILLANCE_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+    .refine(url => !/\/\/[^/]*@/.test(url), 'must hold no password: use SURVEILLANCE_TOKEN')
     .optional(),
   SURVEILLANCE_TOKEN: z
     .string()

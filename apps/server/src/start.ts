@@ -51,7 +51,10 @@ async function listen(
   process.stdout.write(`Medical Case Reporting is at ${address}/app/\n${welcome}`)
   return async () => {
     const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS)
+    // A kept-alive connection would stay open after its last answer.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100)
     await app.close()
+    clearInterval(sweep)
     clearTimeout(deadline)
   }
 }

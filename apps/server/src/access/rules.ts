@@ -11,8 +11,9 @@ export const linkedTo = (userId: string | SQLWrapper, facilityId: SQLWrapper): S
 /** The area of a role's scope is the home facility's own district or province, or the country. */
 function inArea({ role, home }: Actor, facilityId: SQLWrapper): SQL {
   if (role.scope === 'facility' || role.scope === 'national') return sql`true`
-  return sql`${facilityId} in (select area.id from ${facilities} as area
-    where area.${sql.identifier(role.scope)} = ${home[role.scope]})`
+  // `is true` keeps this from being planned as a join, as if it cut down the links once more.
+  return sql`(${facilityId} in (select area.id from ${facilities} as area
+    where area.${sql.identifier(role.scope)} = ${home[role.scope]})) is true`
 }
 
 /** The facilities whose patients the actor may search. */

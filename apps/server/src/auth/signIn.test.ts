@@ -18,7 +18,7 @@ const signIn = (username: string, password: string, from = HOSPITAL, headers = {
 async function guess(
   times: number,
   username: (n: number) => string,
-  from = (_: number) => HOSPITAL,
+  from: (n: number) => string = () => HOSPITAL,
 ) {
   const statuses = []
   for (let n = 0; n < times; n++)

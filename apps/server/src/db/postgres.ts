@@ -40,6 +40,7 @@ export async function openPostgres(url: string, connections: number): Promise<Co
     max: connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Times are parsed from ISO text, and compiling a query takes longer than any of ours runs.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
   })

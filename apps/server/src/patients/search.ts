@@ -5,16 +5,25 @@ import {
   patientScore,
   readPatientQuery,
   type KnownPatient,
+  type PatientQuery,
 } from '@mcr/domain'
-import { and, desc, sql } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
-import { facilityInView } from '../access/rules'
 import type { Context } from '../context'
-import { patients } from '../db/schema'
-import { KNOWN_PATIENT_COLUMNS, knownPatientOf } from './known'
+import { matchesInView } from './matches'
 import { findNearSurnames } from './nearSurnames'
-import { allOf, anyOf, waysToMatch } from './terms'
+import { broadestQuery, tiersOf } from './tiers'
 
+/** The best who score at least `least`, newest first among equals, each once. */
+const bestOf = (candidates: KnownPatient[], readings: PatientQuery[], least = 1): KnownPatient[] =>
+  candidates
+    .map(patient => ({ patient, score: patientScore(readings, patientKeysOf(patient)) }))
+    .filter(({ score }) => score >= least)
+    .sort((a, b) => b.score - a.score || b.patient.updatedAt.localeCompare(a.patient.updatedAt))
+    .map(({ patient }) => patient)
+    .filter(({ id }, place, ranked) => ranked.findIndex(other => other.id === id) === place)
+    .slice(0, PATIENT_RESULTS)
+
+/** SQL narrows and the domain ranks, so a phone and the server agree on the same patients. */
 export async function searchPatients(
   { db, now }: Context,
   actor: Actor,
@@ -22,23 +31,24 @@ export async function searchPatients(
 ): Promise<KnownPatient[]> {
   const readings = readPatientQuery(typed, dayOf(now()))
   if (!readings.length) return []
-  const near = await findNearSurnames(
-    db,
-    readings.flatMap(reading => reading.words),
+  const [matches, near] = await Promise.all([
+    matchesInView(db, actor),
+    findNearSurnames(
+      db,
+      readings.flatMap(reading => reading.words),
+    ),
+  ])
+  const tiers = tiersOf(readings, near)
+  const few = await matches.ifFew(
+    broadestQuery(readings, near),
+    tiers.map(({ query }) => query),
   )
-  const query = anyOf(readings.map(reading => allOf(waysToMatch(reading, near).map(anyOf))))
-  const rows = await db
-    .select(KNOWN_PATIENT_COLUMNS)
-    .from(patients)
-    .where(
-      and(sql`${patients.terms} @@ ${query}::tsquery`, facilityInView(actor, patients.facilityId)),
-    )
-    .orderBy(desc(patients.updatedAt))
-    .limit(500)
-  return rows
-    .map(row => ({ row, score: patientScore(readings, patientKeysOf(row.details)) }))
-    .filter(({ score }) => score > 0)
-    .sort((first, second) => second.score - first.score)
-    .slice(0, PATIENT_RESULTS)
-    .map(({ row }) => knownPatientOf(row))
+  if (few) return bestOf(few, readings)
+
+  const candidates: KnownPatient[] = []
+  for (const { query, score } of tiers) {
+    candidates.push(...((await matches.ifFew(query)) ?? (await matches.newest(query))))
+    if (bestOf(candidates, readings, score).length === PATIENT_RESULTS) break
+  }
+  return bestOf(candidates, readings)
 }

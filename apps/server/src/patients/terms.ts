@@ -1,54 +1,43 @@
-import { MIN_NUMBER_PREFIX, patientKeysOf, type Patient, type PatientQuery } from '@mcr/domain'
+import { patientKeysOf, type Patient } from '@mcr/domain'
 
 /**
  * A patient's search keys are indexed as lexemes, each led by a letter for its kind. Folded text
  * holds only letters and digits, so nothing in it needs escaping.
  */
-const KIND = { surname: 's', firstName: 'f', number: 'n', birth: 'b' } as const
+const KIND = { surname: 's', firstName: 'f', nameStart: 'p', number: 'n', birth: 'b' } as const
+type Kind = keyof typeof KIND
 
+/** So many names share their first letters that these starts get terms of their own. */
+const START_LENGTHS = [1, 2]
 /** Folding can multiply a name's length, and an index entry has a limit. */
-const clip = (token: string): string => [...token].slice(0, 200).join('')
+const LONGEST_TOKEN = 200
 
-const term = (kind: keyof typeof KIND, token: string): string => KIND[kind] + clip(token)
+const clip = (token: string, length = LONGEST_TOKEN): string => [...token].slice(0, length).join('')
+const term = (kind: Kind, token: string): string => KIND[kind] + clip(token)
 
 export function indexEntriesOf(patient: Patient): { terms: string[]; surnames: string[] } {
   const { surnames, firstNames, numbers, dateOfBirth } = patientKeysOf(patient)
+  const startsOf = (name: string): string[] => START_LENGTHS.map(length => clip(name, length))
   return {
     terms: [
       ...surnames.map(token => term('surname', token)),
       ...firstNames.map(token => term('firstName', token)),
+      ...[...surnames, ...firstNames].flatMap(startsOf).map(start => term('nameStart', start)),
       ...numbers.map(token => term('number', token)),
       ...(dateOfBirth ? [term('birth', dateOfBirth)] : []),
     ],
     // In one order everywhere, so that two transactions cannot deadlock on them.
-    surnames: surnames.map(clip).sort(),
+    surnames: surnames.map(token => clip(token)).sort(),
   }
 }
 
-const is = (kind: keyof typeof KIND, token: string): string => `'${term(kind, token)}'`
-const starts = (kind: keyof typeof KIND, token: string): string => `${is(kind, token)}:*`
-
+/** These build a tsquery. */
+export const is = (kind: Kind, token: string): string => `'${term(kind, token)}'`
+export const starts = (kind: Kind, token: string): string => `${is(kind, token)}:*`
 export const anyOf = (queries: string[]): string => `(${queries.join('|')})`
 export const allOf = (queries: string[]): string => `(${queries.join('&')})`
 
-/** For each part of a reading, a tsquery for each way in which it can match, one for each score. */
-export function waysToMatch(
-  { words, number, dateOfBirth }: PatientQuery,
-  nearSurnames: Map<string, string[]>,
-): string[][] {
-  const waysOfNumber = (digits: string): string[] => [
-    is('number', digits),
-    ...(dateOfBirth ? [is('birth', dateOfBirth)] : []),
-    ...(digits.length >= MIN_NUMBER_PREFIX ? [starts('number', digits)] : []),
-  ]
-  const waysOfWord = (word: string): string[] => {
-    const near = (nearSurnames.get(word) ?? []).map(surname => is('surname', surname))
-    return [
-      is('surname', word),
-      is('firstName', word),
-      anyOf([starts('surname', word), starts('firstName', word)]),
-      ...(near.length ? [anyOf(near)] : []),
-    ]
-  }
-  return [...(number ? [waysOfNumber(number)] : []), ...words.map(waysOfWord)]
-}
+export const anyNameStarts = (word: string): string =>
+  START_LENGTHS.includes([...word].length)
+    ? is('nameStart', word)
+    : anyOf([starts('surname', word), starts('firstName', word)])

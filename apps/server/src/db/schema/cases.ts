@@ -24,7 +24,7 @@ export const cases = pgTable(
   {
     id: uuid().primaryKey(),
     /** Counts cases in the order received, and ends the reference. */
-    serial: bigint({ mode: 'number' }).notNull().unique(),
+    serial: bigint({ mode: 'number' }).notNull(),
     reference: text().notNull(),
     status: text({ enum: HELD_STATUSES }).notNull(),
     version: integer().notNull(),
@@ -47,10 +47,12 @@ export const cases = pgTable(
     changedIn: changedIn(),
   },
   row => [
-    index().on(row.facilityId, row.serial),
+    // The trailing date lets a list skip, within the index, the years that a filter leaves out.
+    index().on(row.serial, row.diagnosisDate),
+    index().on(row.facilityId, row.serial, row.diagnosisDate),
+    index().on(row.conditionId, row.serial, row.diagnosisDate),
     index().on(row.createdBy, row.serial),
-    index().on(row.conditionId, row.serial),
-    index().on(row.diagnosisDate, row.serial),
+    index().on(row.diagnosisDate),
     index().on(row.changedIn, row.serial),
   ],
 )

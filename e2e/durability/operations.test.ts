@@ -1,0 +1,147 @@
+import { execFileSync } from 'node:child_process'
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import pg from 'pg'
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest'
+import { createDatabase } from '../../apps/server/src/test/database'
+import { postgresProgram, startCluster, type Cluster } from '../support/postgres'
+import { addStaff, call, signIn, useMcr } from './site'
+
+const mcr = useMcr()
+const scratch = mkdtempSync(join(tmpdir(), 'mcr-operations-'))
+let cluster: Cluster
+beforeAll(async () => void (cluster = await startCluster({ fsync: 'off' })))
+afterAll(() => cluster.remove().finally(() => rmSync(scratch, { recursive: true })))
+
+async function serving(DATABASE_URL: string) {
+  const server = mcr.start(['serve'], { DATABASE_URL })
+  return { server, address: await server.ready() }
+}
+
+async function staffedSite() {
+  const { url } = await createDatabase(cluster.url)
+  await addStaff(url)
+  const { server, address } = await serving(url)
+  return { url, server, address, ...(await signIn(address, 'nurse')) }
+}
+
+async function connect(url: string) {
+  const client = new pg.Client(url)
+  await client.connect()
+  onTestFinished(() => client.end())
+  return client
+}
+
+async function refusal(command: string, settings: Record<string, string>) {
+  const refused = mcr.start([command], settings)
+  expect(await refused.exited).toBe(1)
+  expect(refused.output()).not.toContain('    at ')
+  return refused.output()
+}
+
+describe('mcr serve', () => {
+  it('says what is wrong with its settings', async () => {
+    expect(await refusal('serve', {})).toContain('Set DATABASE_URL')
+    expect(await refusal('serve', { PORT: 'eighty', NOTIFY_PHONE: '1' })).toMatch(
+      /PORT: .*\nNOTIFY_PHONE: /,
+    )
+    const wrongName = cluster.url.replace('@', ':hunter2@') + '_missing'
+    const unreachable = await refusal('serve', { DATABASE_URL: wrongName })
+    expect(unreachable).toMatch(/Cannot connect to DATABASE_URL: .* does not exist/)
+    expect(unreachable).not.toContain('hunter2')
+  })
+
+  it('and the demo keep off each other’s databases and ports', async () => {
+    const real = await staffedSite()
+    expect(await refusal('demo', { DATABASE_URL: real.url })).toContain('already holds data')
+    expect(
+      await refusal('serve', { DATABASE_URL: real.url, PORT: new URL(real.address).port }),
+    ).toContain('in use')
+    const { url } = await createDatabase(cluster.url)
+    const demo = mcr.start(['demo'], { DATABASE_URL: url })
+    expect((await call(`${await demo.ready()}/health`)).body.demo).toBe(true)
+    expect((await call(`${real.address}/health`)).body.demo).toBe(false)
+    expect(await refusal('serve', { DATABASE_URL: url })).toContain('demo database')
+  })
+
+  it('finishes the request under way before it stops', async () => {
+    const { url, server, address, token, newCase } = await staffedSite()
+    const blocker = await connect(url)
+    await blocker.query('begin; lock table cases')
+    const underWay = call(`${address}/cases`, token, newCase())
+    await vi.waitUntil(
+      async () => (await blocker.query('select from pg_locks where not granted')).rowCount,
+      10_000,
+    )
+    const stopped = server.stop()
+    await vi.waitFor(() => expect(call(`${address}/health`)).rejects.toThrow(), 10_000)
+    await blocker.query('commit')
+    expect((await underWay).status).toBe(201)
+    expect(await stopped).toBe(0)
+  })
+})
+
+it('restores a backup into a new cluster, where phones carry on and miss nothing', async () => {
+  const { url, server, address, token, newCase } = await staffedSite()
+  // The old cluster has seen many more transactions than the new one will have.
+  await (
+    await connect(url)
+  ).query(
+    'do $$ begin for n in 1..5000 loop perform pg_current_xact_id(); commit; end loop; end $$',
+  )
+  const earlier = newCase()
+  const { reference } = (await call(`${address}/cases`, token, earlier)).body
+  const { syncPoint } = (await call(`${address}/cases?changedSince=start`, token)).body
+
+  const backup = join(scratch, 'mcr.dump')
+  execFileSync(await postgresProgram('pg_dump'), ['--format=custom', `--file=${backup}`, url])
+  await server.stop()
+  const fresh = await startCluster({ fsync: 'off' })
+  onTestFinished(fresh.remove)
+  const restoredUrl = (await createDatabase(fresh.url)).url
+  const options = ['--no-owner', '--single-transaction', `--dbname=${restoredUrl}`]
+  execFileSync(await postgresProgram('pg_restore'), [...options, backup])
+
+  const restored = await serving(restoredUrl)
+  const ask = async (path: string, payload?: object) =>
+    (await call(restored.address + path, token, payload)).body
+  const changedSince = async (point: string) => {
+    const page = await ask(`/cases?changedSince=${point}`)
+    return { ids: page.items.map(({ id }: any) => id).sort(), point: page.syncPoint }
+  }
+  expect(await ask('/cases', earlier)).toMatchObject({ reference, version: 1 })
+  const later = newCase()
+  expect((await ask('/cases', later)).reference > reference).toBe(true)
+  expect((await ask('/patients?q=mokoean')).items).toHaveLength(2)
+
+  const caughtUp = await changedSince(syncPoint)
+  expect(caughtUp.ids).toEqual([earlier.id, later.id].sort())
+  expect((await changedSince(caughtUp.point)).ids).toEqual([])
+  await ask('/cases', { ...earlier, version: 1, notes: 'After the restore' })
+  expect((await changedSince(caughtUp.point)).ids).toEqual([earlier.id])
+  await expect((await connect(restoredUrl)).query('delete from audit_entries')).rejects.toThrow(
+    'append-only',
+  )
+})
+
+it('keeps the demo’s data across restarts, with the password that it prints', async () => {
+  const DATA_DIR = join(scratch, 'demo')
+  async function startDemo(settings = {}) {
+    const demo = mcr.start(['demo'], { DATA_DIR, ...settings })
+    const address = await demo.ready()
+    const password = /Password: (.+)/.exec(demo.output())![1]!
+    const { token, newCase } = await signIn(address, 'nurse', password)
+    expect((await call(`${address}/cases`, token, newCase())).status).toBe(201)
+    return { demo, password, cases: (await call(`${address}/cases`, token)).body.items.length }
+  }
+
+  const first = await startDemo()
+  expect(await refusal('demo', { DATA_DIR })).toContain('in use by another mcr process')
+  await first.demo.stop()
+  const second = await startDemo({ DEMO_PASSWORD: 'chosen' })
+  await second.demo.stop('SIGKILL')
+  const third = await startDemo()
+  expect([first, second, third].map(({ cases }) => cases)).toEqual([1, 2, 3])
+  expect([second.password, third.password]).toEqual(['chosen', first.password])
+}, 120_000)
