@@ -34,9 +34,12 @@ export async function importUsers(
     )
     const usernames = accounts.map(account => account.username)
     const detail = { file: basename(file), ...countsOf(plan), usernames }
-    await auditedChange(db, 'users.imported', detail, tx => insertAccounts(tx, accounts))
-    await writeCsv(stdout, { username: row => row.username, password: row => row.password }, [
-      accounts,
-    ])
+    // If the passwords cannot be written out, no account is made.
+    await auditedChange(db, 'users.imported', detail, async tx => {
+      await insertAccounts(tx, accounts)
+      await writeCsv(stdout, { username: row => row.username, password: row => row.password }, [
+        accounts,
+      ])
+    })
   })
 }

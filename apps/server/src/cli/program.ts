@@ -57,8 +57,8 @@ export async function runCommandLine(args: string[], host: Host): Promise<number
     return EXIT.done
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode ? EXIT.misused : EXIT.done
-    if ((error as NodeJS.ErrnoException).syscall === 'write' && host.stdout.errored === error)
-      return EXIT.done
+    // The output stream has reported its own failure.
+    if ((error as NodeJS.ErrnoException).syscall === 'write') return EXIT.failed
     print(host.stderr, ...`error: ${explain(error)}`.split('\n'))
     return EXIT.failed
   }

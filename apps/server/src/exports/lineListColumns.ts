@@ -5,6 +5,7 @@ import {
   yearsBetween,
   type CaseContent,
   type Condition,
+  type Day,
   type Facility,
 } from '@mcr/domain'
 import type { Columns } from './csv'
@@ -29,6 +30,15 @@ function ageAtDiagnosis({ patient, diagnosisDate }: CaseContent): number | null 
   return born ? yearsBetween(born, diagnosisDate) : patient.estimatedAgeYears
 }
 
+// Hundreds of cases share each day, and calendar arithmetic is slow.
+const weeks = new Map<Day, ReturnType<typeof epidemiologicalWeek>>()
+
+function weekOf(day: Day): ReturnType<typeof epidemiologicalWeek> {
+  const week = weeks.get(day) ?? epidemiologicalWeek(day)
+  weeks.set(day, week)
+  return week
+}
+
 export const PLAIN_COLUMNS: Columns<ListedCase> = {
   reference: row => row.reference,
   status: row => row.status,
@@ -36,8 +46,8 @@ export const PLAIN_COLUMNS: Columns<ListedCase> = {
   condition: row => row.condition.name,
   condition_code: row => row.condition.code,
   category: row => row.condition.category.slice(-1),
-  epi_year: row => epidemiologicalWeek(row.content.diagnosisDate).year,
-  epi_week: row => epidemiologicalWeek(row.content.diagnosisDate).week,
+  epi_year: row => weekOf(row.content.diagnosisDate).year,
+  epi_week: row => weekOf(row.content.diagnosisDate).week,
   onset_date: row => row.content.onsetDate,
   diagnosis_date: row => row.content.diagnosisDate,
   received_date: row => dayOf(row.submittedAt),

@@ -5,20 +5,26 @@ import type { Db } from '../db/connection'
 import type { conditions, facilities } from '../db/schema'
 import type { ImportPlan } from './plan'
 
-type ListTable = typeof conditions | typeof facilities
-
-/** Writes what a plan adds and changes. An item that is already held carries its id. */
+/**
+ * Writes what a plan adds and changes. An item that is already held carries its id.
+ * Rows travel as one JSON value, since building a parameter for each cell took most of the time.
+ */
 export async function applyPlan(
   db: Db,
-  table: ListTable,
-  plan: ImportPlan<ListTable['$inferInsert']>,
+  table: typeof conditions | typeof facilities,
+  plan: ImportPlan<{ id?: string }>,
 ): Promise<void> {
-  const set = Object.fromEntries(
-    Object.keys(getTableColumns(table)).map(field => [
-      field,
-      sql`excluded.${sql.identifier(toSnakeCase(field))}`,
-    ]),
+  const columns = Object.keys(getTableColumns(table)).map(
+    field => [field, toSnakeCase(field)] as const,
   )
+  const rowOf = (item: Record<string, unknown>): object => ({
+    ...Object.fromEntries(columns.map(([field, column]) => [column, item[field]])),
+    id: item.id ?? crypto.randomUUID(),
+  })
+  const updates = sql.raw(columns.map(([, column]) => `${column} = excluded.${column}`).join(', '))
   for (const batch of inBatches([...plan.changed, ...plan.added]))
-    await db.insert(table).values(batch).onConflictDoUpdate({ target: table.id, set })
+    await db.execute(sql`
+      insert into ${table}
+      select * from json_populate_recordset(null::${table}, ${JSON.stringify(batch.map(rowOf))}::text::json)
+      on conflict (id) do update set ${updates}`)
 }
