@@ -22,6 +22,9 @@ export function useNewEditor(opening: Opening): CaseEditor {
   useForm({ formControl: draft.form.formControl })
   useEffect(() => draft.watch(autosave.changed), [draft, autosave])
   useEffect(() => draft.setContext(context), [draft, context])
+  useEffect(() => {
+    if (editor.opening.rescued) void editor.save()
+  }, [editor])
   return editor
 }
 

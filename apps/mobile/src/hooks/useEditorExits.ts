@@ -1,12 +1,12 @@
-import { useIsFocused, useNavigation, useRouter } from 'expo-router'
-import { usePreventRemove } from 'expo-router/react-navigation'
+import { useIsFocused, useRouter } from 'expo-router'
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react'
-import { useStore } from 'zustand'
-import { flash } from '@/components/ui/flash'
 import { HiddenContext } from '@/components/ui/Overlay'
+import { device } from '@/lib/device'
 import { onBackButton, onLeavingApp } from '@/lib/editor/systemExits'
+import { caseStart } from '@/stores/caseStart'
 import { useEditor } from './useEditor'
 import { useGoBack } from './useGoBack'
+import { useWorkspace } from './useWorkspace'
 
 interface EditorExits {
   /** One step back, or out of the editor from the first. */
@@ -20,16 +20,15 @@ interface EditorExits {
 export function useEditorExits(): EditorExits {
   const editor = useEditor()
   const { autosave } = editor
-  const [router, navigation, goBack] = [useRouter(), useNavigation(), useGoBack()]
+  const [router, goBack, workspace] = [useRouter(), useGoBack(), useWorkspace()]
   const hidden = use(HiddenContext)
   const inFront = useIsFocused() && !hidden
-  const failed = useStore(autosave.state, state => state.status === 'failed')
-  const [exit, setExit] = useState<(() => void) | null>(null)
-  const mayLeave = useRef(false)
+  const [exit, setExit] = useState(() => (editor.opening.rescued ? goBack : null))
+  const leaving = useRef(false)
 
   const leave = (go: () => void): void => {
-    if (mayLeave.current) return
-    mayLeave.current = true
+    if (leaving.current) return
+    leaving.current = true
     go()
   }
   const leaveWhenSaved = async (saving: Promise<boolean>, go: () => void): Promise<void> => {
@@ -39,13 +38,6 @@ export function useEditorExits(): EditorExits {
   const back = (): void => {
     if (!editor.back()) void leaveWhenSaved(autosave.flush(), goBack)
   }
-
-  // An iPhone's swipe and a browser's Back.
-  usePreventRemove(failed, ({ data }) => {
-    const go = (): void => navigation.dispatch(data.action)
-    if (mayLeave.current) go()
-    else void leaveWhenSaved(autosave.flush(), go)
-  })
 
   const pressBack = useEffectEvent(() => {
     if (inFront) back()
@@ -65,11 +57,13 @@ export function useEditorExits(): EditorExits {
   useEffect(() => {
     if (hidden) void autosave.flush()
   }, [autosave, hidden])
-  useEffect(
-    () => () =>
-      void autosave.flush().then(saved => saved || flash('Your last changes were not saved')),
-    [autosave],
-  )
+  // An iPhone's swipe and a browser's Back cannot be held up, so unsaved typing is brought back.
+  const rescue = useEffectEvent(async () => {
+    if ((await autosave.flush()) || device.state.getState().workspace !== workspace) return
+    caseStart.setState({ workspace, opening: editor.rescue() }, true)
+    router.push(`/record/${editor.opening.id}`)
+  })
+  useEffect(() => () => void rescue(), [])
 
   return {
     back,

@@ -39,7 +39,7 @@ export function BoundDay<Values extends FieldValues>(props: Props<Values>): Reac
       <DayEntry
         {...entry}
         {...field}
-        hint={[echo, hint].filter(Boolean).join('\n')}
+        hint={[echo, hint].filter(Boolean).join(' · ')}
         chosen={day}
         latest={clockSuspect ? undefined : today}
         onPick={pick}

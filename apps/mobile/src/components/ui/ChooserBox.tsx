@@ -1,6 +1,6 @@
-import { useId, type ReactElement, type ReactNode, type Ref } from 'react'
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { space } from '@/constants/theme'
+import { palette, radius, space } from '@/constants/theme'
 import { fieldBox, FieldFrame, type FieldProps } from './FieldFrame'
 import { Glyph } from './Glyph'
 import { Tappable } from './Tappable'
@@ -15,9 +15,10 @@ interface FaceProps {
   end?: ReactNode
 }
 
-export function ChooserFace({ label, text, end }: FaceProps): ReactElement {
+/** Only for the eye: the control that lies over it speaks for it. */
+export function ChooserFace({ id, label, text, end }: FaceProps & { id?: string }): ReactElement {
   return (
-    <View style={styles.face}>
+    <View id={id} aria-hidden style={styles.face}>
       <View style={styles.wrapping}>
         <View style={styles.words}>
           <Words kind={text ? 'meta' : 'input'} muted>
@@ -40,26 +41,32 @@ interface Props extends FieldProps, FaceProps {
 /** A field that opens a sheet to choose from. */
 export function ChooserBox({ hint, error, onPress, ref, ...face }: Props): ReactElement {
   const [noteId, faceId] = [useId(), useId()]
+  const [pressed, setPressed] = useState(false)
   const target = useFocusTarget(ref)
   return (
     <FieldFrame hint={hint} error={error} noteId={noteId}>
-      <Tappable
-        ref={target}
-        id={faceId}
-        aria-label={face.label}
-        aria-describedby={`${faceId} ${noteId}`}
-        accessibilityValue={{ text: face.text }}
-        accessibilityHint={error ?? hint}
-        onPress={onPress}
-        style={fieldBox(error)}
-      >
-        <ChooserFace {...face} />
-      </Tappable>
+      <View style={[fieldBox(error), pressed && styles.pressed]}>
+        <ChooserFace id={faceId} {...face} />
+        {/* The button lies over the face, so that its name is the label alone, as a field's is. */}
+        <Tappable
+          ref={target}
+          aria-label={face.label}
+          aria-describedby={`${faceId} ${noteId}`}
+          accessibilityValue={{ text: face.text }}
+          accessibilityHint={error ?? hint}
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
+          onPress={onPress}
+          style={[StyleSheet.absoluteFill, styles.button]}
+        />
+      </View>
     </FieldFrame>
   )
 }
 
 const styles = StyleSheet.create({
+  pressed: { backgroundColor: palette.page },
+  button: { borderRadius: radius.control },
   face: {
     flex: 1,
     flexDirection: 'row',

@@ -58,7 +58,7 @@ export const bareInput: TextStyle = {
 
 const styles = StyleSheet.create({
   frame: { gap: space.xs },
-  note: { paddingHorizontal: space.xs },
+  note: { paddingLeft: space.xs },
   box: {
     minHeight: size.field,
     flexDirection: 'row',

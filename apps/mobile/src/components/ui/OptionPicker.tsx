@@ -11,9 +11,7 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
   return (
     <FieldFrame hint={props.hint} error={props.error} noteId={noteId}>
       <View style={fieldBox(props.error, focused)}>
-        <View aria-hidden style={styles.face}>
-          <ChooserFace label={props.label} text={chosenLabel(props)} />
-        </View>
+        <ChooserFace label={props.label} text={chosenLabel(props)} />
         <SystemPicker
           {...props}
           onFocus={() => setFocused(true)}
@@ -26,7 +24,6 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  face: { flex: 1, flexDirection: 'row' },
   // TalkBack passes over a view that is wholly transparent.
   picker: { width: '100%', height: '100%', fontSize: 16, opacity: 0.01 },
 })

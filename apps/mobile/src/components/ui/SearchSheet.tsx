@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useRef, useState, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { space } from '@/constants/theme'
+import { ListCell } from './ListCell'
 import { ListRow, type RowFace } from './ListRow'
 import { SearchBox } from './SearchBox'
 import { Sheet } from './Sheet'
@@ -52,6 +53,7 @@ export function SearchSheet<Item>(props: SearchSheetProps<Item>): ReactElement {
       <FlashList
         ref={list}
         data={found}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         // Else the list would follow a row that stays in the results, away from the best ones.

@@ -21,6 +21,13 @@ import {
   type Provenance,
 } from './patientRules'
 
+export interface DraftSource {
+  form: CaseForm
+  fieldErrors: FieldErrors
+  /** Takes the place of the form's patient. */
+  pick?: PatientPick
+}
+
 export interface DraftState {
   values: CaseForm
   review: ReviewedForm
@@ -47,11 +54,8 @@ const HALF_TYPED_DATE_MS = 1200
 export const sameForm = (first: CaseForm, second: CaseForm): boolean =>
   FIELD_NAMES.every(name => get(first, name) === get(second, name))
 
-export function createCaseDraft(
-  opened: CaseForm,
-  refusals: FieldErrors,
-  firstContext: CheckContext,
-): CaseDraft {
+export function createCaseDraft(source: DraftSource, firstContext: CheckContext): CaseDraft {
+  const { form: opened, fieldErrors: refusals, pick } = source
   let context = firstContext
   let demanding = false
   let settling = false
@@ -62,10 +66,10 @@ export function createCaseDraft(
     review: reviewForm(values, context),
     refusals: standingRefusals(refusals, opened, values),
   })
-  const state = createStore<DraftState>(() => ({
-    ...judge(opened),
-    provenance: provenanceOf(opened.patient, randomUUID()),
-  }))
+  const { patient, provenance } = pick
+    ? pickedPatient(pick, opened.facilityId, randomUUID(), context.today)
+    : { patient: opened.patient, provenance: provenanceOf(opened.patient, randomUUID()) }
+  const state = createStore<DraftState>(() => ({ ...judge({ ...opened, patient }), provenance }))
 
   // The form is reviewed once for each change, and the resolver reads that verdict.
   function errorsToShow(): FieldErrors {
@@ -78,7 +82,7 @@ export function createCaseDraft(
       set(errors, path, { type: 'review', message })
     return { values: {}, errors }
   }
-  const form = createFormControl({ defaultValues: opened, resolver })
+  const form = createFormControl({ defaultValues: state.getState().values, resolver })
 
   /** Wakes only the fields whose error has changed, so that a keystroke redraws its own alone. */
   function showErrors(names = FIELD_NAMES): void {

@@ -1,22 +1,21 @@
-import type { CaseForm, CaseStatus, CheckContext, FieldErrors } from '@mcr/domain'
+import type { CaseForm, CaseStatus, CheckContext } from '@mcr/domain'
 import type { EditorStep, Workspace } from '@mcr/offline'
 import { createStore, type StoreApi } from 'zustand'
 import { FIELD_NAMES, type FieldName } from '@/constants/caseFields'
 import { EDITOR_STEPS, placeOfStep, stepOfField } from '@/constants/editorSteps'
 import { createAutosave, type Autosave } from './autosave'
-import { createCaseDraft, sameForm, type CaseDraft } from './caseDraft'
+import { createCaseDraft, sameForm, type CaseDraft, type DraftSource } from './caseDraft'
 import { isBlankPatient, type PatientPick } from './patientRules'
 
 /** A case as the editor finds it. */
-export interface Opening {
+export interface Opening extends DraftSource {
   id: string
-  form: CaseForm
   step: EditorStep
   /** Null for a case that is not stored yet. */
   status: CaseStatus | null
   version: number
-  fieldErrors: FieldErrors
-  pick?: PatientPick
+  /** The form holds typing that could not be stored when its screen was taken away. */
+  rescued?: boolean
 }
 
 export interface Place {
@@ -42,6 +41,8 @@ export interface CaseEditor {
   choosePatient: (pick: PatientPick) => void
   /** Stores the case now, even if all that it holds came with it. */
   save: () => Promise<boolean>
+  /** What opens another editor just as this one stands. */
+  rescue: () => Opening
 }
 
 const firstFieldFor = (pick: PatientPick | undefined): FieldName | null => {
@@ -56,8 +57,7 @@ export function createCaseEditor(
   context: CheckContext,
 ): CaseEditor {
   const { id, version } = opening
-  const draft = createCaseDraft(opening.form, opening.fieldErrors, context)
-  if (opening.pick) draft.pickPatient(opening.pick)
+  const draft = createCaseDraft(opening, context)
   const values = (): CaseForm => draft.state.getState().values
 
   const arriveAt = (step: EditorStep): Place => {
@@ -70,7 +70,7 @@ export function createCaseEditor(
     ...(opening.pick && { searching: false, focus: firstFieldFor(opening.pick) }),
   }))
 
-  let edited = false
+  let edited = Boolean(opening.rescued)
   const autosave = createAutosave(async () => {
     edited ||= !sameForm(values(), opening.form)
     // Merely turning the pages of a copy that the server has replaced must not make a conflict.
@@ -80,7 +80,7 @@ export function createCaseEditor(
 
   function save(): Promise<boolean> {
     const { patient, conditionId } = values()
-    const begun = autosave.state.getState().status !== 'untouched'
+    const begun = edited || autosave.state.getState().status !== 'untouched'
     if (begun || conditionId || !isBlankPatient(patient)) autosave.changed()
     return autosave.flush()
   }
@@ -103,6 +103,13 @@ export function createCaseEditor(
     place,
     goTo,
     save,
+    rescue: () => ({
+      ...opening,
+      form: values(),
+      step: place.getState().step,
+      pick: undefined,
+      rescued: true,
+    }),
     goToField: path =>
       goTo(stepOfField(path), {
         searching: false,

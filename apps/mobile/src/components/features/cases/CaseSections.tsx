@@ -26,8 +26,10 @@ interface Props {
   onEdit?: (step: EditorStep) => void
 }
 
-// These show as part of another row.
-const FOLDED_IN: FieldName[] = ['patient.idType', 'patient.firstName']
+// The name leads. The first name and the kind of ID show as part of other rows.
+const ROWS = [...new Set<FieldName>(['patient.surname', ...FIELD_NAMES])].filter(
+  name => name !== 'patient.idType' && name !== 'patient.firstName',
+)
 
 function ageAtDiagnosis({ patient, diagnosisDate }: PartialContent): string {
   const { dateOfBirth } = patient
@@ -75,20 +77,18 @@ export function CaseSections({ form, errors = {}, onEdit }: Props): ReactElement
             )
           }
         >
-          {FIELD_NAMES.filter(name => stepOfField(name) === step && !FOLDED_IN.includes(name)).map(
-            name => {
-              const { label, value } = factOf(name)
-              const wrong = name in errors
-              return (
-                <Fact
-                  key={name}
-                  label={label}
-                  value={value || (wrong ? 'Missing' : '')}
-                  wrong={wrong}
-                />
-              )
-            },
-          )}
+          {ROWS.filter(name => stepOfField(name) === step).map(name => {
+            const { label, value } = factOf(name)
+            const wrong = name in errors
+            return (
+              <Fact
+                key={name}
+                label={label}
+                value={value || (wrong ? 'Missing' : '')}
+                wrong={wrong}
+              />
+            )
+          })}
         </Panel>
       ))}
     </>

@@ -1,4 +1,4 @@
-import { deadlineInWords, deadlineOf, shortDay } from '@mcr/domain'
+import { deadlineInWords, deadlineOf } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { PhoneNotice } from '@/components/features/cases/PhoneNotice'
 import { Notice } from '@/components/ui/Notice'
@@ -82,8 +82,6 @@ function DiagnosisDay(): ReactElement {
     const day = review.fields.diagnosisDate
     return category && day && !notified ? deadlineOf(category, day) : null
   })
-  const hint = deadline
-    ? `Notify by ${shortDay(deadline)} · ${deadlineInWords(deadline, today)}`
-    : undefined
+  const hint = deadline ? `report ${deadlineInWords(deadline, today)}` : undefined
   return <CaseDay name="diagnosisDate" shortcuts hint={hint} />
 }

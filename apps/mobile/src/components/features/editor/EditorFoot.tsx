@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { Action } from '@/components/ui/Action'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { Notice } from '@/components/ui/Notice'
+import { Trouble } from '@/components/ui/Trouble'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useSubmitCase } from '@/hooks/useSubmitCase'
 
@@ -15,10 +15,9 @@ export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactE
   const reviewing = usePlace(place => place.step === 'review')
   const saveError = useStore(autosave.state, state => state.error)
   const { submit, busy, error } = useSubmitCase()
-  const failure = saveError ?? (reviewing ? error : null)
   return (
     <>
-      {failure !== null && <Notice tone="danger" glyph="warning-outline" message={failure} />}
+      <Trouble message={saveError ?? (reviewing ? error : null)} />
       <ActionRow>
         <Action grow look="quiet" label="Save draft" disabled={busy} onPress={onSaveDraft} />
         {reviewing ? (

@@ -52,6 +52,6 @@ export function MoreDetails(): ReactElement {
 const styles = StyleSheet.create({
   // The card's padding takes the tap too.
   fold: { flexDirection: 'row', alignItems: 'center', margin: -space.lg, padding: space.lg },
-  open: { paddingBottom: space.md, marginBottom: -space.md },
+  open: { paddingBottom: 10, marginBottom: -10 },
   title: { flex: 1 },
 })

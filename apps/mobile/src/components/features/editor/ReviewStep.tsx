@@ -1,6 +1,10 @@
-import { countOf, longDay, type DuplicateNotice, type FieldErrors } from '@mcr/domain'
+import { countOf, isDeletable, longDay, type DuplicateNotice, type FieldErrors } from '@mcr/domain'
+import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+import { DeleteDraft } from '@/components/features/case-detail/DeleteDraft'
 import { CaseSections } from '@/components/features/cases/CaseSections'
+import { ActionRow } from '@/components/ui/ActionRow'
 import { Notice } from '@/components/ui/Notice'
 import { FIELD_LABELS, FIELD_NAMES, type FieldName } from '@/constants/caseFields'
 import { useDraft, useEditor } from '@/hooks/useEditor'
@@ -29,10 +33,13 @@ const earlier = ({ diagnosisDate, reference }: DuplicateNotice): string =>
   `${longDay(diagnosisDate)}, ${reference ?? 'not sent yet'}`
 
 export function ReviewStep(): ReactElement {
-  const { opening, goTo, goToField } = useEditor()
+  const { opening, autosave, goTo, goToField } = useEditor()
   const { values, review, refusals } = useDraft(state => state)
   const condition = useReference().conditionById(values.conditionId)
   const duplicates = useLikelyDuplicates(opening.id, review.fields)
+  const router = useRouter()
+  const untouched = useStore(autosave.state, state => state.status === 'untouched')
+  const deletable = !untouched && isDeletable(opening.status ?? 'draft')
   const errors = { ...refusals, ...review.errors }
   const faults = inPlainWords(errors)
   return (
@@ -65,6 +72,11 @@ export function ReviewStep(): ReactElement {
         />
       )}
       <CaseSections form={values} errors={errors} onEdit={step => goTo(step)} />
+      {deletable && (
+        <ActionRow>
+          <DeleteDraft id={opening.id} look="raised" onDeleted={() => router.dismissTo('/')} />
+        </ActionRow>
+      )}
     </>
   )
 }

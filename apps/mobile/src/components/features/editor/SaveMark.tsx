@@ -7,21 +7,22 @@ import { Words } from '@/components/ui/Words'
 import { useEditor } from '@/hooks/useEditor'
 
 /** Says Saved only when everything on screen is stored. */
-export function SaveMark(): ReactElement {
+export function SaveMark(): ReactElement | null {
   const status = useStore(useEditor().autosave.state, state => state.status)
+  if (status === 'untouched') return null
   if (status === 'failed') return <Tag tone="danger" label="Not saved" />
   return (
     <View style={styles.mark}>
       {status === 'saved' && <Glyph name="checkmark" size={14} />}
       <Words kind="meta" muted>
-        {{ untouched: '', saving: 'Saving', saved: 'Saved' }[status]}
+        {status === 'saved' ? 'Saved' : 'Saving'}
       </Words>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  // One width for every state, so that the head never wraps differently as the user types.
+  // One width for both states, so that the head never wraps differently as the user types.
   mark: {
     minWidth: 56,
     flexDirection: 'row',

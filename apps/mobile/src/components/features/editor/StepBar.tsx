@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     marginTop: -space.sm,
     paddingHorizontal: space.lg,
   },
-  tab: { flexGrow: 1, gap: space.xs },
+  tab: { flexGrow: 1, minWidth: '22%', gap: space.xs },
   track: { height: 4, borderRadius: radius.round, backgroundColor: palette.line },
   reached: { backgroundColor: palette.accent },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
