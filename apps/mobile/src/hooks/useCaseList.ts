@@ -48,7 +48,7 @@ function useNotified(filter: CaseFilter, wanted: boolean): CaseList {
   const stored = (notified ?? []).filter(item => passesFilter(item.form, filter, today))
   const [asked, setAsked] = useState({ filter, rows: DEFAULT_PAGE_SIZE })
   const rowsWanted = asked.filter === filter ? asked.rows : DEFAULT_PAGE_SIZE
-  const needsServer = wanted && notified !== null && !whole && stored.length < rowsWanted
+  const needsServer = wanted && notified !== null && !whole
 
   const params = { ...filter, mine: true, limit: MAX_PAGE_SIZE } as const
   const { pages, more, error, retry, loadMore } = useServerPages(
@@ -73,7 +73,9 @@ function useNotified(filter: CaseFilter, wanted: boolean): CaseList {
     awaiting: !notified ? 'store' : !whole && more ? 'server' : null,
     error,
     retry,
-    loadMore: () => setAsked({ filter, rows: items.length + 1 }),
+    loadMore() {
+      if (needsServer && !short) setAsked({ filter, rows: items.length + 1 })
+    },
   }
 }
 

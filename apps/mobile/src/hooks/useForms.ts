@@ -55,7 +55,7 @@ export function useForms(): Forms {
 }
 
 /** The current version from the shelf, else from the server, else an older one from the shelf. */
-export function useFormFile(form: NotificationForm): UseQueryResult<FormFile> {
+export function useFormFile(form: NotificationForm, copy: HeldCopy): UseQueryResult<FormFile> {
   const workspace = useWorkspace()
   const shelf = useShelf()
   const cache = useQueryClient()
@@ -71,6 +71,7 @@ export function useFormFile(form: NotificationForm): UseQueryResult<FormFile> {
 
   return useQuery({
     queryKey: cacheKeys.formFile(form.id, form.fileKey),
+    enabled: access === 'open' || copy !== 'none',
     // The shelf holds the file; memory need not.
     gcTime: 0,
     staleTime: Infinity,

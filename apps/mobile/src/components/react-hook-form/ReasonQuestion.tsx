@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import type { z } from 'zod'
-import { Notice } from '@/components/ui/Notice'
 import { Question } from '@/components/ui/Question'
+import { Trouble } from '@/components/ui/Trouble'
 import { useServerForm } from '@/hooks/useServerForm'
 import { BoundEntry } from './BoundEntry'
 
@@ -27,7 +27,7 @@ export function ReasonQuestion(props: Props): ReactElement | null {
   return (
     <Question destructive {...wording} busy={busy} onConfirm={submit} onCancel={onClose}>
       <BoundEntry control={form.control} name="reason" label="Reason" multiline autoCorrect />
-      {failure && <Notice tone="danger" glyph="alert-circle-outline" message={failure} />}
+      <Trouble message={failure} />
     </Question>
   )
 }

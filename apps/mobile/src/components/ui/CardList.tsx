@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { column, space } from '@/constants/theme'
+import { ListCell } from './ListCell'
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'refreshing' | 'onRefresh'> {
   items: Item[]
@@ -23,9 +24,10 @@ export function CardList<Item extends { id: string }>(props: Props<Item>): React
     <FlashList
       {...rest}
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.slot}>{renderCard(item)}</View>}
-      ListHeaderComponent={<View style={styles.slot}>{above}</View>}
+      ListHeaderComponent={<View style={[styles.slot, styles.first]}>{above}</View>}
       ListFooterComponent={<View style={styles.slot}>{below}</View>}
       maintainVisibleContentPosition={STAY_AT_THE_TOP}
       onEndReachedThreshold={1}
@@ -36,4 +38,5 @@ export function CardList<Item extends { id: string }>(props: Props<Item>): React
 
 const styles = StyleSheet.create({
   slot: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  first: { paddingTop: space.md },
 })

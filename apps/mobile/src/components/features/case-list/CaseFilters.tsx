@@ -1,12 +1,12 @@
 import { conditionTerms, listSearcher, type Condition } from '@mcr/domain'
 import type { PropsWithChildren, ReactElement } from 'react'
+import { FacilityFilter } from '@/components/features/facilities/FacilityFilter'
 import { FilterChips } from '@/components/ui/FilterChip'
 import { SearchFilter } from '@/components/ui/SearchFilter'
 import { useReference } from '@/hooks/useReference'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import type { CaseFilter } from '@/utils/caseFilter'
 import { DateRangeFilter } from './DateRangeFilter'
-import { FacilityFilter } from './FacilityFilter'
 
 interface Props extends PropsWithChildren {
   filter: CaseFilter

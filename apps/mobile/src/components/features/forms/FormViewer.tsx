@@ -7,17 +7,19 @@ import { PageScroll } from '@/components/ui/PageScroll'
 import { Vacancy } from '@/components/ui/Vacancy'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useFormFile } from '@/hooks/useForms'
+import type { HeldCopy } from '@/services/storage/formShelf'
 import { FormReader } from './FormReader'
 
 interface Props {
   form: NotificationForm
+  copy: HeldCopy
   /** A download may have failed because the list is out of date. */
   refreshList: () => void
 }
 
 /** Gets the file and pdf.js, which is large enough to stay out of the web app's first load. */
-export function FormViewer({ form, refreshList }: Props): ReactElement {
-  const file = useFormFile(form)
+export function FormViewer({ form, copy, refreshList }: Props): ReactElement {
+  const file = useFormFile(form, copy)
   const viewer = useQuery({
     queryKey: cacheKeys.formViewer,
     queryFn: () => import('./PdfPages'),

@@ -2,19 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { newRequestSchema, type NewRequest } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
+import { facilityList } from '@/components/features/facilities/facilityList'
 import { BoundChooser } from '@/components/react-hook-form/BoundChooser'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
 import { BoundPicker } from '@/components/react-hook-form/BoundPicker'
 import { Action } from '@/components/ui/Action'
 import { flash } from '@/components/ui/flash'
-import { Notice } from '@/components/ui/Notice'
 import { Question } from '@/components/ui/Question'
+import { Trouble } from '@/components/ui/Trouble'
 import { useSendRequest } from '@/hooks/useOwnAccount'
 import { useReference } from '@/hooks/useReference'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { useServerForm } from '@/hooks/useServerForm'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
-import { facilityChoices } from '@/utils/facilityChoices'
 
 const WORDING: Record<NewRequest['type'], { title: string; message: string }> = {
   role: {
@@ -83,7 +83,7 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
               name="targetFacilityId"
               label="Facility"
               title="Facility"
-              {...facilityChoices(facilities)}
+              {...facilityList(facilities)}
               describe={id => ({ text: facilityById(id)?.name })}
             />
           )}
@@ -94,7 +94,7 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
             multiline
             autoCorrect
           />
-          {failure && <Notice tone="danger" glyph="alert-circle-outline" message={failure} />}
+          <Trouble message={failure} />
         </Question>
       )}
     </>

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
 import { Action } from '@/components/ui/Action'
 import { flash } from '@/components/ui/flash'
-import { Notice } from '@/components/ui/Notice'
 import { Panel } from '@/components/ui/Panel'
-import { Tag } from '@/components/ui/Tag'
+import { Trouble } from '@/components/ui/Trouble'
+import { Words } from '@/components/ui/Words'
 import { space } from '@/constants/theme'
 import { useSaveOwnDetails } from '@/hooks/useOwnAccount'
 import { useServerAccess } from '@/hooks/useServerAccess'
@@ -36,11 +36,7 @@ export function OwnDetails(): ReactElement {
   })
   const entry = { control, readOnly: busy }
   return (
-    <Panel
-      title="Your details"
-      aside={unsaved && <Tag label="Unsaved changes" tone="warning" />}
-      style={styles.form}
-    >
+    <Panel title="Your details" style={styles.form}>
       <BoundEntry
         {...entry}
         name="phone"
@@ -50,10 +46,13 @@ export function OwnDetails(): ReactElement {
       />
       <BoundEntry {...entry} name="email" label="E-mail" inputMode="email" autoCapitalize="none" />
       <BoundEntry {...entry} name="jobTitle" label="Job title" />
-      {failure && (
-        <Notice tone="danger" glyph="alert-circle-outline" title="Not saved" message={failure} />
-      )}
+      <Trouble message={failure && `Not saved: ${failure}`} />
       <Action label="Save" busy={busy} disabled={!unsaved || access !== 'open'} onPress={submit} />
+      {unsaved && (
+        <Words kind="meta" muted>
+          Unsaved changes
+        </Words>
+      )}
     </Panel>
   )
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { facilityList } from '@/components/features/facilities/facilityList'
 import { Action } from '@/components/ui/Action'
 import { Panel } from '@/components/ui/Panel'
 import { SearchSheet } from '@/components/ui/SearchSheet'
 import { TitleLine } from '@/components/ui/TitleLine'
 import { Words } from '@/components/ui/Words'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
-import { facilityChoices } from '@/utils/facilityChoices'
 import { AskForAccess } from './AskForAccess'
 
 // An official may have thousands; the rest are in a sheet with search.
@@ -47,7 +47,7 @@ export function OwnFacilities(): ReactElement {
       {browsing && (
         <SearchSheet
           title="Linked facilities"
-          {...facilityChoices(facilities)}
+          {...facilityList(facilities)}
           onPick={close}
           onClose={close}
         />

@@ -4,7 +4,7 @@ import { ReasonQuestion } from '@/components/react-hook-form/ReasonQuestion'
 import { Action } from '@/components/ui/Action'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { flash } from '@/components/ui/flash'
-import { Notice } from '@/components/ui/Notice'
+import { Trouble } from '@/components/ui/Trouble'
 import { useDecide } from '@/hooks/useApprovals'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useServerAccess } from '@/hooks/useServerAccess'
@@ -23,7 +23,7 @@ export function Decision({ request }: { request: AccessRequest }): ReactElement 
     )
   return (
     <>
-      {error && <Notice tone="danger" glyph="alert-circle-outline" message={error} />}
+      <Trouble message={error} />
       <ActionRow>
         <Action
           grow

@@ -1,6 +1,6 @@
 import { REQUEST_TYPES } from '@mcr/domain'
 import type { ReactElement } from 'react'
-import { FacilityFilter } from '@/components/features/case-list/FacilityFilter'
+import { FacilityFilter } from '@/components/features/facilities/FacilityFilter'
 import { FilterChips } from '@/components/ui/FilterChip'
 import { OptionPicker } from '@/components/ui/OptionPicker'
 import { REQUEST_TYPE_LABELS } from '@/constants/requestWords'

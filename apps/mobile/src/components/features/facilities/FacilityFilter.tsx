@@ -1,8 +1,8 @@
 import type { Facility } from '@mcr/domain'
 import type { ReactElement } from 'react'
+import { facilityList } from './facilityList'
 import { SearchFilter } from '@/components/ui/SearchFilter'
 import { useReference } from '@/hooks/useReference'
-import { facilityChoices } from '@/utils/facilityChoices'
 
 interface Props {
   facilities: Facility[]
@@ -15,7 +15,7 @@ export function FacilityFilter({ facilities, facilityId, onChange }: Props): Rea
   return (
     <SearchFilter
       title="Facility"
-      {...facilityChoices(facilities)}
+      {...facilityList(facilities)}
       chosen={facilityId && facilityById(facilityId)?.name}
       onChange={onChange}
     />
