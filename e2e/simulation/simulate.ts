@@ -3,7 +3,7 @@ import { PASSWORD } from '../../apps/server/src/test/harness'
 import { idle } from '../../packages/offline/test/handset'
 import { carriesCases } from './network'
 import { checkCalm, checkScreen, checkStorage, heldFor } from './promises'
-import { disturb, toggleLink, troubles } from './troubles'
+import { disturb, riskCrash, toggleLink, troubles } from './troubles'
 import { enter, userActions } from './users'
 import { createWorld, visibleOn, type Phone, type Stage, type World } from './world'
 
@@ -14,6 +14,7 @@ async function act(world: World, phone: Phone) {
   if (!phone.isAlive()) {
     world.note('relaunch', phone.name)
     await world.launch(phone)
+    riskCrash(world, phone)
   }
   if (!visibleOn(phone) && !phone.signingIn) {
     enter(world, phone, world.reporters[world.chance(0.8) ? 0 : 1]!)
@@ -24,6 +25,7 @@ async function act(world: World, phone: Phone) {
     workspace && world.chance(0.6)
       ? await userActions(world, phone, workspace)
       : troubles(world, phone)
+  riskCrash(world, phone)
   await weightedArrayElement(choices)()
   await idle()
 }
@@ -33,8 +35,9 @@ async function runNetwork(world: World, roughness: number) {
   const { packets } = world.network
   for (let left = world.pick([0, 3, 8, 12]); left && packets.length; left--) {
     const packet = world.pick(packets)
-    const { connected } = world.phones.find(({ name }) => name === packet.phone)!
-    if (!connected && !carriesCases(packet)) {
+    const phone = world.phones.find(({ name }) => name === packet.phone)!
+    if (packet.request.url!.startsWith('/cases')) riskCrash(world, phone)
+    if (!phone.connected && !carriesCases(packet)) {
       world.network.take(packet)
       packet.reset()
     } else if (world.chance(carriesCases(packet) ? roughness : roughness / 5))

@@ -65,6 +65,14 @@ export async function disturb(world: World, packet: Packet) {
   await idle()
 }
 
+/** Called just before the app has something to store, where a crash can do the most harm. */
+export function riskCrash(world: World, phone: Phone) {
+  if (!world.chance(0.07)) return
+  const writes = world.pick([0, 1, 1, 2, 2, 3, 4, 7])
+  world.note('kill at a write', phone.name, writes)
+  phone.killAfterWrites(writes)
+}
+
 async function returnCase(world: World) {
   const { id } = world.pick(world.stories)
   const { body: held } = await world.official.get(`/cases/${id}`)
@@ -107,10 +115,9 @@ export function troubles(world: World, phone: Phone) {
   }
   return [
     trouble(phone.connected ? 3 : 10, 'toggle the connection', connect),
-    trouble(5, 'kill at a write', phone.killAfterWrites, [0, 0, 1, 1, 2, 3, 4, 6, 9]),
-    trouble(1, 'kill', phone.kill),
+    trouble(2, 'kill', phone.kill),
     phone.space === 'free'
-      ? trouble(2, 'fill storage', space => (phone.space = space), ['tight', 'full'])
+      ? trouble(3, 'fill storage', space => (phone.space = space), ['tight', 'full'])
       : trouble(8, 'free storage', () => (phone.space = 'free')),
     trouble(2, 'jump the clock', jump, [0, -3 * DAY, -HOUR, HOUR, 9 * DAY]),
     trouble(4, 'wait', world.pass, [2 * SECOND, 20 * SECOND, 2 * MINUTE]),

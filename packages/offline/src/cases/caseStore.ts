@@ -16,6 +16,7 @@ export interface Changed {
 export interface CaseStore {
   /** Submitted cases. An open case outranks its entry here. */
   history: Shelf<StoredCase>
+  /** In creation order. */
   open(): StoredCase[]
   find(id: string): Promise<StoredCase | undefined>
   /** The open cases and as much of the history as was loaded. */
@@ -42,6 +43,7 @@ export async function openCaseStore(
   const records = await vault.readAll<StoredCase>(RECORDS.openCase)
   const open = new Map([...records.values()].map(stored => [stored.id, stored]))
   const turns = createTurns()
+  let inOrder = [...open.values()].sort(inCreationOrder)
 
   const current = async (id: string): Promise<StoredCase | undefined> =>
     open.get(id) ?? history.find(id)
@@ -51,6 +53,20 @@ export async function openCaseStore(
     // History first: a crash between the two leaves the open record, which settles again.
     if (after) await history.put([after])
     if (open.has(id)) await vault.remove([RECORDS.openCase + id])
+  }
+
+  /** Keeps the order without sorting, since this runs on every autosave. */
+  function hold(id: string, stored: StoredCase | undefined): void {
+    const before = open.get(id)
+    const next = [...inOrder]
+    let place = before ? next.lastIndexOf(before) : next.length
+    if (before) next.splice(place, 1)
+    if (stored) {
+      while ((next[place - 1]?.order ?? 0) > stored.order) place--
+      next.splice(place, 0, stored)
+      open.set(id, stored)
+    } else open.delete(id)
+    inOrder = next
   }
 
   const apply = (
@@ -63,8 +79,7 @@ export async function openCaseStore(
       const after = change(before, id)
       if (after === before) return []
       await attempt(persist(id, after))
-      if (after && isOpen(after)) open.set(id, after)
-      else open.delete(id)
+      hold(id, after && isOpen(after) ? after : undefined)
       return [{ before, after }]
     })
 
@@ -74,7 +89,7 @@ export async function openCaseStore(
 
   return {
     history,
-    open: () => [...open.values()].sort(inCreationOrder),
+    open: () => inOrder,
     find: id => turns.take(id, () => current(id)),
     loaded: () => [...open.values(), ...history.loaded().filter(({ id }) => !open.has(id))],
     commit: async (id, change) => report(await apply(id, change, writing => writing)),
