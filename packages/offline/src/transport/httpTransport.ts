@@ -28,7 +28,10 @@ const DOWNLOAD_TIMEOUT = 3 * MINUTE
 /** Allows for a link as slow as 8 kbit/s. */
 const TIMEOUT_PER_BYTE = 1
 
-const bearing = (token: string): Record<string, string> => ({ Authorization: `Bearer ${token}` })
+const bearing = (token: string): Record<string, string> => ({
+  Authorization: `Bearer ${token}`,
+  Accept: '*/*',
+})
 
 const download = (url: string, token: string, params?: object): AxiosRequestConfig => ({
   url,
@@ -37,8 +40,12 @@ const download = (url: string, token: string, params?: object): AxiosRequestConf
   timeout: DOWNLOAD_TIMEOUT,
 })
 
+/** The server reads what is left out as null or empty. */
+const withoutBlanks = (_field: string, value: unknown): unknown =>
+  value === null || value === '' ? undefined : value
+
 function upload(url: string, token: string, body: unknown): AxiosRequestConfig {
-  const bytes = gzipSync(strToU8(JSON.stringify(body)), { mtime: 0 })
+  const bytes = gzipSync(strToU8(JSON.stringify(body, withoutBlanks)), { mtime: 0 })
   return {
     method: 'POST',
     url,

@@ -53,6 +53,19 @@ const searchable = onceEach((patient: KnownPatient) => ({ patient, keys: patient
 const hasPatient = ({ status, step }: StoredCase): boolean =>
   status !== 'draft' || step === 'clinical' || step === 'review'
 
+/** Among equals, the earlier candidate wins. A patient who is listed twice is given once. */
+function bestOf(candidates: Searchable[], scoreOf: (keys: PatientKeys) => number): KnownPatient[] {
+  const best: { patient: KnownPatient; score: number }[] = []
+  for (const { patient, keys } of candidates) {
+    const score = scoreOf(keys)
+    if (score <= (best[PATIENT_RESULTS - 1]?.score ?? 0)) continue
+    if (best.some(found => found.patient.id === patient.id)) continue
+    best.splice(best.filter(found => found.score >= score).length, 0, { patient, score })
+    best.splice(PATIENT_RESULTS)
+  }
+  return best.map(({ patient }) => patient)
+}
+
 export function openPatientCache({ vault, cases, host }: WorkspaceParts): PatientCache {
   const shelf = openShelf<MetPatient>({ vault, name: CACHES.patients, recency: met => met.metAt })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
@@ -97,15 +110,10 @@ export function openPatientCache({ vault, cases, host }: WorkspaceParts): Patien
     },
 
     search(typed) {
+      const blank = !typed.trim()
       const readings = readPatientQuery(typed, dayOf(host.now()))
       const unsent = cases.open().filter(hasPatient).reverse().flatMap(patientsOf).map(searchable)
-      const found = new Map<string, { patient: KnownPatient; score: number }>()
-      for (const { patient, keys } of [...unsent, ...indexed()]) {
-        const score = typed.trim() ? patientScore(readings, keys) : 1
-        if (score && !found.has(patient.id)) found.set(patient.id, { patient, score })
-      }
-      const bestFirst = [...found.values()].sort((a, b) => b.score - a.score)
-      return bestFirst.slice(0, PATIENT_RESULTS).map(({ patient }) => patient)
+      return bestOf([...unsent, ...indexed()], keys => (blank ? 1 : patientScore(readings, keys)))
     },
 
     syncPoint: async () => (point ??= (await shelf.readMark()) ?? FROM_THE_START),
