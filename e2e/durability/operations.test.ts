@@ -2,8 +2,11 @@ import { execFileSync } from 'node:child_process'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { sql } from 'drizzle-orm'
 import pg from 'pg'
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest'
+import { isDatabaseAway } from '../../apps/server/src/db/outage'
+import { openPostgres } from '../../apps/server/src/db/postgres'
 import { createDatabase } from '../../apps/server/src/test/database'
 import { postgresProgram, startCluster, type Cluster } from '../support/postgres'
 import { addStaff, call, signIn, useMcr } from './site'
@@ -145,3 +148,15 @@ it('keeps the demo’s data across restarts, with the password that it prints', 
   expect([first, second, third].map(({ cases }) => cases)).toEqual([1, 2, 3])
   expect([second.password, third.password]).toEqual(['chosen', first.password])
 }, 120_000)
+
+it('gets back the connections that die just as a transaction begins', async () => {
+  const { db, close } = await openPostgres((await createDatabase(cluster.url)).url, 2)
+  const psql = await postgresProgram('psql')
+  for (let round = 0; round < 3; round++) {
+    const { rows } = await db.execute(sql`select pg_backend_pid() as pid`)
+    // Being synchronous, this gives the pool no chance to notice.
+    execFileSync(psql, [cluster.url, '-c', `select pg_terminate_backend(${rows[0]!.pid}, 10000)`])
+    await expect(db.transaction(async () => {})).rejects.toSatisfy(isDatabaseAway)
+  }
+  await close()
+})

@@ -9,8 +9,25 @@ const OLDEST_VERSION = 15
 const CONNECT_TIMEOUT_MS = 5000
 const MIGRATION_LOCK = 0x6d6372
 
-/** A broken connection also fails its query, which is where it is reported. */
 const ignore = (): void => {}
+
+/**
+ * A broken connection also fails its query, which is where it is reported. Drizzle never gives
+ * back one whose `begin` failed, and a few outages would empty the pool for good.
+ */
+function dropBrokenConnections(pool: pg.Pool): void {
+  const lent = new WeakSet<pg.PoolClient>()
+  pool.on('error', ignore)
+  pool.on('acquire', client => lent.add(client))
+  pool.on('release', (_error, client) => lent.delete(client))
+  pool.on('connect', client =>
+    client.on('error', error => {
+      if (!lent.has(client)) return
+      client.release(error)
+      client.release = ignore
+    }),
+  )
+}
 
 async function migrateAlone(pool: pg.Pool): Promise<void> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
@@ -44,7 +61,7 @@ export async function openPostgres(url: string, connections: number): Promise<Co
     // Times are parsed from ISO text, and compiling a query takes longer than any of ours runs.
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
   })
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore))
+  dropBrokenConnections(pool)
   await migrateAlone(pool)
   return {
     db: drizzle(pool, { casing: CASING }),

@@ -28,7 +28,7 @@ export async function matchesInView(db: Db, actor: Actor): Promise<Matches> {
     .from(links)
     .where(and(eq(links.userId, actor.id), sql`${facilityInView(actor, links.facilityId)} is true`))
     .limit(MANY_FACILITIES)
-  const checkedByRow = sql`${facilityInView(actor, patients.facilityId)} is true`
+  const checkedByRow = sql`(select ${facilityInView(actor, patients.facilityId)})`
   // The planner cannot see into a subquery's value, and so expects few rows of it.
   const inView =
     view.length < MANY_FACILITIES

@@ -39,16 +39,19 @@ export async function searchPatients(
     ),
   ])
   const tiers = tiersOf(readings, near)
+  const broadest = broadestQuery(readings, near)
   const few = await matches.ifFew(
-    broadestQuery(readings, near),
+    broadest,
     tiers.map(({ query }) => query),
   )
   if (few) return bestOf(few, readings)
 
   const candidates: KnownPatient[] = []
-  for (const { query, score } of tiers) {
+  for (const { query, score } of tiers.slice(0, -1)) {
     candidates.push(...((await matches.ifFew(query)) ?? (await matches.newest(query))))
-    if (bestOf(candidates, readings, score).length === PATIENT_RESULTS) break
+    const best = bestOf(candidates, readings, score)
+    if (best.length === PATIENT_RESULTS) return best
   }
-  return bestOf(candidates, readings)
+  // Every match reaches the last tier, and they are known to be many.
+  return bestOf([...candidates, ...(await matches.newest(broadest))], readings)
 }

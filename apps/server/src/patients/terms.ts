@@ -8,7 +8,7 @@ const KIND = { surname: 's', firstName: 'f', nameStart: 'p', number: 'n', birth:
 type Kind = keyof typeof KIND
 
 /** So many names share their first letters that these starts get terms of their own. */
-const START_LENGTHS = [1, 2]
+const START_LENGTHS = [1, 2, 3]
 /** Folding can multiply a name's length, and an index entry has a limit. */
 const LONGEST_TOKEN = 200
 
