@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { ChooserFace } from './ChooserBox'
 import { fieldBox, FieldFrame } from './FieldFrame'
 import { chosenLabel, SystemPicker, type OptionPickerProps } from './SystemPicker'
@@ -25,5 +25,10 @@ export function OptionPicker<Value>(props: OptionPickerProps<Value>): ReactEleme
 
 const styles = StyleSheet.create({
   // TalkBack passes over a view that is wholly transparent.
-  picker: { width: '100%', height: '100%', fontSize: 16, opacity: 0.01 },
+  picker: {
+    width: '100%',
+    height: '100%',
+    fontSize: 16,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 })

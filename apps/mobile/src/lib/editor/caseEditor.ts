@@ -78,16 +78,17 @@ export function createCaseEditor(
     await workspace.saveEdit(id, values(), place.getState().step, version)
   }, opening.status !== null)
 
-  function save(): Promise<boolean> {
-    const { patient, conditionId } = values()
-    const begun = edited || autosave.state.getState().status !== 'untouched'
-    if (begun || conditionId || !isBlankPatient(patient)) autosave.changed()
+  const begun = (): boolean =>
+    edited || autosave.state.getState().status !== 'untouched' || !isBlankPatient(values().patient)
+
+  function saveIf(worthKeeping: boolean): Promise<boolean> {
+    if (worthKeeping) autosave.changed()
     return autosave.flush()
   }
 
   function goTo(step: EditorStep, how?: Partial<Place>): void {
     place.setState({ ...arriveAt(step), ...how })
-    void save()
+    void saveIf(begun())
   }
 
   function stepBy(distance: 1 | -1): boolean {
@@ -102,7 +103,7 @@ export function createCaseEditor(
     autosave,
     place,
     goTo,
-    save,
+    save: () => saveIf(begun() || values().conditionId !== ''),
     rescue: () => ({
       ...opening,
       form: values(),
