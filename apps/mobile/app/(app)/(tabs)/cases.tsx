@@ -8,7 +8,7 @@ import { RefreshAction } from '@/components/features/connection/RefreshAction'
 import { ServerWait } from '@/components/features/connection/ServerWait'
 import { CardList } from '@/components/ui/CardList'
 import { ChoicePills } from '@/components/ui/ChoicePills'
-import { FilterChip } from '@/components/ui/FilterChip'
+import { TickChip } from '@/components/ui/FilterChip'
 import { GhostRows } from '@/components/ui/GhostRows'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
@@ -70,14 +70,7 @@ export default function CasesScreen(): ReactElement {
             />
             <CaseFilters filter={filter} onChange={setFilter}>
               {hasScope && (
-                <FilterChip
-                  role="checkbox"
-                  aria-checked={onlyMine}
-                  label="Only my own cases"
-                  glyph={onlyMine ? 'checkbox' : 'square-outline'}
-                  active={onlyMine}
-                  onPress={() => setOnlyMine(!onlyMine)}
-                />
+                <TickChip label="Only my own cases" ticked={onlyMine} onChange={setOnlyMine} />
               )}
             </CaseFilters>
             {error && !awaiting && <ServerWait purpose="refresh" error={error} retry={retry} />}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, space, tones } from '@/constants/theme'
 import { Glyph, type GlyphName } from './Glyph'
@@ -6,29 +6,73 @@ import { GlyphAction } from './GlyphAction'
 import { Tappable, type TappableProps } from './Tappable'
 import { Words } from './Words'
 
-interface Props extends TappableProps {
+interface ChipProps extends TappableProps {
   label: string
-  glyph?: GlyphName
+  glyph: GlyphName
   active: boolean
-  /** While active, a cross at the end takes the place of the glyph. */
-  clear?: { label: string; onPress: () => void }
+  /** A second button, in place of the glyph. */
+  end?: ReactNode
 }
 
-/** One filter of a list. */
-export function FilterChip(props: Props): ReactElement {
-  const { label, glyph = 'chevron-down', active, clear, ...rest } = props
+function Chip({ label, glyph, active, end, ...rest }: ChipProps): ReactElement {
   const ink = active ? tones.good.ink : palette.text
-  const clearable = active && clear
   return (
     <View style={[styles.chip, active && styles.active]}>
-      <Tappable {...rest} style={[styles.face, clearable && styles.beforeCross]}>
+      <Tappable {...rest} style={[styles.face, Boolean(end) && styles.beforeEnd]}>
         <Words kind="label" color={ink} style={styles.label}>
           {label}
         </Words>
-        {!clearable && <Glyph name={glyph} size={16} color={ink} />}
+        {!end && <Glyph name={glyph} size={16} color={ink} />}
       </Tappable>
-      {clearable && <GlyphAction glyph="close" {...clear} />}
+      {end}
     </View>
+  )
+}
+
+interface ChoiceProps {
+  name: string
+  /** The choice in words; undefined lets everything through. */
+  chosen: string | undefined
+  onPress: () => void
+  onClear: () => void
+}
+
+/** A filter of a list that opens something to choose from. */
+export function ChoiceChip({ name, chosen, onPress, onClear }: ChoiceProps): ReactElement {
+  const active = chosen !== undefined
+  return (
+    <Chip
+      label={chosen ?? name}
+      aria-label={`${name}: ${chosen ?? 'any'}`}
+      glyph="chevron-down"
+      active={active}
+      onPress={onPress}
+      end={
+        active && (
+          <GlyphAction label={`Clear ${name.toLowerCase()}`} glyph="close" onPress={onClear} />
+        )
+      }
+    />
+  )
+}
+
+interface TickProps {
+  label: string
+  ticked: boolean
+  onChange: (ticked: boolean) => void
+}
+
+/** A filter of a list that is on or off. */
+export function TickChip({ label, ticked, onChange }: TickProps): ReactElement {
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={ticked}
+      label={label}
+      glyph={ticked ? 'checkbox' : 'square-outline'}
+      active={ticked}
+      onPress={() => onChange(!ticked)}
+    />
   )
 }
 
@@ -58,6 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  beforeCross: { paddingRight: 0 },
+  beforeEnd: { paddingRight: 0 },
   label: { flexShrink: 1 },
 })

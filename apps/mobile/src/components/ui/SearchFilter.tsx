@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { FilterChip } from './FilterChip'
+import { ChoiceChip } from './FilterChip'
 import { SearchSheet, type SearchSheetProps } from './SearchSheet'
 
 interface Props<Item> extends Omit<SearchSheetProps<Item>, 'onPick' | 'onClose'> {
@@ -11,15 +11,13 @@ interface Props<Item> extends Omit<SearchSheetProps<Item>, 'onPick' | 'onClose'>
 /** A filter whose value is picked from a long list. */
 export function SearchFilter<Item>({ chosen, onChange, ...sheet }: Props<Item>): ReactElement {
   const [open, setOpen] = useState(false)
-  const { title } = sheet
   return (
     <>
-      <FilterChip
-        label={chosen ?? title}
-        aria-label={`${title}: ${chosen ?? 'any'}`}
-        active={chosen !== undefined}
-        clear={{ label: `Clear ${title.toLowerCase()}`, onPress: () => onChange(undefined) }}
+      <ChoiceChip
+        name={sheet.title}
+        chosen={chosen}
         onPress={() => setOpen(true)}
+        onClear={() => onChange(undefined)}
       />
       {open && (
         <SearchSheet

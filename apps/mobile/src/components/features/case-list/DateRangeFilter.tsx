@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
-import { FilterChip } from '@/components/ui/FilterChip'
+import { ChoiceChip } from '@/components/ui/FilterChip'
 import { Question } from '@/components/ui/Question'
 import { useToday } from '@/hooks/useDevice'
 import type { CaseFilter } from '@/utils/caseFilter'
@@ -63,18 +63,13 @@ function RangeQuestion({
 
 export function DateRangeFilter({ range, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false)
-  const chosen = rangeInWords(range)
   return (
     <>
-      <FilterChip
-        label={chosen ?? 'Dates'}
-        aria-label={`Dates: ${chosen ?? 'any'}`}
-        active={chosen !== undefined}
-        clear={{
-          label: 'Clear dates',
-          onPress: () => onChange({ from: undefined, to: undefined }),
-        }}
+      <ChoiceChip
+        name="Dates"
+        chosen={rangeInWords(range)}
         onPress={() => setOpen(true)}
+        onClear={() => onChange({ from: undefined, to: undefined })}
       />
       {open && <RangeQuestion range={range} onChange={onChange} onClose={() => setOpen(false)} />}
     </>

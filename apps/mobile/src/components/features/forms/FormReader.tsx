@@ -13,7 +13,9 @@ import type { PdfPagesProps } from './PdfPages'
 const MAX_ZOOM = 4
 const ZOOM_STEP = 1
 // The page scrolls inside the web view, and the screen has already cleared the safe areas.
-const WEB_VIEW = { scrollEnabled: false, contentInsetAdjustmentBehavior: 'never' } as const
+const WEB_VIEW = { bounces: false, contentInsetAdjustmentBehavior: 'never' } as const
+// In a browser, the linked site gets no handle on the app's window.
+const NO_WAY_BACK = { windowFeatures: { noopener: true, noreferrer: true } }
 
 interface Props {
   title: string
@@ -22,7 +24,9 @@ interface Props {
 }
 
 async function openLink(url: string): Promise<void> {
-  await openBrowserAsync(url).catch(() => flash('This phone has no browser to open the link'))
+  await openBrowserAsync(url, NO_WAY_BACK).catch(() =>
+    flash('This phone has no browser to open the link'),
+  )
 }
 
 export function FormReader({ title, file, Pages }: Props): ReactElement {

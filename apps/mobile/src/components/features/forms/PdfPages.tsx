@@ -49,9 +49,10 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
   useEffect(() => {
     const view = scroller.current
     if (!view) return
-    const observer = new ResizeObserver(() =>
-      setFit(Math.min(view.clientWidth - 2 * space.sm, WIDEST_FIT)),
-    )
+    const observer = new ResizeObserver(() => {
+      // Behind the lock it has no width, and the pages must keep their places.
+      if (view.clientWidth) setFit(Math.min(view.clientWidth - 2 * space.sm, WIDEST_FIT))
+    })
     observer.observe(view)
     return () => observer.disconnect()
   }, [])

@@ -1,18 +1,15 @@
 import { REQUEST_TYPES } from '@mcr/domain'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { ScrollView } from 'react-native'
 import { FacilityFilter } from '@/components/features/facilities/FacilityFilter'
-import { FilterChips } from '@/components/ui/FilterChip'
-import { OptionPicker } from '@/components/ui/OptionPicker'
+import { ChoiceChip, FilterChips } from '@/components/ui/FilterChip'
+import { ListRow } from '@/components/ui/ListRow'
+import { Sheet } from '@/components/ui/Sheet'
 import { REQUEST_TYPE_LABELS } from '@/constants/requestWords'
 import { useReference } from '@/hooks/useReference'
 import type { RequestFilter } from '@/services/api/requests'
 
 export type ApprovalFilter = Pick<RequestFilter, 'type' | 'facilityId'>
-
-const TYPE_OPTIONS = [
-  { value: undefined, label: 'All types' },
-  ...REQUEST_TYPES.map(value => ({ value, label: REQUEST_TYPE_LABELS[value] })),
-]
 
 interface Props {
   filter: ApprovalFilter
@@ -21,21 +18,38 @@ interface Props {
 
 export function RequestFilters({ filter, onChange }: Props): ReactElement {
   const { facilities } = useReference()
+  const [choosingType, setChoosingType] = useState(false)
+  const chooseType = (type: ApprovalFilter['type']): void => {
+    setChoosingType(false)
+    onChange({ ...filter, type })
+  }
   return (
-    <>
-      <OptionPicker
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={filter.type}
-        onChange={type => onChange({ ...filter, type })}
+    <FilterChips>
+      <ChoiceChip
+        name="Type"
+        chosen={filter.type && REQUEST_TYPE_LABELS[filter.type]}
+        onPress={() => setChoosingType(true)}
+        onClear={() => chooseType(undefined)}
       />
-      <FilterChips>
-        <FacilityFilter
-          facilities={facilities}
-          facilityId={filter.facilityId}
-          onChange={facilityId => onChange({ ...filter, facilityId })}
-        />
-      </FilterChips>
-    </>
+      <FacilityFilter
+        facilities={facilities}
+        facilityId={filter.facilityId}
+        onChange={facilityId => onChange({ ...filter, facilityId })}
+      />
+      {choosingType && (
+        <Sheet title="Type" onClose={() => setChoosingType(false)}>
+          <ScrollView>
+            {REQUEST_TYPES.map(type => (
+              <ListRow
+                key={type}
+                title={REQUEST_TYPE_LABELS[type]}
+                chosen={type === filter.type}
+                onPress={() => chooseType(type)}
+              />
+            ))}
+          </ScrollView>
+        </Sheet>
+      )}
+    </FilterChips>
   )
 }
