@@ -178,7 +178,7 @@ CREATE INDEX "audit_entries_at_index" ON "audit_entries" USING brin ("at");--> s
 CREATE INDEX "cases_serial_diagnosis_date_index" ON "cases" USING btree ("serial","diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_facility_id_serial_diagnosis_date_index" ON "cases" USING btree ("facility_id","serial","diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_condition_id_serial_diagnosis_date_index" ON "cases" USING btree ("condition_id","serial","diagnosis_date");--> statement-breakpoint
-CREATE INDEX "cases_created_by_serial_index" ON "cases" USING btree ("created_by","serial");--> statement-breakpoint
+CREATE INDEX "cases_created_by_serial_diagnosis_date_index" ON "cases" USING btree ("created_by","serial","diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_diagnosis_date_index" ON "cases" USING btree ("diagnosis_date");--> statement-breakpoint
 CREATE INDEX "cases_changed_in_serial_index" ON "cases" USING btree ("changed_in","serial");--> statement-breakpoint
 CREATE INDEX "patients_facility_id_updated_at_index" ON "patients" USING btree ("facility_id","updated_at");--> statement-breakpoint

@@ -15,7 +15,7 @@ import type { Api, Routes } from './http/api'
 import { answerWithProblem } from './http/errorHandler'
 import { sendApiHeaders } from './http/headers'
 import { limitBodies, limitRate, MAX_BODY_BYTES } from './http/limits'
-import { loggerOptions, type LogOptions } from './http/logging'
+import { logging, type LogOptions } from './http/logging'
 import { describeRoutes } from './http/openapi'
 import { problems } from './http/problems'
 import { meRoutes } from './me/routes'
@@ -51,7 +51,7 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   const { db, settings } = context
   const { signingSecret } = await readInstallation(db)
   const app: Api = Fastify({
-    logger: loggerOptions(log),
+    ...logging(log),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: UPLOAD_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY,

@@ -8,6 +8,9 @@ export const linkedTo = (userId: string | SQLWrapper, facilityId: SQLWrapper): S
   sql`exists (select from ${links} as own_link
     where own_link.user_id = ${userId} and own_link.facility_id = ${facilityId})`
 
+/** Makes a condition a last check on each row, and never the way in which rows are found. */
+export const rowByRow = (condition: SQL): SQL => sql`(select ${condition})`
+
 /** The area of a role's scope is the home facility's own district or province, or the country. */
 function inArea({ role, home }: Actor, facilityId: SQLWrapper): SQL {
   if (role.scope === 'facility' || role.scope === 'national') return sql`true`
@@ -27,9 +30,8 @@ export const facilityInScope = (actor: Actor, facilityId: SQLWrapper): SQL =>
 /** One's own cases, and for an official everyone's in the area, at linked facilities alone. */
 export function caseInView(actor: Actor): SQL | undefined {
   const own = eq(cases.createdBy, actor.id)
-  const reviews = actor.permissions.includes('review')
-  return and(
-    linkedTo(actor.id, cases.facilityId),
-    reviews ? or(own, inArea(actor, cases.facilityId)) : own,
-  )
+  const linked = linkedTo(actor.id, cases.facilityId)
+  if (actor.permissions.includes('review'))
+    return and(linked, or(own, inArea(actor, cases.facilityId)))
+  return and(own, rowByRow(linked))
 }

@@ -105,7 +105,7 @@ describe('the log', () => {
     ])
     expect((await nurse.get(`/cases/${sent.id}`)).status).toBe(404)
     const log = server.logs.join('')
-    expect(log).toMatch(/"url":"\/patients"/)
+    expect(log).toMatch(/"route":"\/patients"/)
     expect(log).toMatch(/"message":"23514"/)
     expect(log).not.toMatch(SECRETS)
   })

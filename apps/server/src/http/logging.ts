@@ -1,4 +1,9 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify'
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify'
 
 /** A message may quote a query's values, so only the kind of error and its place are kept. */
 export function describeError(error: unknown): { type: string; message: string; stack: string } {
@@ -13,19 +18,39 @@ export function describeError(error: unknown): { type: string; message: string; 
   }
 }
 
-/** The route's pattern stands in for the address, which may hold search text. */
-const describeRequest = ({ method, routeOptions, ip }: FastifyRequest) => ({
-  method,
-  url: routeOptions.url,
-  remoteAddress: ip,
-})
+class OneLineEach extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const { method, routeOptions, ip, claims } = request
+    request.log.info(
+      {
+        method,
+        // The route's pattern stands in for the address, which may hold search text.
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+        address: ip,
+        userId: claims?.sub,
+        ...(err && { err }),
+      },
+      'answered',
+    )
+  }
+}
 
 export interface LogOptions {
   level: string
   stream?: { write(line: string): void }
 }
 
-export const loggerOptions = (options: LogOptions): FastifyServerOptions['logger'] => ({
-  ...options,
-  serializers: { req: describeRequest, err: describeError },
+export const logging = (
+  options: LogOptions,
+): Pick<FastifyServerOptions, 'logger' | 'logController'> => ({
+  logger: { ...options, serializers: { err: describeError } },
+  logController: new OneLineEach(),
 })

@@ -1,7 +1,7 @@
 import type { KnownPatient } from '@mcr/domain'
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
-import { facilityInView } from '../access/rules'
+import { facilityInView, rowByRow } from '../access/rules'
 import type { Db } from '../db/connection'
 import { links, patients } from '../db/schema'
 import { KNOWN_PATIENT_COLUMNS, knownPatientOf } from './known'
@@ -26,9 +26,9 @@ export async function matchesInView(db: Db, actor: Actor): Promise<Matches> {
   const view = await db
     .select({ id: links.facilityId })
     .from(links)
-    .where(and(eq(links.userId, actor.id), sql`${facilityInView(actor, links.facilityId)} is true`))
+    .where(and(eq(links.userId, actor.id), rowByRow(facilityInView(actor, links.facilityId))))
     .limit(MANY_FACILITIES)
-  const checkedByRow = sql`(select ${facilityInView(actor, patients.facilityId)})`
+  const checkedByRow = rowByRow(facilityInView(actor, patients.facilityId))
   // The planner cannot see into a subquery's value, and so expects few rows of it.
   const inView =
     view.length < MANY_FACILITIES

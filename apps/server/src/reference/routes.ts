@@ -1,4 +1,5 @@
-import { referenceSchema } from '@mcr/domain'
+import { referenceSchema, type Reference } from '@mcr/domain'
+import type { FastifyTypeProviderDefault } from 'fastify'
 import { z } from 'zod'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
@@ -8,8 +9,19 @@ import type { Catalogue } from './catalogue'
 export const referenceTagOf = ({ tag }: Catalogue, { NOTIFY_PHONE }: Settings): string =>
   digest([tag, NOTIFY_PHONE])
 
+const referenceOf = ({ conditions, facilities, roles }: Catalogue, settings: Settings): Reference =>
+  referenceSchema.parse({
+    conditions: [...conditions.values()],
+    facilities: [...facilities.values()],
+    roles: [...roles.values()],
+    notifyPhone: settings.NOTIFY_PHONE ?? null,
+  })
+
 export const referenceRoutes: Routes = (app, { settings }) => {
-  app.get(
+  // A whole country's is 2 MB, and every phone asks for it after a change.
+  let written: { tag: string; json: Buffer } | undefined
+
+  app.withTypeProvider<FastifyTypeProviderDefault>().get(
     '/reference',
     {
       config: { access: 'signedIn' },
@@ -21,13 +33,10 @@ export const referenceRoutes: Routes = (app, { settings }) => {
     async ({ actor: { catalogue }, headers }, reply) => {
       const tag = referenceTagOf(catalogue, settings)
       reply.header('etag', `W/"${tag}"`)
-      if (headers['if-none-match']?.includes(tag)) return reply.code(304).send(undefined)
-      return reply.send({
-        conditions: [...catalogue.conditions.values()],
-        facilities: [...catalogue.facilities.values()],
-        roles: [...catalogue.roles.values()],
-        notifyPhone: settings.NOTIFY_PHONE ?? null,
-      })
+      if (headers['if-none-match']?.includes(tag)) return reply.code(304).send()
+      if (written?.tag !== tag)
+        written = { tag, json: Buffer.from(JSON.stringify(referenceOf(catalogue, settings))) }
+      return reply.type('application/json; charset=utf-8').send(written.json)
     },
   )
 }

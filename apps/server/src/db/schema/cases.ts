@@ -51,7 +51,7 @@ export const cases = pgTable(
     index().on(row.serial, row.diagnosisDate),
     index().on(row.facilityId, row.serial, row.diagnosisDate),
     index().on(row.conditionId, row.serial, row.diagnosisDate),
-    index().on(row.createdBy, row.serial),
+    index().on(row.createdBy, row.serial, row.diagnosisDate),
     index().on(row.diagnosisDate),
     index().on(row.changedIn, row.serial),
   ],
