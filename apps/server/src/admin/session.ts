@@ -33,8 +33,8 @@ export const auditCommand = (
   db: Db,
   action: AuditEntry['action'],
   detail: Record<string, unknown>,
-  shown?: Pick<AuditEntry, 'caseIds' | 'patientIds'>,
-): Promise<void> => recordAudit(db, { ...commandStamp(), action, detail, ...shown })
+  caseIds?: string[],
+): Promise<void> => recordAudit(db, { ...commandStamp(), action, detail, caseIds })
 
 /** Makes a change and its audit entry together, or neither. */
 export const auditedChange = <Result>(

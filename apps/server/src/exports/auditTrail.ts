@@ -7,7 +7,7 @@ import type { Db } from '../db/connection'
 import { auditEntries, cases, users } from '../db/schema'
 import { OperatorError } from '../OperatorError'
 import { writeCsv, type Columns } from './csv'
-import { PAGE_ROWS, pagesOf } from './pages'
+import { pagesOf } from './pages'
 import { readPeriod, type Period } from './period'
 
 interface AuditOptions extends Period {
@@ -22,6 +22,8 @@ interface Subject {
 
 type ListedEntry = { key: number; entry: typeof auditEntries.$inferSelect; username: string | null }
 
+/** Few, since one entry can name a thousand records. */
+const PAGE_ROWS = 100
 const SOUTH_AFRICAN_OFFSET = '+02:00'
 const startOf = (day: Day): Date => new Date(`${day}T00:00${SOUTH_AFRICAN_OFFSET}`)
 
@@ -76,14 +78,14 @@ export async function exportAudit(
   const subject = options.case === undefined ? undefined : await findSubject(db, options.case)
   const filter = await filterOf(db, options, subject)
   await auditCommand(db, 'audit.exported', { ...options })
-  const pages = pagesOf(after =>
+  const pages = pagesOf(PAGE_ROWS, (after, limit) =>
     db
       .select({ key: auditEntries.id, entry: auditEntries, username: users.username })
       .from(auditEntries)
       .leftJoin(users, eq(users.id, auditEntries.userId))
       .where(and(filter, gt(auditEntries.id, after)))
       .orderBy(auditEntries.id)
-      .limit(PAGE_ROWS),
+      .limit(limit),
   )
   const count = await writeCsv(stdout, columnsAbout(subject), pages)
   print(stderr, `Exported ${countOf(count, 'row')} of the audit trail.`)

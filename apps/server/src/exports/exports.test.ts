@@ -3,7 +3,6 @@ import { beforeAll, describe, expect, it } from 'vitest'
 import { commandLineOf, csvRows } from '../cli/test/commandLine'
 import { auditEntries } from '../db/schema'
 import { useTestServer } from '../test/harness'
-import { PAGE_ROWS } from './pages'
 
 const server = useTestServer()
 const mcr = commandLineOf(server)
@@ -141,7 +140,7 @@ describe('the audit export', () => {
 
   it('counts days in South African time, and misses nothing between pages', async () => {
     const entryAt = (at: string, index = 0) => ({ action: `test.${index}`, at: new Date(at) })
-    const within = Array.from({ length: PAGE_ROWS * 2 }, (_, index) =>
+    const within = Array.from({ length: 1000 }, (_, index) =>
       entryAt('2020-02-29T22:00:00Z', index),
     )
     await server.db

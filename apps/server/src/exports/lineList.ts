@@ -7,8 +7,11 @@ import type { Db } from '../db/connection'
 import { cases, caseVersions, conditions, facilities, users } from '../db/schema'
 import { writeCsv } from './csv'
 import { IDENTIFYING_COLUMNS, PLAIN_COLUMNS, type ListedCase } from './lineListColumns'
-import { PAGE_ROWS, pagesOf } from './pages'
+import { pagesOf } from './pages'
 import { readPeriod, type Period } from './period'
+
+/** Few enough that a page's case ids fit in one cell of a spreadsheet, in the audit export. */
+const PAGE_ROWS = 800
 
 interface LineListOptions extends Period {
   district?: string
@@ -33,7 +36,11 @@ async function filterOf(db: Db, options: LineListOptions): Promise<SQL | undefin
   )
 }
 
-function readPage(db: Db, where: SQL | undefined): Promise<(ListedCase & { key: number })[]> {
+function readPage(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<(ListedCase & { key: number })[]> {
   const { id, reference, status, version, submittedAt } = cases
   return db
     .select({
@@ -58,7 +65,7 @@ function readPage(db: Db, where: SQL | undefined): Promise<(ListedCase & { key: 
     .innerJoin(users, eq(users.id, cases.createdBy))
     .where(where)
     .orderBy(cases.serial)
-    .limit(PAGE_ROWS)
+    .limit(limit)
 }
 
 export async function exportCases(
@@ -66,12 +73,21 @@ export async function exportCases(
   options: LineListOptions,
 ): Promise<void> {
   const filter = await filterOf(db, options)
-  const pages = pagesOf(async after => {
-    const page = await readPage(db, and(filter, gt(cases.serial, after)))
-    // Page by page, so that the trail names each case that left, even if the export is cut short.
-    await auditCommand(db, 'cases.exported', { ...options }, { caseIds: page.map(row => row.id) })
-    return page
-  })
+  const pages = pagesOf(PAGE_ROWS, (after, limit) =>
+    readPage(db, and(filter, gt(cases.serial, after)), limit),
+  )
+  /** Page by page, so that the trail names each case that left, even if the export is cut short. */
+  async function* auditedPages(): AsyncGenerator<ListedCase[]> {
+    for await (const page of pages) {
+      await auditCommand(
+        db,
+        'cases.exported',
+        { ...options },
+        page.map(row => row.id),
+      )
+      yield page
+    }
+  }
   const columns = { ...PLAIN_COLUMNS, ...(options.identifiers && IDENTIFYING_COLUMNS) }
-  print(stderr, `Exported ${countOf(await writeCsv(stdout, columns, pages), 'case')}.`)
+  print(stderr, `Exported ${countOf(await writeCsv(stdout, columns, auditedPages()), 'case')}.`)
 }

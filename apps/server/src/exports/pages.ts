@@ -1,13 +1,18 @@
-/** Few enough that a page's case ids fit in one cell of a spreadsheet, in the audit export. */
-export const PAGE_ROWS = 800
-
-/** Reads by a rising key, which never repeats or skips a row while others are being written. */
+/**
+ * Reads by a rising key, which never repeats or skips a row while others are being written.
+ * The database fetches the next page while the caller works on this one.
+ */
 export async function* pagesOf<Row extends { key: number }>(
-  readAfter: (key: number) => Promise<Row[]>,
+  size: number,
+  read: (afterKey: number, limit: number) => PromiseLike<Row[]>,
 ): AsyncGenerator<Row[]> {
-  let page: Row[] = []
-  do {
-    page = await readAfter(page.at(-1)?.key ?? -1)
+  let coming: Promise<Row[]> | undefined = Promise.resolve(read(-1, size))
+  while (coming) {
+    const page: Row[] = await coming
+    const last = page[size - 1]
+    coming = last && Promise.resolve(read(last.key, size))
+    // A failure is thrown where it is awaited, and is of no interest if the caller stops first.
+    coming?.catch(() => {})
     yield page
-  } while (page.length === PAGE_ROWS)
+  }
 }
