@@ -4,7 +4,7 @@ import type { Workspace } from '@mcr/offline'
 import { sql } from 'drizzle-orm'
 import type { StoredCase } from '../../packages/offline/src/cases/storedCase'
 import { textOf } from './users'
-import { visibleOn, type Intent, type Phone, type Story, type World } from './world'
+import { lookUp, visibleOn, type Intent, type Phone, type Story, type World } from './world'
 
 /** What must hold: some things at every moment, and the rest once all is calm. */
 
@@ -30,7 +30,7 @@ export async function checkScreen(world: World, phone: Phone) {
   for (const { surname } of [...patients, ...workspace.searchPatients('')])
     assert.equal(surname, reporter.surname, "A user saw another's patient")
   for (const { id } of world.stories.filter(story => story.reporter !== reporter))
-    assert.equal(await workspace.findCase(id), undefined, "A user found another's case")
+    assert.equal(await lookUp(workspace, id), undefined, "A user found another's case")
   for (const { events, status } of open) checkHistory(events, status)
   assert(
     progress || open.every(({ status }) => status !== 'submitting'),

@@ -2,7 +2,7 @@ import { dayOf, isEditable, type CaseForm } from '@mcr/domain'
 import type { LocalCase, Workspace } from '@mcr/offline'
 import { PASSWORD } from '../../apps/server/src/test/harness'
 import { idle, validForm } from '../../packages/offline/test/handset'
-import type { Intent, Phone, Reporter, Story, World } from './world'
+import { lookUp, type Intent, type Phone, type Reporter, type Story, type World } from './world'
 
 /** So few that an edit often goes back to earlier content. */
 const TEXTS = ['cough', 'fever', 'rash']
@@ -31,7 +31,7 @@ export async function userActions(world: World, phone: Phone, workspace: Workspa
   const { user, reference, needsSignIn } = workspace.state.getState()
   const reporter = world.reporters.find(({ id }) => id === user.id)!
   const own = world.stories.filter(story => story.reporter === reporter)
-  const found = await Promise.all(own.map(({ id }) => workspace.findCase(id)))
+  const found = await Promise.all(own.map(({ id }) => lookUp(workspace, id)))
   const shown = found.filter(local => local !== undefined)
   const storyOf = ({ id }: LocalCase) => own.find(story => story.id === id)!
 
@@ -63,7 +63,7 @@ export async function userActions(world: World, phone: Phone, workspace: Workspa
   }
 
   async function submitIfSaved(id: string) {
-    const saved = phone.isAlive() && (await workspace.findCase(id))
+    const saved = phone.isAlive() && (await lookUp(workspace, id))
     if (saved && isEditable(saved.status) && !saved.conflict && world.chance(0.75))
       await submit(saved)
   }

@@ -1,5 +1,5 @@
 import { SimpleFaker } from '@faker-js/faker'
-import { createHttpTransport, ShownError, type Device } from '@mcr/offline'
+import { createHttpTransport, ShownError, type Device, type Workspace } from '@mcr/offline'
 import { hash } from '@node-rs/argon2'
 import { sql } from 'drizzle-orm'
 import { PASSWORD, startTestServer } from '../../apps/server/src/test/harness'
@@ -157,3 +157,7 @@ export function visibleOn(phone: Phone) {
   const { gate, workspace } = phone.device.state.getState()
   return phone.isAlive() && !gate ? workspace : null
 }
+
+/** Gives nothing if the app dies as it is asked, since a dead app never answers. */
+export const lookUp = async (workspace: Workspace, id: string) =>
+  (await Promise.race([workspace.findCase(id), idle()])) ?? undefined

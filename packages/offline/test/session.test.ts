@@ -21,6 +21,13 @@ describe('signing in', () => {
     })
   })
 
+  it('to a demo is still known to be one after a restart offline', async () => {
+    const { phone } = await ward()
+    await phone.disconnect()
+    await phone.start()
+    expect(phone.shows()).toMatchObject({ online: false, demo: true })
+  })
+
   it('shows no other gate on the way in', async () => {
     const phone = await (await ward()).addPhone(null)
     const gates = new Set()
@@ -216,6 +223,15 @@ describe('a shared phone', () => {
     ])
   })
 
+  it('does not take its passcode even when the colleague has signed out', async () => {
+    const scene = await ward()
+    await scene.phone.signIn('doctor')
+    await scene.phone.device.signOut()
+    await scene.phone.start()
+    expect(scene.phone.shows()).toMatchObject({ gate: 'unlock', passwordOnly: true })
+    await expect(byScreenLock(scene)).rejects.toThrow('Enter your password')
+  })
+
   it("sends a locked colleague's cases under that colleague's name", async () => {
     const { phone, server } = await ward()
     await phone.signIn('doctor')
@@ -256,7 +272,7 @@ describe('a suspension', () => {
     expect(phone.wiped).toEqual([server.accounts.nurse.id])
     const left = [...phone.storage.values.keys(), ...phone.secrets.values.keys()]
     expect(left.filter(key => !key.includes(doctors)).sort()).toEqual(
-      ['format', 'notice', 'slots', 'time'].map(name => `mcr.${name}`),
+      ['demo', 'format', 'notice', 'slots', 'time'].map(name => `mcr.${name}`),
     )
     await phone.start()
     expect(phone.shows().notice).toEqual(notice)

@@ -29,7 +29,10 @@ export function createDevice(options: DeviceOptions): Device {
   const connection = createConnection({
     clock,
     health: () => time.learnFrom(transport.health(), timeIn),
-    onHealth: ({ demo }) => update({ demo }),
+    onHealth({ demo }) {
+      if (demo !== standing.demo) void succeeds(keychain.demo.write(demo))
+      update({ demo })
+    },
     onChange(online) {
       update()
       if (online) void catchUpAll(open => open.cancelWaits())
@@ -108,7 +111,7 @@ export function createDevice(options: DeviceOptions): Device {
       )
       await time.load()
       await time.save()
-      update({ ready: true })
+      update({ ready: true, demo: (await keychain.demo.read()) ?? false })
       connection.start()
       cancelTick = clock.after(REFRESH_EVERY, tick)
     })

@@ -20,6 +20,10 @@ export const sessionFactsOf = (account: Account, now: number): SessionFacts => (
   unlockEndsAt: account.session ? unlockEndsAt(account.session) : 0,
 })
 
+/** A colleague who signed out still knows the phone's passcode, so their account counts too. */
+export const needsPassword = ({ accounts }: Standing, clockSuspect: boolean): boolean =>
+  accounts.length > 1 || clockSuspect
+
 const cachedAccounts = (accounts: Account[], now: number): CachedAccount[] =>
   accounts
     .flatMap(({ slot, session }) => (session ? [{ slot, session }] : []))
@@ -43,7 +47,7 @@ export function deviceStateOf(standing: Standing, surroundings: Surroundings): D
     demo,
     clockSuspect,
     accounts,
-    passwordOnly: accounts.length > 1 || clockSuspect,
+    passwordOnly: needsPassword(standing, clockSuspect),
     workspace: atWork?.open?.workspace ?? null,
     gate: askedToSignIn ? 'signIn' : locked ? lockedGate : null,
     notice: notice ?? (locked && accounts.length && !unlockable ? UNLOCK_ENDED : null),

@@ -6,7 +6,7 @@ import type { Device } from '../types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { isSuspension, notePasswordReset, openAccount, saveSession, wipeAccount } from './accounts'
 import { newAccount, type Account, type DeviceContext } from './context'
-import { UNLOCK_ENDED } from './deviceState'
+import { needsPassword, UNLOCK_ENDED } from './deviceState'
 import { canUnlock, guessWait, issuedAt, sessionOf, type Session } from './session'
 
 export type Gates = Pick<Device, 'signIn' | 'unlockWithPassword' | 'unlockWithScreenLock'>
@@ -166,7 +166,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
         const { account, session } = signedIn(userId)
         await time.save()
         if (!canUnlock(session, time.now())) throw new ShownError(UNLOCK_ENDED)
-        if (time.isSuspect() || standing().accounts.filter(other => other.session).length > 1)
+        if (needsPassword(standing(), time.isSuspect()))
           throw new ShownError('Enter your password to unlock.')
         await unlock(account, session)
       }),

@@ -23,6 +23,8 @@ export interface Keychain {
   slots: Secret<string[]>
   time: Secret<TimeBelief>
   notice: Secret<string>
+  /** Whether the server last said that it is a demo, which must also show offline. */
+  demo: Secret<boolean>
   owner(slot: string): Secret<SlotOwner>
   session(slot: string): Secret<Session>
 }
@@ -41,6 +43,7 @@ export function openKeychain(secrets: SecretStore): Keychain {
     slots: secret('slots'),
     time: secret('time'),
     notice: secret('notice'),
+    demo: secret('demo'),
     owner: slot => secret(`${slot}.owner`),
     session: slot => secret(`${slot}.session`),
   }

@@ -68,7 +68,7 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
     // iOS keeps the keychain through an uninstall, and nobody may come back in with it.
     if (!format && !holdsRecords) {
       for (const id of await listed()) await forget(id)
-      await Promise.all([keychain.time.remove(), keychain.notice.remove()])
+      await Promise.all([keychain.time.remove(), keychain.notice.remove(), keychain.demo.remove()])
     }
     if (format !== formatAfter(migrations))
       await succeeds(storage.setItem(FORMAT_KEY, String(formatAfter(migrations))))
