@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { connectDevice } from '@/lib/connectDevice'
 import { device } from '@/lib/device'
-import { releaseTab } from '@/stores/tabClaim'
+import { keepTab } from '@/stores/tabClaim'
 import { useDeviceState } from './useDevice'
 
 /** Runs the device while `allowed`, and tells when it is ready. A failed start is thrown. */
@@ -11,6 +11,7 @@ export function useRunningDevice(allowed: boolean): boolean {
 
   useEffect(() => {
     if (!allowed) return
+    const releaseTab = keepTab()
     const disconnect = connectDevice()
     device.start().catch(setFailure)
     // The screens have gone by the time this runs, so the editor has handed in its last typing.

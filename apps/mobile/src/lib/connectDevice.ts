@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { AppState } from 'react-native'
+import { AppState, Keyboard } from 'react-native'
 import { scheduleBackgroundSending } from '@/services/platform/backgroundSending'
 import { watchNetwork } from '@/services/platform/network'
 import { device } from './device'
@@ -8,7 +8,9 @@ import { device } from './device'
 export function connectDevice(): () => void {
   scheduleBackgroundSending().catch(console.warn)
   const unwatchNetwork = watchNetwork(connected => device.networkChanged(connected))
-  const unwatchDevice = device.state.subscribe(({ online, gate }) => {
+  const unwatchDevice = device.state.subscribe(({ online, gate }, before) => {
+    // A field behind the gate must not go on taking keys.
+    if (gate && !before.gate) Keyboard.dismiss()
     onlineManager.setOnline(online)
     // Passing a gate counts as coming back, so that what a 401 broke off is fetched again.
     focusManager.setFocused(gate === null)

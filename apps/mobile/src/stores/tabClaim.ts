@@ -9,4 +9,4 @@ export type TabClaim = 'asking' | 'here' | 'elsewhere' | 'insecure'
 // A phone runs one copy of the app, so it always has the store.
 export const useTabClaim = create<TabClaim>(() => 'here')
 export function takeOverTab(): void {}
-export function releaseTab(): void {}
+export const keepTab = (): (() => void) => () => {}

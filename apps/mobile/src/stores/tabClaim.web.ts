@@ -6,6 +6,7 @@ const NAME = 'mcr-active-tab'
 const otherTabs = new BroadcastChannel(NAME)
 let placeInLine: AbortController | undefined
 let release: (() => void) | undefined
+let lastWrite = Promise.resolve()
 
 export const useTabClaim = create<TabClaim>(() => (isSecureContext ? 'asking' : 'insecure'))
 
@@ -29,15 +30,18 @@ export function takeOverTab(): void {
   waitInLine()
 }
 
-/** For when this tab has stepped aside and its last write is stored. */
-export function releaseTab(): void {
-  release?.()
+/** No other tab gets the store until the result is called. */
+export function keepTab(): () => void {
+  let finish = (): void => {}
+  lastWrite = new Promise(resolve => (finish = resolve))
+  return finish
 }
 
 if (isSecureContext) {
   otherTabs.onmessage = () => {
     placeInLine?.abort()
     useTabClaim.setState('elsewhere')
+    void lastWrite.then(release)
   }
   void navigator.locks.request(NAME, { ifAvailable: true }, lock => (lock ? hold() : waitInLine()))
 }

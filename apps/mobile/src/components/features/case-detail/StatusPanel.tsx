@@ -57,9 +57,10 @@ function Waiting({ item }: { item: LocalCase }): ReactElement {
   return (
     <>
       {reason !== undefined && <Words style={styles.centred}>{reason}</Words>}
-      {deadline && (
+      {!item.reference && (
         <Words kind="detail" muted style={styles.centred}>
-          Saved on this phone · {deadlineInWords(deadline, context.today)}
+          Saved on this phone ·{' '}
+          {deadline ? deadlineInWords(deadline, context.today) : 'not sent yet'}
         </Words>
       )}
     </>

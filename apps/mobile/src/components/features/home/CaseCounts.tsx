@@ -8,6 +8,7 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Words } from '@/components/ui/Words'
 import { palette, space } from '@/constants/theme'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { NextToGo } from './NextToGo'
 
 const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string }[] = [
   { label: 'Drafts', statuses: ['draft'], route: '/cases' },
@@ -18,6 +19,7 @@ const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string
 export function CaseCounts(): ReactElement {
   const router = useRouter()
   const open = useWorkspaceState(state => state.open)
+  const next = open.find(item => item.status === 'queued')
   return (
     <Panel>
       <View style={styles.row}>
@@ -40,7 +42,8 @@ export function CaseCounts(): ReactElement {
           )
         })}
       </View>
-      <SendingLine />
+      {next && <NextToGo item={next} />}
+      <SendingLine uncounted />
     </Panel>
   )
 }

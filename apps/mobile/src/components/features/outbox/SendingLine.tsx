@@ -5,8 +5,13 @@ import { useToday } from '@/hooks/useDevice'
 import { useOutbox } from '@/hooks/useOutbox'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
+interface Props {
+  /** For a place that shows the counts already. */
+  uncounted?: boolean
+}
+
 /** How the queue stands: "Sending 2 of 5", or "3 waiting · last sent today 09:12". */
-export function SendingLine(): ReactElement | null {
+export function SendingLine({ uncounted }: Props): ReactElement | null {
   const today = useToday()
   const waiting = useOutbox().length
   const progress = useWorkspaceState(state => state.progress)
@@ -14,13 +19,13 @@ export function SendingLine(): ReactElement | null {
 
   const standing = progress
     ? `Sending ${Math.min(progress.done + 1, progress.total)} of ${progress.total}`
-    : waiting > 0 && `${waiting} waiting`
+    : !uncounted && waiting > 0 && `${waiting} waiting`
   const lastSent =
     lastSentAt !== null &&
     `${standing ? 'last' : 'Last'} sent ${momentInWords(lastSentAt, today).replace(/^\D/, first => first.toLowerCase())}`
   if (!standing && !lastSent) return null
   return (
-    <Words kind="detail" muted role="status" aria-live="polite">
+    <Words kind="meta" muted role="status" aria-live="polite">
       {[standing, lastSent].filter(Boolean).join(' · ')}
     </Words>
   )

@@ -47,7 +47,7 @@ export function SignOut(): ReactElement {
           destructive
           title={unsent ? `You have ${countOf(unsent, 'unsent case')}` : 'You are offline'}
           message={warning}
-          confirmLabel="Sign out anyway"
+          confirmLabel="Sign out"
           onConfirm={signOut}
           onCancel={() => setAsking(false)}
         />
