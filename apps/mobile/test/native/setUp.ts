@@ -54,7 +54,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+// Only the keyboard library animates, and compiling reanimated would only slow a first run.
+jest.mock('react-native-reanimated', () => ({}))
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }))
+jest.mock('react-native-worklets', () => ({}))
 
 // With no layout to measure, FlashList would render again for ever.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -11,6 +11,7 @@ interface SealedSecret {
 const AES = { name: 'AES-GCM', length: 256 }
 const IV_BYTES = 12
 const store = createStore('mcr-secrets', 'secrets')
+let persistence: Promise<boolean> | undefined
 
 export const secrets: SecretStore = {
   async read(name) {
@@ -22,7 +23,7 @@ export const secrets: SecretStore = {
 
   async write(name, value) {
     // Otherwise the browser may clear the site's storage, unsent cases included, to make room.
-    void navigator.storage.persist()
+    persistence ??= navigator.storage.persist()
     const key = await crypto.subtle.generateKey(AES, false, ['encrypt', 'decrypt'])
     const iv = crypto.getRandomValues(new Uint8Array(IV_BYTES))
     const sealed = await crypto.subtle.encrypt({ ...AES, iv }, key, new TextEncoder().encode(value))

@@ -1,6 +1,6 @@
 import { useRouter, type Href } from 'expo-router'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Glyph, type GlyphName } from '@/components/ui/Glyph'
 import { Panel } from '@/components/ui/Panel'
 import { Tag } from '@/components/ui/Tag'
@@ -10,6 +10,8 @@ import { cacheKeys } from '@/constants/cacheKeys'
 import { palette, radius, size, space } from '@/constants/theme'
 import { useIsApprover, usePendingCount } from '@/hooks/useApprovals'
 import { useFreshening } from '@/hooks/useFreshening'
+
+const ROOM_FOR_FOUR = 360
 
 export function Shortcuts(): ReactElement {
   const approves = useIsApprover()
@@ -36,8 +38,13 @@ function Emblem({ glyph }: { glyph: GlyphName }): ReactElement {
 
 function Tile(props: { label: string; glyph: GlyphName; route: Href }): ReactElement {
   const router = useRouter()
+  const { width, fontScale } = useWindowDimensions()
+  const cramped = width / fontScale < ROOM_FOR_FOUR
   return (
-    <Tappable onPress={() => router.navigate(props.route)} style={styles.tile}>
+    <Tappable
+      onPress={() => router.navigate(props.route)}
+      style={[styles.tile, cramped && styles.half]}
+    >
       <Emblem glyph={props.glyph} />
       <Words kind="label" style={styles.centred}>
         {props.label}
@@ -74,6 +81,7 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  half: { flexBasis: '40%' },
   wideTile: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   emblem: {
     width: size.target,
