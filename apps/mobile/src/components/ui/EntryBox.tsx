@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native'
 import { palette, size, space } from '@/constants/theme'
 import { bareInput, fieldBox, FieldFrame, type FieldProps } from './FieldFrame'
 import { GlyphAction } from './GlyphAction'
@@ -25,7 +25,6 @@ export function EntryBox(props: EntryBoxProps): ReactElement {
   const noteId = useId()
   const [focused, setFocused] = useState(false)
   const [revealed, setRevealed] = useState(false)
-  const [grownHeight, setGrownHeight] = useState(0)
   const floating = focused || input.value !== ''
   return (
     <FieldFrame hint={hint} error={error} noteId={noteId}>
@@ -59,14 +58,10 @@ export function EntryBox(props: EntryBoxProps): ReactElement {
               setFocused(false)
               input.onBlur?.(event)
             }}
-            // A browser's text area does not grow by itself.
-            onContentSizeChange={({ nativeEvent }) =>
-              setGrownHeight(nativeEvent.contentSize.height)
-            }
             style={[
               styles.input,
               floating ? styles.underLabel : StyleSheet.absoluteFill,
-              input.multiline && input.value !== '' && { minHeight: grownHeight },
+              input.multiline && styles.growing,
             ]}
           />
         </View>
@@ -94,6 +89,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     textAlignVertical: 'top',
   },
+  // A phone's field grows with its text unasked; this tells a browser's to.
+  growing: { fieldSizing: 'content' } as TextStyle,
   // The input reaches up behind its label, so that the whole box takes the tap.
   underLabel: { marginTop: -LABEL_ROOM },
 })

@@ -1,5 +1,12 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native'
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native'
 import { palette, radius, size, space, typeScale } from '@/constants/theme'
 import { Words } from './Words'
 
@@ -29,7 +36,8 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
           id={noteId}
           kind={error ? 'label' : 'meta'}
           role={error ? 'alert' : undefined}
-          color={error ? palette.error : palette.secondary}
+          muted
+          color={error ? palette.error : undefined}
           style={styles.note}
         >
           {error || hint}
@@ -40,11 +48,11 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
 }
 
 /** The outline that typed and chosen fields share. */
-export const fieldBox = (error: string | undefined, focused = false): ViewStyle[] => {
-  const edge = error ? palette.error : focused ? palette.accent : palette.fieldEdge
-  // A shadow thickens the edge without moving what is inside it.
-  return [styles.box, { borderColor: edge, boxShadow: focused ? `0 0 0 1px ${edge}` : undefined }]
-}
+export const fieldBox = (error: string | undefined, focused = false): StyleProp<ViewStyle> => [
+  styles.box,
+  focused && styles.focused,
+  Boolean(error) && [styles.wrong, focused && styles.wrongAndFocused],
+]
 
 /** A text input inside a `fieldBox`, which shows the focus for it. */
 export const bareInput: TextStyle = {
@@ -64,7 +72,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
+    borderColor: palette.fieldEdge,
     borderRadius: radius.control,
     backgroundColor: palette.card,
   },
+  // A shadow thickens the edge without moving what is inside it.
+  focused: { borderColor: palette.accent, boxShadow: `0 0 0 1px ${palette.accent}` },
+  wrong: { borderColor: palette.error },
+  wrongAndFocused: { boxShadow: `0 0 0 1px ${palette.error}` },
 })

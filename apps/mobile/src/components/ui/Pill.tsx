@@ -12,10 +12,9 @@ interface Props extends TappableProps {
 }
 
 export function Pill({ label, chosen, raised, ...rest }: Props): ReactElement {
-  const fill = chosen ? palette.accent : raised ? palette.card : palette.page
   return (
-    <Tappable {...rest} style={[styles.pill, { backgroundColor: fill }]}>
-      <Words kind="control" color={chosen ? palette.onAccent : palette.text} style={styles.label}>
+    <Tappable {...rest} style={[styles.pill, raised && styles.raised, chosen && styles.chosen]}>
+      <Words kind="control" color={chosen ? palette.onAccent : undefined} style={styles.label}>
         {label}
       </Words>
     </Tappable>
@@ -34,6 +33,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: space.xs,
     borderRadius: radius.round,
+    backgroundColor: palette.page,
   },
+  raised: { backgroundColor: palette.card },
+  chosen: { backgroundColor: palette.accent },
   label: { textAlign: 'center' },
 })

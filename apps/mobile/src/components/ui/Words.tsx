@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { palette, typeScale } from '@/constants/theme'
 
 interface Props extends TextProps {
@@ -10,6 +10,22 @@ interface Props extends TextProps {
 }
 
 export function Words({ kind = 'body', color, muted, style, ...rest }: Props): ReactElement {
-  const ink = color ?? (muted ? palette.secondary : palette.text)
-  return <Text {...rest} style={[typeScale[kind], { color: ink }, style]} />
+  return (
+    <Text
+      {...rest}
+      style={[
+        kinds[kind],
+        muted ? inks.muted : inks.plain,
+        color !== undefined && { color },
+        style,
+      ]}
+    />
+  )
 }
+
+// A browser draws a registered style from a ready class, and any other property by property.
+const kinds = StyleSheet.create(typeScale)
+const inks = StyleSheet.create({
+  plain: { color: palette.text },
+  muted: { color: palette.secondary },
+})

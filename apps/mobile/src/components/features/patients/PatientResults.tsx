@@ -1,5 +1,5 @@
 import { readSaId, type KnownPatient } from '@mcr/domain'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/ui/Action'
 import { GhostRows } from '@/components/ui/GhostRows'
@@ -37,8 +37,9 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
       {patients?.length ? (
         <Panel style={styles.list}>
           <View style={styles.rows}>
-            {patients.map(patient => (
-              <PatientRow key={patient.id} known={patient} onPick={onPick} />
+            {patients.map((patient, place) => (
+              // Keyed by place: rewording a row at each key costs far less than building one.
+              <PatientRow key={place} known={patient} onPick={onPick} />
             ))}
           </View>
         </Panel>
@@ -57,10 +58,10 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
   )
 }
 
-const PatientRow = memo(function PatientRow({
+function PatientRow({
   known,
   onPick,
-}: { known: KnownPatient } & Pick<Props, 'onPick'>) {
+}: { known: KnownPatient } & Pick<Props, 'onPick'>): ReactElement {
   return (
     <ListRow
       title={listedName(known)}
@@ -68,7 +69,7 @@ const PatientRow = memo(function PatientRow({
       onPress={() => onPick({ known })}
     />
   )
-})
+}
 
 /** An ID number that was typed to search need not be typed again. */
 function NoMatch({ typed, onPick }: Props): ReactElement {
