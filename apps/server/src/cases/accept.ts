@@ -13,6 +13,7 @@ import { linkedTo } from '../access/rules'
 import { recordAudit, type Stamp } from '../audit/trail'
 import type { Context } from '../context'
 import { problems } from '../http/problems'
+import { entryOf } from '../reference/catalogue'
 import { idsOf, readCaseRecord } from './records'
 import { caseStore, type Submission } from './store'
 
@@ -47,9 +48,8 @@ export function caseAcceptor(
   const store = caseStore(context)
 
   async function requireLink(actor: Actor, facilityId: string): Promise<void> {
-    const facility = actor.catalogue.facilities.get(facilityId)
     const { rows } = await db.execute(sql`select 1 where ${linkedTo(actor.id, sql`${facilityId}`)}`)
-    if (facility && !rows.length) throw problems.notLinked(facility.name)
+    if (!rows.length) throw problems.notLinked(entryOf(actor.catalogue.facilities, facilityId).name)
   }
 
   return async (input, actor, stamp) => {
@@ -75,7 +75,7 @@ export function caseAcceptor(
           body: { reference: held.reference, version: held.version, status: held.status },
         }
 
-      await requireLink(actor, content.facilityId)
+      if (!errors.facilityId) await requireLink(actor, content.facilityId)
       if (held) await requireLink(actor, held.facilityId)
       if (!valid) throw problems.invalid(errors)
 

@@ -1,10 +1,10 @@
 import { MIN_TYPO_LENGTH, withinOneTypo } from '@mcr/domain'
-import { or, sql, type SQL } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { surnames } from '../db/schema'
 
 /** One typo, even two letters swapped, leaves whole what lies before or after the middle letter. */
-function sharesAnEnd(word: string): SQL {
+function sharingAnEnd(word: string): SQL {
   const letters = [...word]
   const middle = Math.floor(letters.length / 2)
   const start = letters.slice(0, middle).join('')
@@ -13,19 +13,18 @@ function sharesAnEnd(word: string): SQL {
     .reverse()
     .join('')
   const lengths = [-1, 0, 1].map(change => letters.length + change)
-  return sql`(length(${surnames.token}) in ${lengths}
+  return sql`select token from ${surnames} where length(${surnames.token}) in ${lengths}
     and (${surnames.token} collate "C" like ${`${start}%`}
-      or reverse(${surnames.token}) collate "C" like ${`${end}%`}))`
+      or reverse(${surnames.token}) collate "C" like ${`${end}%`})`
 }
 
 /** For each word, the known surnames that it may be a mistyping of. */
 export async function findNearSurnames(db: Db, words: string[]): Promise<Map<string, string[]>> {
   const longWords = words.filter(word => word.length + 1 >= MIN_TYPO_LENGTH)
   if (!longWords.length) return new Map()
-  const rows = await db
-    .select()
-    .from(surnames)
-    .where(or(...longWords.map(sharesAnEnd)))
+  const { rows } = await db.execute<{ token: string }>(
+    sql.join(longWords.map(sharingAnEnd), sql` union `),
+  )
   const nearTo = (word: string): string[] =>
     rows
       .map(row => row.token)

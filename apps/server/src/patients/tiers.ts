@@ -7,7 +7,8 @@ export interface Tier {
   score: number
 }
 
-type Way = Tier & { typo?: boolean }
+/** A whole name is also the start of one, so `whole` ways add no one to the others. */
+type Way = Tier & { typo?: boolean; whole?: boolean }
 type NearSurnames = Map<string, string[]>
 
 /** Each further part would multiply the tiers, and few patients match so many anyway. */
@@ -32,8 +33,8 @@ function waysOfNumber(number: string, dateOfBirth: string | null): Way[] {
 function waysOfWord(word: string, surnames: string[] = []): Way[] {
   const part = { words: [word] }
   return [
-    { query: is('surname', word), score: scoreOf(part, { surnames: [word] }) },
-    { query: is('firstName', word), score: scoreOf(part, { firstNames: [word] }) },
+    { query: is('surname', word), score: scoreOf(part, { surnames: [word] }), whole: true },
+    { query: is('firstName', word), score: scoreOf(part, { firstNames: [word] }), whole: true },
     {
       query: anyNameStarts(word),
       score: scoreOf(part, { surnames: [`${word}a`] }),
@@ -52,14 +53,14 @@ const partsOf = ({ words, number, dateOfBirth }: PatientQuery, near: NearSurname
     ...words.map(word => waysOfWord(word, near.get(word))),
   ].map(ways => ways.filter(({ score }) => score > 0))
 
-const anyWay = (ways: Way[]): string => anyOf(ways.map(({ query }) => query))
+const anyWay = (ways: Way[]): string => anyOf(ways.filter(way => !way.whole).map(way => way.query))
 
 /** Matches everyone who scores at all. */
 export const broadestQuery = (readings: PatientQuery[], near: NearSurnames): string =>
   anyOf(readings.map(reading => allOf(partsOf(reading, near).map(anyWay))))
 
 function combinationsOf(parts: Way[][]): Way[] {
-  const graded = parts.map((ways, index) =>
+  const graded = parts.map((ways, index): Way[] =>
     index < MOST_GRADED_PARTS ? ways : [{ query: anyWay(ways), score: ways[0]?.score ?? 0 }],
   )
   return graded.reduce((combined, ways) =>
@@ -78,7 +79,9 @@ function combinationsOf(parts: Way[][]): Way[] {
 /** One tier for each score that a patient can get, the best first. */
 export function tiersOf(readings: PatientQuery[], near: NearSurnames): Tier[] {
   const combinations = readings.flatMap(reading => combinationsOf(partsOf(reading, near)))
+  const queriesFor = (score: number): string[] =>
+    combinations.filter(way => way.score === score).map(way => way.query)
   return [...new Set(combinations.map(({ score }) => score))]
     .sort((first, second) => second - first)
-    .map(score => ({ score, query: anyWay(combinations.filter(way => way.score === score)) }))
+    .map(score => ({ score, query: anyOf(queriesFor(score)) }))
 }
