@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

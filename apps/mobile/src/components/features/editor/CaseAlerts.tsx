@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
+import { ClockNotice } from '@/components/features/session/ClockNotice'
 import { Notice } from '@/components/ui/Notice'
-import { useDeviceState } from '@/hooks/useDevice'
 import { useEditor, usePlace } from '@/hooks/useEditor'
 import { useLocalCase } from '@/hooks/useLocalCase'
 import { returnReason } from '@/utils/caseFacts'
@@ -9,19 +9,11 @@ import { returnReason } from '@/utils/caseFacts'
 /** What the user must know of this case while editing it. */
 export function CaseAlerts(): ReactElement {
   const { status } = useEditor().opening
-  const clockSuspect = useDeviceState(state => state.clockSuspect)
   const hasDates = usePlace(place => place.step === 'clinical')
   return (
     <>
       {(status === 'failed' || status === 'returned') && <WhyItCameBack />}
-      {clockSuspect && hasDates && (
-        <Notice
-          tone="warning"
-          glyph="time-outline"
-          title="This phone's clock may be wrong."
-          message="Type each date, and check it in the words beneath."
-        />
-      )}
+      {hasDates && <ClockNotice />}
     </>
   )
 }

@@ -13,6 +13,7 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Words } from '@/components/ui/Words'
 import { palette, space } from '@/constants/theme'
 import { useDraft, useEditor } from '@/hooks/useEditor'
+import { BelowTheFold } from './BelowTheFold'
 import { CaseDay, CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
 import { FieldPanel } from './FieldPanel'
 import { IdNumberEntry } from './IdNumberEntry'
@@ -48,22 +49,24 @@ export function PatientStep(): ReactElement {
         )}
         <CasePills name="patient.sex" />
         <CaseEntry name="patient.address" limit="address" multiline autoCapitalize="words" />
-        <CaseEntry
-          name="patient.folderNumber"
-          limit="identifier"
-          optional
-          autoCapitalize="characters"
-        />
-        <CaseEntry name="patient.phone" limit="phone" optional inputMode="tel" />
-        <BoundChooser
-          {...useCaseField('patient.district')}
-          title="Where does the patient live?"
-          placeholder="District or province"
-          search={searchDistricts}
-          keyOf={district => district.name}
-          faceOf={({ name, province }) => ({ title: name, detail: province })}
-          describe={name => ({ text: name })}
-        />
+        <BelowTheFold>
+          <CaseEntry
+            name="patient.folderNumber"
+            limit="identifier"
+            optional
+            autoCapitalize="characters"
+          />
+          <CaseEntry name="patient.phone" limit="phone" optional inputMode="tel" />
+          <BoundChooser
+            {...useCaseField('patient.district')}
+            title="Where does the patient live?"
+            placeholder="District or province"
+            search={searchDistricts}
+            keyOf={district => district.name}
+            faceOf={({ name, province }) => ({ title: name, detail: province })}
+            describe={name => ({ text: name })}
+          />
+        </BelowTheFold>
       </FieldPanel>
       <Action
         look="link"

@@ -25,7 +25,8 @@ function inPlainWords(messages: FieldErrors): { path: string; text: string }[] {
           .toLowerCase()
           .split(' ')
           .some(word => word.length > 2 && said.includes(word))
-      return { path, text: namesField ? `${message}.` : `${label}: ${message}.` }
+      const sentence = message.replace(/\.?$/, '.')
+      return { path, text: namesField ? sentence : `${label}: ${sentence}` }
     })
 }
 
