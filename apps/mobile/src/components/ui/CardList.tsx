@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { column, space } from '@/constants/theme'
 import { ListCell } from './ListCell'
+import { WhileShown } from './WhileShown'
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'refreshing' | 'onRefresh'> {
   items: Item[]
@@ -17,13 +18,22 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'refreshing' | 'onRefre
 // FlashList would otherwise scroll a newly added first card out of sight.
 const STAY_AT_THE_TOP = { disabled: true }
 
-/** A long list of cards, with pull to refresh. */
-export function CardList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { items, renderCard, above, below, ...rest } = props
+interface Place {
+  recall: () => number
+  remember: (firstVisibleIndex: number) => void
+}
+
+function Cards<Item extends { id: string }>(props: Props<Item> & Place): ReactElement {
+  const { items, renderCard, above, below, recall, remember, ...rest } = props
+  const list = useRef<FlashListRef<Item>>(null)
+  const [start] = useState(() => Math.min(recall(), items.length - 1))
   return (
     <FlashList
       {...rest}
+      ref={list}
       data={items}
+      initialScrollIndex={start > 0 ? start : undefined}
+      onScroll={() => remember(list.current?.getFirstVisibleIndex() ?? 0)}
       CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.slot}>{renderCard(item)}</View>}
@@ -33,6 +43,16 @@ export function CardList<Item extends { id: string }>(props: Props<Item>): React
       onEndReachedThreshold={1}
       tabIndex={0}
     />
+  )
+}
+
+/** A long list of cards, with pull to refresh. Going back to it finds it where it was left. */
+export function CardList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const place = useRef(0)
+  return (
+    <WhileShown>
+      <Cards {...props} recall={() => place.current} remember={index => (place.current = index)} />
+    </WhileShown>
   )
 }
 
