@@ -1,7 +1,6 @@
 import { Command, CommanderError } from 'commander'
 import manifest from '../../../../package.json' with { type: 'json' }
 import { isDatabaseAway } from '../db/outage'
-import { describeError } from '../http/logging'
 import { OperatorError } from '../OperatorError'
 import { addRecordCommands } from './commands/records'
 import { addReferenceCommands } from './commands/reference'
@@ -40,12 +39,13 @@ function buildProgram(host: Host): Command {
   return program
 }
 
-function explain(error: unknown): string {
+async function explain(error: unknown): Promise<string> {
   if (error instanceof OperatorError) return error.message
   if (!(error instanceof Error)) return String(error)
   if ('path' in error) return error.message
   if (isDatabaseAway(error)) return 'The connection to the database was lost. Run it again.'
   // The message of a failed query lists its values, which may be a patient's.
+  const { describeError } = await import('../http/logging')
   const { type, message, stack } = describeError(error)
   return `Unexpected ${type} ${message}\n${stack}`
 }
@@ -59,7 +59,7 @@ export async function runCommandLine(args: string[], host: Host): Promise<number
     if (error instanceof CommanderError) return error.exitCode ? EXIT.misused : EXIT.done
     // The output stream has reported its own failure.
     if ((error as NodeJS.ErrnoException).syscall === 'write') return EXIT.failed
-    print(host.stderr, ...`error: ${explain(error)}`.split('\n'))
+    print(host.stderr, ...`error: ${await explain(error)}`.split('\n'))
     return EXIT.failed
   }
 }

@@ -130,8 +130,8 @@ it('sends the cases that were accepted before there was a receiver', async () =>
   expect((await earlyMcr('handoff status')).out).toMatch(/passes nothing on[^]*Waiting: 2/)
   expect((await earlyMcr('handoff retry')).code).toBe(0)
 
-  // Only PostgreSQL can have two servers start on it at once.
-  await Promise.all((onPostgres ? [1, 2] : [1]).map(() => startWorker(receiver, early)))
+  // Only PostgreSQL can have several servers start on it at once.
+  await Promise.all((onPostgres ? [1, 2, 3, 4] : [1]).map(() => startWorker(receiver, early)))
   await allPassedOn(earlyMcr)
   expect(receiver.requests.map(({ bundle }) => versionIn(bundle))).toEqual([1, 2])
 })

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify'
 import PgBoss from 'pg-boss'
 import type { Connection } from '../db/connection'
 import { deliver } from './deliver'
+import { installQueue } from './installQueue'
 import { enqueueBacklog, HANDOFF_QUEUE, WAKE_RETRIES, type HandoffJob } from './queue'
 import { HandoffFailure, type Receiver } from './receiver'
 
@@ -25,8 +26,7 @@ export async function startHandoff(
 ): Promise<() => Promise<void>> {
   const logFault = (err: unknown): void => log.error({ err }, 'The hand-off met a fault')
   const boss = new PgBoss({ db: { executeSql }, schedule: false, maintenanceIntervalSeconds: 15 })
-  await boss.on('error', logFault).start()
-  await boss.createQueue(HANDOFF_QUEUE)
+  await installQueue(db, boss.on('error', logFault))
 
   const stop = new AbortController()
   const receiver = { url, token, stopping: stop.signal }
