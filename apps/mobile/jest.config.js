@@ -18,4 +18,9 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 }
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // Most of a first run is Babel, once for each system, so the two go side by side.
+  maxWorkers: 2,
+  testTimeout: 180_000,
+}

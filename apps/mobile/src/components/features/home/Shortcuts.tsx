@@ -67,7 +67,6 @@ function ApprovalsTile(): ReactElement {
         {pending !== undefined && (
           <Tag label={`${pending} pending`} tone={pending ? 'warning' : 'neutral'} />
         )}
-        <Glyph name="chevron-forward" />
       </Panel>
     </Tappable>
   )
@@ -79,6 +78,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingHorizontal: space.sm,
     columnGap: space.xs,
+    rowGap: space.md,
   },
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
   half: { flexBasis: '40%' },
