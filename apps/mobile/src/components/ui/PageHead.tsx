@@ -25,6 +25,7 @@ export function PageHead({ title, onBack, children }: Props): ReactElement {
           kind={onBack ? 'heading' : 'title'}
           role="heading"
           aria-level={1}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}
