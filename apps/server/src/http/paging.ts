@@ -18,7 +18,7 @@ export const encodeCursor = (place: unknown): string =>
   Buffer.from(JSON.stringify(place)).toString('base64url')
 
 /** Undefined for text that `encodeCursor` did not make from such a place. */
-export function decodeCursor<Place>(schema: z.ZodType<Place>, cursor: string): Place | undefined {
+function decodeCursor<Place>(schema: z.ZodType<Place>, cursor: string): Place | undefined {
   try {
     return schema.safeParse(JSON.parse(Buffer.from(cursor, 'base64url').toString())).data
   } catch {
