@@ -1,9 +1,7 @@
 import {
-  caseChangesSchema,
   caseRecordSchema,
   duplicateNoticeSchema,
   duplicateProbeSchema,
-  heldCaseSchema,
   pageSchema,
 } from '@mcr/domain'
 import { z } from 'zod'
@@ -16,6 +14,11 @@ import { findDuplicates } from './duplicates'
 import { caseQuerySchema, listCases, listChanges } from './lists'
 import { idsOf, readCaseRecord } from './records'
 
+/** `events` and `syncPoint` come with `changedSince` alone. */
+const casePageSchema = pageSchema(caseRecordSchema.partial({ events: true })).extend({
+  syncPoint: z.string().optional(),
+})
+
 export const caseReadRoutes: Routes = (app, context) => {
   const { db } = context
 
@@ -26,7 +29,7 @@ export const caseReadRoutes: Routes = (app, context) => {
       schema: {
         summary: 'Cases in view, newest first, or those changed since a sync point',
         querystring: caseQuerySchema,
-        response: { 200: z.union([caseChangesSchema, pageSchema(heldCaseSchema)]) },
+        response: { 200: casePageSchema },
       },
     },
     async ({ actor, query, stamp }) => {

@@ -60,10 +60,11 @@ async function readCases(
   }))
 }
 
-export const readHeldCases = (
+export const readHeldCases = async (
   context: Context,
   selection: Selection,
-): Promise<Placed<HeldCase>[]> => readCases(context, selection, sql`null`)
+): Promise<Placed<HeldCase>[]> =>
+  (await readCases(context, selection, sql`null`)).map(({ events, ...held }) => held)
 
 export const readCaseRecords = (
   context: Context,
