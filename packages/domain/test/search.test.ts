@@ -1,3 +1,4 @@
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import {
   conditionTerms,
@@ -6,8 +7,9 @@ import {
   patientKeysOf,
   patientScore,
   readPatientQuery,
+  withinOneTypo,
 } from '../src'
-import { conditions, contentWith, TODAY } from './samples'
+import { conditions, contentWith, SEEDED, TODAY } from './samples'
 
 const patients = [
   {
@@ -80,4 +82,24 @@ describe('condition search', () => {
     ['b05', [conditions.measles]],
     ['%', []],
   ])('%j finds its conditions', (typed, expected) => expect(search(typed)).toEqual(expected))
+})
+
+it('forgives exactly the words that one typo can make', () => {
+  const letters = [...'abc']
+  const word = fc.string({ unit: fc.constantFrom(...letters), maxLength: 4 })
+  const typosOf = (text: string) =>
+    Array.from({ length: text.length + 1 }, (_, at) => {
+      const [head, tail] = [text.slice(0, at), text.slice(at)]
+      return [
+        head + tail.slice(1),
+        head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
+        ...letters.flatMap(letter => [head + letter + tail, head + letter + tail.slice(1)]),
+      ]
+    }).flat()
+  fc.assert(
+    fc.property(word, word, (first, second) => {
+      expect(withinOneTypo(first, second)).toBe(typosOf(first).includes(second))
+    }),
+    { ...SEEDED, numRuns: 5000 },
+  )
 })

@@ -6,6 +6,7 @@ import { fetchCases } from '@/services/api/heldCases'
 import { passesFilter, type CaseFilter } from '@/utils/caseFilter'
 import { useToday } from './useDevice'
 import { useServerPages } from './useServerPages'
+import { useOpenCases } from './useOpenCases'
 import { useWorkspace, useWorkspaceState } from './useWorkspace'
 
 /** `notified` is one's own accepted cases; `facilities` is an official's view of everyone's. */
@@ -26,7 +27,7 @@ const newestReceivedFirst = (a: LocalCase | HeldCase, b: LocalCase | HeldCase): 
   Number(receivedAt(a) < receivedAt(b)) - Number(receivedAt(a) > receivedAt(b))
 
 function useCaptured(filter: CaseFilter): CaseList {
-  const open = useWorkspaceState(state => state.open)
+  const open = useOpenCases()
   const today = useToday()
   const items = open.filter(
     item => item.status !== 'submitted' && passesFilter(item.form, filter, today),
@@ -37,7 +38,7 @@ function useCaptured(filter: CaseFilter): CaseList {
 /** From the store, and from the server for those that the phone does not keep. */
 function useNotified(filter: CaseFilter, wanted: boolean): CaseList {
   const workspace = useWorkspace()
-  const open = useWorkspaceState(state => state.open)
+  const open = useOpenCases()
   const notified = useWorkspaceState(state => state.notified)
   const whole = useWorkspaceState(state => state.notifiedIsWhole)
   const today = useToday()

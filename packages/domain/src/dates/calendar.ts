@@ -6,24 +6,24 @@ dayjs.extend(utc)
 /** A calendar day, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string
 
-const DAY_FORMAT = 'YYYY-MM-DD'
 const DAY_PATTERN = /^(19|2\d)\d\d-\d\d-\d\d$/
 
 // Africa/Johannesburg has no summer time, so a fixed offset is exact and needs no Intl data.
-const JOHANNESBURG_OFFSET_HOURS = 2
+const JOHANNESBURG_OFFSET_MS = 2 * 60 * 60 * 1000
 
 /** An instant as Johannesburg's wall clock shows it, whatever the device's time zone. */
 export const wallClock = (instant: number | string | Date): Dayjs =>
-  dayjs.utc(instant).add(JOHANNESBURG_OFFSET_HOURS, 'hour')
+  dayjs.utc(new Date(instant).getTime() + JOHANNESBURG_OFFSET_MS)
 
-export const dayOf = (instant: number | string | Date): Day => wallClock(instant).format(DAY_FORMAT)
+// Several times quicker than `format`, and every keystroke and exported row comes through here.
+const writtenDay = (moment: Dayjs): Day => moment.toISOString().slice(0, 10)
+
+export const dayOf = (instant: number | string | Date): Day => writtenDay(wallClock(instant))
 
 export const midnightOf = (day: Day): Dayjs => dayjs.utc(day)
 
 export const isDay = (value: string): boolean =>
-  DAY_PATTERN.test(value) &&
-  midnightOf(value).date() === Number(value.slice(8)) &&
-  midnightOf(value).month() + 1 === Number(value.slice(5, 7))
+  DAY_PATTERN.test(value) && writtenDay(midnightOf(value)) === value
 
 export function dayFromParts(year: number, month: number, date: number): Day | null {
   const day = `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`
@@ -31,13 +31,14 @@ export function dayFromParts(year: number, month: number, date: number): Day | n
 }
 
 export const addToDay = (day: Day, amount: number, unit: 'day' | 'month' | 'year' = 'day'): Day =>
-  midnightOf(day).add(amount, unit).format(DAY_FORMAT)
+  writtenDay(midnightOf(day).add(amount, unit))
 
 export const daysBetween = (from: Day, to: Day): number =>
   midnightOf(to).diff(midnightOf(from), 'day')
 
+/** Whole years. Someone born on 29 February turns a year older on 1 March. */
 export const yearsBetween = (from: Day, to: Day): number =>
-  midnightOf(to).diff(midnightOf(from), 'year')
+  Number(to.slice(0, 4)) - Number(from.slice(0, 4)) - Number(to.slice(5) < from.slice(5))
 
 /** The latest day with this two-digit year that is not after `latest`. */
 export function dayInLatestCentury(

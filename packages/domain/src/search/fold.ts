@@ -24,6 +24,8 @@ export function nameTokens(name: string): string[] {
 /** True when one letter added, dropped, changed or swapped with its neighbour makes them equal. */
 export function withinOneTypo(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 1) return false
+  // One typo cannot change both ends of a longer word. This turns most words away at once.
+  if (first.length > 2 && first[0] !== second[0] && first.at(-1) !== second.at(-1)) return false
   let at = 0
   while (at < first.length && first[at] === second[at]) at++
   const sameFrom = (inFirst: number, inSecond: number): boolean =>

@@ -60,18 +60,21 @@ export function readPatientQuery(typed: string, today: Day): PatientQuery[] {
 
 const SCORE = { number: 20, birth: 10, numberStart: 6, surname: 5, firstName: 4, start: 3, typo: 1 }
 
-function wordScore(word: string, keys: PatientKeys): number {
-  if (keys.surnames.includes(word)) return SCORE.surname
-  if (keys.firstNames.includes(word)) return SCORE.firstName
-  const starts = (token: string): boolean => token.startsWith(word)
-  if (keys.surnames.some(starts) || keys.firstNames.some(starts)) return SCORE.start
-  return isTypoOf(word, keys) ? SCORE.typo : 0
+// Plain loops: this runs for thousands of patients at each key.
+function wordScore(word: string, { surnames, firstNames }: PatientKeys): number {
+  let best = 0
+  for (const token of surnames) {
+    if (token.startsWith(word)) best = Math.max(best, token === word ? SCORE.surname : SCORE.start)
+    else if (!best && isTypoOf(word, token)) best = SCORE.typo
+  }
+  for (const token of firstNames)
+    if (token.startsWith(word))
+      best = Math.max(best, token === word ? SCORE.firstName : SCORE.start)
+  return best
 }
 
-const isTypoOf = (word: string, keys: PatientKeys): boolean =>
-  keys.surnames.some(
-    token => Math.max(word.length, token.length) >= MIN_TYPO_LENGTH && withinOneTypo(word, token),
-  )
+const isTypoOf = (word: string, surname: string): boolean =>
+  Math.max(word.length, surname.length) >= MIN_TYPO_LENGTH && withinOneTypo(word, surname)
 
 function numberScore({ number, dateOfBirth }: PatientQuery, keys: PatientKeys): number {
   if (!number) return 0

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react'
 import { CaseRow } from '@/components/features/cases/CaseRow'
 import { Action } from '@/components/ui/Action'
 import { Words } from '@/components/ui/Words'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { useOpenCases } from '@/hooks/useOpenCases'
 
 const SHOWN = 8
 
 /** Work that only the user can move on: conflicts and returned cases, then drafts, newest first. */
 export function CarryOn(): ReactElement | null {
   const router = useRouter()
-  const open = useWorkspaceState(state => state.open)
+  const open = useOpenCases()
   const unfinished = [
     ...open.filter(item => item.status === 'draft'),
     ...open.filter(item => item.status === 'returned' || item.conflict),

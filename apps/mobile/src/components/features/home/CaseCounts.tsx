@@ -7,7 +7,7 @@ import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { Words } from '@/components/ui/Words'
 import { palette, space } from '@/constants/theme'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { useOpenCases } from '@/hooks/useOpenCases'
 import { NextToGo } from './NextToGo'
 
 const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string }[] = [
@@ -18,7 +18,7 @@ const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string
 
 export function CaseCounts(): ReactElement {
   const router = useRouter()
-  const open = useWorkspaceState(state => state.open)
+  const open = useOpenCases()
   const next = open.find(item => item.status === 'queued')
   return (
     <Panel>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { Notice } from '@/components/ui/Notice'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useCheckContext } from '@/hooks/useReference'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { useOpenCases } from '@/hooks/useOpenCases'
 import { deadlineOfUnsent, isUrgentAndUnsent } from '@/utils/caseFacts'
 
 /** Calls out category 1 cases that the server has not had, and opens the oldest. */
@@ -12,9 +12,7 @@ export function UrgentNotice(): ReactElement | null {
   const router = useRouter()
   const context = useCheckContext()
   const online = useDeviceState(state => state.online)
-  const urgent = useWorkspaceState(state => state.open).filter(item =>
-    isUrgentAndUnsent(item, context),
-  )
+  const urgent = useOpenCases().filter(item => isUrgentAndUnsent(item, context))
   const [oldest] = urgent
   if (!oldest) return null
 
