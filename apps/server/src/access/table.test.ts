@@ -51,27 +51,23 @@ const formId = crypto.randomUUID()
 beforeAll(async () => {
   for (const place of EVERYWHERE) {
     facilityIds[place] = crypto.randomUUID()
-    await server.db
-      .insert(facilities)
-      .values({
-        ...PLACES[place],
-        id: facilityIds[place],
-        code: place,
-        name: place,
-        type: 'clinic',
-      })
+    await server.db.insert(facilities).values({
+      ...PLACES[place],
+      id: facilityIds[place],
+      code: place,
+      name: place,
+      type: 'clinic',
+    })
     colleagues[place] = await server.asNew('nurse', [facilityIds[place]])
   }
-  await server.db
-    .insert(forms)
-    .values({
-      id: formId,
-      title: 'Form',
-      category: 'General',
-      fileKey: 'k',
-      version: '1',
-      file: Buffer.from('%PDF'),
-    })
+  await server.db.insert(forms).values({
+    id: formId,
+    title: 'Form',
+    category: 'General',
+    fileKey: 'k',
+    version: '1',
+    file: Buffer.from('%PDF'),
+  })
 })
 
 const caseAt = (place: Place) =>
@@ -89,15 +85,13 @@ async function caseBy(author: TestUser, place: Place) {
 async function requestFrom(place: Place) {
   const id = crypto.randomUUID()
   await server.db.update(requests).set({ status: 'rejected' })
-  await server.db
-    .insert(requests)
-    .values({
-      id,
-      type: 'role',
-      requesterId: colleagues[place].id,
-      targetRoleId: server.roleId('nurse'),
-      justification: 'x',
-    })
+  await server.db.insert(requests).values({
+    id,
+    type: 'role',
+    requesterId: colleagues[place].id,
+    targetRoleId: server.roleId('nurse'),
+    justification: 'x',
+  })
   return id
 }
 

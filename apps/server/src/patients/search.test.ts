@@ -151,18 +151,16 @@ it("gives the best 20 of the phone's own scan, newest first among equals", async
     }
   })
   const tokens = new Set(everyone.flatMap(({ keys }) => keys.surnames))
-  await server.db
-    .insert(facilities)
-    .values(
-      facilityIds.map(id => ({
-        id,
-        code: id,
-        name: id,
-        district: 'Ugu',
-        province: 'KwaZulu-Natal',
-        type: 'clinic' as const,
-      })),
-    )
+  await server.db.insert(facilities).values(
+    facilityIds.map(id => ({
+      id,
+      code: id,
+      name: id,
+      district: 'Ugu',
+      province: 'KwaZulu-Natal',
+      type: 'clinic' as const,
+    })),
+  )
   await server.db.insert(patients).values(everyone)
   await server.db.insert(surnameTable).values([...tokens].map(token => ({ token })))
   const viewers = await Promise.all(
