@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { chromiumOnPath } from './scripts/chromium'
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e/browser',
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

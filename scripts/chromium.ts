@@ -1,5 +1,11 @@
 import which from 'which'
 
-/** The system's Chromium. Without one, Playwright uses its own download. */
+const onPath = (name: string): string | undefined =>
+  which.sync(name, { nothrow: true }) ?? undefined
+
+/**
+ * The system's Chromium. Its headless build comes first, since it draws no browser around each
+ * page. With neither, Playwright uses its own download.
+ */
 export const chromiumOnPath = (): string | undefined =>
-  which.sync('chromium', { nothrow: true }) ?? undefined
+  onPath('chromium-headless-shell') ?? onPath('chromium')

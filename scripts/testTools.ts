@@ -20,7 +20,7 @@ function installWithApt(name: string): void {
 export function ensureBrowser(): void {
   if (chromiumOnPath() || existsSync(chromium.executablePath())) return
   // Ubuntu's package only points to a snap.
-  if (canUseApt && !existsSync('/etc/lsb-release')) return installWithApt('chromium')
+  if (canUseApt && !existsSync('/etc/lsb-release')) return installWithApt('chromium-headless-shell')
   say('Downloading Chromium')
   run(`npx playwright install ${canUseApt ? '--with-deps ' : ''}chromium`)
 }
