@@ -291,6 +291,14 @@ describe('the connection', () => {
     expect(server.cases.size).toBe(1)
   })
 
+  it('is found even when the system wrongly reports no network', async () => {
+    const { phone, server, pass } = await ward()
+    await phone.queue(1)
+    server.reachable = true
+    await pass(30 * SECOND)
+    expect(server.cases.size).toBe(1)
+  })
+
   it('does not wait out a send that the network dropped', async () => {
     const { phone, server } = await ward()
     vi.spyOn(server, 'sendCase').mockReturnValueOnce(new Promise(() => undefined))

@@ -5,7 +5,8 @@ import { MINUTE, SECOND } from '../time'
 import { ignore } from '../turns'
 
 const PROBE_EVERY = 2 * SECOND
-const PROBE_IN_BACKGROUND_EVERY = 30 * SECOND
+/** In the background, and when the system reports no network: it is wrong under some VPNs. */
+const PROBE_SELDOM_EVERY = 30 * SECOND
 const LONGEST_PAUSE = MINUTE
 /** A connection that breaks sooner than this after `/health` answered was never much use. */
 const SHORT_SPELL = 10 * SECOND
@@ -40,8 +41,8 @@ export function createConnection(options: ConnectionOptions): Connection {
 
   function probeLater(pause = 0): void {
     cancelProbe()
-    if (!running || online || !hasNetwork) return
-    const usual = inForeground ? PROBE_EVERY : PROBE_IN_BACKGROUND_EVERY
+    if (!running || online) return
+    const usual = inForeground && hasNetwork ? PROBE_EVERY : PROBE_SELDOM_EVERY
     cancelProbe = clock.after(Math.max(usual, pause), () => void check())
   }
 
@@ -61,7 +62,7 @@ export function createConnection(options: ConnectionOptions): Connection {
 
   function cutOff(): void {
     setOnline(false)
-    cancelProbe()
+    probeLater()
     for (const reject of guarded) reject(new ConnectionError('lost'))
     guarded.clear()
   }
@@ -106,6 +107,7 @@ export function createConnection(options: ConnectionOptions): Connection {
     start() {
       running = true
       if (hasNetwork) void check()
+      else probeLater()
     },
 
     stop() {
