@@ -1,3 +1,5 @@
+import { exec } from 'node:child_process'
+import { promisify } from 'node:util'
 import { EXPO_SETTINGS, run, say } from './run.js'
 import { ensureBrowser, ensurePostgres } from './testTools'
 
@@ -10,8 +12,13 @@ ensureBrowser()
 const hasPostgres = await ensurePostgres()
 if (!hasPostgres && process.env.CI) throw new Error('CI needs PostgreSQL 15 or later')
 
+// Lint and types leave a core free, so the export runs beside them.
+const bundling = promisify(exec)('npm run bundles -w apps/mobile', { env: EXPO_SETTINGS })
+
 check('Lint', 'npx eslint --max-warnings 0 .')
 check('Types', 'npx tsc && npm run types -w apps/mobile')
+say('Bundles for iOS and Android')
+console.log((await bundling).stdout)
 check(
   'Rules, offline store, server on the embedded database, and the tarball',
   'npx vitest run --exclude "e2e/{durability,simulation}/**"',
@@ -23,7 +30,6 @@ if (hasPostgres)
   )
 else check('Simulation', 'npx vitest run e2e/simulation')
 check('Phone app under Jest, for iOS and Android', 'npm test -w apps/mobile')
-check('Bundles for iOS and Android', 'npm run bundles -w apps/mobile')
 check('Web app in Chromium', 'npx playwright test')
 
 say(
