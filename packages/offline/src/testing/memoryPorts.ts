@@ -1,4 +1,4 @@
-import type { Cryptography, KeyValueStorage, SecretStore } from '../ports'
+import type { KeyValueStorage, SecretStore } from '../ports'
 
 export interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>
@@ -52,18 +52,3 @@ export const randomId = (): string =>
   'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
     Math.floor(Math.random() * 16).toString(16),
   )
-
-/** Hides nothing, but refuses a wrong key or label as real encryption does. */
-export const plainCryptography = (): Cryptography => ({
-  newId: randomId,
-  newKey: async () => randomId(),
-  slowHash: async (password, salt) => `${salt}:${password}`,
-  cipherFor: async key => ({
-    seal: async (plain, label) => `${key}:${label}:${plain}`,
-    async open(sealed, label) {
-      const prefix = `${key}:${label}:`
-      if (!sealed.startsWith(prefix)) throw new Error('Sealed under another key or label')
-      return sealed.slice(prefix.length)
-    },
-  }),
-})
