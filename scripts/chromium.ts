@@ -1,7 +1,4 @@
-import which from 'which'
-
-const onPath = (name: string): string | undefined =>
-  which.sync(name, { nothrow: true }) ?? undefined
+import { onPath } from './onPath'
 
 /**
  * The system's Chromium. Its headless build comes first, since it draws no browser around each
