@@ -1,8 +1,7 @@
 import {
+  ageOn,
   dayOf,
   epidemiologicalWeek,
-  readSaId,
-  yearsBetween,
   type CaseContent,
   type Condition,
   type Day,
@@ -20,14 +19,6 @@ export interface ListedCase {
   condition: Pick<Condition, 'name' | 'code' | 'category'>
   facility: Pick<Facility, 'name' | 'code' | 'district' | 'province'>
   notifier: { fullName: string; phone: string }
-}
-
-function ageAtDiagnosis({ patient, diagnosisDate }: CaseContent): number | null {
-  const { dateOfBirth, idType, idNumber } = patient
-  const born =
-    dateOfBirth ??
-    (idType === 'nationalId' && idNumber ? readSaId(idNumber, diagnosisDate)?.dateOfBirth : null)
-  return born ? yearsBetween(born, diagnosisDate) : patient.estimatedAgeYears
 }
 
 // Hundreds of cases share each day, and calendar arithmetic is slow.
@@ -56,7 +47,7 @@ export const PLAIN_COLUMNS: Columns<ListedCase> = {
   facility: row => row.facility.name,
   facility_code: row => row.facility.code,
   sex: row => row.content.patient.sex,
-  age_years: row => ageAtDiagnosis(row.content),
+  age_years: row => ageOn(row.content.diagnosisDate, row.content.patient),
   patient_district: row => row.content.patient.district,
   diagnosis_method: row => row.content.diagnosisMethod,
   specimen_taken: row => row.content.specimenTaken,

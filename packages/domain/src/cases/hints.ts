@@ -1,19 +1,28 @@
-import { yearsBetween } from '../dates/calendar'
-import { readSaId } from '../identity/idNumber'
+import { yearsBetween, type Day } from '../dates/calendar'
+import { readSaId, type SaIdFacts } from '../identity/idNumber'
 import type { FieldErrors } from '../model/fields'
+import type { Patient } from '../model/patient'
 import { datesAhead, type CheckContext, type PartialContent } from './checkCase'
 
 // Old enough to be the mother rather than the child.
 const CHILDBEARING_AGE = 12
 
+const factsFromId = ({ idType, idNumber }: Partial<Patient>, day: Day): SaIdFacts | null =>
+  idType === 'nationalId' && idNumber ? readSaId(idNumber, day) : null
+
+/** Whole years, by the date of birth, else the ID number's, else the estimate. */
+export function ageOn(day: Day, patient: Partial<Patient>): number | null {
+  const born = patient.dateOfBirth ?? factsFromId(patient, day)?.dateOfBirth
+  return born ? yearsBetween(born, day) : (patient.estimatedAgeYears ?? null)
+}
+
 /** Things worth a second look, keyed like errors. A hint never blocks. */
 export function hintsFor(fields: PartialContent, context: CheckContext): FieldErrors {
   const { today } = context
-  const { idType, idNumber, dateOfBirth, estimatedAgeYears, sex } = fields.patient
+  const { idNumber, sex } = fields.patient
   const condition = fields.conditionId ? context.conditionById(fields.conditionId) : undefined
-  const fromId = idType === 'nationalId' && idNumber ? readSaId(idNumber, today) : null
-  const born = dateOfBirth ?? fromId?.dateOfBirth
-  const age = born ? yearsBetween(born, today) : (estimatedAgeYears ?? null)
+  const fromId = factsFromId(fields.patient, today)
+  const age = ageOn(today, fields.patient)
   const hints: FieldErrors = {}
 
   if (age === null && idNumber)
