@@ -1,8 +1,9 @@
 import { setTimeout } from 'node:timers/promises'
 import { expect, it, onTestFinished, vi } from 'vitest'
 import { openPostgres } from '../../apps/server/src/db/postgres'
+import { call } from '../support/http'
 import { startCluster } from '../support/postgres'
-import { addStaff, call, signIn, useMcr } from './site'
+import { addStaff, nurseAt, useMcr } from './site'
 
 const mcr = useMcr()
 const KILLS = 20
@@ -17,7 +18,7 @@ it('loses and doubles no acknowledged case while servers are killed and PostgreS
   const servers = [serve(), serve()]
   const addresses = await Promise.all(servers.map(server => server.ready()))
   await addStaff(cluster.url)
-  const { token, newCase } = await signIn(addresses[0]!, 'nurse')
+  const { token, newCase } = await nurseAt(addresses[0]!)
   for (const address of addresses) expect((await call(`${address}/me`, token)).status).toBe(200)
 
   const references = new Map<string, string>()

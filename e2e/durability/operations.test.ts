@@ -8,8 +8,9 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import { isDatabaseAway } from '../../apps/server/src/db/outage'
 import { openPostgres } from '../../apps/server/src/db/postgres'
 import { createDatabase } from '../../apps/server/src/test/database'
+import { call } from '../support/http'
 import { postgresProgram, startCluster, type Cluster } from '../support/postgres'
-import { addStaff, call, signIn, useMcr } from './site'
+import { addStaff, nurseAt, useMcr } from './site'
 
 const mcr = useMcr()
 const scratch = mkdtempSync(join(tmpdir(), 'mcr-operations-'))
@@ -26,7 +27,7 @@ async function staffedSite() {
   const { url } = await createDatabase(cluster.url)
   await addStaff(url)
   const { server, address } = await serving(url)
-  return { url, server, address, ...(await signIn(address, 'nurse')) }
+  return { url, server, address, ...(await nurseAt(address)) }
 }
 
 async function connect(url: string) {
@@ -134,7 +135,7 @@ it('keeps the demo’s data across restarts, with the password that it prints', 
     const demo = mcr.start(['demo'], { DATA_DIR, ...settings })
     const address = await demo.ready()
     const password = /Password: (.+)/.exec(demo.output())![1]!
-    const { token, newCase } = await signIn(address, 'nurse', password)
+    const { token, newCase } = await nurseAt(address, password)
     expect((await call(`${address}/cases`, token, newCase())).status).toBe(201)
     return { demo, password, cases: (await call(`${address}/cases`, token)).body.items.length }
   }

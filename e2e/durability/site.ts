@@ -4,6 +4,7 @@ import { hashPassword } from '../../apps/server/src/auth/passwords'
 import { openPostgres } from '../../apps/server/src/db/postgres'
 import { installation } from '../../apps/server/src/db/schema'
 import { addDemoAccounts } from '../../apps/server/src/demo/accounts'
+import { call, signIn } from '../support/http'
 import { bundleMcr, type Mcr } from '../support/serverProcess'
 
 const PASSWORD = 'durable password'
@@ -24,23 +25,13 @@ export async function addStaff(databaseUrl: string) {
   await close()
 }
 
-export async function call(url: string, token = '', payload?: object) {
-  const answer = await fetch(url, {
-    method: payload ? 'POST' : 'GET',
-    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-    body: JSON.stringify(payload),
-  })
-  return { status: answer.status, body: (await answer.json()) as any }
-}
-
-/** The token works on every server of that database. */
-export async function signIn(address: string, username: string, password = PASSWORD) {
-  const { body } = await call(`${address}/auth/login`, '', { username, password })
-  const token: string = body.accessToken
+/** The nurse, signed in. The token works on every server of that database. */
+export async function nurseAt(address: string, password = PASSWORD) {
+  const { accessToken: token, user } = await signIn(address, 'nurse', password)
   const { conditions } = (await call(`${address}/reference`, token)).body
   const newCase = () => ({
     id: crypto.randomUUID(),
-    facilityId: body.user.activeFacilityId,
+    facilityId: user.activeFacilityId,
     conditionId: conditions[0].id,
     patient: { id: crypto.randomUUID(), surname: 'Mokoena', sex: 'female', estimatedAgeYears: 30 },
     diagnosisDate: dayOf(Date.now()),
