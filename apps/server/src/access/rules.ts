@@ -23,15 +23,25 @@ function inArea({ role, home }: Actor, facilityId: SQLWrapper): SQL {
 export const facilityInView = (actor: Actor, facilityId: SQLWrapper): SQL =>
   sql`(${linkedTo(actor.id, facilityId)} and ${inArea(actor, facilityId)})`
 
+/** The same facilities, as a query. */
+export const facilitiesInView = (actor: Actor): SQL =>
+  sql`select ${links.facilityId} from ${links}
+    where ${links.userId} = ${actor.id} and ${inArea(actor, links.facilityId)}`
+
 /** The facilities whose requests an approver may decide. An official needs no link for this. */
 export const facilityInScope = (actor: Actor, facilityId: SQLWrapper): SQL =>
   actor.role.scope === 'facility' ? linkedTo(actor.id, facilityId) : inArea(actor, facilityId)
 
-/** One's own cases, and for an official everyone's in the area, at linked facilities alone. */
-export function caseInView(actor: Actor): SQL | undefined {
+/**
+ * One's own cases, and for an official everyone's in the area, at linked facilities alone.
+ * `fewInView` makes an official's quicker to find.
+ */
+export function caseInView(actor: Actor, fewInView?: string | null): SQL | undefined {
   const own = eq(cases.createdBy, actor.id)
   const linked = linkedTo(actor.id, cases.facilityId)
-  if (actor.permissions.includes('review'))
-    return and(linked, or(own, inArea(actor, cases.facilityId)))
-  return and(own, rowByRow(linked))
+  const ownAndLinked = and(own, rowByRow(linked))
+  if (!actor.permissions.includes('review')) return ownAndLinked
+  return fewInView
+    ? or(sql`${cases.facilityId} = any(${fewInView}::uuid[])`, ownAndLinked)
+    : and(linked, or(own, inArea(actor, cases.facilityId)))
 }

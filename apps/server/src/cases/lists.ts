@@ -1,10 +1,12 @@
 import { dayField, uuidField, type CaseChanges, type HeldCase, type Page } from '@mcr/domain'
-import { and, asc, desc, eq, gte, lt, lte, sql, type SQL } from 'drizzle-orm'
+import { and, asc, desc, eq, gte, lt, lte, max, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Actor } from '../access/actor'
+import { fewFacilitiesInView } from '../access/fewFacilities'
 import { caseInView } from '../access/rules'
 import type { Context } from '../context'
-import { cases } from '../db/schema'
+import { cases, RUN_LENGTH, runOf } from '../db/schema'
+import { readByStretch, STRETCH } from '../db/stretches'
 import { cursorField, limitField, pageOf } from '../http/paging'
 import { changedBetween, changedSinceField, syncPointNow, syncPointSchema } from '../sync/syncPoint'
 import { readCaseRecords, readHeldCases } from './records'
@@ -28,18 +30,31 @@ export const caseQuerySchema = z.object({
 
 type CaseQuery = z.infer<typeof caseQuerySchema>
 
-const matching = (
-  actor: Actor,
-  { facilityId, conditionId, from, to, mine }: CaseQuery,
-): SQL | undefined =>
+const diagnosedWithin = ({ from, to }: CaseQuery): SQL | undefined =>
   and(
-    caseInView(actor),
-    mine === 'true' ? eq(cases.createdBy, actor.id) : undefined,
-    facilityId ? eq(cases.facilityId, facilityId) : undefined,
-    conditionId ? eq(cases.conditionId, conditionId) : undefined,
     from ? gte(cases.diagnosisDate, from) : undefined,
     to ? lte(cases.diagnosisDate, to) : undefined,
   )
+
+const matching = (actor: Actor, query: CaseQuery): SQL | undefined =>
+  and(
+    query.mine === 'true' ? eq(cases.createdBy, actor.id) : undefined,
+    query.facilityId ? eq(cases.facilityId, query.facilityId) : undefined,
+    query.conditionId ? eq(cases.conditionId, query.conditionId) : undefined,
+    diagnosedWithin(query),
+  )
+
+/** Skips each run with no case of those days, where a plain query would pass every newer case. */
+function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: CaseQuery): SQL {
+  const newest = sql`least((select ${max(cases.serial)} from ${cases}), ${cursor?.serial ?? null})`
+  const runs = sql`generate_series(${runOf(newest)}, 0, -1)`
+  const inRun = sql`select id from ${cases}
+    where exists (select from ${cases} where ${runOf(cases.serial)} = ${STRETCH} and ${days})
+      and serial >= ${STRETCH} * ${RUN_LENGTH} and serial < (${STRETCH} + 1) * ${RUN_LENGTH}
+      and ${where}
+    order by serial desc`
+  return sql`${cases.id} = any(array(${readByStretch(runs, inRun, limit + 1)}))`
+}
 
 /** Newest received first. */
 export async function listCases(
@@ -48,8 +63,17 @@ export async function listCases(
   query: CaseQuery,
 ): Promise<Page<HeldCase>> {
   const { cursor, limit } = query
+  const days = diagnosedWithin(query)
+  const few = actor.permissions.includes('review')
+    ? await fewFacilitiesInView(context.db, actor)
+    : null
+  const where = and(
+    caseInView(actor, few),
+    matching(actor, query),
+    cursor && lt(cases.serial, cursor.serial),
+  )
   const rows = await readHeldCases(context, {
-    where: and(matching(actor, query), cursor && lt(cases.serial, cursor.serial)),
+    where: days ? newestOfDays(days, where, query) : where,
     orderBy: [desc(cases.serial)],
     limit: limit + 1,
   })
@@ -67,6 +91,7 @@ export async function listChanges(
   const until = cursor?.feed?.until ?? (await syncPointNow(context.db, actor))
   const rows = await readCaseRecords(context, {
     where: and(
+      caseInView(actor),
       matching(actor, query),
       changedBetween(cases.changedIn, since, until),
       cursor?.feed &&

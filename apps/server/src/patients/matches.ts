@@ -1,63 +1,80 @@
 import type { KnownPatient } from '@mcr/domain'
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
+import { and, desc, max, min, sql, type SQL } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
+import { fewFacilitiesInView } from '../access/fewFacilities'
 import { facilityInView, rowByRow } from '../access/rules'
 import type { Db } from '../db/connection'
-import { links, patients } from '../db/schema'
+import { patients, PERIOD_LENGTH, periodOf } from '../db/schema'
+import { readByStretch, STRETCH } from '../db/stretches'
 import { KNOWN_PATIENT_COLUMNS, knownPatientOf } from './known'
 
 /**
- * Few matches are quickest found through the term index, and many by reading from the newest
- * patient back. Left to choose, the planner takes seconds when it guesses wrong, so each query
- * here is written to allow one plan.
+ * Few matches are quickest read all at once, and many one period after another, from the newest
+ * back. Left to choose, the planner takes seconds when it guesses wrong, so each query here is
+ * written to allow one plan.
  */
 export interface Matches {
-  /** The first of those who match, in order of `tiers` and then newest. Null if they are many. */
-  ifFew(query: string, tiers?: string[]): Promise<KnownPatient[] | null>
+  /**
+   * The first of those who match `query`, in order of `tiers` and then newest. If they are many,
+   * it gives only the place of a tier that, with those before it, holds over a page of them.
+   */
+  ifFew(query: string, tiers: string[]): Promise<KnownPatient[] | number>
   newest(query: string): Promise<KnownPatient[]>
 }
 
-const MANY_MATCHES = 1500
-const MANY_FACILITIES = 400
+/** Each query by facility first reads their whole index, so one long one beats several. */
+const MANY_MATCHES = { byFacility: 1500, byRow: 200 }
 /** More than a page, since someone notified at two facilities has two rows. */
 const ROWS = 30
 
+const PERIODS = sql`generate_series(
+  (select ${periodOf(max(patients.updatedAt))} from ${patients}),
+  (select ${periodOf(min(patients.updatedAt))} from ${patients}), -${PERIOD_LENGTH})`
+
+// The planner cannot see into a subquery's value, and so expects few rows of it.
+const matching = (query: string): SQL => sql`${patients.terms} @@ (select ${query}::tsquery)`
+
+const placeAmong = (tiers: string[]): SQL<number> =>
+  sql`case ${sql.join(
+    tiers.map((tier, place) => sql`when ${matching(tier)} then ${place}::int `),
+  )} else ${tiers.length - 1}::int end`
+
 export async function matchesInView(db: Db, actor: Actor): Promise<Matches> {
-  const view = await db
-    .select({ id: links.facilityId })
-    .from(links)
-    .where(and(eq(links.userId, actor.id), rowByRow(facilityInView(actor, links.facilityId))))
-    .limit(MANY_FACILITIES)
-  const checkedByRow = rowByRow(facilityInView(actor, patients.facilityId))
-  // The planner cannot see into a subquery's value, and so expects few rows of it.
-  const inView =
-    view.length < MANY_FACILITIES
-      ? sql`${patients.facilityId} = any((select ${`{${view.map(({ id }) => id)}}`})::uuid[])`
-      : checkedByRow
-  const matching = (query: string): SQL => sql`${patients.terms} @@ (select ${query}::tsquery)`
+  const few = await fewFacilitiesInView(db, actor)
+  const inView = few
+    ? sql`${patients.facilityId} = any((select ${few}::uuid[])::uuid[])`
+    : rowByRow(facilityInView(actor, patients.facilityId))
+  const many = few ? MANY_MATCHES.byFacility : MANY_MATCHES.byRow
+  const found = (rows: SQL) => db.with(db.$with('patients', {}).as(rows))
 
   return {
-    async ifFew(query, tiers = []) {
-      const matches = db
-        .select()
+    async ifFew(query, tiers) {
+      const rows = await found(
+        sql`select * from ${patients} where ${and(matching(query), inView)} limit ${many}`,
+      )
+        .select({
+          ...KNOWN_PATIENT_COLUMNS,
+          tier: placeAmong(tiers).as('tier'),
+          total: sql<number>`count(*) over ()::int`,
+        })
         .from(patients)
-        .where(and(matching(query), inView))
-        .limit(MANY_MATCHES)
-      const rows = await db
-        .with(db.$with('patients').as(matches))
-        .select({ ...KNOWN_PATIENT_COLUMNS, total: sql<number>`count(*) over ()::int` })
-        .from(patients)
-        .orderBy(...tiers.map(tier => desc(matching(tier))), desc(patients.updatedAt))
+        .orderBy(sql`tier`, desc(patients.updatedAt))
         .limit(ROWS)
-      return rows[0]?.total === MANY_MATCHES ? null : rows.map(knownPatientOf)
+      const last = rows.at(-1)
+      return last?.total === many ? last.tier : rows.map(knownPatientOf)
     },
     async newest(query) {
-      const rows = await db
+      // `offset 0` has the term index find a period's matches, and the view checked last.
+      const inPeriod = sql`select * from (
+          select * from (
+            select * from ${patients}
+            where ${matching(query)} and array[${periodOf(patients.updatedAt)}] @> array[${STRETCH}]
+            offset 0) as matches
+          order by updated_at desc offset 0) as patients
+        where ${inView}`
+      const rows = await found(readByStretch(PERIODS, inPeriod, ROWS))
         .select(KNOWN_PATIENT_COLUMNS)
         .from(patients)
-        .where(and(sql`(${matching(query)}) is true`, checkedByRow))
-        .orderBy(desc(patients.updatedAt))
-        .limit(ROWS)
       return rows.map(knownPatientOf)
     },
   }

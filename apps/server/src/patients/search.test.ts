@@ -146,7 +146,8 @@ it("gives the best 20 of the phone's own scan, newest first among equals", async
       facilityId,
       details,
       terms,
-      updatedAt: new Date(1e12 - age),
+      // Over years, since the index keeps each period apart.
+      updatedAt: new Date(1e12 - age * 4 * 60 * 60_000),
       keys: patientKeysOf(details),
     }
   })

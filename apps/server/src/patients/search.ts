@@ -9,19 +9,33 @@ import {
 } from '@mcr/domain'
 import type { Actor } from '../access/actor'
 import type { Context } from '../context'
-import { matchesInView } from './matches'
+import { matchesInView, type Matches } from './matches'
 import { findNearSurnames } from './nearSurnames'
+import { anyOf } from './terms'
 import { broadestQuery, tiersOf } from './tiers'
 
-/** The best who score at least `least`, newest first among equals, each once. */
-const bestOf = (candidates: KnownPatient[], readings: PatientQuery[], least = 1): KnownPatient[] =>
+/** The best, newest first among equals, each once. */
+const bestOf = (candidates: KnownPatient[], readings: PatientQuery[]): KnownPatient[] =>
   candidates
     .map(patient => ({ patient, score: patientScore(readings, patientKeysOf(patient)) }))
-    .filter(({ score }) => score >= least)
+    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score || b.patient.updatedAt.localeCompare(a.patient.updatedAt))
     .map(({ patient }) => patient)
     .filter(({ id }, place, ranked) => ranked.findIndex(other => other.id === id) === place)
     .slice(0, PATIENT_RESULTS)
+
+/** Enough of those who match `query` to hold the best. Each of them is in one of `tiers`. */
+async function candidatesOf(
+  matches: Matches,
+  tiers: string[],
+  query = anyOf(tiers),
+): Promise<KnownPatient[]> {
+  const found = await matches.ifFew(query, tiers)
+  if (typeof found !== 'number') return found
+  const better = found ? await candidatesOf(matches, tiers.slice(0, found)) : []
+  if (new Set(better.map(({ id }) => id)).size >= PATIENT_RESULTS) return better
+  return [...better, ...(await matches.newest(tiers[found] ?? query))]
+}
 
 /** SQL narrows and the domain ranks, so a phone and the server agree on the same patients. */
 export async function searchPatients(
@@ -38,20 +52,8 @@ export async function searchPatients(
       readings.flatMap(reading => reading.words),
     ),
   ])
-  const tiers = tiersOf(readings, near)
   const broadest = broadestQuery(readings, near)
-  const few = await matches.ifFew(
-    broadest,
-    tiers.map(({ query }) => query),
-  )
-  if (few) return bestOf(few, readings)
-
-  const candidates: KnownPatient[] = []
-  for (const { query, score } of tiers.slice(0, -1)) {
-    candidates.push(...((await matches.ifFew(query)) ?? (await matches.newest(query))))
-    const best = bestOf(candidates, readings, score)
-    if (best.length === PATIENT_RESULTS) return best
-  }
-  // Every match reaches the last tier, and they are known to be many.
-  return bestOf([...candidates, ...(await matches.newest(broadest))], readings)
+  // Every match reaches the last tier.
+  const tiers = [...tiersOf(readings, near).slice(0, -1), broadest]
+  return bestOf(await candidatesOf(matches, tiers, broadest), readings)
 }

@@ -2,13 +2,14 @@ import { patientScore, type PatientKeys, type PatientQuery } from '@mcr/domain'
 import { allOf, anyNameStarts, anyOf, is, starts } from './terms'
 
 /** Every patient who matches the tsquery has at least the score. */
-export interface Tier {
+interface Way {
   query: string
   score: number
+  typo?: boolean
+  /** A whole name is also the start of one, so this way adds no one to the others. */
+  whole?: boolean
 }
 
-/** A whole name is also the start of one, so `whole` ways add no one to the others. */
-type Way = Tier & { typo?: boolean; whole?: boolean }
 type NearSurnames = Map<string, string[]>
 
 /** Each further part would multiply the tiers, and few patients match so many anyway. */
@@ -76,12 +77,12 @@ function combinationsOf(parts: Way[][]): Way[] {
   )
 }
 
-/** One tier for each score that a patient can get, the best first. */
-export function tiersOf(readings: PatientQuery[], near: NearSurnames): Tier[] {
+/** A tsquery for each score that a patient can get, the best first. */
+export function tiersOf(readings: PatientQuery[], near: NearSurnames): string[] {
   const combinations = readings.flatMap(reading => combinationsOf(partsOf(reading, near)))
   const queriesFor = (score: number): string[] =>
     combinations.filter(way => way.score === score).map(way => way.query)
   return [...new Set(combinations.map(({ score }) => score))]
     .sort((first, second) => second - first)
-    .map(score => ({ score, query: anyOf(queriesFor(score)) }))
+    .map(score => anyOf(queriesFor(score)))
 }

@@ -53,6 +53,18 @@ describe('the list of cases', () => {
     expect(await found('mine=true')).toEqual([second, first])
     expect(await found(`from=${addToDay(dayOf(Date.now()), 1)}`)).toEqual([])
   })
+
+  it('keeps the order received for days whose cases came in far apart', async () => {
+    const nurse = await newNurse()
+    const ids = []
+    // Serial numbers on both sides of the edges between the index's runs.
+    for (const serial of [4095, 4096, 4097, 8191, 30_000, 30_001, 30_002, 90_000]) {
+      await server.db.execute(sql`select setval('case_serials', ${serial}, false)`)
+      ids.unshift(await notify(nurse, { diagnosisDate: addToDay('2018-05-01', serial % 3) }))
+    }
+    await notify(nurse, { diagnosisDate: '2018-05-04' })
+    expect((await readAll(nurse, 'from=2018-05-01&to=2018-05-03')).ids).toEqual(ids)
+  })
 })
 
 describe('the changes feed', () => {

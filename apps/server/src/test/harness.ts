@@ -4,6 +4,7 @@ import { afterAll, beforeAll } from 'vitest'
 import { buildApp } from '../app'
 import { hashPassword } from '../auth/passwords'
 import type { Context } from '../context'
+import type { Connection } from '../db/connection'
 import { conditions, facilities, links, roles, users } from '../db/schema'
 import { addDemoAccounts } from '../demo/accounts'
 import { seedConditions } from '../imports/conditions'
@@ -13,6 +14,8 @@ import { freshDatabase } from './database'
 export const PASSWORD = 'correct horse battery'
 
 export interface ServerOptions {
+  /** An empty database, in place of a fresh one. */
+  connection?: Connection
   env?: Environment
   webRoot?: string
   /** Milliseconds, as `Date.now` gives them. `server.advance` adds to it. */
@@ -27,8 +30,8 @@ export interface Answer {
 }
 
 /** A server with a database of its own, holding the demo's accounts and facilities and no cases. */
-export async function startTestServer({ env, now = Date.now, webRoot }: ServerOptions = {}) {
-  const connection = await freshDatabase()
+export async function startTestServer(options: ServerOptions = {}) {
+  const { connection = await freshDatabase(), env, now = Date.now, webRoot } = options
   const { db } = connection
   const passwordHash = await hashPassword(PASSWORD)
   await seedConditions(db)

@@ -11,12 +11,21 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { sql } from 'drizzle-orm'
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { users } from './accounts'
 import { changedIn, instant, tsvector } from './columns'
 import { conditions, facilities } from './reference'
 
 export const caseSerials = pgSequence('case_serials')
+
+/** Cases are indexed by diagnosis date within runs of this many serial numbers. */
+export const RUN_LENGTH = sql.raw('4096')
+export const runOf = (serial: SQLWrapper): SQL => sql`(${serial} / ${RUN_LENGTH})`
+
+/** Patients' search terms are indexed within periods of this length. */
+export const PERIOD_LENGTH = sql.raw(`interval '1000 hours'`)
+export const periodOf = (time: SQLWrapper): SQL =>
+  sql`date_bin(${PERIOD_LENGTH}, ${time}, timestamptz '2000-01-01Z')`
 
 /** Where a case stands, and what it is looked up by. Its content is in `caseVersions`. */
 export const cases = pgTable(
@@ -47,11 +56,12 @@ export const cases = pgTable(
     changedIn: changedIn(),
   },
   row => [
-    // The trailing date lets a list skip, within the index, the years that a filter leaves out.
+    // The trailing columns let a list skip, within the index, the cases that a filter leaves out.
     index().on(row.serial, row.diagnosisDate),
-    index().on(row.facilityId, row.serial, row.diagnosisDate),
+    index('cases_by_facility').on(row.facilityId, row.serial, row.diagnosisDate, row.conditionId),
     index().on(row.conditionId, row.serial, row.diagnosisDate),
-    index().on(row.createdBy, row.serial, row.diagnosisDate),
+    index('cases_by_author').on(row.createdBy, row.serial, row.diagnosisDate, row.conditionId),
+    index('cases_by_run').on(runOf(row.serial), row.diagnosisDate),
     index().on(row.diagnosisDate),
     index().on(row.changedIn, row.serial),
   ],
@@ -108,9 +118,11 @@ export const patients = pgTable(
   },
   row => [
     primaryKey({ columns: [row.facilityId, row.id] }),
-    index().on(row.facilityId, row.updatedAt),
+    index('patients_by_facility').on(row.facilityId, row.updatedAt, row.changedIn),
     index().on(row.updatedAt),
-    index().using('gin', row.terms).with({ gin_pending_list_limit: 128 }),
+    index('patients_by_term')
+      .using('gin', row.terms, sql`(array[${periodOf(row.updatedAt)}])`)
+      .with({ gin_pending_list_limit: 128 }),
   ],
 )
 
