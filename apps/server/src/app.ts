@@ -1,7 +1,8 @@
 import compress from '@fastify/compress'
 import Fastify from 'fastify'
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
+import { validatorCompiler } from 'fastify-type-provider-zod'
 import { existsSync } from 'node:fs'
+import type { ZodType } from 'zod'
 import { guardRoutes } from './access/guard'
 import { WEB_DIR } from './assets'
 import { authRoutes } from './auth/routes'
@@ -60,7 +61,8 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
     frameworkErrors: answerWithProblem,
   })
   app.setValidatorCompiler(validatorCompiler)
-  app.setSerializerCompiler(serializerCompiler)
+  // The type provider's own runs schemas backwards, which zod cannot compile.
+  app.setSerializerCompiler<ZodType>(({ schema }) => answer => JSON.stringify(schema.parse(answer)))
   app.setErrorHandler(answerWithProblem)
   app.setNotFoundHandler(() => {
     throw problems.notFound('address')

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto'
+import { hash } from 'node:crypto'
 
 /** A short, opaque stand-in for a value, which changes when the value does. */
 export const digest = (value: unknown): string =>
-  createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16)
+  hash('sha256', JSON.stringify(value), 'base64url').slice(0, 16)

@@ -1,12 +1,11 @@
 import type { Permission } from '@mcr/domain'
-import { eq, sql } from 'drizzle-orm'
 import type { FastifyRequest } from 'fastify'
 import type { Stamp } from '../audit/trail'
 import { passwordMark, type Claims } from '../auth/tokens'
 import type { Context } from '../context'
-import { installation, users } from '../db/schema'
 import type { Api } from '../http/api'
 import { problems } from '../http/problems'
+import { accountReader } from './accountReader'
 import { actorOf, type Account, type Actor } from './actor'
 
 export type Access = 'anyone' | 'signedIn' | Permission
@@ -30,15 +29,10 @@ export function requireActive({ status }: Account): void {
 
 /** Lets a request through only as its route's `access` says. A route that says nothing is shut. */
 export function guardRoutes(app: Api, { db, now }: Context): void {
-  const findAccount = db
-    .select({ account: users, referenceTag: installation.referenceTag })
-    .from(users)
-    .crossJoin(installation)
-    .where(eq(users.id, sql.placeholder('id')))
-    .prepare('find_account')
+  const readAccount = accountReader(db)
 
   async function identify(claims: Claims | null): Promise<Actor> {
-    const [found] = claims ? await findAccount.execute({ id: claims.sub }) : []
+    const found = claims && (await readAccount(claims.sub))
     if (!claims || !found) throw problems.notSignedIn()
     // Expiry comes last: a phone that was offline for days must still learn of the other two.
     requireActive(found.account)

@@ -32,7 +32,16 @@ export function issueToken(app: Api, actor: Actor, now: Date): string {
 }
 
 export async function readTokens(app: Api, secret: string): Promise<void> {
-  await app.register(jwt, { secret, verify: { algorithms: ['HS256'], ignoreExpiration: true } })
+  await app.register(jwt, {
+    secret,
+    verify: {
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+      // Only the signature's check is kept. The guard judges expiry and the account every time.
+      cache: true,
+      cacheKeyBuilder: token => token,
+    },
+  })
 
   function claimsOf(authorization = ''): Claims | null {
     const [, token] = /^Bearer (.+)/i.exec(authorization) ?? []

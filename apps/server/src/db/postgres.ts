@@ -56,6 +56,8 @@ export async function openPostgres(url: string, connections: number): Promise<Co
     connectionString: url,
     max: connections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A new connection must plan each statement again, which takes longer than running it.
+    idleTimeoutMillis: 0,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // Times are parsed from ISO text, and compiling a query takes longer than any of ours runs.

@@ -21,6 +21,8 @@ docs/deployment.md lists the rest.`
 
 export function addServerCommands(program: Command, host: Host): void {
   const start = (mode: Mode) => async (): Promise<void> => {
+    // It compiles the schemas that are made after it, so it must come before any is loaded.
+    await import('zod/compile')
     const { readSettings } = await import('../../settings')
     const settings = readSettings(host.env)
     const { startServer } = await import('../../start')
