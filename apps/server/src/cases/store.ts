@@ -27,13 +27,20 @@ export interface Submission extends z.output<typeof caseEnvelopeSchema> {
 /** Gives nothing when the case is not as expected or the facility is not linked. */
 type Write = (submission: Submission) => Promise<CaseReceipt | undefined>
 
-const SENT = sql`select * from jsonb_to_record(${sql.placeholder('sent')}::text::jsonb) as sent(
-  id uuid, version int, content jsonb, facility_id uuid, condition_id uuid, patient_id uuid,
-  diagnosis_date date, identity_keys text[], terms text[], surnames text[], events jsonb,
-  created_at timestamptz, at timestamptz, day date, user_id uuid, address text)`
+// Times travel as milliseconds, since writing a Date as text is slow in V8.
+const timeOf = (milliseconds: string): SQL => sql.raw(`to_timestamp(${milliseconds} / 1000.0)`)
+
+const SENT = sql`
+  select *, ${timeOf('at_ms')} as at, ${timeOf('created_ms')} as created_at,
+    (content ->> 'facilityId')::uuid as facility_id, (content ->> 'conditionId')::uuid as condition_id,
+    (content #>> '{patient,id}')::uuid as patient_id, (content ->> 'diagnosisDate')::date as diagnosis_date
+  from jsonb_to_record(${sql.placeholder('sent')}::text::jsonb) as sent(
+    id uuid, version int, content jsonb, identity_keys text[], terms text[], surnames text[],
+    events jsonb, created_ms bigint, at_ms bigint, day date, user_id uuid, address text)`
 
 function sentRow({ id, version, createdAt, events, content, stamp }: Submission): string {
-  const { at, userId, address } = stamp
+  const at = stamp.at.getTime()
+  const { terms, surnames } = indexEntriesOf(content.patient)
   // A phone cannot vouch for the server's own moves.
   const phoneEvents = events.filter(
     ({ toStatus }) => !HELD_STATUSES.some(held => held === toStatus),
@@ -42,21 +49,18 @@ function sentRow({ id, version, createdAt, events, content, stamp }: Submission)
     id,
     version,
     content,
-    facility_id: content.facilityId,
-    condition_id: content.conditionId,
-    patient_id: content.patient.id,
-    diagnosis_date: content.diagnosisDate,
     identity_keys: identityKeys(content),
-    ...indexEntriesOf(content.patient),
+    terms,
+    surnames,
     events: [
-      ...phoneEvents.map(event => ({ ...event, at: new Date(event.at) })),
+      ...phoneEvents.map(event => ({ ...event, at: Date.parse(event.at) })),
       { id: crypto.randomUUID(), fromStatus: 'submitting', toStatus: 'submitted', at, note: '' },
     ],
-    created_at: new Date(createdAt ?? at),
-    at,
+    created_ms: createdAt ? Date.parse(createdAt) : at,
+    at_ms: at,
     day: dayOf(at),
-    user_id: userId,
-    address,
+    user_id: stamp.userId,
+    address: stamp.address,
   })
 }
 
@@ -90,10 +94,10 @@ const KEEP_CONTENT = sql`
 
 const KEEP_EVENTS = sql`
   insert into case_events (case_id, id, from_status, to_status, at, by_user_id, note, version)
-  select case_id, event.id, "fromStatus", "toStatus", event.at, user_id, note,
+  select case_id, event.id, "fromStatus", "toStatus", ${timeOf('event.at')}, user_id, note,
     case when "toStatus" = 'submitted' then stored.version end
   from stored, sent, jsonb_to_recordset(events)
-    as event(id uuid, "fromStatus" text, "toStatus" text, at timestamptz, note text)
+    as event(id uuid, "fromStatus" text, "toStatus" text, at bigint, note text)
   on conflict do nothing`
 
 // Resending an old case with its patient unchanged must not undo what a later case said of them.

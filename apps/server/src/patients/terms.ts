@@ -12,7 +12,8 @@ const START_LENGTHS = [1, 2, 3]
 /** Folding can multiply a name's length, and an index entry has a limit. */
 const LONGEST_TOKEN = 200
 
-const clip = (token: string, length = LONGEST_TOKEN): string => [...token].slice(0, length).join('')
+const clip = (token: string, length = LONGEST_TOKEN): string =>
+  token.length <= length ? token : [...token].slice(0, length).join('')
 const term = (kind: Kind, token: string): string => KIND[kind] + clip(token)
 
 export function indexEntriesOf(patient: Patient): { terms: string[]; surnames: string[] } {
