@@ -62,7 +62,11 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   })
   app.setValidatorCompiler(validatorCompiler)
   // The type provider's own runs schemas backwards, which zod cannot compile.
-  app.setSerializerCompiler<ZodType>(({ schema }) => answer => JSON.stringify(schema.parse(answer)))
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      answer =>
+        JSON.stringify(schema.parse(answer)),
+  )
   app.setErrorHandler(answerWithProblem)
   app.setNotFoundHandler(() => {
     throw problems.notFound('address')

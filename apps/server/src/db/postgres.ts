@@ -60,8 +60,9 @@ export async function openPostgres(url: string, connections: number): Promise<Co
     idleTimeoutMillis: 0,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // Times are parsed from ISO text, and compiling a query takes longer than any of ours runs.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    // Times are parsed from ISO text. Compiling a query, or starting workers for it, takes longer
+    // than most of ours run.
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0',
   })
   dropBrokenConnections(pool)
   await migrateAlone(pool)

@@ -43,10 +43,11 @@ beforeAll(async () => {
       firstName: '@SUM(A1)',
       phone: '+27 82 555 0123',
       address: '-1',
+      folderNumber: '＝1',
       dateOfBirth: null,
       estimatedAgeYears: 0,
     },
-    notes: 'One, "two"\nthree',
+    notes: '=One, "two"\nthree',
     travelHistory: 'Home;=1+1',
     conditionId: server.conditionId('MALARIA'),
     diagnosisDate: '2021-01-03',
@@ -85,7 +86,8 @@ describe('the line list', () => {
         first_name: "'@SUM(A1)",
         phone: "'+27 82 555 0123",
         address: "'-1",
-        notes: 'One, "two"\nthree',
+        folder_number: "'＝1",
+        notes: `'=One, "two"\nthree`,
       },
     ])
     expect(out).toContain('"Home;=1+1"')

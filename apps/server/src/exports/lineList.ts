@@ -4,7 +4,9 @@ import { findDistrict, finderOf } from '../admin/lookups'
 import { auditCommand, type Admin } from '../admin/session'
 import { print } from '../cli/terminal'
 import type { Db } from '../db/connection'
-import { cases, caseVersions, conditions, facilities, users } from '../db/schema'
+import { readInstallation } from '../db/installation'
+import { cases, caseVersions, facilities, users } from '../db/schema'
+import { catalogueCache, entryOf } from '../reference/catalogue'
 import { writeCsv } from './csv'
 import { IDENTIFYING_COLUMNS, PLAIN_COLUMNS, type ListedCase } from './lineListColumns'
 import { pagesOf } from './pages'
@@ -36,46 +38,44 @@ async function filterOf(db: Db, options: LineListOptions): Promise<SQL | undefin
   )
 }
 
-function readPage(
+/** Conditions and facilities come from the catalogue, so that each is read once, not for each case. */
+function pageReader(
   db: Db,
-  where: SQL | undefined,
-  limit: number,
-): Promise<(ListedCase & { key: number })[]> {
+  filter: SQL | undefined,
+): (after: number, limit: number) => Promise<(ListedCase & { key: number })[]> {
+  const catalogueAt = catalogueCache(db)
   const { id, reference, status, version, submittedAt } = cases
-  return db
-    .select({
-      ...{ key: cases.serial, id, reference, status, version, submittedAt },
-      content: caseVersions.content,
-      condition: { name: conditions.name, code: conditions.code, category: conditions.category },
-      facility: {
-        name: facilities.name,
-        code: facilities.code,
-        district: facilities.district,
-        province: facilities.province,
-      },
-      notifier: { fullName: users.fullName, phone: users.phone },
-    })
-    .from(cases)
-    .innerJoin(
-      caseVersions,
-      and(eq(caseVersions.caseId, cases.id), eq(caseVersions.version, cases.contentVersion)),
+  return async (after, limit) => {
+    const rows = await db
+      .select({
+        ...{ key: cases.serial, id, reference, status, version, submittedAt },
+        content: caseVersions.content,
+        notifier: { fullName: users.fullName, phone: users.phone },
+      })
+      .from(cases)
+      .innerJoin(
+        caseVersions,
+        and(eq(caseVersions.caseId, cases.id), eq(caseVersions.version, cases.contentVersion)),
+      )
+      .innerJoin(users, eq(users.id, cases.createdBy))
+      .where(and(filter, gt(cases.serial, after)))
+      .orderBy(cases.serial)
+      .limit(limit)
+    const catalogue = await catalogueAt((await readInstallation(db)).referenceTag)
+    return rows.map(row =>
+      Object.assign(row, {
+        condition: entryOf(catalogue.conditions, row.content.conditionId),
+        facility: entryOf(catalogue.facilities, row.content.facilityId),
+      }),
     )
-    .innerJoin(conditions, eq(conditions.id, cases.conditionId))
-    .innerJoin(facilities, eq(facilities.id, cases.facilityId))
-    .innerJoin(users, eq(users.id, cases.createdBy))
-    .where(where)
-    .orderBy(cases.serial)
-    .limit(limit)
+  }
 }
 
 export async function exportCases(
   { db, stdout, stderr }: Admin,
   options: LineListOptions,
 ): Promise<void> {
-  const filter = await filterOf(db, options)
-  const pages = pagesOf(PAGE_ROWS, (after, limit) =>
-    readPage(db, and(filter, gt(cases.serial, after)), limit),
-  )
+  const pages = pagesOf(PAGE_ROWS, pageReader(db, await filterOf(db, options)))
   /** Page by page, so that the trail names each case that left, even if the export is cut short. */
   async function* auditedPages(): AsyncGenerator<ListedCase[]> {
     for await (const page of pages) {

@@ -16,8 +16,8 @@ export interface ListedCase {
   version: number
   submittedAt: Date
   content: CaseContent
-  condition: Pick<Condition, 'name' | 'code' | 'category'>
-  facility: Pick<Facility, 'name' | 'code' | 'district' | 'province'>
+  condition: Condition
+  facility: Facility
   notifier: { fullName: string; phone: string }
 }
 
