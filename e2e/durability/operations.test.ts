@@ -18,15 +18,15 @@ let cluster: Cluster
 beforeAll(async () => void (cluster = await startCluster({ fsync: 'off' })))
 afterAll(() => cluster.remove().finally(() => rmSync(scratch, { recursive: true })))
 
-async function serving(DATABASE_URL: string) {
-  const server = mcr.start(['serve'], { DATABASE_URL })
+async function serving(DATABASE_URL: string, settings = {}) {
+  const server = mcr.start(['serve'], { DATABASE_URL, ...settings })
   return { server, address: await server.ready() }
 }
 
-async function staffedSite() {
+async function staffedSite(settings = {}) {
   const { url } = await createDatabase(cluster.url)
   await addStaff(url)
-  const { server, address } = await serving(url)
+  const { server, address } = await serving(url, settings)
   return { url, server, address, ...(await nurseAt(address)) }
 }
 
@@ -36,6 +36,12 @@ async function connect(url: string) {
   onTestFinished(() => client.end())
   return client
 }
+
+const untilBlocking = (blocker: pg.Client) =>
+  vi.waitUntil(
+    async () => (await blocker.query('select from pg_locks where not granted')).rowCount,
+    10_000,
+  )
 
 async function refusal(command: string, settings: Record<string, string>) {
   const refused = mcr.start([command], settings)
@@ -74,15 +80,36 @@ describe('mcr serve', () => {
     const blocker = await connect(url)
     await blocker.query('begin; lock table cases')
     const underWay = call(`${address}/cases`, token, newCase())
-    await vi.waitUntil(
-      async () => (await blocker.query('select from pg_locks where not granted')).rowCount,
-      10_000,
-    )
+    await untilBlocking(blocker)
     const stopped = server.stop()
     await vi.waitFor(() => expect(call(`${address}/health`)).rejects.toThrow(), 10_000)
     await blocker.query('commit')
     expect((await underWay).status).toBe(201)
     expect(await stopped).toBe(0)
+  })
+
+  it('gives up on a slow query with a 503, while commands and migrations wait', async () => {
+    const limit = { QUERY_TIMEOUT: '1' }
+    const { url, address, token, newCase } = await staffedSite(limit)
+    const blocker = await connect(url)
+    await blocker.query('begin; lock table cases, drizzle.__drizzle_migrations')
+    const starting = serving(url, limit)
+    await untilBlocking(blocker)
+    const sent = newCase()
+    expect(await call(`${address}/cases`, token, sent)).toMatchObject({
+      status: 503,
+      body: { code: 'unavailable' },
+    })
+    await blocker.query('rollback')
+    await starting
+
+    await blocker.query('begin; lock table cases')
+    const exporting = mcr.start(['cases', 'export'], { DATABASE_URL: url, ...limit })
+    await untilBlocking(blocker)
+    expect((await call(`${address}/cases`, token)).status).toBe(503)
+    await blocker.query('rollback')
+    expect(await exporting.exited).toBe(0)
+    expect((await call(`${address}/cases`, token, sent)).status).toBe(201)
   })
 })
 
@@ -159,5 +186,19 @@ it('gets back the connections that die just as a transaction begins', async () =
     execFileSync(psql, [cluster.url, '-c', `select pg_terminate_backend(${rows[0]!.pid}, 10000)`])
     await expect(db.transaction(async () => {})).rejects.toSatisfy(isDatabaseAway)
   }
+  await close()
+})
+
+it('gives up on a frozen connection, and lends no one its open transaction', async () => {
+  const { db, close } = await openPostgres((await createDatabase(cluster.url)).url, 1, 100)
+  const frozen = db.transaction(async tx => {
+    // Unable to cancel the query, PostgreSQL is as silent as a frozen host.
+    await tx.execute(sql`set local statement_timeout = 0`)
+    await tx.execute(sql`select pg_sleep(60)`)
+  })
+  await expect(frozen).rejects.toSatisfy(isDatabaseAway)
+  expect((await db.execute(sql`show statement_timeout`)).rows).toEqual([
+    { statement_timeout: '100ms' },
+  ])
   await close()
 })

@@ -19,6 +19,8 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host:5432/database')
     .optional(),
   DATABASE_CONNECTIONS: wholeNumber(2, 200).default(10),
+  // In seconds. A phone waits 15 for an answer.
+  QUERY_TIMEOUT: wholeNumber(1, 3600).default(10),
   DEMO_PASSWORD: z
     .string()
     .max(TEXT_LIMITS.password, `must be at most ${TEXT_LIMITS.password} characters`)

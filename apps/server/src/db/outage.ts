@@ -1,9 +1,10 @@
-// SQLSTATE classes for a lost connection, exhausted resources and a shutdown, then a demoted
-// primary, then the socket's own errors.
+// SQLSTATE classes for a lost connection, exhausted resources and a shutdown, then a query that
+// ran out of time and a demoted primary, then the socket's own errors.
 const AWAY_CODE =
-  /^(08...|53...|57P..|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)$/
+  /^(08...|53...|57P..|57014|25006|ECONN\w+|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)$/
 // The driver gives these no code.
-const AWAY_MESSAGE = /^(Connection terminated|timeout exceeded when trying|Client has encountered)/
+const AWAY_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|Client (has encountered|was closed))/
 
 /** True when a query failed through no fault of its own, so that a later try may work. */
 export function isDatabaseAway(error: unknown): boolean {

@@ -1,35 +1,16 @@
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
-import pg from 'pg'
 import { MIGRATIONS_DIR } from '../assets'
 import { OperatorError } from '../OperatorError'
 import { CASING, type Connection } from './connection'
+import { openPool } from './pool'
 
 const OLDEST_VERSION = 15
-const CONNECT_TIMEOUT_MS = 5000
 const MIGRATION_LOCK = 0x6d6372
 
-const ignore = (): void => {}
-
-/**
- * A broken connection also fails its query, which is where it is reported. Drizzle never gives
- * back one whose `begin` failed, and a few outages would empty the pool for good.
- */
-function dropBrokenConnections(pool: pg.Pool): void {
-  const lent = new WeakSet<pg.PoolClient>()
-  pool.on('error', ignore)
-  pool.on('acquire', client => lent.add(client))
-  pool.on('release', (_error, client) => lent.delete(client))
-  pool.on('connect', client =>
-    client.on('error', error => {
-      if (!lent.has(client)) return
-      client.release(error)
-      client.release = ignore
-    }),
-  )
-}
-
-async function migrateAlone(pool: pg.Pool): Promise<void> {
+/** On a connection with no time limit, since building an index may take minutes. */
+async function migrateAlone(url: string): Promise<void> {
+  const pool = openPool(url, 1)
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`)
   })
@@ -51,21 +32,13 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string, connections: number): Promise<Connection> {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max: connections,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // A new connection must plan each statement again, which takes longer than running it.
-    idleTimeoutMillis: 0,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    // Times are parsed from ISO text. Compiling a query, or starting workers for it, takes longer
-    // than most of ours run.
-    options: '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0',
-  })
-  dropBrokenConnections(pool)
-  await migrateAlone(pool)
+export async function openPostgres(
+  url: string,
+  connections: number,
+  queryTimeoutMs?: number,
+): Promise<Connection> {
+  await migrateAlone(url)
+  const pool = openPool(url, connections, queryTimeoutMs)
   return {
     db: drizzle(pool, { casing: CASING }),
     executeSql: (text, values) => pool.query(text, values),
