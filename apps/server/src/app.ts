@@ -78,7 +78,12 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   await limitRate(app, settings.RATE_LIMIT)
   guardRoutes(app, context)
   limitBodies(app)
-  await app.register(compress, { threshold: 512, requestEncodings: ['gzip', 'identity'] })
+  await app.register(compress, {
+    threshold: 512,
+    // Up to a page of cases, compressing at once is quicker than setting up a stream.
+    syncThreshold: 128 * 1024,
+    requestEncodings: ['gzip', 'identity'],
+  })
 
   await describeRoutes(app)
   for (const addRoutes of RESOURCES) addRoutes(app, context)

@@ -39,7 +39,6 @@ export async function readTokens(app: Api, secret: string): Promise<void> {
       ignoreExpiration: true,
       // Only the signature's check is kept. The guard judges expiry and the account every time.
       cache: true,
-      cacheKeyBuilder: token => token,
     },
   })
 
