@@ -23,7 +23,7 @@ export interface Matches {
 }
 
 /** Each query by facility first reads their whole index, so one long one beats several. */
-const MANY_MATCHES = { byFacility: 1500, byRow: 200 }
+const MANY_MATCHES = { byFacility: 1500, byRow: 100 }
 /** More than a page, since someone notified at two facilities has two rows. */
 const ROWS = 30
 

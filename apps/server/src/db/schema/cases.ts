@@ -62,7 +62,8 @@ export const cases = pgTable(
     index().on(row.conditionId, row.serial, row.diagnosisDate),
     index('cases_by_author').on(row.createdBy, row.serial, row.diagnosisDate, row.conditionId),
     index('cases_by_run').on(runOf(row.serial), row.diagnosisDate),
-    index().on(row.diagnosisDate),
+    // For likely duplicates. One on the date alone would lure a list away from `cases_by_run`.
+    index().on(row.conditionId, row.diagnosisDate),
     index().on(row.changedIn, row.serial),
   ],
 )

@@ -1,5 +1,5 @@
 import { CATEGORIES, FACILITY_TYPES, SCOPES } from '@mcr/domain'
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { bytes, idColumn } from './columns'
 
 /** One row, written by the migration. */
@@ -20,15 +20,19 @@ export const roles = pgTable('roles', {
   scope: text({ enum: SCOPES }).notNull(),
 })
 
-export const facilities = pgTable('facilities', {
-  id: idColumn(),
-  code: text().notNull().unique(),
-  name: text().notNull(),
-  district: text().notNull(),
-  province: text().notNull(),
-  type: text({ enum: FACILITY_TYPES }).notNull(),
-  notifyPhone: text(),
-})
+export const facilities = pgTable(
+  'facilities',
+  {
+    id: idColumn(),
+    code: text().notNull().unique(),
+    name: text().notNull(),
+    district: text().notNull(),
+    province: text().notNull(),
+    type: text({ enum: FACILITY_TYPES }).notNull(),
+    notifyPhone: text(),
+  },
+  row => [index().on(row.district), index().on(row.province)],
+)
 
 export const conditions = pgTable('conditions', {
   id: idColumn(),
