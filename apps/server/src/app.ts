@@ -12,13 +12,15 @@ import { caseWriteRoutes } from './cases/writeRoutes'
 import type { Context } from './context'
 import { readInstallation } from './db/installation'
 import { formRoutes } from './forms/routes'
+import { healthRoutes } from './health/routes'
 import type { Api, Routes } from './http/api'
+import { limitBodies, MAX_BODY_BYTES } from './http/bodyLimits'
 import { answerWithProblem } from './http/errorHandler'
 import { sendApiHeaders } from './http/headers'
-import { limitBodies, limitRate, MAX_BODY_BYTES } from './http/limits'
 import { logging, type LogOptions } from './http/logging'
 import { describeRoutes } from './http/openapi'
 import { problems } from './http/problems'
+import { limitRate } from './http/rateLimit'
 import { meRoutes } from './me/routes'
 import { patientRoutes } from './patients/routes'
 import { catalogueCache, type Catalogue } from './reference/catalogue'
@@ -34,6 +36,7 @@ declare module 'fastify' {
 }
 
 const RESOURCES: Routes[] = [
+  healthRoutes,
   syncRoutes,
   authRoutes,
   meRoutes,

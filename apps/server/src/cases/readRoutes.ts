@@ -10,8 +10,10 @@ import { recordAudit } from '../audit/trail'
 import type { Routes } from '../http/api'
 import { idParams } from '../http/paging'
 import { problems } from '../http/problems'
+import { listChanges } from './changes'
 import { findDuplicates } from './duplicates'
-import { caseQuerySchema, listCases, listChanges } from './lists'
+import { listCases } from './list'
+import { caseQuerySchema } from './query'
 import { idsOf, readCaseRecord } from './records'
 
 /** `events` and `syncPoint` come with `changedSince` alone. */

@@ -2,7 +2,7 @@ import type { FieldErrors } from '@mcr/domain'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 import { isDatabaseAway } from '../db/outage'
-import { MAX_BODY_BYTES } from './limits'
+import { MAX_BODY_BYTES } from './bodyLimits'
 import { ApiProblem, problems } from './problems'
 
 /** What the caller is told of an error. Anything unforeseen is a 500 that says nothing of it. */

@@ -1,7 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { useTestServer, type Answer, type TestUser } from '../test/harness'
-import { MAX_BODY_BYTES } from './limits'
+import { MAX_BODY_BYTES } from './bodyLimits'
 
 const server = useTestServer({ env: { RATE_LIMIT: '100' } })
 let nurse: TestUser

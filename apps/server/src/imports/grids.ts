@@ -9,7 +9,7 @@ const UNREADABLE_FORMATS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf']
 const LINE_BREAK = /\r\n|\r|\n/g
 
 /** How far down a file its column names may be, below titles and notes. */
-export const HEADER_SEARCH_ROWS = 50
+const HEADER_SEARCH_ROWS = 50
 
 export interface GridRow {
   /** The line of a text file on which the row starts, or its number in a worksheet. */

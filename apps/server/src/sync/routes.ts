@@ -1,8 +1,7 @@
-import { FROM_THE_START, healthSchema, syncStateSchema } from '@mcr/domain'
+import { FROM_THE_START, syncStateSchema } from '@mcr/domain'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import { caseInView } from '../access/rules'
-import { readInstallation } from '../db/installation'
 import { cases, patients } from '../db/schema'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
@@ -14,23 +13,6 @@ const anyRow = (table: typeof cases | typeof patients, where: SQL | undefined): 
   sql`exists (select from ${table} where ${where})`
 
 export const syncRoutes: Routes = (app, { db, now, settings }) => {
-  app.get(
-    '/health',
-    {
-      config: { access: 'anyone' },
-      // Phones and load balancers ask all day.
-      logLevel: 'silent',
-      schema: {
-        summary: 'Whether the server and its database answer',
-        response: { 200: healthSchema },
-      },
-    },
-    async () => {
-      const { demoPasswordHash } = await readInstallation(db)
-      return { status: 'ok' as const, time: now().toISOString(), demo: demoPasswordHash !== null }
-    },
-  )
-
   app.get(
     '/sync',
     {

@@ -28,6 +28,7 @@ export function addUserCommands(program: Command, host: Host): void {
   const users = program.command('users').description('issue and manage accounts')
   const accounts = lazyActions(host, () => import('../../admin/accounts'))
   const access = lazyActions(host, () => import('../../admin/accountAccess'))
+  const links = lazyActions(host, () => import('../../admin/links'))
   const imports = lazyActions(host, () => import('../../admin/importUsers'))
   const forUser = (name: string, description: string): Command =>
     users.command(name).description(description).argument('<username>')
@@ -61,8 +62,8 @@ export function addUserCommands(program: Command, host: Host): void {
       .option(...ROLE)
       .option(...HOME),
   ).action(accounts(m => m.setUser))
-  linkCommand('link', 'link an account to facilities').action(access(m => m.linkUser))
-  linkCommand('unlink', 'remove links, with effect at once').action(access(m => m.unlinkUser))
+  linkCommand('link', 'link an account to facilities').action(links(m => m.linkUser))
+  linkCommand('unlink', 'remove links, with effect at once').action(links(m => m.unlinkUser))
   forUser('suspend', 'shut an account and wipe its data, unsent cases too, from its phones')
     .option('-y, --yes', 'do not ask first')
     .action(access(m => m.suspendUser))
