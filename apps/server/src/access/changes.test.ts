@@ -97,3 +97,14 @@ it('shuts a route that does not say who may call it', async () => {
   expect((await (await own.as('approver')).get('/forgotten')).status).toBe(403)
   await own.close()
 })
+
+it('answers callers who arrive together each by their own account', async () => {
+  const [active, suspended] = [
+    await server.asNew('nurse', ['DEMO-CLINIC']),
+    await server.asNew('nurse', ['DEMO-CLINIC']),
+  ]
+  await server.setUser(suspended.user.username, { status: 'suspended' })
+  const answers = await Promise.all([suspended, active, suspended].map(user => user.get('/me')))
+  const refusal = 'account_suspended'
+  expect(answers.map(({ body }) => body.id ?? body.code)).toEqual([refusal, active.id, refusal])
+})

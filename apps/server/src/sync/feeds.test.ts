@@ -54,6 +54,29 @@ describe('the list of cases', () => {
     expect(await found(`from=${addToDay(dayOf(Date.now()), 1)}`)).toEqual([])
   })
 
+  it.each([0, 450])('shows an official the same with %i more links in the area', async more => {
+    const ids = Array.from({ length: more }, () => crypto.randomUUID())
+    const place = { district: 'City of Tshwane', province: 'Gauteng', type: 'clinic' as const }
+    if (more)
+      await server.db
+        .insert(facilities)
+        .values(ids.map(id => ({ id, code: id, name: id, ...place })))
+    const official = await server.asNew('district-official', ['DEMO-CLINIC', 'DEMO-FAR', ...ids])
+    const colleague = await server.asNew('nurse', ['DEMO-CLINIC', 'DEMO-HOSP', 'DEMO-FAR'])
+    const diagnosisDate = addToDay('2010-01-01', more)
+    const at = (user: TestUser, code: string) =>
+      notify(user, { facilityId: server.facilityId(code), diagnosisDate })
+    const inArea = await at(colleague, 'DEMO-CLINIC')
+    const ownFarAway = await at(official, 'DEMO-FAR')
+    await at(colleague, 'DEMO-FAR')
+    await at(colleague, 'DEMO-HOSP')
+    const found = async () =>
+      (await readAll(official, `from=${diagnosisDate}&to=${diagnosisDate}`)).ids
+    expect(await found()).toEqual([ownFarAway, inArea])
+    await server.unlink(official.id, 'DEMO-FAR')
+    expect(await found()).toEqual([inArea])
+  })
+
   it('keeps the order received for days whose cases came in far apart', async () => {
     const nurse = await newNurse()
     const ids = []
