@@ -23,7 +23,7 @@ export const uuidField = (whenMissing = 'Must be a UUID') =>
 export const instantField = () =>
   z.iso
     .datetime({ offset: true, error: 'Must be a time such as 2027-01-06T06:05:00Z' })
-    .refine(value => isDay(value.slice(0, 10)), 'The year must be from 1900 to 2999')
+    .refine(value => value >= '1900' && value < '3000', 'The year must be from 1900 to 2999')
 
 const NOT_A_DAY = 'Must be a real date from 1900 on, written YYYY-MM-DD'
 
