@@ -1,7 +1,7 @@
-import DataLoader from 'dataloader'
 import { sql } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { installation, users } from '../db/schema'
+import { shareQueries } from '../db/shareQueries'
 import type { Account } from './actor'
 
 export interface Standing {
@@ -9,10 +9,7 @@ export interface Standing {
   referenceTag: string
 }
 
-/**
- * Reads a caller's account afresh for each request. Requests that arrive in one turn of the event
- * loop share a query, which starts after they all came and so is stale for none.
- */
+/** Reads a caller's account afresh for each request. */
 export function accountReader(db: Db): (id: string) => Promise<Standing | undefined> {
   // With the ids in a subquery, PostgreSQL plans this once and not at every call.
   const findAccounts = db
@@ -22,13 +19,8 @@ export function accountReader(db: Db): (id: string) => Promise<Standing | undefi
     .where(sql`${users.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`)
     .prepare('find_accounts')
 
-  const loader = new DataLoader(
-    async (ids: readonly string[]) => {
-      const rows = await findAccounts.execute({ ids: `{${ids}}` })
-      const byId = new Map(rows.map(row => [row.account.id, row]))
-      return ids.map(id => byId.get(id))
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  )
-  return id => loader.load(id)
+  return shareQueries(async ids => {
+    const rows = await findAccounts.execute({ ids: `{${ids}}` })
+    return ids.map(id => rows.find(({ account }) => account.id === id))
+  })
 }

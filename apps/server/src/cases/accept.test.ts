@@ -1,7 +1,7 @@
 import { addToDay, caseRecordSchema, dayOf } from '@mcr/domain'
-import { eq, sql } from 'drizzle-orm'
+import { arrayOverlaps, eq, inArray, sql } from 'drizzle-orm'
 import { beforeAll, describe, expect, it } from 'vitest'
-import { caseVersions, conditions } from '../db/schema'
+import { auditEntries, cases, caseVersions, conditions } from '../db/schema'
 import { useTestServer, type TestUser } from '../test/harness'
 
 const server = useTestServer()
@@ -188,6 +188,63 @@ describe('a case that is sent again', () => {
     )
     expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(7).fill(409)])
     expect((await read(sent.id)).version).toBe(2)
+  })
+})
+
+describe('new cases that arrive together', () => {
+  const together = (sends: [TestUser, any][]) =>
+    Promise.all(sends.map(([by, sent]) => by.post('/cases', sent)))
+  const statusesOf = async (sends: [TestUser, any][]) =>
+    (await together(sends)).map(({ status }) => status)
+  const faraway = (overrides = {}) =>
+    server.newCase({ facilityId: server.facilityId('DEMO-FAR'), ...overrides })
+
+  it('share a commit, and each keeps its own author, content, events and audit entry', async () => {
+    const sends: [TestUser, any][] = [
+      [nurse, server.newCase({ notes: 'One', events: [move(null, 'draft')] })],
+      [farnurse, faraway({ notes: 'Two', events: [move(null, 'queued')] })],
+    ]
+    const answers = await together([...sends, [nurse, faraway()]])
+    expect(answers.map(({ status }) => status)).toEqual([201, 201, 403])
+    for (const [n, [by, { id, notes, events }]] of sends.entries()) {
+      expect(
+        await server.db
+          .select()
+          .from(auditEntries)
+          .where(arrayOverlaps(auditEntries.caseIds, [id])),
+      ).toMatchObject([{ userId: by.id }])
+      expect(await read(id, by)).toMatchObject({
+        reference: answers[n]!.body.reference,
+        createdBy: by.id,
+        notes,
+        events: [{ id: events[0].id }, { toStatus: 'submitted' }],
+      })
+    }
+    const ids = sends.map(([, { id }]) => id)
+    expect(
+      await server.db
+        .selectDistinct({ commit: cases.changedIn })
+        .from(cases)
+        .where(inArray(cases.id, ids)),
+    ).toHaveLength(1)
+  })
+
+  it('are all stored when two are of one patient', async () => {
+    const first = server.newCase()
+    const sends = [first, server.newCase({ patient: first.patient }), server.newCase()]
+    expect(await statusesOf(sends.map(sent => [nurse, sent]))).toEqual([201, 201, 201])
+  })
+
+  it("give nothing of one author's to another who sends the same id", async () => {
+    const own = server.newCase({ notes: 'Own' })
+    const unlinked = server.newCase({ id: own.id, notes: 'Borrowed' })
+    expect(
+      await statusesOf([
+        [farnurse, unlinked],
+        [nurse, own],
+      ]),
+    ).toEqual([403, 201])
+    expect(await read(own.id)).toMatchObject({ notes: 'Own', createdBy: nurse.id })
   })
 })
 

@@ -27,8 +27,7 @@ export function indexEntriesOf(patient: Patient): { terms: string[]; surnames: s
       ...numbers.map(token => term('number', token)),
       ...(dateOfBirth ? [term('birth', dateOfBirth)] : []),
     ],
-    // In one order everywhere, so that two transactions cannot deadlock on them.
-    surnames: surnames.map(token => clip(token)).sort(),
+    surnames: surnames.map(token => clip(token)),
   }
 }
 
