@@ -8,17 +8,20 @@ import { patients, PERIOD_LENGTH, periodOf } from '../db/schema'
 import { readByStretch, STRETCH } from '../db/stretches'
 import { KNOWN_PATIENT_COLUMNS, knownPatientOf } from './known'
 
+/** Where the best page of a sample began and ended, as places among the tiers. */
+export interface Crowd {
+  firstTier: number
+  lastTier: number
+}
+
 /**
  * Few matches are quickest read all at once, and many one period after another, from the newest
  * back. Left to choose, the planner takes seconds when it guesses wrong, so each query here is
  * written to allow one plan.
  */
 export interface Matches {
-  /**
-   * The first of those who match `query`, in order of `tiers` and then newest. If they are many,
-   * it gives only the place of a tier that, with those before it, holds over a page of them.
-   */
-  ifFew(query: string, tiers: string[]): Promise<KnownPatient[] | number>
+  /** The first of those who match `query`, in order of `tiers` and then newest, unless many do. */
+  ifFew(query: string, tiers: string[]): Promise<KnownPatient[] | Crowd>
   newest(query: string): Promise<KnownPatient[]>
 }
 
@@ -60,8 +63,10 @@ export async function matchesInView(db: Db, actor: Actor): Promise<Matches> {
         .from(patients)
         .orderBy(sql`tier`, desc(patients.updatedAt))
         .limit(ROWS)
-      const last = rows.at(-1)
-      return last?.total === many ? last.tier : rows.map(knownPatientOf)
+      const [first, last] = [rows[0], rows.at(-1)]
+      return first && last?.total === many
+        ? { firstTier: first.tier, lastTier: last.tier }
+        : rows.map(knownPatientOf)
     },
     async newest(query) {
       // `offset 0` has the term index find a period's matches, and the view checked last.

@@ -22,12 +22,12 @@ function sharingAnEnd(word: string): SQL {
 export async function findNearSurnames(db: Db, words: string[]): Promise<Map<string, string[]>> {
   const longWords = words.filter(word => word.length + 1 >= MIN_TYPO_LENGTH)
   if (!longWords.length) return new Map()
-  const { rows } = await db.execute<{ token: string }>(
-    sql.join(longWords.map(sharingAnEnd), sql` union `),
+  // As one value, since there may be hundreds and the driver is slow over each row.
+  const { rows } = await db.execute<{ tokens: string[] }>(
+    sql`select to_json(array(${sql.join(longWords.map(sharingAnEnd), sql` union `)})) as tokens`,
   )
   const nearTo = (word: string): string[] =>
-    rows
-      .map(row => row.token)
+    (rows[0]?.tokens ?? [])
       .filter(token => Math.max(word.length, token.length) >= MIN_TYPO_LENGTH)
       .filter(token => !token.startsWith(word) && withinOneTypo(word, token))
   return new Map(longWords.map(word => [word, nearTo(word)]))

@@ -31,10 +31,16 @@ async function candidatesOf(
   query = anyOf(tiers),
 ): Promise<KnownPatient[]> {
   const found = await matches.ifFew(query, tiers)
-  if (typeof found !== 'number') return found
-  const better = found ? await candidatesOf(matches, tiers.slice(0, found)) : []
-  if (new Set(better.map(({ id }) => id)).size >= PATIENT_RESULTS) return better
-  return [...better, ...(await matches.newest(tiers[found] ?? query))]
+  if (Array.isArray(found)) return found
+  const { firstTier, lastTier } = found
+  const readBetter = async (): Promise<KnownPatient[]> =>
+    lastTier ? candidatesOf(matches, tiers.slice(0, lastTier)) : []
+  const readLast = (): Promise<KnownPatient[]> => matches.newest(tiers[lastTier] ?? query)
+  // With no one better in the sample, the last tier is all but sure to be needed.
+  if (firstTier === lastTier) return (await Promise.all([readBetter(), readLast()])).flat()
+  const better = await readBetter()
+  const fillsPage = new Set(better.map(({ id }) => id)).size >= PATIENT_RESULTS
+  return fillsPage ? better : [...better, ...(await readLast())]
 }
 
 /** SQL narrows and the domain ranks, so a phone and the server agree on the same patients. */

@@ -121,9 +121,10 @@ export const patients = pgTable(
     primaryKey({ columns: [row.facilityId, row.id] }),
     index('patients_by_facility').on(row.facilityId, row.updatedAt, row.changedIn),
     index().on(row.updatedAt),
+    // Each search of a period reads the whole pending list, so that is as short as it can be.
     index('patients_by_term')
       .using('gin', row.terms, sql`(array[${periodOf(row.updatedAt)}])`)
-      .with({ gin_pending_list_limit: 128 }),
+      .with({ gin_pending_list_limit: 64 }),
   ],
 )
 
