@@ -1,6 +1,7 @@
 import type {
   CaseEvent,
   CaseForm,
+  CaseRecord,
   CaseStatus,
   Credentials,
   Day,
@@ -86,8 +87,11 @@ export interface Workspace {
   /** Validates the saved form, then queues or sends it. Pressing twice does no harm. */
   submit(id: string): Promise<void>
   deleteDraft(id: string): Promise<void>
-  /** Rejects with the domain's message when the date does not fit the case. */
-  reportDeath(id: string, dateOfDeath: Day): Promise<void>
+  /**
+   * Rejects with the domain's message when the date does not fit the case. `copy` is the server's,
+   * for an own case that the phone does not keep.
+   */
+  reportDeath(id: string, dateOfDeath: Day, copy?: CaseRecord): Promise<void>
   /**
    * `merged` is the server's copy with the re-applied fields; null discards the local edits. A
    * submitted case is queued as its next version, and an editable one is left for Submit.

@@ -233,6 +233,21 @@ describe('a later death', () => {
     expect(server.cases.get(id)).toMatchObject(died)
   })
 
+  it("is added to the server's copy of an own case that the phone lacks, and no other", async () => {
+    const { phone, server, addPhone } = await ward()
+    const [second, colleague] = [await addPhone(), await addPhone('doctor')]
+    const id = await phone.notify()
+    const copy = server.cases.get(id)!
+    expect(await second.find(id)).toBeUndefined()
+
+    await expect(colleague.workspace().reportDeath(id, '2027-01-06', copy)).rejects.toThrow(
+      'no longer on this phone',
+    )
+    await second.does(second.workspace().reportDeath(id, '2027-01-06', copy))
+    const died = { reference: copy.reference, version: 2, outcome: 'died' }
+    expect(server.cases.get(id)).toMatchObject(died)
+  })
+
   it('is refused when its date does not fit the case', async () => {
     const { phone } = await ward()
     const id = await phone.notify('Mokoena', { onsetDate: '5/1/2027' })

@@ -7,9 +7,11 @@ import {
   typedDateOf,
   type CaseContent,
   type CaseForm,
+  type CaseRecord,
 } from '@mcr/domain'
 import { applyEdit, enqueue, firstEdit, WAITING_TO_SEND } from '../cases/edits'
 import { saySame } from '../cases/forms'
+import { takeCopy } from '../cases/serverCopies'
 import { withHeldEdits, type StoredCase } from '../cases/storedCase'
 import { ShownError } from '../errors'
 import type { Sender } from '../queue/sender'
@@ -55,8 +57,11 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
   async function commitAndSend(
     id: string,
     change: (stored: StoredCase) => StoredCase,
+    copy?: CaseRecord,
   ): Promise<void> {
-    await cases.commit(id, stored => {
+    const isOwn = copy?.id === id && copy.createdBy === state.getState().user.id
+    await cases.commit(id, kept => {
+      const stored = kept ?? (isOwn ? takeCopy(undefined, copy, host.now()) : undefined)
       if (!stored) throw new ShownError('This case is no longer on this phone.')
       return change(stored)
     })
@@ -91,14 +96,16 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
         return undefined
       }),
 
-    reportDeath: (id, day) =>
-      commitAndSend(id, stored => {
+    reportDeath(id, day, copy) {
+      const withDeath = (stored: StoredCase): StoredCase => {
         const form: CaseForm = { ...stored.form, outcome: 'died', dateOfDeath: typedDateOf(day) }
         if (saySame(form, stored.form, host.now())) return stored
         if (stored.status !== 'submitted')
           throw new ShownError('A later death can be added only to a submitted case.')
         return queueForm({ ...stored, form })
-      }),
+      }
+      return commitAndSend(id, withDeath, copy)
+    },
 
     resolveConflict: (id, merged) =>
       commitAndSend(id, stored => {
