@@ -6,8 +6,9 @@ import { RootStack } from '@/components/features/navigation/RootStack'
 import { TabRefusal } from '@/components/features/navigation/TabRefusal'
 import { KeyboardWatch } from '@/components/ui/keyboard'
 import { useRunningDevice } from '@/hooks/useRunningDevice'
+import { useTypefaces } from '@/hooks/useTypefaces'
 import { keepOffline } from '@/lib/keepOffline'
-import { useTypefaces } from '@/lib/useTypefaces'
+import { hideFromAppSwitcher } from '@/services/platform/screenPrivacy'
 import { useTabClaim } from '@/stores/tabClaim'
 
 export { CrashPage as ErrorBoundary } from '@/components/features/navigation/CrashPage'
@@ -21,7 +22,9 @@ export default function RootLayout(): ReactElement {
   const ready = useRunningDevice(claim === 'here') && typefacesReady
 
   useEffect(() => {
-    if (ready) SplashScreen.hide()
+    if (!ready) return
+    hideFromAppSwitcher().catch(console.warn)
+    SplashScreen.hide()
   }, [ready])
 
   return (

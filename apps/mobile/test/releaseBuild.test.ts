@@ -68,6 +68,7 @@ describe('a release build', () => {
       if (entry['tools:node'] === 'remove') asked.delete(entry['android:name'])
     expect([...asked].map(name => name.replace('android.permission.', '')).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
+      'DETECT_SCREEN_CAPTURE',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',

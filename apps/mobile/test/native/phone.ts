@@ -6,6 +6,7 @@ const freshPhone = () => ({
   connected: true,
   screenLock: 'none' as 'none' | 'passes' | 'cancelled',
   screenLockPrompts: 0,
+  switcherHiddenBy: [] as string[],
   expoGo: false,
   permissionRequests: 0,
   notifications: [] as { id: string; title: string; body: string }[],

@@ -28,6 +28,13 @@ jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
   },
 }))
 
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  preventScreenCapture: async () => void mockPhone.switcherHiddenBy.push('secure window'),
+  ...(require('react-native').Platform.OS === 'ios' && {
+    enableAppSwitcherProtection: async () => void mockPhone.switcherHiddenBy.push('blur'),
+  }),
+}))
+
 jest.mock('expo-background-task/build/ExpoBackgroundTaskModule', () => ({
   getStatusAsync: async () => 2,
   registerTaskAsync: async (name: string) => void mockPhone.scheduledTasks.add(name),
