@@ -1,12 +1,28 @@
-import { readFile, writeFile } from 'node:fs/promises'
+import { appendFile, readFile, writeFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
+import { transform } from 'esbuild'
 import { glob } from 'tinyglobby'
 import { EXPO_SETTINGS, run, say } from './run.js'
 import { subsetWebFonts } from './subsetWebFonts'
 
 const FONT_SUBSETS = 'apps/mobile/assets/subsets'
+const ON_DEMAND_CACHE = 'on-demand'
+
+async function keepViewerThroughUpdates(folder: string): Promise<void> {
+  const [viewer] = await glob('**/PdfPages-*.js', { cwd: folder })
+  if (!viewer) throw new Error('The web export has no form viewer')
+  const { code } = await transform(await readFile('scripts/keepViewerOnWeb.ts'), {
+    loader: 'ts',
+    format: 'iife',
+    define: {
+      ON_DEMAND_CACHE: JSON.stringify(ON_DEMAND_CACHE),
+      VIEWER_URL: JSON.stringify(`/app/${viewer}`),
+    },
+  })
+  await appendFile(`${folder}/sw.js`, `\n${code}`)
+}
 
 /** Lets the app reload with no connection. It caches the app's own files and no API answer. */
 async function writeServiceWorker(folder: string): Promise<void> {
@@ -31,7 +47,7 @@ async function writeServiceWorker(folder: string): Promise<void> {
       {
         urlPattern: /\/app\/(_expo|assets)\//,
         handler: 'CacheFirst',
-        options: { cacheName: 'on-demand', expiration: { maxEntries: 40 } },
+        options: { cacheName: ON_DEMAND_CACHE, expiration: { maxEntries: 40 } },
       },
     ],
     skipWaiting: true,
@@ -65,5 +81,6 @@ export async function exportWeb(folder: string): Promise<void> {
     },
   })
   await writeServiceWorker(folder)
+  await keepViewerThroughUpdates(folder)
   await precompress(folder)
 }

@@ -3,16 +3,8 @@ import { createWriteStream } from 'node:fs'
 import { resolve } from 'node:path'
 import type { Page } from '@playwright/test'
 import PDFDocument from 'pdfkit'
-import {
-  button,
-  expect,
-  expectAccessible,
-  field,
-  PASSWORD,
-  shown,
-  signIn,
-  test,
-} from './support/fixtures'
+import { button, expect, expectAccessible, shown, signIn, test } from './support/fixtures'
+import { unlock } from './support/phone'
 import { expectRoomForLargeText } from './support/roomy'
 
 // Four pages, each one picture that is black below its middle: JPEG, JPEG 2000, CCITT and JBIG2.
@@ -49,7 +41,18 @@ async function writePdf(name: string, draw: (pdf: PDFKit.PDFDocument) => void, o
   return path
 }
 
-test('a form opened once shows offline, even after a reload, and no other does', async ({
+/** Leaves the browser with only an older release's viewer, and installs this release's worker. */
+const updateFromAnOlderRelease = (page: Page) =>
+  page.evaluate(`(async () => {
+    const cache = await caches.open('on-demand')
+    for (const request of await cache.keys()) await cache.delete(request)
+    await cache.put('/app/_expo/static/js/web/PdfPages-older.js', new Response(''))
+    const taken = new Promise(resolve => (navigator.serviceWorker.oncontrollerchange = resolve))
+    await navigator.serviceWorker.register('/app/sw.js?release=next')
+    await taken
+  })()`)
+
+test('a form opened once shows offline, even after an update and a reload, and no other does', async ({
   page,
   context,
 }) => {
@@ -72,10 +75,11 @@ test('a form opened once shows offline, even after a reload, and no other does',
   await expect(formRow(page, SAMPLE)).toContainText('Available offline')
   await expectRoomForLargeText(page)
 
+  await updateFromAnOlderRelease(page)
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache')
   await context.setOffline(true)
   await page.goto('/app/')
-  await field(page, 'Password').fill(PASSWORD)
-  await button(page, 'Unlock').click()
+  await unlock(page)
   await button(page, 'Forms').click()
   await formRow(page, SAMPLE).click()
   for (const number of [1, 2, 3]) await expectDrawn(page, number)
