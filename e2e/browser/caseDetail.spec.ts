@@ -52,7 +52,8 @@ test('a new phone has the notified case, to report a death or begin another like
   await button(page, 'Today').click()
   await button(page, 'Report').click()
   await expectShown(page, 'Waiting for a connection.')
-  await expectShown(page, 'Category 1 death: also notify by phone.')
+  await expectShown(page, /Category 1 death: also notify by phone.*\s0\d\d \d{3} \d{4}$/)
+  await expectShown(page, 'Your changes are saved on this phone, and not sent yet.')
   await goOnline(page)
   await expect
     .poll(() => doctor.get(`/cases/${id}`))
@@ -124,6 +125,7 @@ test("edits that lost to the server's copy show beside it, to re-apply by field"
   const notes = page.getByRole('radiogroup', { name: 'Notes' }).getByRole('radio')
   await expect(notes).toHaveText([/On the serverEmpty/, /Your editFrom this phone/])
   await expect(page.getByRole('radiogroup')).toHaveCount(2)
+  await expect(page.getByText('Your edits are not sent')).toBeInViewport()
   await notes.last().click()
   await expectUsableByAll(page)
   await button(page, 'Re-apply').click()

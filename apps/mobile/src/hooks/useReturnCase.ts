@@ -1,10 +1,14 @@
-import type { CaseRecord } from '@mcr/domain'
+import type { CaseRecord, CaseStatus } from '@mcr/domain'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { returnCase } from '@/services/api/heldCases'
+import { usePermission } from './usePermission'
 import { useWorkspace } from './useWorkspace'
 
 type CaseReturn = Parameters<typeof returnCase>[2]
+
+export const useCanReturn = (status: CaseStatus): boolean =>
+  usePermission('review') && status === 'submitted'
 
 export function useReturnCase(id: string): (caseReturn: CaseReturn) => Promise<CaseRecord> {
   const workspace = useWorkspace()

@@ -12,8 +12,10 @@ export interface ShownCase extends Pick<
   LocalCase,
   'id' | 'status' | 'form' | 'version' | 'reference' | 'handoff' | 'events'
 > {
-  /** Set for the user's own case on this phone, the only kind that can be changed here. */
+  /** Set for the user's own case on this phone, the only kind that can be edited here. */
   local?: LocalCase
+  /** Set for the user's own case that only the server keeps. */
+  ownCopy?: CaseRecord
   /** Set for a colleague's case. */
   notifier?: CaseRecord['notifier']
 }
@@ -41,11 +43,13 @@ export function useShownCase(id: string): Search {
     enabled: local === null && access === 'open',
   })
   const missing = local === null && isRefusedId(error)
+  const own = data?.createdBy === workspace.state.getState().user.id
   const held = data &&
     !missing && {
       ...data,
       form: caseFormOf(data),
-      notifier: data.createdBy === workspace.state.getState().user.id ? undefined : data.notifier,
+      ownCopy: own ? data : undefined,
+      notifier: own ? undefined : data.notifier,
     }
   return {
     shown: local ? { ...local, local } : held || undefined,

@@ -1,4 +1,5 @@
 import type { HeldCase } from '@mcr/domain'
+import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { CaseFilters } from '@/components/features/case-list/CaseFilters'
 import { NoCases } from '@/components/features/case-list/NoCases'
@@ -15,8 +16,8 @@ import { PageHead } from '@/components/ui/PageHead'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useCaseList } from '@/hooks/useCaseList'
 import { useFreshening } from '@/hooks/useFreshening'
+import { usePermission } from '@/hooks/usePermission'
 import { useReference } from '@/hooks/useReference'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { isFiltering, type CaseFilter } from '@/utils/caseFilter'
 
 const TABS = [
@@ -25,9 +26,13 @@ const TABS = [
 ] as const
 
 export default function CasesScreen(): ReactElement {
-  const reviews = useWorkspaceState(state => state.user.permissions.includes('review'))
+  const router = useRouter()
+  const reviews = usePermission('review')
   const { facilityById } = useReference()
-  const [tab, setTab] = useState<'captured' | 'notified'>('captured')
+  // In the address, so that Home can lead to the drafts. An official comes for the others' cases.
+  const asked = useLocalSearchParams<{ tab?: string }>().tab
+  const tab =
+    TABS.find(({ value }) => value === asked)?.value ?? (reviews ? 'notified' : 'captured')
   const [onlyMine, setOnlyMine] = useState(false)
   const [filter, setFilter] = useState<CaseFilter>({})
   const hasScope = reviews && tab === 'notified'
@@ -66,14 +71,16 @@ export default function CasesScreen(): ReactElement {
               label="Cases"
               options={TABS}
               value={tab}
-              onChange={setTab}
+              onChange={chosen => router.setParams({ tab: chosen })}
             />
             <CaseFilters filter={filter} onChange={setFilter}>
               {hasScope && (
                 <TickChip label="Only my own cases" ticked={onlyMine} onChange={setOnlyMine} />
               )}
             </CaseFilters>
-            {error && !awaiting && <ServerWait purpose="refresh" error={error} retry={retry} />}
+            {(error || view === 'facilities') && !awaiting && (
+              <ServerWait purpose="bring this list up to date" error={error} retry={retry} />
+            )}
           </>
         }
         below={

@@ -4,24 +4,32 @@ import type { ReactElement } from 'react'
 import { Action } from '@/components/ui/Action'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { useSending } from '@/hooks/useOutbox'
+import { useCanReturn } from '@/hooks/useReturnCase'
 import type { ShownCase } from '@/hooks/useShownCase'
 import { useStartCase } from '@/hooks/useStartCase'
 import { DeleteDraft } from './DeleteDraft'
+import { ReturnCase } from './ReturnCase'
 
-/** The foot of Case Detail: finish this case if it needs the user, or else begin the next. */
+/** The foot of Case Detail: finish this case if it needs the user, or else return it or begin the next. */
 export function CaseActions({ shown }: { shown: ShownCase }): ReactElement {
   const router = useRouter()
   const { startLike } = useStartCase()
   const { retry } = useSending()
-  const { id, status, form, local } = shown
+  const { id, status, version, form, local, notifier } = shown
+  const returnable = useCanReturn(status)
   if (!local || local.conflict || !isEditable(status))
     return (
-      <Action
-        look="quiet"
-        glyph="add"
-        label="Another case like this"
-        onPress={() => startLike(form)}
-      />
+      <>
+        {returnable && <ReturnCase caseId={id} version={version} />}
+        {!(returnable && notifier) && (
+          <Action
+            look="quiet"
+            glyph="add"
+            label="Another case like this"
+            onPress={() => startLike(form)}
+          />
+        )}
+      </>
     )
   return (
     <ActionRow>

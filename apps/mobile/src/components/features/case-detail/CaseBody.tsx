@@ -2,11 +2,11 @@ import { addToDay, dayOf, isInOutbox, type Day } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { PhoneNotice } from '@/components/features/cases/PhoneNotice'
-import { ReturnCase } from '@/components/features/cases/ReturnCase'
+import { ServerWait } from '@/components/features/connection/ServerWait'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
 import { useToday } from '@/hooks/useDevice'
+import { useCanReturn } from '@/hooks/useReturnCase'
 import type { ShownCase } from '@/hooks/useShownCase'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { ConflictPanel } from './ConflictPanel'
 import { HistoryPanel } from './HistoryPanel'
 import { NotifierPanel } from './NotifierPanel'
@@ -22,22 +22,20 @@ const isTimeToPhone = ({ local, status, events }: ShownCase, today: Day): boolea
 
 export function CaseBody({ shown }: { shown: ShownCase }): ReactElement {
   const today = useToday()
-  const reviews = useWorkspaceState(state => state.user.permissions.includes('review'))
-  const { id, status, form, local, notifier } = shown
-  const submitted = status === 'submitted'
+  const { status, form, local, ownCopy, notifier } = shown
+  const returnable = useCanReturn(status)
+  const ownAndSettled = status === 'submitted' && (local ? !local.conflict : ownCopy !== undefined)
   return (
     <>
-      <StatusPanel shown={shown} />
-      {isInOutbox(status) && <SessionNotice />}
       {local?.conflict && <ConflictPanel key={local.version} item={local} edits={local.conflict} />}
+      <StatusPanel shown={shown} />
+      {returnable && <ServerWait purpose="return this case" />}
+      {isInOutbox(status) && <SessionNotice />}
       {isTimeToPhone(shown, today) && <PhoneNotice {...form} />}
       {notifier && <NotifierPanel {...notifier} />}
       <CaseSections form={form} errors={local?.fieldErrors} />
       <HistoryPanel events={shown.events} />
-      {submitted && local && !local.conflict && form.outcome !== 'died' && (
-        <ReportDeath item={local} />
-      )}
-      {submitted && reviews && <ReturnCase caseId={id} version={shown.version} />}
+      {ownAndSettled && form.outcome !== 'died' && <ReportDeath item={shown} />}
     </>
   )
 }

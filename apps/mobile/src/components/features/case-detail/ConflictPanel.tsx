@@ -41,7 +41,8 @@ export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseFor
   return (
     <Panel title="Changed on the server" style={styles.panel}>
       <Words kind="detail" muted>
-        This case changed while you were editing it. Tap each edit of yours that should stand.
+        Your edits are not sent: this case changed while you were editing it. Tap each edit of yours
+        that should stand.
       </Words>
       {fields.map(field => (
         <ConflictRow

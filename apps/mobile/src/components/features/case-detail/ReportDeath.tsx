@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { readTypedDate, reviewForm } from '@mcr/domain'
-import type { LocalCase } from '@mcr/offline'
 import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
@@ -11,9 +10,10 @@ import { Trouble } from '@/components/ui/Trouble'
 import { FIELD_LABELS } from '@/constants/caseFields'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useCheckContext } from '@/hooks/useReference'
+import type { ShownCase } from '@/hooks/useShownCase'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
-export function ReportDeath({ item }: { item: LocalCase }): ReactElement {
+export function ReportDeath({ item }: { item: ShownCase }): ReactElement {
   const [asking, setAsking] = useState(false)
   return (
     <>
@@ -23,7 +23,7 @@ export function ReportDeath({ item }: { item: LocalCase }): ReactElement {
   )
 }
 
-function DeathQuestion({ item, onClose }: { item: LocalCase; onClose: () => void }): ReactElement {
+function DeathQuestion({ item, onClose }: { item: ShownCase; onClose: () => void }): ReactElement {
   const workspace = useWorkspace()
   const context = useCheckContext()
   const { attempt, busy, error } = useAttempt()
@@ -40,7 +40,7 @@ function DeathQuestion({ item, onClose }: { item: LocalCase; onClose: () => void
   const report = handleSubmit(({ dateOfDeath }) =>
     attempt(async () => {
       const { day } = readTypedDate(dateOfDeath, context.today, 'event')
-      if (day) await workspace.reportDeath(item.id, day)
+      if (day) await workspace.reportDeath(item.id, day, item.ownCopy)
       onClose()
     }),
   )

@@ -1,4 +1,4 @@
-import { deadlineInWords, type HandoffState } from '@mcr/domain'
+import { deadlineInWords, isInOutbox, type HandoffState } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -57,6 +57,11 @@ function Waiting({ item }: { item: LocalCase }): ReactElement {
   return (
     <>
       {reason !== undefined && <Words style={styles.centred}>{reason}</Words>}
+      {item.reference && isInOutbox(item.status) && (
+        <Words kind="detail" muted style={styles.centred}>
+          Your changes are saved on this phone, and not sent yet.
+        </Words>
+      )}
       {!item.reference && (
         <Words kind="detail" muted style={styles.centred}>
           Saved on this phone ·{' '}

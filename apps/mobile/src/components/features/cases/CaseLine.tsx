@@ -1,41 +1,67 @@
-import { deadlineInWords, shortDay, type HeldCase } from '@mcr/domain'
+import { deadlineInWords, readTypedDate, shortDay, type HeldCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Words } from '@/components/ui/Words'
 import { EDITOR_STEPS, placeOfStep } from '@/constants/editorSteps'
-import { palette } from '@/constants/theme'
+import { palette, space } from '@/constants/theme'
 import { useCheckContext } from '@/hooks/useReference'
-import { deadlineOfUnsent, isUrgentAndUnsent } from '@/utils/caseFacts'
+import { deadlineOfUnsent } from '@/utils/caseFacts'
 
-/** A case in one line: its condition, then its reference or how long there is to send it. */
+/**
+ * A case in brief: its condition and what makes it pressing, then how long there is to send it or,
+ * on a line of their own so that neither is split, its reference and diagnosis date.
+ */
 export function CaseLine({ item }: { item: LocalCase | HeldCase }): ReactElement {
   const context = useCheckContext()
   const local = 'form' in item
+  const { conditionId, diagnosisDate, outcome } = local ? item.form : item
+  const condition = context.conditionById(conditionId)
   const facts = [
-    context.conditionById((local ? item.form : item).conditionId)?.name ?? 'No condition yet',
+    condition?.name ?? 'No condition yet',
     local &&
       item.status === 'draft' &&
       `step ${placeOfStep(item.step) + 1} of ${EDITOR_STEPS.length}`,
-    item.reference,
-    !local && shortDay(item.diagnosisDate),
   ]
   const deadline = local ? deadlineOfUnsent(item, context) : null
-  const urgent = local && isUrgentAndUnsent(item, context)
-  const due = [urgent && 'category 1', deadline && deadlineInWords(deadline, context.today)]
+  const grave = [condition?.category === 'category1' && 'category 1', outcome === 'died' && 'died']
+  const marks = [...grave, deadline && deadlineInWords(deadline, context.today)]
     .filter(Boolean)
     .join(', ')
-  const pressing = urgent || (deadline !== null && deadline <= context.today)
+  const pressing = grave.some(Boolean) || (deadline !== null && deadline <= context.today)
+  const { day } = readTypedDate(diagnosisDate, context.today, 'event')
   return (
-    <Words kind="detail" muted>
-      {facts.filter(Boolean).join(' · ')}
-      {due && ' · '}
-      {pressing ? (
-        <Words kind="emphasis" color={palette.error}>
-          {due}
-        </Words>
-      ) : (
-        due
+    <>
+      <Words kind="detail" muted>
+        {facts.filter(Boolean).join(' · ')}
+        {marks && ' · '}
+        {pressing ? (
+          <Words kind="emphasis" color={palette.error}>
+            {marks}
+          </Words>
+        ) : (
+          marks
+        )}
+      </Words>
+      {item.reference && (
+        <View style={styles.record}>
+          <Words kind="detail" muted>
+            {item.reference}
+          </Words>
+          <Words kind="detail" muted>
+            {day && shortDay(day)}
+          </Words>
+        </View>
       )}
-    </Words>
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  record: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.lg,
+  },
+})

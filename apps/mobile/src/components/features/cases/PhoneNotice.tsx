@@ -18,7 +18,8 @@ export function PhoneNotice({ conditionId, facilityId, outcome }: Props): ReactE
       tone="danger"
       glyph="call-outline"
       title={notice.title}
-      message={notice.advice}
+      // With no signal the call is made from another phone, so the number must be there to read.
+      message={phone ? `${notice.advice}\n${phone}` : notice.advice}
       action={phone ? { label: 'Call', onPress: () => dial(phone) } : undefined}
     />
   )

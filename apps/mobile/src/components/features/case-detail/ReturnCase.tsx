@@ -1,6 +1,5 @@
 import { caseReturnSchema } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
-import { ServerWait } from '@/components/features/connection/ServerWait'
 import { ReasonQuestion } from '@/components/react-hook-form/ReasonQuestion'
 import { Action } from '@/components/ui/Action'
 import { flash } from '@/components/ui/flash'
@@ -19,9 +18,8 @@ export function ReturnCase({ caseId, version }: { caseId: string; version: numbe
   const [versionRead, setVersionRead] = useState(version)
   return (
     <>
-      <ServerWait purpose="return this case" />
       <Action
-        look="raised"
+        look="quiet"
         glyph="arrow-undo-outline"
         label="Return case"
         disabled={access !== 'open'}
