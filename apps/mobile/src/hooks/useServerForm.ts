@@ -2,7 +2,7 @@ import { ShownError } from '@mcr/offline'
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { messageOf } from '@/utils/messageOf'
 
-interface ServerForm {
+export interface ServerForm {
   submit: () => void
   busy: boolean
   /** A failure that belongs to no field. */

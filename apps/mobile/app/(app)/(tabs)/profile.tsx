@@ -7,7 +7,7 @@ import { OwnDetails } from '@/components/features/profile/OwnDetails'
 import { OwnFacilities } from '@/components/features/profile/OwnFacilities'
 import { OwnRequests } from '@/components/features/profile/OwnRequests'
 import { OwnRole } from '@/components/features/profile/OwnRole'
-import { SignOut } from '@/components/features/session/SignOut'
+import { WaysOut } from '@/components/features/session/WaysOut'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
@@ -15,6 +15,7 @@ import { Panel } from '@/components/ui/Panel'
 import { Words } from '@/components/ui/Words'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useRequestPages } from '@/hooks/useApprovals'
+import { useDetailsForm } from '@/hooks/useDetailsForm'
 import { useFreshening } from '@/hooks/useFreshening'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
@@ -22,6 +23,7 @@ export default function ProfileScreen(): ReactElement {
   const { fullName, username } = useWorkspaceState(state => state.user)
   const { pages, more, error, retry, loadMore } = useRequestPages({ view: 'mine' })
   const freshening = useFreshening(cacheKeys.requests)
+  const details = useDetailsForm()
   const requests = pages.flatMap(page => page.items)
   return (
     <Page
@@ -39,13 +41,13 @@ export default function ProfileScreen(): ReactElement {
             Signed in as {username}
           </Words>
         </Panel>
-        <SignOut />
+        <WaysOut unsavedDetails={details.unsaved} />
         <ServerWait
           purpose="change your details, or make and see requests"
           error={error}
           retry={retry}
         />
-        <OwnDetails />
+        <OwnDetails {...details} />
         <OwnRole requests={requests} />
         <OwnFacilities />
         {requests.length > 0 && (

@@ -15,6 +15,7 @@ import { useReference } from '@/hooks/useReference'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { useServerForm } from '@/hooks/useServerForm'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { facilitiesToAskFor } from '@/utils/facilityChoices'
 
 const WORDING: Record<NewRequest['type'], { title: string; message: string }> = {
   role: {
@@ -34,7 +35,7 @@ const WORDING: Record<NewRequest['type'], { title: string; message: string }> = 
 /** A button and its dialog. Closing the dialog keeps what was typed. */
 export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
   const { roles, facilities, facilityById } = useReference()
-  const ownRoleId = useWorkspaceState(state => state.user.roleId)
+  const user = useWorkspaceState(state => state.user)
   const access = useServerAccess()
   const send = useSendRequest()
   const [open, setOpen] = useState(false)
@@ -60,7 +61,7 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
       {open && (
         <Question
           {...WORDING[type]}
-          confirmLabel="Send request"
+          confirmLabel="Send"
           busy={busy}
           onConfirm={submit}
           onCancel={() => setOpen(false)}
@@ -73,7 +74,7 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
               options={[
                 { value: null, label: 'Choose' },
                 ...roles
-                  .filter(role => role.id !== ownRoleId)
+                  .filter(role => role.id !== user.roleId)
                   .map(role => ({ value: role.id, label: role.name })),
               ]}
             />
@@ -83,7 +84,7 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
               name="targetFacilityId"
               label="Facility"
               title="Facility"
-              {...facilityList(facilities)}
+              {...facilityList(facilitiesToAskFor(type, user, facilities))}
               describe={id => ({ text: facilityById(id)?.name })}
             />
           )}

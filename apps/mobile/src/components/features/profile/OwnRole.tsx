@@ -27,7 +27,7 @@ export function OwnRole({ requests }: { requests: AccessRequest[] }): ReactEleme
           message={
             nextRoleId
               ? `${coming} is granted, and starts when you sign in again.`
-              : `${coming} waits for an approver.`
+              : `${coming} is asked for, and waits for an approver.`
           }
           action={
             nextRoleId ? { label: 'Sign in again', onPress: () => device.askToSignIn() } : undefined

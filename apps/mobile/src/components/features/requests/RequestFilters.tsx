@@ -7,7 +7,9 @@ import { ListRow } from '@/components/ui/ListRow'
 import { Sheet } from '@/components/ui/Sheet'
 import { REQUEST_TYPE_LABELS } from '@/constants/requestWords'
 import { useReference } from '@/hooks/useReference'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
 import type { RequestFilter } from '@/services/api/requests'
+import { facilitiesInArea } from '@/utils/facilityChoices'
 
 export type ApprovalFilter = Pick<RequestFilter, 'type' | 'facilityId'>
 
@@ -18,6 +20,7 @@ interface Props {
 
 export function RequestFilters({ filter, onChange }: Props): ReactElement {
   const { facilities } = useReference()
+  const user = useWorkspaceState(state => state.user)
   const [choosingType, setChoosingType] = useState(false)
   const chooseType = (type: ApprovalFilter['type']): void => {
     setChoosingType(false)
@@ -32,7 +35,7 @@ export function RequestFilters({ filter, onChange }: Props): ReactElement {
         onClear={() => chooseType(undefined)}
       />
       <FacilityFilter
-        facilities={facilities}
+        facilities={facilitiesInArea(user, facilities)}
         facilityId={filter.facilityId}
         onChange={facilityId => onChange({ ...filter, facilityId })}
       />

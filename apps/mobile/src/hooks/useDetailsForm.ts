@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { profileSchema, type Profile } from '@mcr/domain'
+import { useForm, useFormState, type Control } from 'react-hook-form'
+import type { z } from 'zod'
+import { flash } from '@/components/ui/flash'
+import { useSaveOwnDetails } from './useOwnAccount'
+import { useServerForm, type ServerForm } from './useServerForm'
+import { useWorkspaceState } from './useWorkspace'
+
+export interface DetailsForm extends ServerForm {
+  control: Control<z.input<typeof profileSchema>, unknown, Profile>
+  unsaved: boolean
+}
+
+const detailsOf = ({ phone, email, jobTitle }: Profile): Profile => ({ phone, email, jobTitle })
+
+/** The user's phone, e-mail and job title, as they are being typed. */
+export function useDetailsForm(): DetailsForm {
+  const user = useWorkspaceState(state => state.user)
+  const save = useSaveOwnDetails()
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    mode: 'onTouched',
+    values: detailsOf(user),
+    // A refresh must not undo what is being typed.
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  })
+  const { control } = form
+  const unsaved = Object.keys(useFormState({ control }).dirtyFields).length > 0
+  const sending = useServerForm(form, async details => {
+    form.reset(detailsOf(await save(details)), { keepDirtyValues: false })
+    flash('Profile saved')
+  })
+  return { ...sending, control, unsaved }
+}
