@@ -1,6 +1,7 @@
 import { addToDay, dayOf } from '@mcr/domain'
 import type { Page } from '@playwright/test'
 import { button, expect, expectAccessible, field, shown, signIn, test } from './support/fixtures'
+import { openTab } from './support/phone'
 import { fillCase } from './support/recordCase'
 import { expectRoomForLargeText } from './support/roomy'
 
@@ -8,7 +9,7 @@ const daysAgo = (days: number) => addToDay(dayOf(Date.now()), -days)
 const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 
 async function openCases(page: Page, tab: 'Captured' | 'Notified') {
-  await page.getByRole('tab', { name: 'My cases' }).click()
+  await openTab(page, 'My cases')
   await page.getByRole('radio', { name: tab }).click()
 }
 
@@ -102,11 +103,10 @@ test('an empty list gains a case from another phone on Refresh, and a draft on c
   await button(page, 'Refresh').click()
   await expectListed(page, 'Mokoena')
 
-  await openCases(page, 'Captured')
-  await page.getByRole('tab', { name: 'Home' }).click()
+  await openTab(page, 'Home')
   await fillCase(page, { surname: 'Sithole' })
   await button(page, 'Save draft').click()
-  await page.getByRole('tab', { name: 'My cases' }).click()
+  await button(page, 'Drafts 1').click()
   await expectListed(page, 'Sithole')
 })
 
@@ -116,7 +116,7 @@ test('cases that the phone does not keep come from the server, page by page', as
   api,
 }) => {
   const official = await api('official')
-  await official.notify({ patient: { surname: 'Oldest' } })
+  const oldest = await official.notify({ patient: { surname: 'Oldest' } })
   for (let made = 0; made < 60; made++) await official.notify()
   await context.route(/changedSince/, route =>
     route.fulfill({ status: 500, json: { code: 'internal', message: 'Try later' } }),
@@ -131,6 +131,16 @@ test('cases that the phone does not keep come from the server, page by page', as
   await page.getByRole('checkbox', { name: 'Only my own cases' }).click()
   await scrollTo(page, 'Oldest')
   await expect(row(page, 'Zulu')).toHaveCount(0)
+
+  await row(page, 'Oldest').click()
+  await button(page, 'Report a death').click()
+  await button(page, 'Today').click()
+  await button(page, 'Report').click()
+  await expect
+    .poll(() => official.get(`/cases/${oldest.id}`))
+    .toMatchObject({ reference: oldest.reference, version: 2, outcome: 'died' })
+  await button(page, 'Back').click()
+  await expect(row(page, 'Oldest')).toContainText('category 1, died')
 })
 
 test('an official sees the facilities’ cases and returns one, but never an unread version', async ({
@@ -141,9 +151,10 @@ test('an official sees the facilities’ cases and returns one, but never an unr
   const nurse = await api('nurse')
   const sent = await nurse.notify()
   await signIn(page, 'official')
-  await openCases(page, 'Notified')
+  await openTab(page, 'My cases')
   await expectListed(page, 'Mokoena', 'Naidoo', 'O’Brien', 'Muḓau', 'van Wyk', 'Nkosi', 'Zulu')
   await expect(row(page, 'Naidoo')).toContainText('Returned')
+  await expect(row(page, 'Mokoena')).toContainText('Measles · category 1')
   await expectRoomForLargeText(page)
   await filterBy(page, 'Facility', 'Umoya')
   await filterByDates(page, daysAgo(6), '')
@@ -175,9 +186,11 @@ test('an official sees the facilities’ cases and returns one, but never an unr
 
   await row(page, 'O’Brien').click()
   await expect(button(page, 'Return case')).toBeEnabled()
+  await expect(button(page, 'Return case')).toBeInViewport()
   await context.setOffline(true)
   await expect(button(page, 'Return case')).toBeDisabled()
   await button(page, 'Back').click()
+  await expect(shown(page, 'Connect to bring this list up to date')).toBeVisible()
   await filterBy(page, 'Condition', 'Measles')
   await expect(shown(page, "Connect to see your facilities' cases")).toBeVisible()
   await context.setOffline(false)

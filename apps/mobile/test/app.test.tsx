@@ -1,7 +1,8 @@
+import { dayOf } from '@mcr/domain'
 import { STAND_IN_PASSWORD } from '@mcr/offline/testing'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
-import { BackHandler } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 import { device } from '@/lib/device'
 import * as app from './app'
 import { DAY, HOUR, MINUTE, pass, signIn, submitCase, tap, type } from './app'
@@ -64,6 +65,32 @@ it('captures a case offline, keeps it encrypted through a restart, and sends it'
   expect(others).toEqual([])
   expect(held?.patient).toMatchObject({ surname: 'Mokoena', dateOfBirth: '1990-03-14' })
   await sees(held!.reference)
+})
+
+it('names the nearest deadline on Home, whichever case was queued first', async () => {
+  await signIn()
+  await app.setConnected(false)
+  await submitCase()
+  await submitCase(dayOf(Date.now() - DAY))
+  await sees(/First: Measles, due today/)
+  await sees(/The first is due today/)
+})
+
+it('hides from the app switcher each time it opens', async () => {
+  await app.reopenApp()
+  const means = Platform.OS === 'ios' ? 'blur' : 'secure window'
+  expect(phone.switcherHiddenBy).toEqual([means, means])
+})
+
+it('stops saying that the work is safe once a suspension has wiped it', async () => {
+  await signIn()
+  await app.setConnected(false)
+  await app.reopenApp(7 * DAY + MINUTE)
+  await sees('Your work is safe on this phone.')
+  phone.server.suspend('nurse')
+  await app.setConnected(true)
+  await sees(/is suspended/)
+  expect(screen.queryByText('Your work is safe on this phone.')).toBeNull()
 })
 
 describe('the screen lock', () => {

@@ -68,7 +68,7 @@ export async function signIn(username = 'nurse', password = STAND_IN_PASSWORD) {
 }
 
 /** Submits a measles case without the editor, for tests that are about what happens next. */
-export async function submitCase() {
+export async function submitCase(diagnosisDate = dayOf(Date.now())) {
   const workspace = device.state.getState().workspace!
   const id = randomUUID()
   const blank = blankCaseForm(workspace.state.getState().user.activeFacilityId, randomUUID())
@@ -76,7 +76,7 @@ export async function submitCase() {
     ...blank,
     patient: { ...blank.patient, surname: 'Mokoena', sex: 'female', estimatedAgeYears: '36' },
     conditionId: phone.server.reference.conditions[0]!.id,
-    diagnosisDate: dayOf(Date.now()),
+    diagnosisDate,
   } as const
   await act(async () => {
     await workspace.saveEdit(id, form, 'review', 0)

@@ -14,16 +14,14 @@ import {
   type RequestFilter,
   type Verdict,
 } from '@/services/api/requests'
+import { usePermission } from './usePermission'
 import { useServerAccess } from './useServerAccess'
 import { useServerPages, type ServerPages } from './useServerPages'
-import { useWorkspace, useWorkspaceState } from './useWorkspace'
+import { useWorkspace } from './useWorkspace'
 
 type RequestPages = ServerPages<Awaited<ReturnType<typeof fetchRequests>>>
 
 export const TO_DECIDE = { view: 'toDecide', status: 'pending' } as const
-
-export const useIsApprover = (): boolean =>
-  useWorkspaceState(state => state.user.permissions.includes('approve'))
 
 export function useRequestPages(filter: RequestFilter, wanted = true): RequestPages {
   const workspace = useWorkspace()
@@ -36,7 +34,7 @@ export function useRequestPages(filter: RequestFilter, wanted = true): RequestPa
 
 /** Undefined for someone who cannot approve, and until the server has answered. */
 export function usePendingCount(): number | undefined {
-  const approver = useIsApprover()
+  const approver = usePermission('approve')
   return useRequestPages(TO_DECIDE, approver).pages[0]?.total
 }
 

@@ -13,6 +13,17 @@ export function deadlineOfUnsent(item: LocalCase, context: CheckContext): Day | 
   return category && day ? deadlineOf(category, day) : null
 }
 
+/** The case whose deadline comes first; the earliest made when none has one. */
+export function firstDue(items: LocalCase[], context: CheckContext): LocalCase | undefined {
+  let [first] = items
+  let soonest: Day | null = null
+  for (const item of items) {
+    const deadline = deadlineOfUnsent(item, context)
+    if (deadline && (!soonest || deadline < soonest)) [first, soonest] = [item, deadline]
+  }
+  return first
+}
+
 export const isUrgentAndUnsent = (item: LocalCase, context: CheckContext): boolean =>
   !item.reference && context.conditionById(item.form.conditionId)?.category === 'category1'
 

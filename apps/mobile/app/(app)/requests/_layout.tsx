@@ -1,7 +1,8 @@
 import { Redirect, Stack } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useIsApprover } from '@/hooks/useApprovals'
+import { usePermission } from '@/hooks/usePermission'
 
 export default function RequestsLayout(): ReactElement {
-  return useIsApprover() ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />
+  const approves = usePermission('approve')
+  return approves ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />
 }

@@ -34,7 +34,7 @@ export function CarryOn(): ReactElement | null {
         <Action
           look="link"
           label={`See all ${unfinished.length}`}
-          onPress={() => router.navigate('/cases')}
+          onPress={() => router.navigate('/cases?tab=captured')}
         />
       )}
     </>

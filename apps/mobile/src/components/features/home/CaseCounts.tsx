@@ -11,7 +11,7 @@ import { useOpenCases } from '@/hooks/useOpenCases'
 import { NextToGo } from './NextToGo'
 
 const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string }[] = [
-  { label: 'Drafts', statuses: ['draft'], route: '/cases' },
+  { label: 'Drafts', statuses: ['draft'], route: '/cases?tab=captured' },
   { label: 'Queued', statuses: ['queued', 'submitting'], route: '/outbox' },
   { label: 'Failed', statuses: ['failed'], route: '/outbox', ink: palette.error },
 ]
@@ -19,7 +19,7 @@ const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string
 export function CaseCounts(): ReactElement {
   const router = useRouter()
   const open = useOpenCases()
-  const next = open.find(item => item.status === 'queued')
+  const queued = open.filter(item => item.status === 'queued')
   return (
     <Panel>
       <View style={styles.row}>
@@ -42,7 +42,7 @@ export function CaseCounts(): ReactElement {
           )
         })}
       </View>
-      {next && <NextToGo item={next} />}
+      {queued[0] && <NextToGo head={queued[0]} queued={queued} />}
       <SendingLine uncounted />
     </Panel>
   )

@@ -13,15 +13,15 @@ export function Greeting(): ReactElement {
     <View style={styles.row}>
       <Initials fullName={fullName} />
       <View style={styles.rest}>
-        <View style={styles.who}>
-          <Words kind="title" role="heading" aria-level={1} numberOfLines={2}>
+        <View style={styles.line}>
+          <Words kind="heading" role="heading" aria-level={1} numberOfLines={3} style={styles.name}>
             {fullName}
           </Words>
-          <Words kind="detail" muted numberOfLines={3}>
-            {role.name} · {home?.name ?? 'No home facility'}
-          </Words>
+          <ConnectionTag />
         </View>
-        <ConnectionTag />
+        <Words kind="detail" muted numberOfLines={3}>
+          {role.name} · {home?.name ?? 'No home facility'}
+        </Words>
       </View>
     </View>
   )
@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingBottom: space.xs,
   },
-  rest: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  rest: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 })

@@ -4,17 +4,18 @@ import type { ReactElement } from 'react'
 import { Words } from '@/components/ui/Words'
 import { useCheckContext } from '@/hooks/useReference'
 import { useWaitReason } from '@/hooks/useWaitReason'
-import { deadlineOfUnsent } from '@/utils/caseFacts'
+import { deadlineOfUnsent, firstDue } from '@/utils/caseFacts'
 
-/** Why the case at the head of the queue has not gone, and how long it has. */
-export function NextToGo({ item }: { item: LocalCase }): ReactElement {
+/** Why the case at the head of the queue has not gone, and the nearest deadline in the queue. */
+export function NextToGo({ head, queued }: { head: LocalCase; queued: LocalCase[] }): ReactElement {
   const context = useCheckContext()
-  const reason = useWaitReason(item)
-  const deadline = deadlineOfUnsent(item, context)
+  const reason = useWaitReason(head)
+  const deadline = deadlineOfUnsent(firstDue(queued, context) ?? head, context)
   return (
     <Words kind="meta" muted>
       {reason}
-      {deadline && ` The first is ${deadlineInWords(deadline, context.today)}.`}
+      {deadline &&
+        ` ${queued.length > 1 ? 'The first' : 'It'} is ${deadlineInWords(deadline, context.today)}.`}
     </Words>
   )
 }

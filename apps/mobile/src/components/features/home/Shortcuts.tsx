@@ -8,13 +8,14 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Words } from '@/components/ui/Words'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { palette, radius, size, space } from '@/constants/theme'
-import { useIsApprover, usePendingCount } from '@/hooks/useApprovals'
+import { usePendingCount } from '@/hooks/useApprovals'
 import { useFreshening } from '@/hooks/useFreshening'
+import { usePermission } from '@/hooks/usePermission'
 
 const ROOM_FOR_FOUR = 360
 
 export function Shortcuts(): ReactElement {
-  const approves = useIsApprover()
+  const approves = usePermission('approve')
   return (
     <>
       <Panel style={styles.tiles}>

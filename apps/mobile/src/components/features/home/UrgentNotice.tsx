@@ -5,25 +5,25 @@ import { Notice } from '@/components/ui/Notice'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useCheckContext } from '@/hooks/useReference'
 import { useOpenCases } from '@/hooks/useOpenCases'
-import { deadlineOfUnsent, isUrgentAndUnsent } from '@/utils/caseFacts'
+import { deadlineOfUnsent, firstDue, isUrgentAndUnsent } from '@/utils/caseFacts'
 
-/** Calls out category 1 cases that the server has not had, and opens the oldest. */
+/** Calls out category 1 cases that the server has not had, and opens the one due first. */
 export function UrgentNotice(): ReactElement | null {
   const router = useRouter()
   const context = useCheckContext()
   const online = useDeviceState(state => state.online)
   const urgent = useOpenCases().filter(item => isUrgentAndUnsent(item, context))
-  const [oldest] = urgent
-  if (!oldest) return null
+  const first = firstDue(urgent, context)
+  if (!first) return null
 
-  const deadline = deadlineOfUnsent(oldest, context)
+  const deadline = deadlineOfUnsent(first, context)
   const what = [
-    context.conditionById(oldest.form.conditionId)?.name,
+    context.conditionById(first.form.conditionId)?.name,
     deadline && deadlineInWords(deadline, context.today),
   ]
   const one = urgent.length === 1
   const next =
-    oldest.status === 'draft'
+    first.status === 'draft'
       ? 'finish the draft'
       : online
         ? 'see what holds it up'
@@ -33,8 +33,8 @@ export function UrgentNotice(): ReactElement | null {
       tone="warning"
       glyph="time-outline"
       title={`${countOf(urgent.length, 'urgent case')} ${one ? 'is' : 'are'} not sent yet`}
-      message={`${one ? '' : 'Oldest: '}${what.filter(Boolean).join(', ')}. Phone it in now, and ${next}.`}
-      onPress={() => router.navigate(`/case/${oldest.id}`)}
+      message={`${one ? '' : 'First: '}${what.filter(Boolean).join(', ')}. Phone it in now, and ${next}.`}
+      onPress={() => router.navigate(`/case/${first.id}`)}
     />
   )
 }

@@ -24,12 +24,16 @@ export function SignInPage(): ReactElement {
   // Signing in changes the device before this page goes, and the page must not shift meanwhile.
   const [opened] = useState(() => device.state.getState())
   const username = returningUser(opened)
+  // A suspension can wipe the account while this page shows, and then its work is not safe.
+  const returning = useDeviceState(({ accounts }) =>
+    accounts.some(account => account.username === username),
+  )
   const wayBack = useDeviceState(hasWayBack) && hasWayBack(opened)
   return (
     <GatePage
-      title={username ? 'Sign in again' : 'Medical Case Reporting'}
+      title={returning ? 'Sign in again' : 'Medical Case Reporting'}
       advice={
-        username
+        returning
           ? 'Your work is safe on this phone.'
           : 'Notify medical conditions, with or without a connection. Use your surveillance account.'
       }
