@@ -4,6 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config')
 const config = getDefaultConfig(__dirname)
 const fontSubsets = process.env.WEB_FONT_SUBSETS
 
+// Checkouts share one cache, and a DOM component is compiled with its absolute path in it.
+config.cacheVersion = `${config.cacheVersion} ${__dirname}`
+
 config.resolver.assetExts.push('woff2')
 
 config.resolver.resolveRequest = (context, name, platform) => {
