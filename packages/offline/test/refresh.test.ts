@@ -191,6 +191,23 @@ describe('patient search', () => {
     expect(surnamesFor(phone, 'zulu')[0]).toBe('Zulu')
   })
 
+  it('follows patients who come or change after the first search, few or many', async () => {
+    const { phone } = await ward()
+    const seenOn = (day, surname, id = crypto.randomUUID()) =>
+      samplePatient({ id, surname, firstName: 'A', updatedAt: `2027-01-0${day}T08:00:00.000Z` })
+    const [renamed, other] = [seenOn(1, 'Zuma'), seenOn(3, 'Zulu')]
+    await phone.workspace().rememberPatients([renamed, other])
+    expect(surnamesFor(phone, 'zu')).toEqual(['Zulu', 'Zuma'])
+
+    await phone.workspace().rememberPatients([seenOn(4, 'Dube', renamed.id), seenOn(2, 'Zungu')])
+    for (const strangers of [0, 300]) {
+      await phone.workspace().rememberPatients(times(strangers, () => seenOn(1, 'Nkosi')))
+      expect(surnamesFor(phone, 'zu')).toEqual(['Zulu', 'Zungu'])
+      expect(surnamesFor(phone, '').slice(0, 3)).toEqual(['Dube', 'Zulu', 'Zungu'])
+    }
+    expect(surnamesFor(phone, 'nkosi')).toHaveLength(20)
+  })
+
   it('folds apostrophes and accents, and takes wildcards as plain text', async () => {
     const { phone } = await ward()
     const surnames = ["O'Brien", 'O’Brien', 'Zoë']

@@ -73,7 +73,7 @@ function wordScore(word: string, { surnames, firstNames }: PatientKeys): number 
   return best
 }
 
-const isTypoOf = (word: string, surname: string): boolean =>
+export const isTypoOf = (word: string, surname: string): boolean =>
   Math.max(word.length, surname.length) >= MIN_TYPO_LENGTH && withinOneTypo(word, surname)
 
 function numberScore({ number, dateOfBirth }: PatientQuery, keys: PatientKeys): number {
