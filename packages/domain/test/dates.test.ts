@@ -18,6 +18,16 @@ import { SEEDED, TODAY } from './samples'
 
 const read = (typed: string) => readTypedDate(typed, TODAY, 'event')
 
+it('knows every day of the calendar, and no other', () => {
+  const real = new Set(Array.from({ length: 3 * 366 }, (_, days) => addToDay('1999-01-01', days)))
+  const twoDigits = Array.from({ length: 100 }, (_, number) => String(number).padStart(2, '0'))
+  const written = ['1999', '2000', '2001'].flatMap(year =>
+    twoDigits.flatMap(month => twoDigits.map(date => `${year}-${month}-${date}`)),
+  )
+  expect(written.filter(day => isDay(day) !== real.has(day))).toEqual([])
+  expect(isDay('2100-02-29')).toBe(false)
+})
+
 describe('a typed date', () => {
   it.each([
     '6/1/2027',
@@ -41,7 +51,7 @@ describe('a typed date', () => {
     ['30/02/2026', 'There is no such day'],
     ['0/1/2026', 'There is no such day'],
     ['6/1/0000', 'Check the year'],
-    ['6/1', 'Type the day, month and year, like 06/01/2027'],
+    ['6/1', 'Add the year, like 06/01/2027'],
     ['6/1/202', 'Type the day, month and year, like 06/01/2027'],
     ['6/1/2027?', 'Type the day, month and year, like 06/01/2027'],
     ['6 ju 2026', 'Type the day, month and year, like 06/01/2027'],

@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import { addToDay, type Day } from '../dates/calendar'
+import { limitYearsFrom, type Day } from '../dates/calendar'
 import { idAgreesWithBirth, INVALID_ID, readSaId } from '../identity/idNumber'
 import { MAX_AGE_YEARS } from '../limits'
 import { caseInputSchema, type CaseContent } from '../model/case'
@@ -67,7 +67,7 @@ function checkDates(fields: PartialContent, context: CheckContext, report: Repor
     for (const { path, label } of datesAhead(fields, context.today))
       report(path, `${label} cannot be in the future`)
   if (dateOfBirth) {
-    if (dateOfBirth < addToDay(context.today, -MAX_AGE_YEARS, 'year'))
+    if (dateOfBirth < limitYearsFrom(context.today, -MAX_AGE_YEARS))
       report('patient.dateOfBirth', `Date of birth cannot be over ${MAX_AGE_YEARS} years ago`)
     for (const { path, label, day } of eventDates(fields))
       if (day < dateOfBirth) report(path, `${label} cannot be before the date of birth`)

@@ -22,8 +22,13 @@ export const dayOf = (instant: number | string | Date): Day => writtenDay(wallCl
 
 export const midnightOf = (day: Day): Dayjs => dayjs.utc(day)
 
-export const isDay = (value: string): boolean =>
-  DAY_PATTERN.test(value) && writtenDay(midnightOf(value)) === value
+// Without dayjs, because each keystroke and each accepted case checks several days.
+export function isDay(value: string): boolean {
+  if (!DAY_PATTERN.test(value)) return false
+  const month = Number(value.slice(5, 7)) - 1
+  const rolledOver = new Date(Date.UTC(Number(value.slice(0, 4)), month, Number(value.slice(8))))
+  return rolledOver.getUTCMonth() === month
+}
 
 export function dayFromParts(year: number, month: number, date: number): Day | null {
   const day = `${year}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`
@@ -32,6 +37,10 @@ export function dayFromParts(year: number, month: number, date: number): Day | n
 
 export const addToDay = (day: Day, amount: number, unit: 'day' | 'month' | 'year' = 'day'): Day =>
   writtenDay(midnightOf(day).add(amount, unit))
+
+/** The same date in another year, to compare days with. It may be a 29 February that never was. */
+export const limitYearsFrom = (day: Day, years: number): string =>
+  `${Number(day.slice(0, 4)) + years}${day.slice(4)}`
 
 export const daysBetween = (from: Day, to: Day): number =>
   midnightOf(to).diff(midnightOf(from), 'day')

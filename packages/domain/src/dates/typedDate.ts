@@ -1,4 +1,4 @@
-import { addToDay, dayFromParts, dayInLatestCentury, midnightOf, type Day } from './calendar'
+import { dayFromParts, dayInLatestCentury, limitYearsFrom, midnightOf, type Day } from './calendar'
 
 /** A two-digit birth year is never ahead; a two-digit event year is the nearest, so a slip shows. */
 export type DateKind = 'birth' | 'event'
@@ -51,20 +51,16 @@ export function readTypedDate(typed: string, today: Day, kind: DateKind): TypedD
   const parts = splitParts(text)
   const [dateText = '', monthText = '', yearText = ''] = parts
   const month = /^\d\d?$/.test(monthText) ? Number(monthText) : monthNumber(monthText) || null
-  if (
-    parts.length !== 3 ||
-    month === null ||
-    !/^\d\d?$/.test(dateText) ||
-    !/^(\d\d){1,2}$/.test(yearText)
-  )
-    return { day: null, error: UNREADABLE }
+  if (month === null || !/^\d\d?$/.test(dateText)) return { day: null, error: UNREADABLE }
+  if (parts.length === 2) return { day: null, error: 'Add the year, like 06/01/2027' }
+  if (parts.length !== 3 || !/^(\d\d){1,2}$/.test(yearText)) return { day: null, error: UNREADABLE }
 
   const [date, year] = [Number(dateText), Number(yearText)]
   if (month > 12) return { day: null, error: `There is no month ${month}. Type the day first` }
   if (yearText.length === 4 && (year < 1900 || year > 2999))
     return { day: null, error: 'Check the year' }
 
-  const latest = kind === 'birth' ? today : addToDay(today, EVENT_YEARS_AHEAD, 'year')
+  const latest = kind === 'birth' ? today : limitYearsFrom(today, EVENT_YEARS_AHEAD)
   const day =
     yearText.length === 2
       ? dayInLatestCentury(year, month, date, latest)
