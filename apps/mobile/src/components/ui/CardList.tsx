@@ -33,7 +33,8 @@ function Cards<Item extends { id: string }>(props: Props<Item> & Place): ReactEl
       ref={list}
       data={items}
       initialScrollIndex={start > 0 ? start : undefined}
-      onScroll={() => remember(list.current?.getFirstVisibleIndex() ?? 0)}
+      // A browser reports the end of a scroll late, when a tap may have taken the list away.
+      onScroll={() => list.current && remember(list.current.getFirstVisibleIndex())}
       CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.slot}>{renderCard(item)}</View>}
