@@ -1,7 +1,6 @@
 import {
   ageInWords,
   countOf,
-  maskId,
   reviewForm,
   type CaseForm,
   type ContentValue,
@@ -17,6 +16,7 @@ import { Panel } from '@/components/ui/Panel'
 import { FIELD_LABELS, FIELD_NAMES, valueInWords, type FieldName } from '@/constants/caseFields'
 import { EDITOR_STEPS, stepOfField } from '@/constants/editorSteps'
 import { useCheckContext, useReference } from '@/hooks/useReference'
+import { MaskedNumber } from './MaskedNumber'
 
 interface Props {
   /** For a case that the server holds, pass `caseFormOf(held)`. */
@@ -31,9 +31,9 @@ const ROWS = [...new Set<FieldName>(['patient.surname', ...FIELD_NAMES])].filter
   name => name !== 'patient.idType' && name !== 'patient.firstName',
 )
 
-function ageAtDiagnosis({ patient, diagnosisDate }: PartialContent): string {
+function ageAtDiagnosis({ patient, diagnosisDate }: PartialContent, faults: FieldErrors): string {
   const { dateOfBirth } = patient
-  const known = dateOfBirth && diagnosisDate && dateOfBirth <= diagnosisDate
+  const known = dateOfBirth && diagnosisDate && !faults.diagnosisDate
   return known ? ` · ${ageInWords(dateOfBirth, diagnosisDate)}` : ''
 }
 
@@ -52,11 +52,9 @@ export function CaseSections({ form, errors = {}, onEdit }: Props): ReactElement
     if (name === 'patient.surname')
       return { label: 'Name', value: `${form.patient.firstName.trim()} ${value}`.trim() }
     if (name === 'patient.idNumber')
-      return {
-        label: form.patient.idType === 'passport' ? 'Passport' : label,
-        value: errors[name] ? value : maskId(value),
-      }
-    if (name === 'patient.dateOfBirth') return { label, value: value + ageAtDiagnosis(fields) }
+      return { label: form.patient.idType === 'passport' ? 'Passport' : label, value }
+    if (name === 'patient.dateOfBirth')
+      return { label, value: value + ageAtDiagnosis(fields, faults) }
     return { label, value: typeof held === 'number' ? countOf(held, 'year') : value }
   }
 
@@ -80,6 +78,8 @@ export function CaseSections({ form, errors = {}, onEdit }: Props): ReactElement
           {ROWS.filter(name => stepOfField(name) === step).map(name => {
             const { label, value } = factOf(name)
             const wrong = name in errors
+            if (name === 'patient.idNumber' && value && !wrong)
+              return <MaskedNumber key={value} label={label} value={value} />
             return (
               <Fact
                 key={name}
