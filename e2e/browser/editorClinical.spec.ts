@@ -30,8 +30,13 @@ test('the clinical step asks only what applies, and sends nothing that a later a
 
   await field(page, 'Condition').click()
   const sheet = page.getByRole('dialog')
+  for (const typed of ['tb', 'Tuberculosis']) {
+    await sheet.getByLabel('Search').fill(typed)
+    await expect(sheet.getByRole('button', { name: 'Category' }).first()).toContainText(
+      'Tuberculosis: pulmonary',
+    )
+  }
   for (const [typed, found] of Object.entries({
-    tb: /Tuberculosis/,
     mdr: /multidrug/i,
     afp: /Acute flaccid paralysis.*Category 1/,
     'b05.9': /Measles/,
@@ -66,6 +71,13 @@ test('the clinical step asks only what applies, and sends nothing that a later a
   await field(page, 'Admission').selectOption({ label: 'Inpatient' })
   await field(page, 'Travel history').fill('Mozambique\nin December')
   await button(page, 'Next').click()
+  // A step starts at its top, and the steps that were left are not in the page.
+  await expect(page.getByRole('heading', { name: 'Facility' })).toBeInViewport()
+  await expect(page.getByText('Brucellosis').filter({ visible: true })).toHaveCount(1)
+  await expect(page.getByLabel('Travel history')).toHaveCount(0)
+  await page.getByRole('tab', { name: 'Clinical' }).press('Enter')
+  await expect(field(page, 'Travel history')).toHaveValue('Mozambique\nin December')
+  await page.getByRole('tab', { name: 'Review' }).press('Space')
   const id = await submitCase(page)
   await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()
   expect(await (await api('nurse')).get(`/cases/${id}`)).toMatchObject({

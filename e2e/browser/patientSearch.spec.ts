@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { button, expect, field, shown, signIn, test } from './support/fixtures'
+import { goToStep } from './support/recordCase'
 
 const rows = (page: Page) => page.getByRole('button', { name: /(Female|Male) ·/ })
 
@@ -46,10 +47,21 @@ test('one box finds a patient however the name or number is typed, online and of
     await expect(shown(page, 'Offline results')).toBeVisible({ visible: offline })
   }
 
+  await field(page, 'Search').fill('khumalo')
+  await button(page, 'Add with this surname').click()
+  await expect(field(page, 'Surname')).toHaveValue('Khumalo')
+  await button(page, 'Find another patient').click()
+  await expect(field(page, 'Search')).toBeFocused()
   await field(page, 'Search').fill('9003140123089')
   await button(page, 'Add with this ID').click()
+  await button(page, 'Replace').click()
   await expect(field(page, 'Surname')).toBeFocused()
   await expect(field(page, 'Date of birth')).toHaveValue('14/03/1990')
+
+  await goToStep(page, 'Review')
+  await expect(shown(page, '•••••••••3089')).toBeVisible()
+  await button(page, 'Show the whole number').click()
+  await expect(shown(page, '9003140123089')).toBeVisible()
 })
 
 test("the server's results join beneath the phone's, and are kept for when it fails", async ({
@@ -58,8 +70,11 @@ test("the server's results join beneath the phone's, and are kept for when it fa
 }) => {
   const doctor = await api('doctor')
   await doctor.notify({ patient: { surname: 'Zuluboy', firstName: 'Home' } })
+  for (let made = 0; made < 9; made++) await doctor.notify()
   await signIn(page, 'doctor')
   await button(page, 'Search patients').click()
+  await expect(rows(page)).toHaveCount(8)
+  await button(page, 'Show more').click()
   await expect(shown(page, 'Zuluboy')).toBeVisible()
 
   let answer = () => {}

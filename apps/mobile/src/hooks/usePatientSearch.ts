@@ -55,7 +55,7 @@ export function usePatientSearch(typed: string): PatientResults {
   const text = typed.trim()
   const cached = useCachedPatients(text)
   const askable = foldCompact(text) !== '' && text.length <= TEXT_LIMITS.search
-  const paused = usePausedText(text) === text
+  const paused = usePausedText(open ? text : '') === text
   const { data, isError } = useQuery({
     queryKey: cacheKeys.patientSearch(text),
     enabled: open && askable && paused,

@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  // A long choice keeps the whole width, and what sits beside it drops beneath.
+  words: { flexGrow: 1, flexShrink: 1 },
 })

@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react'
+import { use, useEffect, type PropsWithChildren, type ReactElement } from 'react'
 import {
   AccessibilityInfo,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { palette, radius, size, space, typeScale } from '@/constants/theme'
+import { HiddenContext } from './Overlay'
 import { Words } from './Words'
 
 export interface FieldProps {
@@ -23,13 +24,10 @@ interface Props extends PropsWithChildren, Omit<FieldProps, 'label'> {
 
 /** A control with its error, or else its hint, beneath. */
 export function FieldFrame({ hint, error, noteId, children }: Props): ReactElement {
-  // A browser reads out the alert role by itself; a phone must be told.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error)
-  }, [error])
   return (
     <View style={styles.frame}>
       {children}
+      {error ? <Announcement text={error} /> : null}
       {Boolean(error || hint) && (
         <Words
           key={error ? 'error' : 'hint'}
@@ -45,6 +43,15 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
       )}
     </View>
   )
+}
+
+/** A browser reads out the alert role by itself; a phone must be told. */
+function Announcement({ text }: { text: string }): null {
+  const hidden = use(HiddenContext)
+  useEffect(() => {
+    if (!hidden) AccessibilityInfo.announceForAccessibility(text)
+  }, [text, hidden])
+  return null
 }
 
 /** The outline that typed and chosen fields share. */

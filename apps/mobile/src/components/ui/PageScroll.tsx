@@ -1,9 +1,11 @@
 import {
   createContext,
   use,
+  useImperativeHandle,
   useRef,
   type ComponentRef,
   type ReactElement,
+  type Ref,
   type RefObject,
 } from 'react'
 import { StyleSheet, type ScrollViewProps, type View } from 'react-native'
@@ -14,15 +16,23 @@ import { FootHeightContext } from './Page'
 /** Scrolls a control into view. A phone does that by itself only for a text field. */
 export const RevealContext = createContext<((control: View) => void) | null>(null)
 
+export interface PageScrollHandle {
+  toTop: () => void
+}
+
+interface Props extends ScrollViewProps {
+  ref?: Ref<PageScrollHandle>
+}
+
 /** A scrolling stack of cards that keeps the field in use clear of the keyboard and the foot. */
-export function PageScroll({ contentContainerStyle, ...rest }: ScrollViewProps): ReactElement {
+export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): ReactElement {
   const footHeight = use(FootHeightContext)
   const scroll = useRef<ComponentRef<typeof KeyboardScroll>>(null)
   const content = useRef<View>(null) as RefObject<View>
+  const jumpTo = (y: number): void => scroll.current?.scrollTo({ y, animated: false })
+  useImperativeHandle(ref, () => ({ toTop: () => jumpTo(0) }))
   const reveal = (control: View): void =>
-    control.measureLayout(content.current, (_, top) =>
-      scroll.current?.scrollTo({ y: Math.max(0, top - size.field), animated: false }),
-    )
+    control.measureLayout(content.current, (_, top) => jumpTo(Math.max(0, top - size.field)))
   return (
     <RevealContext value={reveal}>
       <KeyboardScroll

@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    // Pills grow to fill their row; this lets the diagnosis methods share one on a small phone.
+    paddingHorizontal: 6,
     paddingVertical: space.xs,
     borderRadius: radius.round,
     backgroundColor: palette.page,

@@ -11,6 +11,7 @@ import { createFormControl, get, set, type Resolver } from 'react-hook-form'
 import { createStore, type StoreApi } from 'zustand'
 import { DATE_FIELDS, FIELD_NAMES } from '@/constants/caseFields'
 import { isWholeDate } from '@/utils/isWholeDate'
+import { changedFields } from './changedFields'
 import { dueErrors, standingRefusals } from './dueErrors'
 import {
   followChange,
@@ -28,12 +29,17 @@ export interface DraftSource {
   pick?: PatientPick
 }
 
-export interface DraftState {
+export interface JudgedForm {
   values: CaseForm
   review: ReviewedForm
   /** What the server refused at the last send. These never block: it may think again. */
   refusals: FieldErrors
+}
+
+export interface DraftState extends JudgedForm {
   provenance: Provenance
+  /** As it stood when typing last paused, for whatever need not follow each key. */
+  atPause: JudgedForm
 }
 
 /** The form of one case, with everything that follows from what is typed into it. */
@@ -50,18 +56,17 @@ export interface CaseDraft {
 
 // "06/01/20" is a date too, and on its way to 2027 it must not put the other dates in the wrong.
 const HALF_TYPED_DATE_MS = 1200
-
-export const sameForm = (first: CaseForm, second: CaseForm): boolean =>
-  FIELD_NAMES.every(name => get(first, name) === get(second, name))
+const PAUSE_MS = 600
 
 export function createCaseDraft(source: DraftSource, firstContext: CheckContext): CaseDraft {
   const { form: opened, fieldErrors: refusals, pick } = source
   let context = firstContext
   let demanding = false
   let settling = false
-  let timer: ReturnType<typeof setTimeout> | undefined
+  let dateTimer: ReturnType<typeof setTimeout> | undefined
+  let pauseTimer: typeof dateTimer
 
-  const judge = (values: CaseForm): Omit<DraftState, 'provenance'> => ({
+  const judge = (values: CaseForm): JudgedForm => ({
     values,
     review: reviewForm(values, context),
     refusals: standingRefusals(refusals, opened, values),
@@ -69,7 +74,8 @@ export function createCaseDraft(source: DraftSource, firstContext: CheckContext)
   const { patient, provenance } = pick
     ? pickedPatient(pick, opened.facilityId, randomUUID(), context.today)
     : { patient: opened.patient, provenance: provenanceOf(opened.patient, randomUUID()) }
-  const state = createStore<DraftState>(() => ({ ...judge({ ...opened, patient }), provenance }))
+  const first = judge({ ...opened, patient })
+  const state = createStore<DraftState>(() => ({ ...first, provenance, atPause: first }))
 
   // The form is reviewed once for each change, and the resolver reads that verdict.
   function errorsToShow(): FieldErrors {
@@ -97,21 +103,22 @@ export function createCaseDraft(source: DraftSource, firstContext: CheckContext)
       if (patient[field] !== values.patient[field])
         form.setValue(`patient.${field}`, patient[field])
     settling = false
-    state.setState({ ...judge({ ...values, patient }), provenance })
+    const judged = judge({ ...values, patient })
+    state.setState({ ...judged, provenance })
+    clearTimeout(pauseTimer)
+    pauseTimer = setTimeout(() => state.setState({ atPause: judged }), PAUSE_MS)
   }
 
   function follow(values: CaseForm): void {
     const { values: before, provenance } = state.getState()
-    if (settling || sameForm(before, values)) return
+    const changed = settling ? [] : changedFields(before, values)
+    if (!changed.length) return
     settle(values, followChange(before, values, provenance, context.today))
-    const halfTyped = FIELD_NAMES.filter(name => {
-      const typed = String(get(values, name))
-      return (
-        DATE_FIELDS.includes(name) && typed !== String(get(before, name)) && !isWholeDate(typed)
-      )
-    })
-    clearTimeout(timer)
-    if (halfTyped.length) timer = setTimeout(() => showErrors(), HALF_TYPED_DATE_MS)
+    const halfTyped = changed.filter(
+      name => DATE_FIELDS.includes(name) && !isWholeDate(get(values, name)),
+    )
+    clearTimeout(dateTimer)
+    if (halfTyped.length) dateTimer = setTimeout(() => showErrors(), HALF_TYPED_DATE_MS)
     showErrors(halfTyped.length ? halfTyped : FIELD_NAMES)
   }
 
@@ -125,10 +132,11 @@ export function createCaseDraft(source: DraftSource, firstContext: CheckContext)
         callback: ({ values }) => follow({ ...values, patient: { ...values.patient } }),
       })
       const stopTelling = state.subscribe((now, before) => {
-        if (!sameForm(before.values, now.values)) onChange()
+        if (changedFields(before.values, now.values).length) onChange()
       })
       return () => {
-        clearTimeout(timer)
+        clearTimeout(dateTimer)
+        clearTimeout(pauseTimer)
         stopFollowing()
         stopTelling()
       }

@@ -1,10 +1,12 @@
 import type { CaseForm, CaseStatus, CheckContext } from '@mcr/domain'
 import type { EditorStep, Workspace } from '@mcr/offline'
+import { Keyboard } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
 import { FIELD_NAMES, type FieldName } from '@/constants/caseFields'
 import { EDITOR_STEPS, placeOfStep, stepOfField } from '@/constants/editorSteps'
 import { createAutosave, type Autosave } from './autosave'
-import { createCaseDraft, sameForm, type CaseDraft, type DraftSource } from './caseDraft'
+import { createCaseDraft, type CaseDraft, type DraftSource } from './caseDraft'
+import { changedFields } from './changedFields'
 import { isBlankPatient, type PatientPick } from './patientRules'
 
 /** A case as the editor finds it. */
@@ -72,7 +74,7 @@ export function createCaseEditor(
 
   let edited = Boolean(opening.rescued)
   const autosave = createAutosave(async () => {
-    edited ||= !sameForm(values(), opening.form)
+    edited ||= changedFields(opening.form, values()).length > 0
     // Merely turning the pages of a copy that the server has replaced must not make a conflict.
     if (!edited && opening.status && (await workspace.findCase(id))?.version !== version) return
     await workspace.saveEdit(id, values(), place.getState().step, version)
@@ -81,14 +83,14 @@ export function createCaseEditor(
   const begun = (): boolean =>
     edited || autosave.state.getState().status !== 'untouched' || !isBlankPatient(values().patient)
 
-  function saveIf(worthKeeping: boolean): Promise<boolean> {
-    if (worthKeeping) autosave.changed()
-    return autosave.flush()
-  }
-
   function goTo(step: EditorStep, how?: Partial<Place>): void {
+    // The step stays mounted, so its field must be told that it has been left.
+    Keyboard.dismiss()
     place.setState({ ...arriveAt(step), ...how })
-    void saveIf(begun())
+    if (!begun()) return
+    autosave.changed()
+    // Encrypting waits until the step has been painted.
+    requestAnimationFrame(() => setTimeout(autosave.flush))
   }
 
   function stepBy(distance: 1 | -1): boolean {
@@ -103,7 +105,10 @@ export function createCaseEditor(
     autosave,
     place,
     goTo,
-    save: () => saveIf(begun() || values().conditionId !== ''),
+    save() {
+      if (begun() || values().conditionId !== '') autosave.changed()
+      return autosave.flush()
+    },
     rescue: () => ({
       ...opening,
       form: values(),

@@ -6,7 +6,6 @@ import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useCheckContext } from '@/hooks/useReference'
 import { listedName } from '@/utils/caseFacts'
 import { patientInBrief } from '@/utils/patientWords'
-import { BelowTheFold } from './BelowTheFold'
 import { CaseDay, CaseEntry, CasePills, useShown } from './CaseFields'
 import { ConditionChooser } from './ConditionChooser'
 import { FieldPanel } from './FieldPanel'
@@ -51,13 +50,9 @@ export function ClinicalStep(): ReactElement {
             <PhoneNotice conditionId={conditionId} facilityId={facilityId} outcome="died" />
           </>
         )}
-        <BelowTheFold>
-          <CaseEntry name="notes" limit="longText" optional multiline />
-        </BelowTheFold>
+        <CaseEntry name="notes" limit="longText" optional multiline />
       </FieldPanel>
-      <BelowTheFold>
-        <MoreDetails />
-      </BelowTheFold>
+      <MoreDetails />
     </>
   )
 }

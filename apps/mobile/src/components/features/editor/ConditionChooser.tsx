@@ -20,24 +20,31 @@ function matchedSynonym({ name, synonyms }: Condition, typed: string): string | 
   return holdsText(name) ? undefined : synonyms.find(holdsText)
 }
 
-function recentFirst(conditions: Condition[], recentIds: string[]): Condition[] {
+type Order = (first: Condition, second: Condition) => number
+
+const byName: Order = (first, second) => (first.name < second.name ? -1 : 1)
+// "TB" must offer the pulmonary kind before the rare ones, whose names are longer.
+const plainestFirst: Order = (first, second) => first.name.length - second.name.length
+
+function recentFirst(conditions: Condition[], recentIds: string[], order: Order): Condition[] {
   const rank = ({ id }: Condition): number =>
     recentIds.includes(id) ? recentIds.indexOf(id) : recentIds.length
   return conditions
     .filter(condition => condition.active)
-    .sort((first, second) => rank(first) - rank(second) || (first.name < second.name ? -1 : 1))
+    .sort((first, second) => rank(first) - rank(second) || order(first, second))
 }
 
 export function ConditionChooser(): ReactElement {
   const reference = useReference()
   const recentIds = useWorkspaceState(state => state.recentConditionIds)
-  const search = listSearcher(recentFirst(reference.conditions, recentIds), conditionTerms)
+  const all = recentFirst(reference.conditions, recentIds, byName)
+  const search = listSearcher(recentFirst(all, recentIds, plainestFirst), conditionTerms)
   return (
     <BoundChooser
       {...useCaseField('conditionId')}
       title="Notifiable conditions"
       placeholder="Name, short name or ICD-10"
-      search={search}
+      search={typed => (typed.trim() ? search(typed) : all)}
       keyOf={condition => condition.id}
       faceOf={(condition, typed) => ({
         title: condition.name,

@@ -1,6 +1,12 @@
-import { useEffect, type ReactElement } from 'react'
-import { PageScroll } from '@/components/ui/PageScroll'
-import { useEditor, usePlace } from '@/hooks/useEditor'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { onceInSight } from '@/components/ui/OutOfSight'
+import { PageScroll, type PageScrollHandle } from '@/components/ui/PageScroll'
+import { Stowed } from '@/components/ui/Stowed'
+import { space } from '@/constants/theme'
+import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
+import type { Place } from '@/lib/editor/caseEditor'
+import { isBlankPatient } from '@/lib/editor/patientRules'
 import { CaseAlerts } from './CaseAlerts'
 import { ClinicalStep } from './ClinicalStep'
 import { FacilityStep } from './FacilityStep'
@@ -8,27 +14,53 @@ import { FindPatient } from './FindPatient'
 import { PatientStep } from './PatientStep'
 import { ReviewStep } from './ReviewStep'
 
-const VIEWS = {
-  facility: FacilityStep,
-  search: FindPatient,
-  patient: PatientStep,
-  clinical: ClinicalStep,
-  review: ReviewStep,
-}
+const STEPS = Object.entries({
+  facility: <FacilityStep />,
+  patient: <PatientStep />,
+  clinical: <ClinicalStep />,
+  review: <ReviewStep />,
+})
+
+const viewAt = ({ step, searching }: Place): string => (searching ? 'search' : step)
 
 export function CurrentStep(): ReactElement {
-  const { form } = useEditor().draft
-  const view = usePlace(({ step, searching }) => (searching ? 'search' : step))
-  const focus = usePlace(place => place.focus)
-  useEffect(() => {
-    if (focus) form.setFocus(focus)
-  }, [form, focus])
-  const Step = VIEWS[view]
+  const { place } = useEditor()
+  const scroll = useRef<PageScrollHandle>(null)
+  useEffect(
+    () =>
+      place.subscribe((now, before) => viewAt(now) !== viewAt(before) && scroll.current?.toTop()),
+    [place],
+  )
   return (
-    // Each step starts at its top.
-    <PageScroll key={view}>
+    <PageScroll ref={scroll}>
       <CaseAlerts />
-      <Step />
+      <Steps />
     </PageScroll>
   )
 }
+
+function Steps(): ReactElement {
+  const { form } = useEditor().draft
+  const view = usePlace(viewAt)
+  const searchIsAhead = useDraft(({ atPause }) => isBlankPatient(atPause.values.patient))
+  const focus = usePlace(place => place.focus)
+  useEffect(() => {
+    if (focus) onceInSight(() => form.setFocus(focus))
+  }, [form, focus])
+  return (
+    <>
+      {STEPS.map(([step, content]) => (
+        <Stowed key={step} shown={step === view} style={styles.step}>
+          {content}
+        </Stowed>
+      ))}
+      {(searchIsAhead || view === 'search') && (
+        <Stowed shown={view === 'search'}>
+          <FindPatient />
+        </Stowed>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ step: { gap: space.md } })

@@ -8,17 +8,22 @@ import { listedName } from '@/utils/caseFacts'
 /** Patient Search inside the editor. Details that the case already holds are not replaced unasked. */
 export function FindPatient(): ReactElement {
   const { choosePatient } = useEditor()
-  const patient = useDraft(({ values }) => values.patient)
+  const heldName = useDraft(
+    ({ values: { patient } }) => !isBlankPatient(patient) && listedName(patient),
+  )
   const [pick, setPick] = useState<PatientPick | null>(null)
   return (
     <>
-      <PatientSearch onPick={isBlankPatient(patient) ? choosePatient : setPick} />
+      <PatientSearch onPick={heldName ? setPick : choosePatient} />
       {pick && (
         <Question
           title="Replace the patient?"
-          message={`The details entered for this case (${listedName(patient)}) are replaced.`}
+          message={`The details entered for this case (${heldName}) are replaced.`}
           confirmLabel="Replace"
-          onConfirm={() => choosePatient(pick)}
+          onConfirm={() => {
+            setPick(null)
+            choosePatient(pick)
+          }}
           onCancel={() => setPick(null)}
         />
       )}

@@ -5,7 +5,7 @@ import {
   type KnownPatient,
   type PatientForm,
 } from '@mcr/domain'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Glyph } from '@/components/ui/Glyph'
 import { Notice } from '@/components/ui/Notice'
@@ -31,10 +31,16 @@ export function IdNumberEntry(): ReactElement {
   const today = useToday()
   const passport = useDraft(({ values }) => values.patient.idType === 'passport')
   const filled = useDraft(({ provenance }) => provenance.filled.join())
+  const picked = useDraft(
+    ({ values, provenance }) =>
+      provenance.owner?.patient.id === values.patient.id && provenance.folder !== null,
+  )
   const wholeNumber = useDraft(({ values }) => {
     const number = compactId(values.patient.idNumber)
     return (passport ? number.length >= SHORTEST_PASSPORT : readSaId(number, today)) ? number : null
   })
+  // The last digit shows before the look-up begins.
+  const sought = useDeferredValue(picked ? null : wholeNumber)
   return (
     <>
       {passport ? (
@@ -63,7 +69,7 @@ export function IdNumberEntry(): ReactElement {
           }
         />
       )}
-      {wholeNumber !== null && <KnownPatientOffer idNumber={wholeNumber} />}
+      {sought !== null && <KnownPatientOffer idNumber={sought} />}
     </>
   )
 }
@@ -81,13 +87,10 @@ function addedTo(known: KnownPatient, typed: PatientForm): Partial<PatientForm> 
 function KnownPatientOffer({ idNumber }: { idNumber: string }): ReactElement | null {
   const { draft } = useEditor()
   const patientId = useDraft(({ values }) => values.patient.id)
-  const picked = useDraft(
-    ({ provenance }) => provenance.owner?.patient.id === patientId && provenance.folder !== null,
-  )
   const known = usePatientSearch(idNumber).patients?.find(
     patient => patient.idNumber === idNumber && patient.id !== patientId,
   )
-  if (!known || picked) return null
+  if (!known) return null
   return (
     <Notice
       tone="info"

@@ -13,7 +13,6 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Words } from '@/components/ui/Words'
 import { palette, space } from '@/constants/theme'
 import { useDraft, useEditor } from '@/hooks/useEditor'
-import { BelowTheFold } from './BelowTheFold'
 import { CaseDay, CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
 import { FieldPanel } from './FieldPanel'
 import { IdNumberEntry } from './IdNumberEntry'
@@ -49,24 +48,22 @@ export function PatientStep(): ReactElement {
         )}
         <CasePills name="patient.sex" />
         <CaseEntry name="patient.address" limit="address" multiline autoCapitalize="words" />
-        <BelowTheFold>
-          <CaseEntry
-            name="patient.folderNumber"
-            limit="identifier"
-            optional
-            autoCapitalize="characters"
-          />
-          <CaseEntry name="patient.phone" limit="phone" optional inputMode="tel" />
-          <BoundChooser
-            {...useCaseField('patient.district')}
-            title="Where does the patient live?"
-            placeholder="District or province"
-            search={searchDistricts}
-            keyOf={district => district.name}
-            faceOf={({ name, province }) => ({ title: name, detail: province })}
-            describe={name => ({ text: name })}
-          />
-        </BelowTheFold>
+        <CaseEntry
+          name="patient.folderNumber"
+          limit="identifier"
+          optional
+          autoCapitalize="characters"
+        />
+        <CaseEntry name="patient.phone" limit="phone" optional inputMode="tel" />
+        <BoundChooser
+          {...useCaseField('patient.district')}
+          title="Where does the patient live?"
+          placeholder="District or province"
+          search={searchDistricts}
+          keyOf={district => district.name}
+          faceOf={({ name, province }) => ({ title: name, detail: province })}
+          describe={name => ({ text: name })}
+        />
       </FieldPanel>
       <Action
         look="link"

@@ -1,15 +1,15 @@
-import { countOf, isDeletable, longDay, type DuplicateNotice, type FieldErrors } from '@mcr/domain'
+import { countOf, isDeletable, type FieldErrors } from '@mcr/domain'
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { DeleteDraft } from '@/components/features/case-detail/DeleteDraft'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { Notice } from '@/components/ui/Notice'
 import { FIELD_LABELS, FIELD_NAMES, type FieldName } from '@/constants/caseFields'
-import { useDraft, useEditor } from '@/hooks/useEditor'
-import { useLikelyDuplicates } from '@/hooks/useLikelyDuplicates'
-import { useReference } from '@/hooks/useReference'
+import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
+import { DuplicateWarning } from './DuplicateWarning'
 
 /** In the form's order, each naming its field where the message does not. */
 function inPlainWords(messages: FieldErrors): { path: string; text: string }[] {
@@ -30,14 +30,17 @@ function inPlainWords(messages: FieldErrors): { path: string; text: string }[] {
     })
 }
 
-const earlier = ({ diagnosisDate, reference }: DuplicateNotice): string =>
-  `${longDay(diagnosisDate)}, ${reference ?? 'not sent yet'}`
-
 export function ReviewStep(): ReactElement {
   const { opening, autosave, goTo, goToField } = useEditor()
-  const { values, review, refusals } = useDraft(state => state)
-  const condition = useReference().conditionById(values.conditionId)
-  const duplicates = useLikelyDuplicates(opening.id, review.fields)
+  const shown = usePlace(place => place.step === 'review')
+  // Out of sight it catches up in the pauses, so that arriving here has little left to draw.
+  const { values, review, refusals } = useDraft(
+    useShallow(state => {
+      const { values, review, refusals } = shown ? state : state.atPause
+      return { values, review, refusals }
+    }),
+  )
+  const arrived = useDeferredValue(shown) && shown
   const router = useRouter()
   const untouched = useStore(autosave.state, state => state.status === 'untouched')
   const deletable = !untouched && isDeletable(opening.status ?? 'draft')
@@ -64,14 +67,7 @@ export function ReviewStep(): ReactElement {
           onPress={() => goToField(path)}
         />
       ))}
-      {duplicates.length > 0 && (
-        <Notice
-          tone="warning"
-          glyph="copy-outline"
-          title="Notified already?"
-          message={`${condition?.name} for this patient on ${duplicates.map(earlier).join('; and on ')}.`}
-        />
-      )}
+      {arrived && <DuplicateWarning />}
       <CaseSections form={values} errors={errors} onEdit={step => goTo(step)} />
       {deletable && (
         <ActionRow>

@@ -1,21 +1,36 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Glyph } from '@/components/ui/Glyph'
 import { Tag } from '@/components/ui/Tag'
 import { Words } from '@/components/ui/Words'
-import { useEditor } from '@/hooks/useEditor'
+import { useDraft, useEditor } from '@/hooks/useEditor'
+
+// Any narrower, and the word would push the head onto a second line.
+const ROOM_FOR_WORD = 350
 
 /** Says Saved only when everything on screen is stored. */
 export function SaveMark(): ReactElement | null {
-  const status = useStore(useEditor().autosave.state, state => state.status)
+  // Steady typing is stored as it goes, and the mark would flicker with each write.
+  const typing = useDraft(({ values, atPause }) => values !== atPause.values)
+  const status = useStore(useEditor().autosave.state, state =>
+    typing && state.status === 'saved' ? 'saving' : state.status,
+  )
+  const narrow = useWindowDimensions().width < ROOM_FOR_WORD
   if (status === 'untouched') return null
   if (status === 'failed') return <Tag tone="danger" label="Not saved" />
+  const word = status === 'saved' ? 'Saved' : 'Saving'
+  if (narrow)
+    return (
+      <View accessible role="img" aria-label={word}>
+        <Glyph name={status === 'saved' ? 'checkmark' : 'ellipsis-horizontal'} size={14} />
+      </View>
+    )
   return (
     <View style={styles.mark}>
       {status === 'saved' && <Glyph name="checkmark" size={14} />}
       <Words kind="meta" muted>
-        {status === 'saved' ? 'Saved' : 'Saving'}
+        {word}
       </Words>
     </View>
   )

@@ -1,10 +1,8 @@
-import { readSaId, type KnownPatient } from '@mcr/domain'
+import { readSaId } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/ui/Action'
 import { GhostRows } from '@/components/ui/GhostRows'
-import { ListRow } from '@/components/ui/ListRow'
-import { Panel } from '@/components/ui/Panel'
 import { Tag } from '@/components/ui/Tag'
 import { Vacancy } from '@/components/ui/Vacancy'
 import { Words } from '@/components/ui/Words'
@@ -12,8 +10,7 @@ import { space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
 import { usePatientSearch } from '@/hooks/usePatientSearch'
 import type { PatientPick } from '@/lib/editor/patientRules'
-import { listedName } from '@/utils/caseFacts'
-import { patientInBrief } from '@/utils/patientWords'
+import { PatientRows } from './PatientRows'
 
 interface Props {
   typed: string
@@ -35,14 +32,7 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
         {source === 'asking' && <Tag tone="neutral" label="Asking the server" />}
       </View>
       {patients?.length ? (
-        <Panel style={styles.list}>
-          <View style={styles.rows}>
-            {patients.map((patient, place) => (
-              // Keyed by place: rewording a row at each key costs far less than building one.
-              <PatientRow key={place} known={patient} onPick={onPick} />
-            ))}
-          </View>
-        </Panel>
+        <PatientRows patients={patients} typed={typed} onPick={onPick} />
       ) : !patients || source === 'asking' ? (
         <GhostRows count={1} />
       ) : searched ? (
@@ -58,22 +48,11 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
   )
 }
 
-function PatientRow({
-  known,
-  onPick,
-}: { known: KnownPatient } & Pick<Props, 'onPick'>): ReactElement {
-  return (
-    <ListRow
-      title={listedName(known)}
-      detail={patientInBrief(known)}
-      onPress={() => onPick({ known })}
-    />
-  )
-}
-
-/** An ID number that was typed to search need not be typed again. */
+/** An ID number or a surname that was typed to search need not be typed again. */
 function NoMatch({ typed, onPick }: Props): ReactElement {
   const isId = readSaId(typed, useToday()) !== null
+  // Of two words, either could be the surname.
+  const surname = /^[\p{L}'’-]+$/u.test(typed) && typed.charAt(0).toUpperCase() + typed.slice(1)
   return (
     <Vacancy
       glyph="search-outline"
@@ -82,6 +61,9 @@ function NoMatch({ typed, onPick }: Props): ReactElement {
     >
       {isId && (
         <Action label="Add with this ID" onPress={() => onPick({ typed: { idNumber: typed } })} />
+      )}
+      {surname && (
+        <Action label="Add with this surname" onPress={() => onPick({ typed: { surname } })} />
       )}
     </Vacancy>
   )
@@ -97,7 +79,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  list: { padding: 0, overflow: 'hidden' },
-  // Tucks the first row's rule under the card's edge.
-  rows: { marginTop: -1 },
 })

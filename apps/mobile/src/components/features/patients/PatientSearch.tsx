@@ -1,8 +1,11 @@
 import { TEXT_LIMITS } from '@mcr/domain'
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { use, useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Action } from '@/components/ui/Action'
+import { onceInSight } from '@/components/ui/OutOfSight'
+import { HiddenContext } from '@/components/ui/Overlay'
 import { SearchBox } from '@/components/ui/SearchBox'
+import type { Focusable } from '@/components/ui/useFocusTarget'
 import { Words } from '@/components/ui/Words'
 import { palette, space } from '@/constants/theme'
 import type { PatientPick } from '@/lib/editor/patientRules'
@@ -11,12 +14,16 @@ import { PatientResults } from './PatientResults'
 /** One box for a name, a number or a date of birth, over recent patients. Goes in a `PageScroll`. */
 export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void }): ReactElement {
   const [typed, setTyped] = useState('')
-  // The letter shows first, and the list follows.
-  const sought = useDeferredValue(typed)
+  const hidden = use(HiddenContext)
+  const box = useRef<Focusable>(null)
+  useEffect(() => {
+    if (!hidden) onceInSight(() => box.current?.focus())
+  }, [hidden])
   return (
     <View style={styles.stack}>
       <SearchBox
-        autoFocus
+        ref={box}
+        autoFocus={!hidden}
         placeholder="Name, ID, folder or birth date"
         value={typed}
         onChangeText={setTyped}
@@ -32,7 +39,7 @@ export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void 
         label="New patient"
         onPress={() => onPick({ typed: {} })}
       />
-      <PatientResults typed={sought} onPick={onPick} />
+      <PatientResults typed={typed} onPick={onPick} />
     </View>
   )
 }
