@@ -15,6 +15,9 @@ export interface PatientResults {
 
 const PAUSE_MS = 250
 
+const isAskable = (text: string): boolean =>
+  foldCompact(text) !== '' && text.length <= TEXT_LIMITS.search
+
 function usePausedText(typed: string): string {
   const [paused, setPaused] = useState('')
   useEffect(() => {
@@ -54,20 +57,21 @@ export function usePatientSearch(typed: string): PatientResults {
   const open = useServerAccess() === 'open'
   const text = typed.trim()
   const cached = useCachedPatients(text)
-  const askable = foldCompact(text) !== '' && text.length <= TEXT_LIMITS.search
-  const paused = usePausedText(open ? text : '') === text
+  // Keyed by the paused text, so that a keystroke makes no query.
+  const asked = usePausedText(open ? text : '')
   const { data, isError } = useQuery({
-    queryKey: cacheKeys.patientSearch(text),
-    enabled: open && askable && paused,
+    queryKey: cacheKeys.patientSearch(asked),
+    enabled: open && isAskable(asked),
     queryFn: async () => {
-      const served = await fetchPatients(workspace, text)
+      const served = await fetchPatients(workspace, asked)
       // A full phone costs only the copy for later; the results still show.
       workspace.rememberPatients(served).catch(() => {})
       return served
     },
   })
+  const [served, failed] = asked === text ? [data, isError] : [undefined, false]
   return {
-    patients: cached && merged(cached, data ?? []),
-    source: !open || isError ? 'phone' : askable && !data ? 'asking' : 'both',
+    patients: cached && merged(cached, served ?? []),
+    source: !open || failed ? 'phone' : isAskable(text) && !served ? 'asking' : 'both',
   }
 }

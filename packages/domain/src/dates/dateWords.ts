@@ -3,8 +3,11 @@ import { dayOf, daysBetween, midnightOf, wallClock, yearsBetween, type Day } fro
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`
 
-/** 6 Jan 2027 */
-export const shortDay = (day: Day): string => midnightOf(day).format('D MMM YYYY')
+const SHORT_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
+
+/** 6 Jan 2027. Without dayjs, because a search writes one for each row at each key. */
+export const shortDay = (day: Day): string =>
+  `${Number(day.slice(8))} ${SHORT_MONTHS[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`
 
 /** 6 January 2027 */
 export const longDay = (day: Day): string => midnightOf(day).format('D MMMM YYYY')
