@@ -139,6 +139,10 @@ describe('review', () => {
     expect(content).not.toBeNull()
   })
 
+  it('does not ask for an age while an SA ID is half typed', () => {
+    expect(review({ patient: { idNumber: '900314', dateOfBirth: '' } }).hints).toEqual({})
+  })
+
   it('only hints at a future date while the clock is suspect', () => {
     const { errors, hints } = reviewForm(formWith(), {
       ...context,

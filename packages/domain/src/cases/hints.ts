@@ -1,31 +1,21 @@
-import { yearsBetween, type Day } from '../dates/calendar'
-import { readSaId, type SaIdFacts } from '../identity/idNumber'
+import { ageOn, factsFromId } from '../identity/age'
 import type { FieldErrors } from '../model/fields'
-import type { Patient } from '../model/patient'
 import { datesAhead, type CheckContext, type PartialContent } from './checkCase'
 
 // Old enough to be the mother rather than the child.
 const CHILDBEARING_AGE = 12
 
-const factsFromId = ({ idType, idNumber }: Partial<Patient>, day: Day): SaIdFacts | null =>
-  idType === 'nationalId' && idNumber ? readSaId(idNumber, day) : null
-
-/** Whole years, by the date of birth, else the ID number's, else the estimate. */
-export function ageOn(day: Day, patient: Partial<Patient>): number | null {
-  const born = patient.dateOfBirth ?? factsFromId(patient, day)?.dateOfBirth
-  return born ? yearsBetween(born, day) : (patient.estimatedAgeYears ?? null)
-}
-
 /** Things worth a second look, keyed like errors. A hint never blocks. */
 export function hintsFor(fields: PartialContent, context: CheckContext): FieldErrors {
   const { today } = context
-  const { idNumber, sex } = fields.patient
+  const { idType, idNumber, sex } = fields.patient
   const condition = fields.conditionId ? context.conditionById(fields.conditionId) : undefined
   const fromId = factsFromId(fields.patient, today)
   const age = ageOn(today, fields.patient)
   const hints: FieldErrors = {}
 
-  if (age === null && idNumber)
+  // An SA ID that gives no age is half typed or wrong, and has an error of its own.
+  if (age === null && idNumber && idType === 'passport')
     hints['patient.dateOfBirth'] =
       'No age is given. Add a date of birth or an estimated age if you can'
   if (fromId && sex && sex !== fromId.sex)

@@ -6,9 +6,11 @@ const BETWEEN_NUMBERS = /[/,;]|\bor\b/i
 
 /** The first number in international form, read as South African unless it names a country. */
 export function dialableNumber(typed: string): string | null {
-  const readings = [typed, ...typed.split(BETWEEN_NUMBERS)]
-  const phones = readings.map(reading => parsePhoneNumberFromString(reading, 'ZA'))
-  return phones.find(phone => phone?.isPossible())?.number ?? null
+  for (const reading of [typed, ...typed.split(BETWEEN_NUMBERS)]) {
+    const phone = parsePhoneNumberFromString(reading, 'ZA')
+    if (phone?.isPossible()) return phone.number
+  }
+  return null
 }
 
 /** Kept as written, since "082 555 0123 (sister)" tells a contact tracer more than the digits. */

@@ -53,7 +53,7 @@ export const signInAnswerSchema = z.object({
 export const profileSchema = z.object({
   phone: phoneField(),
   email: textField(TEXT_LIMITS.email).refine(
-    value => !value || z.regexes.unicodeEmail.test(value),
+    value => !value || (z.regexes.unicodeEmail.test(value) && /\.[^.@]+$/.test(value)),
     'Check the e-mail address',
   ),
   jobTitle: textField(TEXT_LIMITS.shortText),
