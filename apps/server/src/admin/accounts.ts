@@ -74,7 +74,8 @@ export async function setUser(admin: Admin, typed: string, options: SetOptions):
         .where(and(eq(requests.requesterId, id), AWAITS_FIRST_APPROVAL))
   })
   const when = role ? ' What the role adds comes with the next sign-in.' : ''
-  print(admin.stdout, `Changed ${username}.${when}`)
+  const held = [role && ` Role: ${role.name}.`, home && ` Home: ${home.name}.`].join('')
+  print(admin.stdout, `Changed ${username}.${held}${when}`)
 }
 
 export async function listUsers(
@@ -86,7 +87,7 @@ export async function listUsers(
     .select({
       user: users,
       role: roles.code,
-      home: facilities.code,
+      home: { code: facilities.code, name: facilities.name },
       linkCount: db.$count(links, eq(links.userId, users.id)),
     })
     .from(users)
@@ -96,14 +97,15 @@ export async function listUsers(
     .orderBy(users.username)
   printColumns(
     stdout,
-    ['USERNAME', 'NAME', 'ROLE', 'STATUS', 'HOME', 'LINKS'],
+    ['USERNAME', 'NAME', 'ROLE', 'STATUS', 'HOME', 'LINKS', 'HOME NAME'],
     rows.map(({ user, role, home, linkCount }) => [
       user.username,
       user.fullName,
       role,
       user.status,
-      home,
+      home.code,
       String(linkCount),
+      home.name,
     ]),
   )
 }

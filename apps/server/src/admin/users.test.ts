@@ -30,7 +30,7 @@ describe('users add', () => {
       facilities: [{ code: 'DEMO-HOSP' }],
     })
     expect((await mcr('users list --facility DEMO-HOSP')).out).toMatch(
-      /zanele\.m .* active +DEMO-HOSP +1/,
+      /zanele\.m .* active +DEMO-HOSP +1 +Lesedi Hospital/,
     )
     expect((await mcr('users list --facility DEMO-FAR')).out).not.toContain('zanele')
   })
@@ -53,8 +53,10 @@ describe('users add', () => {
     [`=sam ${ADD}`, 'Username:'],
     [`sam ${ADD} --role wizard`, 'No role has the code or name "wizard"'],
     [`sam ${ADD} --facility NOWHERE`, 'No facility has'],
+    [`sam ${ADD} --facility lesedi`, 'Did you mean Lesedi Hospital (DEMO-HOSP)?'],
     [`sam ${ADD} --phone 12`, 'Phone:'],
     [`sam ${ADD} --email sam`, 'E-mail:'],
+    [`sam ${ADD} --email sam@clinic`, 'E-mail:'],
     [`sam ${ADD} --password-stdin`, 'at least 8 characters'],
   ])('refuses %s', async (args, cause) => {
     expect(await mcr(`users add ${args}`)).toMatchObject(refusal(cause))
