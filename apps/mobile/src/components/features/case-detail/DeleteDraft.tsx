@@ -7,13 +7,18 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
-interface Props extends Pick<ComponentProps<typeof Action>, 'look'> {
+interface Props extends Partial<Pick<ComponentProps<typeof Action>, 'look' | 'label'>> {
   id: string
   /** In place of going back. */
   onDeleted?: () => void
 }
 
-export function DeleteDraft({ id, look = 'quiet', onDeleted }: Props): ReactElement {
+export function DeleteDraft({
+  id,
+  look = 'quiet',
+  label = 'Delete',
+  onDeleted,
+}: Props): ReactElement {
   const workspace = useWorkspace()
   const goBack = useGoBack()
   const leave = onDeleted ?? goBack
@@ -28,7 +33,7 @@ export function DeleteDraft({ id, look = 'quiet', onDeleted }: Props): ReactElem
 
   return (
     <>
-      <Action grow look={look} label="Delete" onPress={() => setAsking(true)} />
+      <Action grow look={look} label={label} onPress={() => setAsking(true)} />
       {asking && (
         <Question
           destructive

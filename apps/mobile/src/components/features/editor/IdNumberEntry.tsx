@@ -5,10 +5,11 @@ import {
   type KnownPatient,
   type PatientForm,
 } from '@mcr/domain'
-import { useDeferredValue, type ReactElement } from 'react'
+import { use, useDeferredValue, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Glyph } from '@/components/ui/Glyph'
 import { Notice } from '@/components/ui/Notice'
+import { HiddenContext } from '@/components/ui/Overlay'
 import { palette, space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
 import { useDraft, useEditor } from '@/hooks/useEditor'
@@ -39,8 +40,9 @@ export function IdNumberEntry(): ReactElement {
     const number = compactId(values.patient.idNumber)
     return (passport ? number.length >= SHORTEST_PASSPORT : readSaId(number, today)) ? number : null
   })
+  const hidden = use(HiddenContext)
   // The last digit shows before the look-up begins.
-  const sought = useDeferredValue(picked ? null : wholeNumber)
+  const sought = useDeferredValue(picked || hidden ? null : wholeNumber)
   return (
     <>
       {passport ? (

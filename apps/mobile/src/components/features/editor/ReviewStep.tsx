@@ -71,7 +71,12 @@ export function ReviewStep(): ReactElement {
       <CaseSections form={values} errors={errors} onEdit={step => goTo(step)} />
       {deletable && (
         <ActionRow>
-          <DeleteDraft id={opening.id} look="raised" onDeleted={() => router.dismissTo('/')} />
+          <DeleteDraft
+            id={opening.id}
+            look="link"
+            label="Delete this draft"
+            onDeleted={() => router.dismissTo('/')}
+          />
         </ActionRow>
       )}
     </>
