@@ -1,27 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { dayOf } from '@mcr/domain'
+import { ask, signIn } from '../../support/http'
 import { PASSWORD } from './demoServer'
 
 /** A demo user who talks to the API directly, to set a scene or to check what the server holds. */
 export async function apiUser(url: string, username: string) {
-  let token = ''
-  async function call(method: string, path: string, body?: unknown): Promise<any> {
-    const answer = await fetch(url + path, {
-      method,
-      headers: {
-        authorization: `Bearer ${token}`,
-        ...(body ? { 'content-type': 'application/json' } : {}),
-      },
-      body: body ? JSON.stringify(body) : undefined,
-    })
-    if (!answer.ok) throw new Error(`${method} ${path}: ${answer.status} ${await answer.text()}`)
-    return answer.json()
-  }
-  const get = (path: string) => call('GET', path)
-  const post = (path: string, body?: unknown) => call('POST', path, body)
-
-  const { accessToken, user } = await post('/auth/login', { username, password: PASSWORD })
-  token = accessToken
+  const { accessToken, user } = await signIn(url, username, PASSWORD)
+  const get = (path: string) => ask<any>(url + path, accessToken)
+  const post = (path: string, body: object = {}) => ask<any>(url + path, accessToken, body)
   const reference = await get('/reference')
   const facilityId = (code: string) => reference.facilities.find((f: any) => f.code === code).id
   const conditionId = (name: string) => reference.conditions.find((c: any) => c.name === name).id
