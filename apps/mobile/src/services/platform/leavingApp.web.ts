@@ -1,7 +1,4 @@
-import type * as phone from './systemExits'
-
-/** A browser's Back leaves the screen, which the router reports. */
-export const onBackButton: typeof phone.onBackButton = () => () => {}
+import type * as phone from './leavingApp'
 
 export const onLeavingApp: typeof phone.onLeavingApp = save => {
   const listening = new AbortController()
