@@ -12,11 +12,12 @@ ensureBrowser()
 const hasPostgres = await ensurePostgres()
 if (!hasPostgres && process.env.CI) throw new Error('CI needs PostgreSQL 15 or later')
 
-// Lint and types leave a core free, so the export runs beside them.
+// Lint, types and Jest leave a core free, so the export runs beside them.
 const bundling = promisify(exec)('npm run bundles -w apps/mobile', { env: EXPO_SETTINGS })
 
 check('Lint', 'npx eslint --max-warnings 0 .')
 check('Types', 'npx tsc && npm run types -w apps/mobile')
+check('Phone app under Jest, for iOS and Android', 'npm test -w apps/mobile')
 say('Bundles for iOS and Android')
 console.log((await bundling).stdout)
 check(
@@ -29,7 +30,6 @@ if (hasPostgres)
     'npx tsx e2e/support/withPostgres.ts npx vitest run apps/server e2e/durability e2e/simulation',
   )
 else check('Simulation', 'npx vitest run e2e/simulation')
-check('Phone app under Jest, for iOS and Android', 'npm test -w apps/mobile')
 check('Web app in Chromium', 'npx playwright test')
 
 say(
