@@ -1,4 +1,4 @@
-import { MIN_TYPO_LENGTH, withinOneTypo } from '@mcr/domain'
+import { isTypoOf, MIN_TYPO_LENGTH } from '@mcr/domain'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { surnames } from '../db/schema'
@@ -27,8 +27,6 @@ export async function findNearSurnames(db: Db, words: string[]): Promise<Map<str
     sql`select to_json(array(${sql.join(longWords.map(sharingAnEnd), sql` union `)})) as tokens`,
   )
   const nearTo = (word: string): string[] =>
-    (rows[0]?.tokens ?? [])
-      .filter(token => Math.max(word.length, token.length) >= MIN_TYPO_LENGTH)
-      .filter(token => !token.startsWith(word) && withinOneTypo(word, token))
+    (rows[0]?.tokens ?? []).filter(token => !token.startsWith(word) && isTypoOf(word, token))
   return new Map(longWords.map(word => [word, nearTo(word)]))
 }
