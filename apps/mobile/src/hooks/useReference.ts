@@ -1,4 +1,11 @@
-import type { CheckContext, Condition, Facility, Reference, Role } from '@mcr/domain'
+import {
+  onceEach,
+  type CheckContext,
+  type Condition,
+  type Facility,
+  type Reference,
+  type Role,
+} from '@mcr/domain'
 import { useDeviceState, useToday } from './useDevice'
 import { useWorkspaceState } from './useWorkspace'
 
@@ -10,24 +17,18 @@ export interface ReferenceLookUps extends Reference {
 
 const NOT_HERE_YET: Reference = { conditions: [], facilities: [], roles: [], notifyPhone: null }
 
-// Every row of a list asks, and there are thousands of facilities: index each download once.
-const indexed = new WeakMap<Reference, ReferenceLookUps>()
-
 function byId<Item extends { id: string }>(items: Item[]): (id: string) => Item | undefined {
   const index = new Map(items.map(item => [item.id, item]))
   return id => index.get(id)
 }
 
-function lookUpsOf(reference: Reference): ReferenceLookUps {
-  const lookUps = indexed.get(reference) ?? {
-    ...reference,
-    conditionById: byId(reference.conditions),
-    facilityById: byId(reference.facilities),
-    roleById: byId(reference.roles),
-  }
-  indexed.set(reference, lookUps)
-  return lookUps
-}
+// Every row of a list asks, and there are thousands of facilities: index each download once.
+const lookUpsOf = onceEach((reference: Reference): ReferenceLookUps => ({
+  ...reference,
+  conditionById: byId(reference.conditions),
+  facilityById: byId(reference.facilities),
+  roleById: byId(reference.roles),
+}))
 
 /** The lists are empty until the first download, which every screen but the tabs waits for. */
 export function useReference(): ReferenceLookUps {

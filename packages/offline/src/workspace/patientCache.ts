@@ -1,7 +1,13 @@
-import { dayOf, FROM_THE_START, patientSchema, type CaseForm, type KnownPatient } from '@mcr/domain'
+import {
+  dayOf,
+  FROM_THE_START,
+  onceEach,
+  patientSchema,
+  type CaseForm,
+  type KnownPatient,
+} from '@mcr/domain'
 import { readForm } from '../cases/forms'
 import type { StoredCase } from '../cases/storedCase'
-import { onceEach } from '../onceEach'
 import { CACHES } from '../store/layout'
 import { openShelf } from '../store/shelf'
 import { instantOf } from '../time'

@@ -1,4 +1,5 @@
 import {
+  onceEach,
   PATIENT_RESULTS,
   patientIndex,
   patientKeysOf,
@@ -8,7 +9,6 @@ import {
   type KnownPatient,
   type PatientKeys,
 } from '@mcr/domain'
-import { onceEach } from '../onceEach'
 import { latestFirst } from '../time'
 
 export interface PatientFinder {
