@@ -1,23 +1,31 @@
 import { caseContentSchema, type CaseContent } from '../model/case'
 import { patientSchema, type Patient } from '../model/patient'
+import type { CaseForm } from './caseForm'
 
 export type ContentPath = Exclude<keyof CaseContent, 'patient'> | `patient.${keyof Patient}`
 export type ContentValue = string | number | boolean | null
 
-/** Every field of a case, in the order of the form's steps. */
-export const CONTENT_PATHS = Object.keys(caseContentSchema.shape).flatMap(key =>
-  key === 'patient' ? Object.keys(patientSchema.shape).map(field => `patient.${field}`) : [key],
-) as ContentPath[]
+type Case = CaseContent | CaseForm
 
-const PATIENT_PREFIX = 'patient.'
+interface Field {
+  path: ContentPath
+  read: (of: Case) => ContentValue
+}
 
-export const valueAt = (content: CaseContent, path: ContentPath): ContentValue =>
-  path.startsWith(PATIENT_PREFIX)
-    ? content.patient[path.slice(PATIENT_PREFIX.length) as keyof Patient]
-    : content[path as Exclude<keyof CaseContent, 'patient'>]
+// Each path is built once, since every keystroke compares all the fields.
+const FIELDS = caseContentSchema
+  .keyof()
+  .options.flatMap((key): Field[] =>
+    key === 'patient'
+      ? patientSchema
+          .keyof()
+          .options.map(field => ({ path: `patient.${field}`, read: of => of.patient[field] }))
+      : [{ path: key, read: of => of[key] }],
+  )
 
-export const differingPaths = (first: CaseContent, second: CaseContent): ContentPath[] =>
-  CONTENT_PATHS.filter(path => valueAt(first, path) !== valueAt(second, path))
+/** Compares two contents or two forms, in the order of the form's steps. */
+export const differingPaths = <Kind extends Case>(first: Kind, second: Kind): ContentPath[] =>
+  FIELDS.filter(({ read }) => read(first) !== read(second)).map(({ path }) => path)
 
 export const sameContent = (first: CaseContent, second: CaseContent): boolean =>
   differingPaths(first, second).length === 0
