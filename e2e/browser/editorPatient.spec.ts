@@ -1,4 +1,4 @@
-import { dayOf } from '@mcr/domain'
+import { dayOf, DISTRICTS } from '@mcr/domain'
 import { button, expect, field, shown, signIn, test } from './support/fixtures'
 import {
   choose,
@@ -161,4 +161,31 @@ test('a birth date is the same day in every time zone, typed or picked', async (
     })
     await context.close()
   }
+})
+
+test('a long list scrolls to its last row, and a search begins again at its best', async ({
+  page,
+}) => {
+  await signIn(page, 'nurse')
+  await startNewPatient(page)
+  await field(page, 'District').click()
+  const sheet = page.getByRole('dialog')
+  const row = (name: string) => sheet.getByRole('button', { name })
+  const last = DISTRICTS.at(-1)!.name
+  const scrollToLast = async () => {
+    await page.mouse.move(100, 400)
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000)
+      await expect(row(last)).toBeInViewport({ timeout: 100 })
+    }).toPass({ intervals: [0] })
+  }
+
+  await scrollToLast()
+  await sheet.getByLabel('Search').fill('u')
+  await expect(row('Unknown')).toBeInViewport()
+  await button(page, 'Clear').click()
+  await expect(row('Outside South Africa')).toBeInViewport()
+  await scrollToLast()
+  await row(last).click()
+  await expect(field(page, 'District')).toHaveAccessibleDescription(new RegExp(last))
 })

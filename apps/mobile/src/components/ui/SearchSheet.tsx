@@ -1,9 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useRef, useState, type ReactElement } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native'
 import { size, space } from '@/constants/theme'
-import { ListCell } from './ListCell'
-import { ListRow, type RowFace } from './ListRow'
+import { FoundRows } from './FoundRows'
+import type { RowFace } from './ListRow'
 import { SearchBox } from './SearchBox'
 import { Sheet } from './Sheet'
 import type { Focusable } from './useFocusTarget'
@@ -22,20 +28,25 @@ export interface SearchSheetProps<Item> {
   onClose: () => void
 }
 
-// Laying out thousands of matches at each key would cost more than finding them.
-const MOST_MATCHES = 60
-const MORE_FOUND = (
-  <Vacancy glyph="search-outline" title="More were found" advice="Type more to see them." />
-)
+// The sheet's title and its search box take the room of at least this many rows.
+const ROWS_OF_HEAD = 2
 
-/** A long list to pick one thing from, open for as long as it is rendered. */
+const nearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean =>
+  contentOffset.y > 0 && contentOffset.y + 2 * layoutMeasurement.height > contentSize.height
+
+/**
+ * A long list to pick one thing from, open for as long as it is rendered. It draws one screenful,
+ * and more as it is scrolled: a recycling list measures and draws its rows over again at each key.
+ */
 export function SearchSheet<Item>(props: SearchSheetProps<Item>): ReactElement {
-  const { title, placeholder = 'Search', search, keyOf, faceOf, onPick, onClose } = props
+  const { title, placeholder = 'Search', search, faceOf, onPick, onClose } = props
   const box = useRef<Focusable>(null)
-  const list = useRef<FlashListRef<Item>>(null)
+  const list = useRef<ScrollView>(null)
   const [typed, setTyped] = useState('')
+  const [screenfuls, setScreenfuls] = useState(1)
+  const rowsOnScreen = Math.ceil(useWindowDimensions().height / size.field) - ROWS_OF_HEAD
   const found = search(typed)
-  const shown = typed ? found.slice(0, MOST_MATCHES) : found
+  const shown = found.slice(0, screenfuls * rowsOnScreen)
   const pick = (item: Item): void => {
     Keyboard.dismiss()
     onPick(item)
@@ -51,48 +62,31 @@ export function SearchSheet<Item>(props: SearchSheetProps<Item>): ReactElement {
           value={typed}
           onChangeText={text => {
             setTyped(text)
-            if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop()
+            setScreenfuls(1)
+            list.current?.scrollTo({ y: 0, animated: false })
           }}
           // Enter picks only where there is no doubt.
           onSubmitEditing={() => found.length === 1 && found.forEach(pick)}
         />
       </View>
-      <FlashList
+      <ScrollView
         ref={list}
-        data={shown}
-        CellRendererComponent={ListCell}
-        keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
-        drawDistance={size.field}
-        // Else the list would follow a row that stays in the results, away from the best ones.
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <FoundRow {...faceOf(item, typed)} item={item} onPick={pick} />}
-        ListEmptyComponent={
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          if (shown.length < found.length && nearEnd(nativeEvent)) setScreenfuls(screenfuls + 1)
+        }}
+      >
+        <FoundRows items={shown} faceOf={item => faceOf(item, typed)} onPick={pick} />
+        {!found.length && (
           <Vacancy
             glyph="search-outline"
             title="Nothing found"
             advice="Check the spelling, or type less."
           />
-        }
-        ListFooterComponent={found.length > shown.length ? MORE_FOUND : null}
-      />
+        )}
+      </ScrollView>
     </Sheet>
-  )
-}
-
-type FoundRowProps<Item> = RowFace & { item: Item; onPick: (item: Item) => void }
-
-/** Takes plain values, so that a row which a key leaves as it was is not drawn again. */
-function FoundRow<Item>({
-  title,
-  detail,
-  end,
-  chosen,
-  item,
-  onPick,
-}: FoundRowProps<Item>): ReactElement {
-  return (
-    <ListRow title={title} detail={detail} end={end} chosen={chosen} onPress={() => onPick(item)} />
   )
 }
 

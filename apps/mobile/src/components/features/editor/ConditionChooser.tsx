@@ -7,12 +7,14 @@ import { useReference } from '@/hooks/useReference'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { useCaseField } from './CaseFields'
 
-const categoryTag = ({ category }: Condition): ReactElement => (
-  <Tag
-    label={`Category ${category.slice(-1)}`}
-    tone={category === 'category1' ? 'danger' : 'neutral'}
-  />
-)
+function CategoryTag({ category }: Pick<Condition, 'category'>): ReactElement {
+  return (
+    <Tag
+      label={`Category ${category.slice(-1)}`}
+      tone={category === 'category1' ? 'danger' : 'neutral'}
+    />
+  )
+}
 
 /** Says why a condition whose name does not hold the typed text was found. */
 function matchedSynonym({ name, synonyms }: Condition, typed: string): string | undefined {
@@ -55,13 +57,13 @@ export function ConditionChooser(): ReactElement {
         ]
           .filter(Boolean)
           .join(' · '),
-        end: categoryTag(condition),
+        end: <CategoryTag category={condition.category} />,
       })}
       describe={id => {
         const condition = reference.conditionById(id)
         return {
           text: valueInWords('conditionId', id, reference),
-          end: condition && categoryTag(condition),
+          end: condition && <CategoryTag category={condition.category} />,
         }
       }}
     />
