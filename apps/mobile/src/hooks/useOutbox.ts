@@ -1,14 +1,14 @@
 import { isInOutbox } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
-import { useShallow } from 'zustand/react/shallow'
 import { flash } from '@/components/ui/flash'
 import { device } from '@/lib/device'
 import { messageOf } from '@/utils/messageOf'
-import { useWorkspace, useWorkspaceState } from './useWorkspace'
+import { useOpenCases } from './useOpenCases'
+import { useWorkspace } from './useWorkspace'
 
 /** Queued, submitting and failed cases, in the order they go. */
 export function useOutbox(): LocalCase[] {
-  return useWorkspaceState(useShallow(state => state.open.filter(item => isInOutbox(item.status))))
+  return useOpenCases().filter(item => isInOutbox(item.status))
 }
 
 export function useSending(): { submitAll: () => void; retry: (id: string) => void } {

@@ -76,10 +76,12 @@ export function createSender(parts: WorkspaceParts, afterArrivals: () => void): 
 
   function setTimer(): void {
     cancelTimer()
+    // Whatever lets it send again also runs it, so a long offline queue is not read in vain.
+    if (stopped || !server.canSend()) return
     const now = host.now()
     const waits = cases.open().map(({ nextTryAt }) => (nextTryAt ?? now) - now)
     const soonest = Math.min(...waits.filter(wait => wait > 0))
-    if (!stopped && soonest < Infinity) cancelTimer = host.after(soonest, () => void run())
+    if (soonest < Infinity) cancelTimer = host.after(soonest, () => void run())
   }
 
   const run = oneRunAtATime(async () => {
