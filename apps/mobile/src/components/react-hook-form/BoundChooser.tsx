@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { ChooserBox } from '@/components/ui/ChooserBox'
-import { SearchSheet, type SearchSheetProps } from '@/components/ui/SearchSheet'
+import { SearchSheet, type KeyedList } from '@/components/ui/SearchSheet'
 import type { Binding } from './useTypedField'
 
-interface Props<Values extends FieldValues, Item>
-  extends Binding<Values>, Omit<SearchSheetProps<Item>, 'onPick' | 'onClose'> {
+interface Props<Values extends FieldValues, Item> extends Binding<Values>, KeyedList<Item> {
   label: string
   hint?: string
   /** The choice in words, and what sits beside it. It need not be on offer any more. */
@@ -16,7 +15,7 @@ interface Props<Values extends FieldValues, Item>
 export function BoundChooser<Values extends FieldValues, Item>(
   props: Props<Values, Item>,
 ): ReactElement {
-  const { control, name, label, hint, describe, faceOf, ...sheet } = props
+  const { control, name, label, hint, describe, keyOf, faceOf, ...sheet } = props
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -37,9 +36,9 @@ export function BoundChooser<Values extends FieldValues, Item>(
           {...sheet}
           faceOf={(item, typed) => ({
             ...faceOf(item, typed),
-            chosen: sheet.keyOf(item) === value,
+            chosen: keyOf(item) === value,
           })}
-          onPick={item => onChange(sheet.keyOf(item))}
+          onPick={item => onChange(keyOf(item))}
           onClose={() => setOpen(false)}
         />
       )}

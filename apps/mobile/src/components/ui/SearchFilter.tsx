@@ -1,15 +1,20 @@
 import { useState, type ReactElement } from 'react'
 import { ChoiceChip } from './FilterChip'
-import { SearchSheet, type SearchSheetProps } from './SearchSheet'
+import { SearchSheet, type KeyedList } from './SearchSheet'
 
-interface Props<Item> extends Omit<SearchSheetProps<Item>, 'onPick' | 'onClose'> {
+interface Props<Item> extends KeyedList<Item> {
   /** The choice in words; undefined lets everything through. */
   chosen: string | undefined
   onChange: (key: string | undefined) => void
 }
 
 /** A filter whose value is picked from a long list. */
-export function SearchFilter<Item>({ chosen, onChange, ...sheet }: Props<Item>): ReactElement {
+export function SearchFilter<Item>({
+  chosen,
+  onChange,
+  keyOf,
+  ...sheet
+}: Props<Item>): ReactElement {
   const [open, setOpen] = useState(false)
   return (
     <>
@@ -22,7 +27,7 @@ export function SearchFilter<Item>({ chosen, onChange, ...sheet }: Props<Item>):
       {open && (
         <SearchSheet
           {...sheet}
-          onPick={item => onChange(sheet.keyOf(item))}
+          onPick={item => onChange(keyOf(item))}
           onClose={() => setOpen(false)}
         />
       )}

@@ -15,17 +15,21 @@ import { Sheet } from './Sheet'
 import type { Focusable } from './useFocusTarget'
 import { Vacancy } from './Vacancy'
 
-export interface SearchSheetProps<Item> {
+interface Props<Item> {
   title: string
   /** What can be searched for. */
   placeholder?: string
   /** Blank text gives the whole list. */
   search: (typed: string) => readonly Item[]
-  keyOf: (item: Item) => string
   faceOf: (item: Item, typed: string) => RowFace
   onPick: (item: Item) => void
   /** Also called after a pick. */
   onClose: () => void
+}
+
+/** What a field or a filter needs to offer a sheet, and to hold the key of what is picked. */
+export interface KeyedList<Item> extends Omit<Props<Item>, 'onPick' | 'onClose'> {
+  keyOf: (item: Item) => string
 }
 
 // The sheet's title and its search box take the room of at least this many rows.
@@ -38,7 +42,7 @@ const nearEnd = ({ contentOffset, contentSize, layoutMeasurement }: NativeScroll
  * A long list to pick one thing from, open for as long as it is rendered. It draws one screenful,
  * and more as it is scrolled: a recycling list measures and draws its rows over again at each key.
  */
-export function SearchSheet<Item>(props: SearchSheetProps<Item>): ReactElement {
+export function SearchSheet<Item>(props: Props<Item>): ReactElement {
   const { title, placeholder = 'Search', search, faceOf, onPick, onClose } = props
   const box = useRef<Focusable>(null)
   const list = useRef<ScrollView>(null)

@@ -1,12 +1,12 @@
 import { facilityTerms, listSearcher, onceEach, type Facility } from '@mcr/domain'
-import type { SearchSheetProps } from '@/components/ui/SearchSheet'
+import type { KeyedList } from '@/components/ui/SearchSheet'
 
-type FacilityList = Pick<SearchSheetProps<Facility>, 'placeholder' | 'search' | 'keyOf' | 'faceOf'>
+type FacilityList = Omit<KeyedList<Facility>, 'title'>
 
 // An official may have thousands: they are folded on the first search, and once for each download.
 const searcherOf = onceEach((facilities: Facility[]) => listSearcher(facilities, facilityTerms))
 
-/** What a `SearchSheet` or a `BoundChooser` needs to offer these facilities. */
+/** What a `SearchFilter` or a `BoundChooser` needs to offer these facilities. */
 export const facilityList = (facilities: Facility[]): FacilityList => ({
   placeholder: 'Name, code or district',
   search: typed => (typed.trim() ? searcherOf(facilities)(typed) : facilities),
