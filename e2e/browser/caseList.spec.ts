@@ -1,6 +1,15 @@
 import { addToDay, dayOf } from '@mcr/domain'
 import type { Page } from '@playwright/test'
-import { button, expect, expectAccessible, field, shown, signIn, test } from './support/fixtures'
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  FOR_ROUTES,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures'
 import { openTab } from './support/phone'
 import { fillCase } from './support/recordCase'
 import { expectRoomForLargeText } from './support/roomy'
@@ -51,6 +60,8 @@ async function giveReason(page: Page, reason: string) {
   await button(page, 'Return case').click()
   await field(page, 'Reason').fill(reason)
 }
+
+test.use(FOR_ROUTES)
 
 test('a reporter’s cases are listed newest first, and filtered with no connection', async ({
   page,

@@ -1,6 +1,15 @@
 import { randomBytes } from 'node:crypto'
 import type { Locator, Page } from '@playwright/test'
-import { button, expect, field, PASSWORD, shown, signIn, test } from './support/fixtures'
+import {
+  button,
+  expect,
+  field,
+  FOR_ROUTES,
+  PASSWORD,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures'
 import {
   fillCase,
   fillClinical,
@@ -129,24 +138,28 @@ test('on a full phone caches give way first; then Not saved shows, the typing st
   await expect(shown(page, notes)).toBeVisible()
 })
 
-test('a refused case shows why beside the field, and goes once mended', async ({ page }) => {
-  await signIn(page, 'nurse')
-  await fillCase(page)
-  const fields = { 'patient.surname': 'The registry spells this name otherwise' }
-  const json = { code: 'invalid', message: 'Some details need correcting.', fields }
-  await page.route('**/cases', route => route.fulfill({ status: 422, json }), { times: 1 })
-  await submitCase(page)
-  await button(page, 'Edit').click()
-  await expect(shown(page, 'This case was not accepted.')).toBeVisible()
+test.describe('with a refusal in place of the answer', () => {
+  test.use(FOR_ROUTES)
 
-  await page.getByRole('button', { name: 'The registry spells' }).click()
-  await expect(field(page, 'Surname')).toBeFocused()
-  await expect(field(page, 'Surname')).toHaveAccessibleDescription(fields['patient.surname'])
-  await field(page, 'Surname').fill('Mokwena')
-  await goToStep(page, 'Review')
-  await expect(shown(page, 'to fix')).toBeHidden()
-  await submitCase(page)
-  await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()
+  test('a refused case shows why beside the field, and goes once mended', async ({ page }) => {
+    await signIn(page, 'nurse')
+    await fillCase(page)
+    const fields = { 'patient.surname': 'The registry spells this name otherwise' }
+    const json = { code: 'invalid', message: 'Some details need correcting.', fields }
+    await page.route('**/cases', route => route.fulfill({ status: 422, json }), { times: 1 })
+    await submitCase(page)
+    await button(page, 'Edit').click()
+    await expect(shown(page, 'This case was not accepted.')).toBeVisible()
+
+    await page.getByRole('button', { name: 'The registry spells' }).click()
+    await expect(field(page, 'Surname')).toBeFocused()
+    await expect(field(page, 'Surname')).toHaveAccessibleDescription(fields['patient.surname'])
+    await field(page, 'Surname').fill('Mokwena')
+    await goToStep(page, 'Review')
+    await expect(shown(page, 'to fix')).toBeHidden()
+    await submitCase(page)
+    await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()
+  })
 })
 
 test('a returned case shows its reason, and an edit outlives a change on the server', async ({

@@ -3,7 +3,15 @@ import { createWriteStream } from 'node:fs'
 import { resolve } from 'node:path'
 import type { Page } from '@playwright/test'
 import PDFDocument from 'pdfkit'
-import { button, expect, expectAccessible, shown, signIn, test } from './support/fixtures'
+import {
+  button,
+  expect,
+  expectAccessible,
+  FOR_ROUTES,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures'
 import { unlock } from './support/phone'
 import { expectRoomForLargeText } from './support/roomy'
 
@@ -133,45 +141,49 @@ test('scans of every kind are drawn, a long form only near the screen, and links
   await expectDrawn(page, 30)
 })
 
-test('only a whole download of a new version replaces the copy on the phone', async ({
-  page,
-  context,
-  server,
-}) => {
-  await signIn(page, 'nurse')
-  await button(page, 'Forms').click()
-  await context.route(FILE_CALL, async route => {
-    const response = await route.fetch()
-    await route.fulfill({ response, body: (await response.body()).subarray(0, -200) })
-  })
-  await formRow(page, SAMPLE).click()
-  await expect(shown(page, 'The download was damaged')).toBeVisible()
-  await context.unroute(FILE_CALL)
-  await button(page, 'Try again').click()
-  await expectDrawn(page, 1)
-  await button(page, 'Back').click()
-  await button(page, 'Back').click()
+test.describe('with downloads that go wrong', () => {
+  test.use(FOR_ROUTES)
 
-  const revised = await writePdf('revised.pdf', pdf => pdf.fontSize(40).text('Revised form'))
-  await server.mcr('forms', 'add', revised, '--title', SAMPLE, '--version', '2027b')
-  await button(page, 'Forms').click()
-  await expect(formRow(page, SAMPLE)).toContainText('Version 2027b')
-
-  for (const answer of [
-    { contentType: 'application/pdf', body: '%PDF-1.3 and no more' },
-    { contentType: 'text/html', body: '<h1>Sign in to the Wi-Fi</h1>' },
-  ]) {
-    await context.route(FILE_CALL, route => route.fulfill(answer), { times: 1 })
+  test('only a whole download of a new version replaces the copy on the phone', async ({
+    page,
+    context,
+    server,
+  }) => {
+    await signIn(page, 'nurse')
+    await button(page, 'Forms').click()
+    await context.route(FILE_CALL, async route => {
+      const response = await route.fetch()
+      await route.fulfill({ response, body: (await response.body()).subarray(0, -200) })
+    })
     await formRow(page, SAMPLE).click()
-    await expect(shown(page, 'This is an older version')).toBeVisible()
-    await expect(shown(page, '3 pages')).toBeVisible()
+    await expect(shown(page, 'The download was damaged')).toBeVisible()
+    await context.unroute(FILE_CALL)
+    await button(page, 'Try again').click()
+    await expectDrawn(page, 1)
     await button(page, 'Back').click()
-    await expect(formRow(page, SAMPLE)).toContainText('Older version on this phone')
-    await expect(shown(page, /^Online$/)).toBeVisible()
-  }
+    await button(page, 'Back').click()
 
-  await formRow(page, SAMPLE).click()
-  await expect(sheet(page, 1)).toContainText('Revised form')
-  await button(page, 'Back').click()
-  await expect(formRow(page, SAMPLE)).toContainText('Available offline')
+    const revised = await writePdf('revised.pdf', pdf => pdf.fontSize(40).text('Revised form'))
+    await server.mcr('forms', 'add', revised, '--title', SAMPLE, '--version', '2027b')
+    await button(page, 'Forms').click()
+    await expect(formRow(page, SAMPLE)).toContainText('Version 2027b')
+
+    for (const answer of [
+      { contentType: 'application/pdf', body: '%PDF-1.3 and no more' },
+      { contentType: 'text/html', body: '<h1>Sign in to the Wi-Fi</h1>' },
+    ]) {
+      await context.route(FILE_CALL, route => route.fulfill(answer), { times: 1 })
+      await formRow(page, SAMPLE).click()
+      await expect(shown(page, 'This is an older version')).toBeVisible()
+      await expect(shown(page, '3 pages')).toBeVisible()
+      await button(page, 'Back').click()
+      await expect(formRow(page, SAMPLE)).toContainText('Older version on this phone')
+      await expect(shown(page, /^Online$/)).toBeVisible()
+    }
+
+    await formRow(page, SAMPLE).click()
+    await expect(sheet(page, 1)).toContainText('Revised form')
+    await button(page, 'Back').click()
+    await expect(formRow(page, SAMPLE)).toContainText('Available offline')
+  })
 })

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test'
-import { button, expect, field, shown, signIn, test } from './support/fixtures'
+import { button, expect, field, FOR_ROUTES, shown, signIn, test } from './support/fixtures'
 import { goToStep } from './support/recordCase'
 
 const rows = (page: Page) => page.getByRole('button', { name: /(Female|Male) ·/ })
+
+test.use(FOR_ROUTES)
 
 test('one box finds a patient however the name or number is typed, online and offline alike', async ({
   page,

@@ -1,4 +1,12 @@
-import { button, enterCredentials, expect, shown, signIn, test } from './support/fixtures'
+import {
+  button,
+  enterCredentials,
+  expect,
+  FOR_ROUTES,
+  shown,
+  signIn,
+  test,
+} from './support/fixtures'
 import {
   browserStorage,
   expectCounts,
@@ -91,7 +99,7 @@ test('a case captured offline survives a reload, unreadable, and is sent once', 
 })
 
 test.describe('with answers that are not the usual ones', () => {
-  test.use({ serviceWorkers: 'block' })
+  test.use(FOR_ROUTES)
   const API = (url: URL) => !url.pathname.startsWith('/app')
 
   test('a Wi-Fi login page is being offline, and a server fault backs off', async ({ page }) => {

@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   field,
+  FOR_ROUTES,
   shown,
   signIn,
   test,
@@ -26,6 +27,8 @@ async function pickFacility(page: Page, name: string) {
   await field(page, 'Search').fill(name)
   await row(page, name).last().click()
 }
+
+test.use(FOR_ROUTES)
 
 test('details are checked and saved, and typing outlasts a refresh and a failed save', async ({
   page,

@@ -82,3 +82,6 @@ export async function expectAccessible(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html.slice(0, 200)).join('\n')}`)
   expect(serious).toEqual([])
 }
+
+/** For `test.use`. A request from a page with a service worker sometimes passes a route by. */
+export const FOR_ROUTES = { serviceWorkers: 'block' } as const
