@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { DeadEnd } from '@/components/features/navigation/DeadEnd'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { useDeviceState } from '@/hooks/useDevice'
 
 export default function NotFoundScreen(): ReactElement {
@@ -10,8 +10,8 @@ export default function NotFoundScreen(): ReactElement {
     workspace ? '/' : gate === 'unlock' ? '/unlock' : '/sign-in',
   )
   return (
-    <DeadEnd glyph="compass-outline" title="There is no such page" advice="Check the address.">
-      <Action label="Go to Home" onPress={() => router.dismissTo(start)} />
+    <DeadEnd icon="compass-outline" title="There is no such page" advice="Check the address.">
+      <ActionButton label="Go to Home" onPress={() => router.dismissTo(start)} />
     </DeadEnd>
   )
 }

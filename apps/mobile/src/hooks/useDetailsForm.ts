@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { profileSchema, type Profile } from '@mcr/domain'
 import { useForm, useFormState, type Control } from 'react-hook-form'
 import type { z } from 'zod'
-import { flash } from '@/components/ui/flash'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { useSaveOwnDetails } from './useOwnAccount'
 import { useServerForm, type ServerForm } from './useServerForm'
 import { useWorkspaceState } from './useWorkspace'
@@ -29,7 +29,7 @@ export function useDetailsForm(): DetailsForm {
   const unsaved = Object.keys(useFormState({ control }).dirtyFields).length > 0
   const sending = useServerForm(form, async details => {
     form.reset(detailsOf(await save(details)), { keepDirtyValues: false })
-    flash('Profile saved')
+    showSnackbar('Profile saved')
   })
   return { ...sending, control, unsaved }
 }

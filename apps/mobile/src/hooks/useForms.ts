@@ -1,17 +1,17 @@
 import { NO_CONNECTION, type NotificationForm } from '@mcr/domain'
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
-import { flash } from '@/components/ui/flash'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { downloadForm, fetchForms } from '@/services/api/forms'
-import { formShelfOf, type FormShelf, type HeldCopy } from '@/services/storage/formShelf'
+import { formStoreOf, type FormStore, type StoredForm } from '@/services/storage/formStore'
 import { useServerAccess } from './useServerAccess'
 import { useWorkspace, useWorkspaceState } from './useWorkspace'
 
 export interface Forms {
   /** Undefined until the shelf or the server has given a list. */
   forms: NotificationForm[] | undefined
-  copyOf: (form: NotificationForm) => HeldCopy
-  readingShelf: boolean
+  copyOf: (form: NotificationForm) => StoredForm
+  readingStore: boolean
   error: Error | null
   retry: () => void
 }
@@ -22,50 +22,50 @@ export interface FormFile {
   older: boolean
 }
 
-function useShelf(): FormShelf {
+function useFormStore(): FormStore {
   const userId = useWorkspaceState(state => state.user.id)
-  return formShelfOf(userId, useWorkspace().cipher)
+  return formStoreOf(userId, useWorkspace().cipher)
 }
 
-const sayNotKept = (): void => flash('Not kept for offline use: this phone is out of room')
+const sayNotKept = (): void => showSnackbar('Not kept for offline use: this phone is out of room')
 
 /** The list that was kept shows at once; the server's takes its place when it comes. */
 export function useForms(): Forms {
   const workspace = useWorkspace()
-  const shelf = useShelf()
+  const formStore = useFormStore()
   const cache = useQueryClient()
-  const kept = useQuery({ queryKey: cacheKeys.formShelf, queryFn: shelf.contents })
+  const kept = useQuery({ queryKey: cacheKeys.storedForms, queryFn: formStore.contents })
   const listed = useQuery({
     queryKey: cacheKeys.formList,
     enabled: useServerAccess() === 'open',
     async queryFn() {
       const forms = await fetchForms(workspace)
-      await shelf.keepList(forms).catch(sayNotKept)
-      void cache.invalidateQueries({ queryKey: cacheKeys.formShelf })
+      await formStore.keepList(forms).catch(sayNotKept)
+      void cache.invalidateQueries({ queryKey: cacheKeys.storedForms })
       return forms
     },
   })
   return {
     forms: listed.data ?? kept.data?.forms ?? undefined,
     copyOf: form => kept.data?.copyOf(form) ?? 'none',
-    readingShelf: kept.isPending,
+    readingStore: kept.isPending,
     error: listed.isFetching ? null : listed.error,
     retry: () => void listed.refetch(),
   }
 }
 
 /** The current version from the shelf, else from the server, else an older one from the shelf. */
-export function useFormFile(form: NotificationForm, copy: HeldCopy): UseQueryResult<FormFile> {
+export function useFormFile(form: NotificationForm, copy: StoredForm): UseQueryResult<FormFile> {
   const workspace = useWorkspace()
-  const shelf = useShelf()
+  const formStore = useFormStore()
   const cache = useQueryClient()
   const access = useServerAccess()
 
   async function download(): Promise<string> {
     if (access !== 'open') throw new Error(NO_CONNECTION)
     const pdf = await downloadForm(workspace, form)
-    await shelf.keepCopy(form, pdf).catch(sayNotKept)
-    void cache.invalidateQueries({ queryKey: cacheKeys.formShelf })
+    await formStore.keepCopy(form, pdf).catch(sayNotKept)
+    void cache.invalidateQueries({ queryKey: cacheKeys.storedForms })
     return pdf
   }
 
@@ -77,9 +77,9 @@ export function useFormFile(form: NotificationForm, copy: HeldCopy): UseQueryRes
     staleTime: Infinity,
     async queryFn() {
       try {
-        return { pdf: (await shelf.currentCopy(form)) ?? (await download()), older: false }
+        return { pdf: (await formStore.currentCopy(form)) ?? (await download()), older: false }
       } catch (error) {
-        const pdf = await shelf.olderCopy(form)
+        const pdf = await formStore.olderCopy(form)
         if (pdf === null) throw error
         return { pdf, older: true }
       }

@@ -1,6 +1,6 @@
 import { isInOutbox } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
-import { flash } from '@/components/ui/flash'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { device } from '@/lib/device'
 import { messageOf } from '@/utils/messageOf'
 import { useOpenCases } from './useOpenCases'
@@ -14,7 +14,7 @@ export function useOutbox(): LocalCase[] {
 export function useSending(): { submitAll: () => void; retry: (id: string) => void } {
   const workspace = useWorkspace()
   const send = (queued: Promise<void>): void => {
-    queued.catch((error: unknown) => flash(messageOf(error)))
+    queued.catch((error: unknown) => showSnackbar(messageOf(error)))
     if (workspace.state.getState().needsSignIn && device.state.getState().online)
       device.askToSignIn()
   }

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { http } from '@/services/api/http'
 import { clock } from '@/services/platform/clock'
 import { cryptography } from '@/services/storage/cryptography'
-import { forgetForms } from '@/services/storage/formShelf'
+import { forgetForms } from '@/services/storage/formStore'
 import { secrets } from '@/services/storage/secrets'
 import { announce } from './announce'
 

@@ -2,14 +2,14 @@ import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { fonts, palette, space } from '@/constants/theme'
 
 const TABS = [
-  { name: 'index', title: 'Home', glyph: 'home' },
-  { name: 'cases', title: 'My cases', glyph: 'documents' },
-  { name: 'outbox', title: 'Outbox', glyph: 'paper-plane' },
-  { name: 'profile', title: 'Profile', glyph: 'person' },
+  { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'cases', title: 'My cases', icon: 'documents' },
+  { name: 'outbox', title: 'Outbox', icon: 'paper-plane' },
+  { name: 'profile', title: 'Profile', icon: 'person' },
 ] as const
 const BAR_HEIGHT = 62
 
@@ -27,7 +27,7 @@ export default function TabsLayout(): ReactElement {
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}
     >
-      {TABS.map(({ name, title, glyph }) => (
+      {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -35,7 +35,7 @@ export default function TabsLayout(): ReactElement {
             title,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ focused, color }) => (
-              <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} color={color} />
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
           }}
         />

@@ -10,12 +10,12 @@ import { ServerWait } from '@/components/features/connection/ServerWait'
 import { CardList } from '@/components/ui/CardList'
 import { ChoicePills } from '@/components/ui/ChoicePills'
 import { TickChip } from '@/components/ui/FilterChip'
-import { GhostRows } from '@/components/ui/GhostRows'
+import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useCaseList } from '@/hooks/useCaseList'
-import { useFreshening } from '@/hooks/useFreshening'
+import { useScreenRefresh } from '@/hooks/useScreenRefresh'
 import { usePermission } from '@/hooks/usePermission'
 import { useReference } from '@/hooks/useReference'
 import { isFiltering, type CaseFilter } from '@/utils/caseFilter'
@@ -38,7 +38,7 @@ export default function CasesScreen(): ReactElement {
   const hasScope = reviews && tab === 'notified'
   const view = hasScope && !onlyMine ? 'facilities' : tab
   const { items, awaiting, error, retry, loadMore } = useCaseList(view, filter)
-  const freshening = useFreshening(cacheKeys.cases)
+  const screenRefresh = useScreenRefresh(cacheKeys.cases)
 
   const originOf = ({ notifier, facilityId }: HeldCase): string =>
     [facilityById(facilityId)?.name, notifier.fullName].filter(Boolean).join(' · ')
@@ -48,13 +48,13 @@ export default function CasesScreen(): ReactElement {
       inTabs
       head={
         <PageHead title="My cases">
-          <RefreshAction {...freshening} />
+          <RefreshAction {...screenRefresh} />
           <ConnectionTag />
         </PageHead>
       }
     >
       <CardList
-        {...freshening}
+        {...screenRefresh}
         items={items}
         onEndReached={loadMore}
         renderCard={item => (
@@ -85,7 +85,7 @@ export default function CasesScreen(): ReactElement {
         }
         below={
           <>
-            {awaiting === 'store' && <GhostRows />}
+            {awaiting === 'store' && <LoadingRows />}
             {awaiting === 'server' && (
               <ServerWait
                 purpose={view === 'facilities' ? "see your facilities' cases" : 'see older cases'}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { CarryOn } from '@/components/features/home/CarryOn'
+import { UnfinishedCases } from '@/components/features/home/UnfinishedCases'
 import { CaseCounts } from '@/components/features/home/CaseCounts'
 import { Greeting } from '@/components/features/home/Greeting'
 import { Shortcuts } from '@/components/features/home/Shortcuts'
@@ -7,7 +7,7 @@ import { UrgentNotice } from '@/components/features/home/UrgentNotice'
 import { DemoNotice } from '@/components/features/session/DemoNotice'
 import { DeviceWarnings } from '@/components/features/session/DeviceWarnings'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
 import { useStartCase } from '@/hooks/useStartCase'
@@ -21,10 +21,10 @@ export default function HomeScreen(): ReactElement {
         <SessionNotice />
         <DeviceWarnings />
         <CaseCounts />
-        <Action label="New case" glyph="add" onPress={startBlank} />
+        <ActionButton label="New case" icon="add" onPress={startBlank} />
         <Shortcuts />
         <DemoNotice />
-        <CarryOn />
+        <UnfinishedCases />
       </PageScroll>
     </Page>
   )

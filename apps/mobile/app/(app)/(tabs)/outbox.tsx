@@ -3,11 +3,11 @@ import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { OutboxRow } from '@/components/features/outbox/OutboxRow'
 import { SendingLine } from '@/components/features/outbox/SendingLine'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { CardList } from '@/components/ui/CardList'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useOutbox, useSending } from '@/hooks/useOutbox'
 
@@ -23,7 +23,13 @@ export default function OutboxScreen(): ReactElement {
           <ConnectionTag />
         </PageHead>
       }
-      foot={<Action label="Submit all" disabled={!online || !waiting.length} onPress={submitAll} />}
+      foot={
+        <ActionButton
+          label="Submit all"
+          disabled={!online || !waiting.length}
+          onPress={submitAll}
+        />
+      }
     >
       <CardList
         items={waiting}
@@ -36,8 +42,8 @@ export default function OutboxScreen(): ReactElement {
         }
         below={
           waiting.length ? undefined : (
-            <Vacancy
-              glyph="paper-plane-outline"
+            <EmptyMessage
+              icon="paper-plane-outline"
               title="Nothing is waiting"
               advice="A case that you submit with no connection waits here, and goes by itself when the connection is back."
             />

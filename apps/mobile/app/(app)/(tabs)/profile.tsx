@@ -7,22 +7,22 @@ import { OwnDetails } from '@/components/features/profile/OwnDetails'
 import { OwnFacilities } from '@/components/features/profile/OwnFacilities'
 import { OwnRequests } from '@/components/features/profile/OwnRequests'
 import { OwnRole } from '@/components/features/profile/OwnRole'
-import { WaysOut } from '@/components/features/session/WaysOut'
+import { SignOutActions } from '@/components/features/session/SignOutActions'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
 import { Panel } from '@/components/ui/Panel'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useRequestPages } from '@/hooks/useApprovals'
 import { useDetailsForm } from '@/hooks/useDetailsForm'
-import { useFreshening } from '@/hooks/useFreshening'
+import { useScreenRefresh } from '@/hooks/useScreenRefresh'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
 export default function ProfileScreen(): ReactElement {
   const { fullName, username } = useWorkspaceState(state => state.user)
   const { pages, more, error, retry, loadMore } = useRequestPages({ view: 'mine' })
-  const freshening = useFreshening(cacheKeys.requests)
+  const screenRefresh = useScreenRefresh(cacheKeys.requests)
   const details = useDetailsForm()
   const requests = pages.flatMap(page => page.items)
   return (
@@ -30,18 +30,18 @@ export default function ProfileScreen(): ReactElement {
       inTabs
       head={
         <PageHead title="Profile">
-          <RefreshAction {...freshening} />
+          <RefreshAction {...screenRefresh} />
           <ConnectionTag />
         </PageHead>
       }
     >
-      <PageScroll refreshControl={<RefreshControl {...freshening} />}>
+      <PageScroll refreshControl={<RefreshControl {...screenRefresh} />}>
         <Panel title={fullName}>
-          <Words kind="detail" muted>
+          <Typography kind="detail" muted>
             Signed in as {username}
-          </Words>
+          </Typography>
         </Panel>
-        <WaysOut unsavedDetails={details.unsaved} />
+        <SignOutActions unsavedDetails={details.unsaved} />
         <ServerWait
           purpose="change your details, or make and see requests"
           error={error}

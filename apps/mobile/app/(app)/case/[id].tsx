@@ -7,7 +7,7 @@ import { ServerWait } from '@/components/features/connection/ServerWait'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useShownCase } from '@/hooks/useShownCase'
 
@@ -28,8 +28,8 @@ export default function CaseDetailScreen(): ReactElement {
         {shown ? (
           <CaseBody shown={shown} />
         ) : missing ? (
-          <Vacancy
-            glyph="search-outline"
+          <EmptyMessage
+            icon="search-outline"
             title="Case not found"
             advice="It was deleted, or it belongs to a facility whose cases you cannot see."
           />

@@ -5,14 +5,14 @@ import { FormViewer } from '@/components/features/forms/FormViewer'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { useForms } from '@/hooks/useForms'
 import { useGoBack } from '@/hooks/useGoBack'
 
 export default function FormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const goBack = useGoBack()
-  const { forms, copyOf, readingShelf, error, retry } = useForms()
+  const { forms, copyOf, readingStore, error, retry } = useForms()
   const form = forms?.find(candidate => candidate.id === id)
   return (
     <Page head={<PageHead title={form?.title ?? 'Form'} onBack={goBack} />}>
@@ -21,13 +21,13 @@ export default function FormScreen(): ReactElement {
       ) : (
         <PageScroll>
           {forms && (
-            <Vacancy
-              glyph="document-text-outline"
+            <EmptyMessage
+              icon="document-text-outline"
               title="Form not found"
               advice="It may have been withdrawn. Go back to see the forms in use."
             />
           )}
-          {!forms && !readingShelf && (
+          {!forms && !readingStore && (
             <ServerWait purpose="open this form" waiting error={error} retry={retry} />
           )}
         </PageScroll>

@@ -5,13 +5,13 @@ import { FormGroup } from '@/components/features/forms/FormGroup'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { useForms } from '@/hooks/useForms'
 import { useGoBack } from '@/hooks/useGoBack'
 
 export default function FormsScreen(): ReactElement {
   const goBack = useGoBack()
-  const { forms, copyOf, readingShelf, error, retry } = useForms()
+  const { forms, copyOf, readingStore, error, retry } = useForms()
   const categories = [...new Set(forms?.map(form => form.category))].sort()
   return (
     <Page
@@ -22,12 +22,12 @@ export default function FormsScreen(): ReactElement {
       }
     >
       <PageScroll>
-        {!readingShelf && (!forms || error) && (
+        {!readingStore && (!forms || error) && (
           <ServerWait purpose="get the list of forms" waiting error={error} retry={retry} />
         )}
         {forms?.length === 0 && (
-          <Vacancy
-            glyph="document-text-outline"
+          <EmptyMessage
+            icon="document-text-outline"
             title="No forms yet"
             advice="Your administrator adds the official forms."
           />

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { EditorPage } from '@/components/features/editor/EditorPage'
-import { GhostRows } from '@/components/ui/GhostRows'
+import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
 import { EditorContext, useNewEditor } from '@/hooks/useEditor'
@@ -19,7 +19,7 @@ function CaseToEdit({ id }: { id: string }): ReactElement {
   return (
     <Page>
       <PageScroll>
-        <GhostRows />
+        <LoadingRows />
       </PageScroll>
     </Page>
   )

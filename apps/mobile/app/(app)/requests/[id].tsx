@@ -40,7 +40,7 @@ export default function RequestScreen(): ReactElement {
         {pending && own && (
           <Notice
             tone="info"
-            glyph="information-circle-outline"
+            icon="information-circle-outline"
             title="This is your own request"
             message="Another approver must decide it."
           />

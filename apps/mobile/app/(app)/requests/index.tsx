@@ -4,14 +4,14 @@ import { RefreshAction } from '@/components/features/connection/RefreshAction'
 import { ServerWait } from '@/components/features/connection/ServerWait'
 import { RequestFilters, type ApprovalFilter } from '@/components/features/requests/RequestFilters'
 import { RequestRow } from '@/components/features/requests/RequestRow'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { CardList } from '@/components/ui/CardList'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { TO_DECIDE, useRequestPages } from '@/hooks/useApprovals'
-import { useFreshening } from '@/hooks/useFreshening'
+import { useScreenRefresh } from '@/hooks/useScreenRefresh'
 import { useGoBack } from '@/hooks/useGoBack'
 import { isFiltering } from '@/utils/caseFilter'
 
@@ -19,15 +19,15 @@ export default function ApprovalsScreen(): ReactElement {
   const goBack = useGoBack()
   const [filter, setFilter] = useState<ApprovalFilter>({})
   const { pages, more, error, retry, loadMore } = useRequestPages({ ...TO_DECIDE, ...filter })
-  const freshening = useFreshening(cacheKeys.requests)
+  const screenRefresh = useScreenRefresh(cacheKeys.requests)
   const requests = pages.flatMap(page => page.items)
   const vacancy = isFiltering(filter) ? (
-    <Vacancy glyph="funnel-outline" title="No requests match these filters">
-      <Action look="raised" label="Clear filters" onPress={() => setFilter({})} />
-    </Vacancy>
+    <EmptyMessage icon="funnel-outline" title="No requests match these filters">
+      <ActionButton look="raised" label="Clear filters" onPress={() => setFilter({})} />
+    </EmptyMessage>
   ) : (
-    <Vacancy
-      glyph="checkmark-done-outline"
+    <EmptyMessage
+      icon="checkmark-done-outline"
       title="No requests are waiting"
       advice="New users and requests for a role or a facility show here."
     />
@@ -36,13 +36,13 @@ export default function ApprovalsScreen(): ReactElement {
     <Page
       head={
         <PageHead title="Approvals" onBack={goBack}>
-          <RefreshAction {...freshening} />
+          <RefreshAction {...screenRefresh} />
           <ConnectionTag />
         </PageHead>
       }
     >
       <CardList
-        {...freshening}
+        {...screenRefresh}
         items={requests}
         renderCard={request => <RequestRow request={request} />}
         onEndReached={loadMore}

@@ -1,15 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import type { ReactElement } from 'react'
 import { CALENDAR_LABEL, dayAt, latestDate, openingDate, type CalendarProps } from './calendarDays'
-import { GlyphAction } from './GlyphAction'
+import { IconButton } from './IconButton'
 
 export function CalendarAction(props: CalendarProps): ReactElement {
   const { title, onPick } = props
   return (
-    <GlyphAction
+    <IconButton
       label={CALENDAR_LABEL}
       accessibilityHint={title}
-      glyph="calendar-outline"
+      icon="calendar-outline"
       onPress={() =>
         DateTimePickerAndroid.open({
           mode: 'date',

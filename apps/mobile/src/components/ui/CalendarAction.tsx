@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker'
 import { useState, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { palette, space } from '@/constants/theme'
-import { Action } from './Action'
+import { ActionButton } from './ActionButton'
 import { CALENDAR_LABEL, dayAt, latestDate, openingDate, type CalendarProps } from './calendarDays'
-import { GlyphAction } from './GlyphAction'
+import { IconButton } from './IconButton'
 import { Sheet } from './Sheet'
 
 /** An iPhone's calendar also reports a change of month or year, so a pick is confirmed. */
@@ -13,10 +13,10 @@ export function CalendarAction(props: CalendarProps): ReactElement {
   const [showing, setShowing] = useState<Date | null>(null)
   return (
     <>
-      <GlyphAction
+      <IconButton
         label={CALENDAR_LABEL}
         accessibilityHint={title}
-        glyph="calendar-outline"
+        icon="calendar-outline"
         onPress={() => {
           Keyboard.dismiss()
           setShowing(openingDate(props))
@@ -35,7 +35,7 @@ export function CalendarAction(props: CalendarProps): ReactElement {
             style={styles.calendar}
           />
           <View style={styles.foot}>
-            <Action
+            <ActionButton
               label="Done"
               onPress={() => {
                 onPick(dayAt(showing))

@@ -1,7 +1,7 @@
 import { useRef, type CSSProperties, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { CALENDAR_LABEL, type CalendarProps } from './calendarDays'
-import { GlyphAction } from './GlyphAction'
+import { IconButton } from './IconButton'
 
 /** Opens the browser's own calendar, which hangs from a date input that is never seen. */
 export function CalendarAction({ latest, chosen, onPick }: CalendarProps): ReactElement {
@@ -18,9 +18,9 @@ export function CalendarAction({ latest, chosen, onPick }: CalendarProps): React
         onChange={({ target }) => target.value && onPick(target.value)}
         style={unseen}
       />
-      <GlyphAction
+      <IconButton
         label={CALENDAR_LABEL}
-        glyph="calendar-outline"
+        icon="calendar-outline"
         onPress={() => input.current?.showPicker()}
       />
     </View>

@@ -3,7 +3,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame'
 import { Pill, PillRow } from './Pill'
 import { radioKeys } from './radioKeys'
 import { useFocusTarget, type Focusable } from './useFocusTarget'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 export interface Choice<Value> {
   value: Value
@@ -30,9 +30,9 @@ export function ChoicePills<Value>(props: ChoicePillsProps<Value>): ReactElement
   return (
     <FieldFrame hint={hint} error={error} noteId={noteId}>
       {!labelHidden && (
-        <Words kind="label" muted>
+        <Typography kind="label" muted>
           {label}
-        </Words>
+        </Typography>
       )}
       <PillRow
         role="radiogroup"

@@ -2,10 +2,10 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
 import { fieldBox, FieldFrame, type FieldProps } from './FieldFrame'
-import { Glyph } from './Glyph'
+import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { useFocusTarget, type Focusable } from './useFocusTarget'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface FaceProps {
   label: string
@@ -21,14 +21,14 @@ export function ChooserFace({ id, label, text, end }: FaceProps & { id?: string 
     <View id={id} aria-hidden style={styles.face}>
       <View style={styles.wrapping}>
         <View style={styles.words}>
-          <Words kind={text ? 'meta' : 'input'} muted>
+          <Typography kind={text ? 'meta' : 'input'} muted>
             {label}
-          </Words>
-          {Boolean(text) && <Words kind="input">{text}</Words>}
+          </Typography>
+          {Boolean(text) && <Typography kind="input">{text}</Typography>}
         </View>
         {end}
       </View>
-      <Glyph name="chevron-down" />
+      <Icon name="chevron-down" />
     </View>
   )
 }

@@ -2,8 +2,8 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native'
 import { palette, size, space } from '@/constants/theme'
 import { bareInput, fieldBox, FieldFrame, type FieldProps } from './FieldFrame'
-import { GlyphAction } from './GlyphAction'
-import { Words } from './Words'
+import { IconButton } from './IconButton'
+import { Typography } from './Typography'
 
 export interface EntryBoxProps
   extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
@@ -30,14 +30,14 @@ export function EntryBox(props: EntryBoxProps): ReactElement {
     <FieldFrame hint={hint} error={error} noteId={noteId}>
       <View style={fieldBox(error, focused)}>
         <View style={styles.column}>
-          <Words
+          <Typography
             aria-hidden
             muted
             kind={floating ? 'meta' : 'input'}
             style={floating ? styles.floating : styles.resting}
           >
             {optional && !floating ? `${label} (optional)` : label}
-          </Words>
+          </Typography>
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
@@ -66,9 +66,9 @@ export function EntryBox(props: EntryBoxProps): ReactElement {
           />
         </View>
         {secret && (
-          <GlyphAction
+          <IconButton
             label={revealed ? 'Hide password' : 'Show password'}
-            glyph={revealed ? 'eye-off-outline' : 'eye-outline'}
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             onPress={() => setRevealed(!revealed)}
           />
         )}

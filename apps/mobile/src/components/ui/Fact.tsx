@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, space } from '@/constants/theme'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props {
   label: string
@@ -15,12 +15,12 @@ export function Fact({ label, value, wrong }: Props): ReactElement | null {
   if (!value) return null
   return (
     <View style={styles.row}>
-      <Words kind="detail" muted>
+      <Typography kind="detail" muted>
         {label}
-      </Words>
-      <Words kind="detail" color={wrong ? palette.error : undefined} style={styles.value}>
+      </Typography>
+      <Typography kind="detail" color={wrong ? palette.error : undefined} style={styles.value}>
         {value}
-      </Words>
+      </Typography>
     </View>
   )
 }

@@ -9,7 +9,7 @@ import {
 } from 'react-native'
 import { palette, radius, size, space, typeScale } from '@/constants/theme'
 import { HiddenContext } from './Overlay'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 export interface FieldProps {
   label: string
@@ -29,7 +29,7 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
       {children}
       {error ? <Announcement text={error} /> : null}
       {Boolean(error || hint) && (
-        <Words
+        <Typography
           key={error ? 'error' : 'hint'}
           id={noteId}
           kind={error ? 'label' : 'meta'}
@@ -39,7 +39,7 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
           style={styles.note}
         >
           {error || hint}
-        </Words>
+        </Typography>
       )}
     </View>
   )

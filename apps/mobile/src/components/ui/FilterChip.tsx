@@ -1,28 +1,28 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, space, tones } from '@/constants/theme'
-import { Glyph, type GlyphName } from './Glyph'
-import { GlyphAction } from './GlyphAction'
+import { Icon, type IconName } from './Icon'
+import { IconButton } from './IconButton'
 import { Tappable, type TappableProps } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface ChipProps extends TappableProps {
   label: string
-  glyph: GlyphName
+  icon: IconName
   active: boolean
   /** A second button, in place of the glyph. */
   end?: ReactNode
 }
 
-function Chip({ label, glyph, active, end, ...rest }: ChipProps): ReactElement {
+function Chip({ label, icon, active, end, ...rest }: ChipProps): ReactElement {
   const ink = active ? tones.good.ink : palette.text
   return (
     <View style={[styles.chip, active && styles.active]}>
       <Tappable {...rest} style={[styles.face, Boolean(end) && styles.beforeEnd]}>
-        <Words kind="label" color={ink} style={styles.label}>
+        <Typography kind="label" color={ink} style={styles.label}>
           {label}
-        </Words>
-        {!end && <Glyph name={glyph} size={16} color={ink} />}
+        </Typography>
+        {!end && <Icon name={icon} size={16} color={ink} />}
       </Tappable>
       {end}
     </View>
@@ -44,12 +44,12 @@ export function ChoiceChip({ name, chosen, onPress, onClear }: ChoiceProps): Rea
     <Chip
       label={chosen ?? name}
       aria-label={`${name}: ${chosen ?? 'any'}`}
-      glyph="chevron-down"
+      icon="chevron-down"
       active={active}
       onPress={onPress}
       end={
         active && (
-          <GlyphAction label={`Clear ${name.toLowerCase()}`} glyph="close" onPress={onClear} />
+          <IconButton label={`Clear ${name.toLowerCase()}`} icon="close" onPress={onClear} />
         )
       }
     />
@@ -69,7 +69,7 @@ export function TickChip({ label, ticked, onChange }: TickProps): ReactElement {
       role="checkbox"
       aria-checked={ticked}
       label={label}
-      glyph={ticked ? 'checkbox' : 'square-outline'}
+      icon={ticked ? 'checkbox' : 'square-outline'}
       active={ticked}
       onPress={() => onChange(!ticked)}
     />

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, size, space } from '@/constants/theme'
-import { Glyph } from './Glyph'
+import { Icon } from './Icon'
 import { Tappable } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 export interface RowFace {
   title: string
@@ -29,16 +29,16 @@ export function ListRow({
       style={styles.row}
     >
       <View style={styles.words}>
-        <Words kind="control" color={chosen ? palette.accent : undefined}>
+        <Typography kind="control" color={chosen ? palette.accent : undefined}>
           {title}
-        </Words>
+        </Typography>
         {Boolean(detail) && (
-          <Words kind="meta" muted>
+          <Typography kind="meta" muted>
             {detail}
-          </Words>
+          </Typography>
         )}
       </View>
-      {chosen && <Glyph name="checkmark" color={palette.accent} />}
+      {chosen && <Icon name="checkmark" color={palette.accent} />}
       {end}
     </Tappable>
   )

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { fonts, radius, space, tones, type Tone } from '@/constants/theme'
-import { Glyph, type GlyphName } from './Glyph'
+import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props {
   tone: Tone
-  glyph: GlyphName
+  icon: IconName
   title?: string
   message?: string
   /** An outlined button at the end, such as Call. */
@@ -16,26 +16,26 @@ interface Props {
   onPress?: () => void
 }
 
-export function Notice({ tone, glyph, title, message, action, onPress }: Props): ReactElement {
+export function Notice({ tone, icon, title, message, action, onPress }: Props): ReactElement {
   const { ink, fill } = tones[tone]
   const frame = [styles.notice, { backgroundColor: fill }]
   const body = (
     <View style={styles.body}>
-      <Glyph name={glyph} size={20} color={ink} />
+      <Icon name={icon} size={20} color={ink} />
       <View style={styles.words}>
         {title !== undefined && (
-          <Words kind="meta" color={ink} style={styles.title}>
+          <Typography kind="meta" color={ink} style={styles.title}>
             {/* The space keeps the two sentences apart when they are read out as one. */}
             {`${title} `}
-          </Words>
+          </Typography>
         )}
         {message !== undefined && (
-          <Words kind="meta" color={ink}>
+          <Typography kind="meta" color={ink}>
             {message}
-          </Words>
+          </Typography>
         )}
       </View>
-      {onPress && <Glyph name="chevron-forward" color={ink} />}
+      {onPress && <Icon name="chevron-forward" color={ink} />}
     </View>
   )
   if (onPress)
@@ -49,9 +49,9 @@ export function Notice({ tone, glyph, title, message, action, onPress }: Props):
       {body}
       {action && (
         <Tappable onPress={action.onPress} style={[styles.action, { borderColor: ink }]}>
-          <Words kind="emphasis" color={ink}>
+          <Typography kind="emphasis" color={ink}>
             {action.label}
-          </Words>
+          </Typography>
         </Tappable>
       )}
     </View>

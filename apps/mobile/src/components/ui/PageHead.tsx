@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, size, space } from '@/constants/theme'
-import { Glyph } from './Glyph'
+import { Icon } from './Icon'
 import { Tappable } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props extends PropsWithChildren {
   title: string
@@ -17,11 +17,11 @@ export function PageHead({ title, onBack, children }: Props): ReactElement {
     <View style={styles.head}>
       {onBack && (
         <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
-          <Glyph name="arrow-back" color={palette.text} />
+          <Icon name="arrow-back" color={palette.text} />
         </Tappable>
       )}
       <View style={styles.rest}>
-        <Words
+        <Typography
           kind={onBack ? 'heading' : 'title'}
           role="heading"
           aria-level={1}
@@ -29,7 +29,7 @@ export function PageHead({ title, onBack, children }: Props): ReactElement {
           style={styles.title}
         >
           {title}
-        </Words>
+        </Typography>
         <View style={styles.end}>{children}</View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { cardShadow, palette, radius, space } from '@/constants/theme'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props extends ViewProps {
   title?: string
@@ -14,9 +14,9 @@ export function Panel({ title, aside, style, children, ...rest }: Props): ReactE
     <View {...rest} style={[styles.panel, style]}>
       {title !== undefined && (
         <View style={styles.head}>
-          <Words kind="section" role="heading" aria-level={2} style={styles.title}>
+          <Typography kind="section" role="heading" aria-level={2} style={styles.title}>
             {title}
-          </Words>
+          </Typography>
           {aside && <View style={styles.aside}>{aside}</View>}
         </View>
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
 import { Tappable, type TappableProps } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props extends TappableProps {
   label: string
@@ -14,9 +14,9 @@ interface Props extends TappableProps {
 export function Pill({ label, chosen, raised, ...rest }: Props): ReactElement {
   return (
     <Tappable {...rest} style={[styles.pill, raised && styles.raised, chosen && styles.chosen]}>
-      <Words kind="control" color={chosen ? palette.onAccent : undefined} style={styles.label}>
+      <Typography kind="control" color={chosen ? palette.onAccent : undefined} style={styles.label}>
         {label}
-      </Words>
+      </Typography>
     </Tappable>
   )
 }

@@ -2,8 +2,8 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { palette, size, space } from '@/constants/theme'
 import { bareInput, fieldBox } from './FieldFrame'
-import { Glyph } from './Glyph'
-import { GlyphAction } from './GlyphAction'
+import { Icon } from './Icon'
+import { IconButton } from './IconButton'
 import type { Focusable } from './useFocusTarget'
 
 interface Props extends Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'onSubmitEditing'> {
@@ -19,7 +19,7 @@ export function SearchBox({ ref, ...rest }: Props): ReactElement {
   useImperativeHandle(ref, () => ({ focus }))
   return (
     <View style={[fieldBox(undefined, focused), styles.box]}>
-      <Glyph name="search-outline" size={20} />
+      <Icon name="search-outline" size={20} />
       <TextInput
         ref={input}
         aria-label="Search"
@@ -36,9 +36,9 @@ export function SearchBox({ ref, ...rest }: Props): ReactElement {
         style={styles.input}
       />
       {rest.value !== '' && (
-        <GlyphAction
+        <IconButton
           label="Clear"
-          glyph="close-circle"
+          icon="close-circle"
           onPress={() => {
             rest.onChangeText('')
             focus()

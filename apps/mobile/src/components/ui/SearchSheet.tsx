@@ -13,7 +13,7 @@ import type { RowFace } from './ListRow'
 import { SearchBox } from './SearchBox'
 import { Sheet } from './Sheet'
 import type { Focusable } from './useFocusTarget'
-import { Vacancy } from './Vacancy'
+import { EmptyMessage } from './EmptyMessage'
 
 interface Props<Item> {
   title: string
@@ -83,8 +83,8 @@ export function SearchSheet<Item>(props: Props<Item>): ReactElement {
       >
         <FoundRows items={shown} faceOf={item => faceOf(item, typed)} onPick={pick} />
         {!found.length && (
-          <Vacancy
-            glyph="search-outline"
+          <EmptyMessage
+            icon="search-outline"
             title="Nothing found"
             advice="Check the spelling, or type less."
           />

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, palette, radius, space } from '@/constants/theme'
-import { GlyphAction } from './GlyphAction'
+import { IconButton } from './IconButton'
 import { AboveKeyboard } from './keyboard'
 import { Overlay } from './Overlay'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props extends PropsWithChildren {
   title: string
@@ -28,10 +28,10 @@ export function Sheet({ title, tall, onShow, onClose, children }: Props): ReactE
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.head}>
-            <Words kind="heading" role="heading" aria-level={2} style={styles.tall}>
+            <Typography kind="heading" role="heading" aria-level={2} style={styles.tall}>
               {title}
-            </Words>
-            <GlyphAction label="Close" glyph="close" onPress={onClose} />
+            </Typography>
+            <IconButton label="Close" icon="close" onPress={onClose} />
           </View>
           {children}
         </View>

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { radius, space, tones, type Tone } from '@/constants/theme'
-import { Glyph, type GlyphName } from './Glyph'
-import { Words } from './Words'
+import { Icon, type IconName } from './Icon'
+import { Typography } from './Typography'
 
 interface Props extends ViewProps {
   label: string
   tone: Tone
-  glyph?: GlyphName
+  icon?: IconName
 }
 
-export function Tag({ label, tone, glyph, style, ...rest }: Props): ReactElement {
+export function Tag({ label, tone, icon, style, ...rest }: Props): ReactElement {
   const { ink, fill } = tones[tone]
   return (
     <View {...rest} style={[styles.tag, { backgroundColor: fill }, style]}>
-      {glyph && <Glyph name={glyph} size={14} color={ink} />}
-      <Words kind="tag" color={ink}>
+      {icon && <Icon name={icon} size={14} color={ink} />}
+      <Typography kind="tag" color={ink}>
         {label}
-      </Words>
+      </Typography>
     </View>
   )
 }

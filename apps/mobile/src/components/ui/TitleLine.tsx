@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, type Tone } from '@/constants/theme'
 import { Tag } from './Tag'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props {
   title: string
@@ -14,9 +14,9 @@ interface Props {
 export function TitleLine({ title, kind = 'section', tag }: Props): ReactElement {
   return (
     <View style={styles.line}>
-      <Words kind={kind} style={styles.title}>
+      <Typography kind={kind} style={styles.title}>
         {title}
-      </Words>
+      </Typography>
       {tag && <Tag label={tag.label} tone={tag.tone} />}
     </View>
   )

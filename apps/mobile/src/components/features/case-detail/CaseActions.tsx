@@ -1,7 +1,7 @@
 import { isDeletable, isEditable } from '@mcr/domain'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { useSending } from '@/hooks/useOutbox'
 import { useCanReturn } from '@/hooks/useReturnCase'
@@ -22,9 +22,9 @@ export function CaseActions({ shown }: { shown: ShownCase }): ReactElement {
       <>
         {returnable && <ReturnCase caseId={id} version={version} />}
         {!(returnable && notifier) && (
-          <Action
+          <ActionButton
             look="quiet"
-            glyph="add"
+            icon="add"
             label="Another case like this"
             onPress={() => startLike(form)}
           />
@@ -34,8 +34,10 @@ export function CaseActions({ shown }: { shown: ShownCase }): ReactElement {
   return (
     <ActionRow>
       {isDeletable(status) && <DeleteDraft id={id} />}
-      {status === 'failed' && <Action grow look="quiet" label="Retry" onPress={() => retry(id)} />}
-      <Action grow label="Edit" onPress={() => router.navigate(`/record/${id}`)} />
+      {status === 'failed' && (
+        <ActionButton grow look="quiet" label="Retry" onPress={() => retry(id)} />
+      )}
+      <ActionButton grow label="Edit" onPress={() => router.navigate(`/record/${id}`)} />
     </ActionRow>
   )
 }

@@ -2,13 +2,13 @@ import type { CaseForm } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { flash } from '@/components/ui/flash'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { Panel } from '@/components/ui/Panel'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
-import { Words } from '@/components/ui/Words'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { Typography } from '@/components/ui/Typography'
 import type { FieldName } from '@/constants/caseFields'
 import { space } from '@/constants/theme'
 import { useAttempt } from '@/hooks/useAttempt'
@@ -30,7 +30,7 @@ export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseFor
     attempt(async () => {
       setDiscarding(false)
       await workspace.resolveConflict(item.id, merged)
-      flash(outcome)
+      showSnackbar(outcome)
     })
   const reapply = (): Promise<void> =>
     resolve(
@@ -40,10 +40,10 @@ export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseFor
 
   return (
     <Panel title="Changed on the server" style={styles.panel}>
-      <Words kind="detail" muted>
+      <Typography kind="detail" muted>
         Your edits are not sent: this case changed while you were editing it. Tap each edit of yours
         that should stand.
-      </Words>
+      </Typography>
       {fields.map(field => (
         <ConflictRow
           key={field.name}
@@ -54,13 +54,13 @@ export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseFor
           }
         />
       ))}
-      <Trouble message={error} />
+      <ErrorNotice message={error} />
       <ActionRow>
-        <Action grow look="quiet" label="Discard mine" onPress={() => setDiscarding(true)} />
-        <Action grow label="Re-apply" disabled={!kept.length} busy={busy} onPress={reapply} />
+        <ActionButton grow look="quiet" label="Discard mine" onPress={() => setDiscarding(true)} />
+        <ActionButton grow label="Re-apply" disabled={!kept.length} busy={busy} onPress={reapply} />
       </ActionRow>
       {discarding && (
-        <Question
+        <ConfirmModal
           destructive
           title="Discard your edits?"
           message="The case stays as the server has it."

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { radioKeys } from '@/components/ui/radioKeys'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { FIELD_LABELS, valueInWords } from '@/constants/caseFields'
 import { palette, radius, space } from '@/constants/theme'
 import { useReference } from '@/hooks/useReference'
@@ -24,7 +24,7 @@ export function ConflictRow({ field, keepsEdit, onChoose }: Props): ReactElement
   ]
   return (
     <View style={styles.field}>
-      <Words kind="label">{label}</Words>
+      <Typography kind="label">{label}</Typography>
       <View role="radiogroup" aria-label={label} {...radioKeys} style={styles.sides}>
         {sides.map(({ whose, value, isEdit }) => {
           const chosen = isEdit === keepsEdit
@@ -37,16 +37,18 @@ export function ConflictRow({ field, keepsEdit, onChoose }: Props): ReactElement
               style={[styles.side, chosen && styles.chosen]}
             >
               <View style={styles.whose}>
-                <Glyph
+                <Icon
                   name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
                   size={16}
                   color={chosen ? palette.accent : palette.secondary}
                 />
-                <Words kind="meta" muted style={styles.shrink}>
+                <Typography kind="meta" muted style={styles.shrink}>
                   {whose}
-                </Words>
+                </Typography>
               </View>
-              <Words kind="detail">{valueInWords(field.name, value, reference) || 'Empty'}</Words>
+              <Typography kind="detail">
+                {valueInWords(field.name, value, reference) || 'Empty'}
+              </Typography>
             </Tappable>
           )
         })}

@@ -1,13 +1,13 @@
 import { useState, type ComponentProps, type ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
-import { flash } from '@/components/ui/flash'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { showSnackbar } from '@/components/ui/showSnackbar'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
-interface Props extends Partial<Pick<ComponentProps<typeof Action>, 'look' | 'label'>> {
+interface Props extends Partial<Pick<ComponentProps<typeof ActionButton>, 'look' | 'label'>> {
   id: string
   /** In place of going back. */
   onDeleted?: () => void
@@ -27,15 +27,15 @@ export function DeleteDraft({
 
   const remove = async (): Promise<void> => {
     await workspace.deleteDraft(id)
-    flash('Draft deleted')
+    showSnackbar('Draft deleted')
     leave()
   }
 
   return (
     <>
-      <Action grow look={look} label={label} onPress={() => setAsking(true)} />
+      <ActionButton grow look={look} label={label} onPress={() => setAsking(true)} />
       {asking && (
-        <Question
+        <ConfirmModal
           destructive
           title="Delete this draft?"
           message="It has not been notified, and it cannot be brought back."
@@ -44,8 +44,8 @@ export function DeleteDraft({
           onConfirm={() => attempt(remove)}
           onCancel={() => setAsking(false)}
         >
-          <Trouble message={error} />
-        </Question>
+          <ErrorNotice message={error} />
+        </ConfirmModal>
       )}
     </>
   )

@@ -2,7 +2,7 @@ import { momentInWords, type CaseEvent } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Panel } from '@/components/ui/Panel'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { CASE_STATUS } from '@/constants/caseStatus'
 import { palette, radius, space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
@@ -19,15 +19,15 @@ export function HistoryPanel({ events }: { events: CaseEvent[] }): ReactElement 
             <View style={[styles.dot, place === 0 && styles.latest]} />
             <View style={styles.words}>
               <View style={styles.line}>
-                <Words kind="detail">{CASE_STATUS[event.toStatus].label}</Words>
-                <Words kind="detail" muted>
+                <Typography kind="detail">{CASE_STATUS[event.toStatus].label}</Typography>
+                <Typography kind="detail" muted>
                   {momentInWords(event.at, today)}
-                </Words>
+                </Typography>
               </View>
               {event.note !== '' && (
-                <Words kind="meta" muted>
+                <Typography kind="meta" muted>
                   {event.note}
-                </Words>
+                </Typography>
               )}
             </View>
           </View>

@@ -1,6 +1,6 @@
 import type { CaseRecord } from '@mcr/domain'
 import type { ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Fact } from '@/components/ui/Fact'
 import { Panel } from '@/components/ui/Panel'
 import { dial } from '@/utils/dial'
@@ -11,7 +11,7 @@ export function NotifierPanel({ fullName, phone }: CaseRecord['notifier']): Reac
       title="Notified by"
       aside={
         phone !== '' && (
-          <Action
+          <ActionButton
             look="link"
             label="Call"
             aria-label={`Call ${fullName}`}

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
-import { Action } from '@/components/ui/Action'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { FIELD_LABELS } from '@/constants/caseFields'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useCheckContext } from '@/hooks/useReference'
@@ -17,7 +17,7 @@ export function ReportDeath({ item }: { item: ShownCase }): ReactElement {
   const [asking, setAsking] = useState(false)
   return (
     <>
-      <Action look="raised" label="Report a death" onPress={() => setAsking(true)} />
+      <ActionButton look="raised" label="Report a death" onPress={() => setAsking(true)} />
       {asking && <DeathQuestion item={item} onClose={() => setAsking(false)} />}
     </>
   )
@@ -46,7 +46,7 @@ function DeathQuestion({ item, onClose }: { item: ShownCase; onClose: () => void
   )
 
   return (
-    <Question
+    <ConfirmModal
       title="Report a death"
       message={`This updates case ${item.reference}. It keeps its reference.`}
       confirmLabel="Report"
@@ -55,7 +55,7 @@ function DeathQuestion({ item, onClose }: { item: ShownCase; onClose: () => void
       onCancel={onClose}
     >
       <BoundDay shortcuts control={control} name="dateOfDeath" label={FIELD_LABELS.dateOfDeath} />
-      <Trouble message={error} />
-    </Question>
+      <ErrorNotice message={error} />
+    </ConfirmModal>
   )
 }

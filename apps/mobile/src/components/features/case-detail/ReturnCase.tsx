@@ -1,8 +1,8 @@
 import { caseReturnSchema } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
-import { ReasonQuestion } from '@/components/react-hook-form/ReasonQuestion'
-import { Action } from '@/components/ui/Action'
-import { flash } from '@/components/ui/flash'
+import { ReasonModal } from '@/components/react-hook-form/ReasonModal'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { useReturnCase } from '@/hooks/useReturnCase'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { ifChangedMeanwhile } from '@/utils/changedMeanwhile'
@@ -18,9 +18,9 @@ export function ReturnCase({ caseId, version }: { caseId: string; version: numbe
   const [versionRead, setVersionRead] = useState(version)
   return (
     <>
-      <Action
+      <ActionButton
         look="quiet"
-        glyph="arrow-undo-outline"
+        icon="arrow-undo-outline"
         label="Return case"
         disabled={access !== 'open'}
         onPress={() => {
@@ -28,7 +28,7 @@ export function ReturnCase({ caseId, version }: { caseId: string; version: numbe
           setOpen(true)
         }}
       />
-      <ReasonQuestion
+      <ReasonModal
         open={open}
         title="Return this case?"
         message="The reporter sees your reason, corrects the case and submits it again."
@@ -36,7 +36,7 @@ export function ReturnCase({ caseId, version }: { caseId: string; version: numbe
         schema={reasonSchema}
         send={reason =>
           returnCase({ reason, version: versionRead }).then(
-            () => flash('Case returned'),
+            () => showSnackbar('Case returned'),
             ifChangedMeanwhile('Not returned: the case has changed. Read it again first.'),
           )
         }

@@ -2,9 +2,9 @@ import { deadlineInWords, isInOutbox, type HandoffState } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Panel } from '@/components/ui/Panel'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { CASE_STATUS } from '@/constants/caseStatus'
 import { palette, space, tones } from '@/constants/theme'
 import { useCheckContext } from '@/hooks/useReference'
@@ -21,30 +21,30 @@ const HANDOFF: Record<HandoffState, string> = {
 /** Where the case stands, at a glance. */
 export function StatusPanel({ shown }: { shown: ShownCase }): ReactElement {
   const { status, reference, handoff, local } = shown
-  const { label, tone, glyph } = CASE_STATUS[status]
+  const { label, tone, icon } = CASE_STATUS[status]
   const reason = status === 'returned' && returnReason(shown.events)
   return (
     <Panel style={styles.panel}>
-      <Glyph name={glyph} size={44} color={tone === 'good' ? palette.accent : tones[tone].ink} />
-      <Words kind="heading" role="heading" aria-level={2} aria-live="polite">
+      <Icon name={icon} size={44} color={tone === 'good' ? palette.accent : tones[tone].ink} />
+      <Typography kind="heading" role="heading" aria-level={2} aria-live="polite">
         {label}
-      </Words>
-      {reason && <Words style={styles.centred}>“{reason}”</Words>}
+      </Typography>
+      {reason && <Typography style={styles.centred}>“{reason}”</Typography>}
       {local && <Waiting item={local} />}
       {reference && (
         <View style={styles.reference}>
-          <Words kind="detail" muted>
+          <Typography kind="detail" muted>
             Reference
-          </Words>
-          <Words kind="title" selectable>
+          </Typography>
+          <Typography kind="title" selectable>
             {reference}
-          </Words>
+          </Typography>
         </View>
       )}
       {status === 'submitted' && handoff && (
-        <Words kind="meta" muted style={styles.centred}>
+        <Typography kind="meta" muted style={styles.centred}>
           {HANDOFF[handoff]}
-        </Words>
+        </Typography>
       )}
     </Panel>
   )
@@ -56,17 +56,17 @@ function Waiting({ item }: { item: LocalCase }): ReactElement {
   const deadline = deadlineOfUnsent(item, context)
   return (
     <>
-      {reason !== undefined && <Words style={styles.centred}>{reason}</Words>}
+      {reason !== undefined && <Typography style={styles.centred}>{reason}</Typography>}
       {item.reference && isInOutbox(item.status) && (
-        <Words kind="detail" muted style={styles.centred}>
+        <Typography kind="detail" muted style={styles.centred}>
           Your changes are saved on this phone, and not sent yet.
-        </Words>
+        </Typography>
       )}
       {!item.reference && (
-        <Words kind="detail" muted style={styles.centred}>
+        <Typography kind="detail" muted style={styles.centred}>
           Saved on this phone ·{' '}
           {deadline ? deadlineInWords(deadline, context.today) : 'not sent yet'}
-        </Words>
+        </Typography>
       )}
     </>
   )

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
 import { ChoiceChip } from '@/components/ui/FilterChip'
-import { Question } from '@/components/ui/Question'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { useToday } from '@/hooks/useDevice'
 import type { CaseFilter } from '@/utils/caseFilter'
 
@@ -49,7 +49,7 @@ function RangeQuestion({
     onClose()
   }
   return (
-    <Question
+    <ConfirmModal
       title="Diagnosis date"
       confirmLabel="Apply"
       onConfirm={() => void handleSubmit(apply)()}
@@ -57,7 +57,7 @@ function RangeQuestion({
     >
       <BoundDay control={control} name="from" label="From" optional />
       <BoundDay control={control} name="to" label="To" optional />
-    </Question>
+    </ConfirmModal>
   )
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import type { CaseListView } from '@/hooks/useCaseList'
 import { useStartCase } from '@/hooks/useStartCase'
 
@@ -20,13 +20,13 @@ export function NoCases({ view, clearFilters }: Props): ReactElement {
   const { startBlank } = useStartCase()
   if (clearFilters)
     return (
-      <Vacancy glyph="funnel-outline" title="No cases match these filters">
-        <Action look="raised" label="Clear filters" onPress={clearFilters} />
-      </Vacancy>
+      <EmptyMessage icon="funnel-outline" title="No cases match these filters">
+        <ActionButton look="raised" label="Clear filters" onPress={clearFilters} />
+      </EmptyMessage>
     )
   return (
-    <Vacancy glyph="documents-outline" title="No cases yet" advice={ADVICE[view]}>
-      <Action glyph="add" label="New case" onPress={startBlank} />
-    </Vacancy>
+    <EmptyMessage icon="documents-outline" title="No cases yet" advice={ADVICE[view]}>
+      <ActionButton icon="add" label="New case" onPress={startBlank} />
+    </EmptyMessage>
   )
 }

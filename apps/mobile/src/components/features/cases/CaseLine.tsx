@@ -2,7 +2,7 @@ import { deadlineInWords, readTypedDate, shortDay, type HeldCase } from '@mcr/do
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { EDITOR_STEPS, placeOfStep } from '@/constants/editorSteps'
 import { palette, space } from '@/constants/theme'
 import { useCheckContext } from '@/hooks/useReference'
@@ -32,25 +32,25 @@ export function CaseLine({ item }: { item: LocalCase | HeldCase }): ReactElement
   const { day } = readTypedDate(diagnosisDate, context.today, 'event')
   return (
     <>
-      <Words kind="detail" muted>
+      <Typography kind="detail" muted>
         {facts.filter(Boolean).join(' · ')}
         {marks && ' · '}
         {pressing ? (
-          <Words kind="emphasis" color={palette.error}>
+          <Typography kind="emphasis" color={palette.error}>
             {marks}
-          </Words>
+          </Typography>
         ) : (
           marks
         )}
-      </Words>
+      </Typography>
       {item.reference && (
         <View style={styles.record}>
-          <Words kind="detail" muted>
+          <Typography kind="detail" muted>
             {item.reference}
-          </Words>
-          <Words kind="detail" muted>
+          </Typography>
+          <Typography kind="detail" muted>
             {day && shortDay(day)}
-          </Words>
+          </Typography>
         </View>
       )}
     </>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { CASE_STATUS } from '@/constants/caseStatus'
 import { space } from '@/constants/theme'
 import { listedName, returnReason } from '@/utils/caseFacts'
@@ -43,9 +43,9 @@ export function CaseRow({ item, remark, onPress, children }: Props): ReactElemen
         />
         <CaseLine item={item} />
         {lastLine !== undefined && (
-          <Words kind="detail" numberOfLines={6}>
+          <Typography kind="detail" numberOfLines={6}>
             {lastLine}
-          </Words>
+          </Typography>
         )}
       </Tappable>
       {children}

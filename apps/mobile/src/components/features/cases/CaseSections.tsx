@@ -10,7 +10,7 @@ import {
 import type { EditorStep } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { get } from 'react-hook-form'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Fact } from '@/components/ui/Fact'
 import { Panel } from '@/components/ui/Panel'
 import { FIELD_LABELS, FIELD_NAMES, valueInWords, type FieldName } from '@/constants/caseFields'
@@ -66,7 +66,7 @@ export function CaseSections({ form, errors = {}, onEdit }: Props): ReactElement
           title={title}
           aside={
             onEdit && (
-              <Action
+              <ActionButton
                 look="link"
                 label="Edit"
                 aria-label={`Edit ${step} details`}

@@ -2,7 +2,7 @@ import { maskId } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Fact } from '@/components/ui/Fact'
-import { GlyphAction } from '@/components/ui/GlyphAction'
+import { IconButton } from '@/components/ui/IconButton'
 import { space } from '@/constants/theme'
 
 /** Masked from whoever looks over a shoulder, until it is needed to check a card or trace someone. */
@@ -14,9 +14,9 @@ export function MaskedNumber({ label, value }: { label: string; value: string })
         <Fact label={label} value={whole ? value : maskId(value)} />
       </View>
       <View style={styles.eye}>
-        <GlyphAction
+        <IconButton
           label={whole ? 'Mask the number' : 'Show the whole number'}
-          glyph={whole ? 'eye-off-outline' : 'eye-outline'}
+          icon={whole ? 'eye-off-outline' : 'eye-outline'}
           onPress={() => setWhole(!whole)}
         />
       </View>

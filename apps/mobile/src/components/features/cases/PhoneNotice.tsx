@@ -16,7 +16,7 @@ export function PhoneNotice({ conditionId, facilityId, outcome }: Props): ReactE
   return (
     <Notice
       tone="danger"
-      glyph="call-outline"
+      icon="call-outline"
       title={notice.title}
       // With no signal the call is made from another phone, so the number must be there to read.
       message={phone ? `${notice.advice}\n${phone}` : notice.advice}

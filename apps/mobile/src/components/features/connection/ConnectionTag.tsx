@@ -4,9 +4,9 @@ import { useDeviceState } from '@/hooks/useDevice'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
 const LOOKS = {
-  online: { label: 'Online', tone: 'good', glyph: 'cloud-done-outline' },
-  syncing: { label: 'Syncing', tone: 'info', glyph: 'sync-outline' },
-  offline: { label: 'Offline', tone: 'warning', glyph: 'cloud-offline-outline' },
+  online: { label: 'Online', tone: 'good', icon: 'cloud-done-outline' },
+  syncing: { label: 'Syncing', tone: 'info', icon: 'sync-outline' },
+  offline: { label: 'Offline', tone: 'warning', icon: 'cloud-offline-outline' },
 } as const
 
 export function ConnectionTag(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { GlyphAction } from '@/components/ui/GlyphAction'
-import type { Freshening } from '@/hooks/useFreshening'
+import { IconButton } from '@/components/ui/IconButton'
+import type { ScreenRefresh } from '@/hooks/useScreenRefresh'
 
 /** A browser has no pull to refresh, and a screen reader makes it hard. */
-export function RefreshAction({ refreshing, onRefresh }: Freshening): ReactElement {
-  return <GlyphAction label="Refresh" glyph="refresh" disabled={refreshing} onPress={onRefresh} />
+export function RefreshAction({ refreshing, onRefresh }: ScreenRefresh): ReactElement {
+  return <IconButton label="Refresh" icon="refresh" disabled={refreshing} onPress={onRefresh} />
 }

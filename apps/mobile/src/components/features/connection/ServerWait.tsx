@@ -1,6 +1,6 @@
 import { NO_CONNECTION } from '@mcr/domain'
 import type { ReactElement } from 'react'
-import { GhostRows } from '@/components/ui/GhostRows'
+import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Notice } from '@/components/ui/Notice'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { device } from '@/lib/device'
@@ -21,7 +21,7 @@ export function ServerWait({ purpose, waiting, error, retry }: Props): ReactElem
     return (
       <Notice
         tone="warning"
-        glyph="cloud-offline-outline"
+        icon="cloud-offline-outline"
         title={NO_CONNECTION}
         message={`Connect to ${purpose}.`}
       />
@@ -30,7 +30,7 @@ export function ServerWait({ purpose, waiting, error, retry }: Props): ReactElem
     return (
       <Notice
         tone="warning"
-        glyph="key-outline"
+        icon="key-outline"
         title="Your session has ended"
         message={`Sign in to ${purpose}.`}
         action={{ label: 'Sign in', onPress: () => device.askToSignIn() }}
@@ -40,11 +40,11 @@ export function ServerWait({ purpose, waiting, error, retry }: Props): ReactElem
     return (
       <Notice
         tone="danger"
-        glyph="alert-circle-outline"
+        icon="alert-circle-outline"
         title="Could not load"
         message={error.message}
         action={retry && { label: 'Try again', onPress: retry }}
       />
     )
-  return waiting ? <GhostRows count={2} /> : null
+  return waiting ? <LoadingRows count={2} /> : null
 }

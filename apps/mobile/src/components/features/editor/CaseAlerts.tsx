@@ -27,7 +27,7 @@ function WhyItCameBack(): ReactElement | null {
     return (
       <Notice
         tone="warning"
-        glyph="git-compare-outline"
+        icon="git-compare-outline"
         title="This case changed on the server."
         message="Your edits are kept. Compare the two before you submit."
         action={{
@@ -40,14 +40,14 @@ function WhyItCameBack(): ReactElement | null {
   return item.status === 'failed' ? (
     <Notice
       tone="danger"
-      glyph="alert-circle-outline"
+      icon="alert-circle-outline"
       title="This case was not accepted."
       message={item.lastError ?? undefined}
     />
   ) : (
     <Notice
       tone="attention"
-      glyph="return-down-back-outline"
+      icon="return-down-back-outline"
       title="Returned for correction."
       message={returnReason(item.events)}
     />

@@ -66,7 +66,7 @@ function PickedPatient(): ReactElement {
   return (
     <Notice
       tone="good"
-      glyph="person-outline"
+      icon="person-outline"
       title={name}
       message={brief}
       onPress={() => goTo('patient')}

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { onceInSight } from '@/components/ui/OutOfSight'
 import { PageScroll, type PageScrollHandle } from '@/components/ui/PageScroll'
-import { Stowed } from '@/components/ui/Stowed'
+import { KeepMounted } from '@/components/ui/KeepMounted'
 import { space } from '@/constants/theme'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import type { Place } from '@/lib/editor/caseEditor'
@@ -50,14 +50,14 @@ function Steps(): ReactElement {
   return (
     <>
       {STEPS.map(([step, content]) => (
-        <Stowed key={step} shown={step === view} style={styles.step}>
+        <KeepMounted key={step} shown={step === view} style={styles.step}>
           {content}
-        </Stowed>
+        </KeepMounted>
       ))}
       {(searchIsAhead || view === 'search') && (
-        <Stowed shown={view === 'search'}>
+        <KeepMounted shown={view === 'search'}>
           <FindPatient />
-        </Stowed>
+        </KeepMounted>
       )}
     </>
   )

@@ -17,7 +17,7 @@ export function DuplicateWarning(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      glyph="copy-outline"
+      icon="copy-outline"
       title="Notified already?"
       message={`${condition?.name} for this patient on ${duplicates.map(earlier).join('; and on ')}.`}
     />

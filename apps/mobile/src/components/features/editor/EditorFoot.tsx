@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { Trouble } from '@/components/ui/Trouble'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useSubmitCase } from '@/hooks/useSubmitCase'
 
@@ -17,13 +17,13 @@ export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactE
   const { submit, busy, error } = useSubmitCase()
   return (
     <>
-      <Trouble message={saveError ?? (reviewing ? error : null)} />
+      <ErrorNotice message={saveError ?? (reviewing ? error : null)} />
       <ActionRow>
-        <Action grow look="quiet" label="Save draft" disabled={busy} onPress={onSaveDraft} />
+        <ActionButton grow look="quiet" label="Save draft" disabled={busy} onPress={onSaveDraft} />
         {reviewing ? (
           <SubmitAction busy={busy} onPress={submit} />
         ) : (
-          <Action grow label="Next" onPress={next} />
+          <ActionButton grow label="Next" onPress={next} />
         )}
       </ActionRow>
     </>
@@ -38,7 +38,7 @@ function SubmitAction(props: { busy: boolean; onPress: () => void }): ReactEleme
     return () => clearTimeout(timer)
   }, [])
   return (
-    <Action
+    <ActionButton
       grow
       label="Submit"
       disabled={!valid}

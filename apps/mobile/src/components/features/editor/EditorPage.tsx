@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
-import { Question } from '@/components/ui/Question'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { useEditor } from '@/hooks/useEditor'
 import { useEditorExits } from '@/hooks/useEditorExits'
 import { CurrentStep } from './CurrentStep'
@@ -28,7 +28,7 @@ export function EditorPage(): ReactElement {
     >
       <CurrentStep />
       {doubt && (
-        <Question
+        <ConfirmModal
           destructive
           title="Leave without saving?"
           message="Your latest changes could not be stored on this phone. They are lost if you leave."

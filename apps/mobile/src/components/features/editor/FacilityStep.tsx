@@ -21,7 +21,7 @@ export function FacilityStep(): ReactElement {
       {facilities.every(linked => linked.id !== facilityId) && (
         <Notice
           tone="warning"
-          glyph="unlink-outline"
+          icon="unlink-outline"
           title="You are not linked to this facility."
           message="Choose another, or request a link on your Profile."
         />

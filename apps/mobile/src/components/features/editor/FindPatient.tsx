@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { PatientSearch } from '@/components/features/patients/PatientSearch'
-import { Question } from '@/components/ui/Question'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { useDraft, useEditor } from '@/hooks/useEditor'
 import { isBlankPatient, type PatientPick } from '@/lib/editor/patientRules'
 import { listedName } from '@/utils/caseFacts'
@@ -16,7 +16,7 @@ export function FindPatient(): ReactElement {
     <>
       <PatientSearch onPick={heldName ? setPick : choosePatient} />
       {pick && (
-        <Question
+        <ConfirmModal
           title="Replace the patient?"
           message={`The details entered for this case (${heldName}) are replaced.`}
           confirmLabel="Replace"

@@ -7,7 +7,7 @@ import {
 } from '@mcr/domain'
 import { use, useDeferredValue, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Notice } from '@/components/ui/Notice'
 import { HiddenContext } from '@/components/ui/Overlay'
 import { palette, space } from '@/constants/theme'
@@ -65,7 +65,7 @@ export function IdNumberEntry(): ReactElement {
           end={
             wholeNumber && (
               <View style={styles.valid}>
-                <Glyph name="checkmark-circle" color={palette.accent} />
+                <Icon name="checkmark-circle" color={palette.accent} />
               </View>
             )
           }
@@ -96,7 +96,7 @@ function KnownPatientOffer({ idNumber }: { idNumber: string }): ReactElement | n
   return (
     <Notice
       tone="info"
-      glyph="person-outline"
+      icon="person-outline"
       title={`Known patient: ${listedName(known)}`}
       message={patientInBrief(known)}
       action={{

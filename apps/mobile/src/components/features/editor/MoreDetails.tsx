@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { BoundPicker } from '@/components/react-hook-form/BoundPicker'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { FIELD_CHOICES } from '@/constants/caseFields'
 import { space } from '@/constants/theme'
 import { useDraft } from '@/hooks/useEditor'
@@ -27,10 +27,10 @@ export function MoreDetails(): ReactElement {
         onPress={() => setOpen(!open)}
         style={[styles.fold, open && styles.open]}
       >
-        <Words kind="section" style={styles.title}>
+        <Typography kind="section" style={styles.title}>
           More details
-        </Words>
-        <Glyph name={open ? 'chevron-up' : 'chevron-down'} />
+        </Typography>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
       {open && (
         <>

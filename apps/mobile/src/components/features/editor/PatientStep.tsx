@@ -8,9 +8,9 @@ import {
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { BoundChooser } from '@/components/react-hook-form/BoundChooser'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
 import { useDraft, useEditor } from '@/hooks/useEditor'
 import { CaseDay, CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
@@ -65,9 +65,9 @@ export function PatientStep(): ReactElement {
           describe={name => ({ text: name })}
         />
       </FieldPanel>
-      <Action
+      <ActionButton
         look="link"
-        glyph="search-outline"
+        icon="search-outline"
         label="Find another patient"
         onPress={() => goTo('patient', { searching: true })}
       />
@@ -83,9 +83,9 @@ function NameNotKnown(): ReactElement | null {
       onPress={() => form.setValue('patient.surname', NAME_NOT_KNOWN)}
       style={styles.unknown}
     >
-      <Words kind="label" color={palette.accent}>
+      <Typography kind="label" color={palette.accent}>
         {NAME_NOT_KNOWN}
-      </Words>
+      </Typography>
     </Tappable>
   )
 }

@@ -52,7 +52,7 @@ export function ReviewStep(): ReactElement {
         <Notice
           key={path}
           tone="danger"
-          glyph="alert-circle-outline"
+          icon="alert-circle-outline"
           title={place === 0 ? `${countOf(faults.length, 'thing')} to fix` : undefined}
           message={text}
           onPress={() => goToField(path)}
@@ -62,7 +62,7 @@ export function ReviewStep(): ReactElement {
         <Notice
           key={path}
           tone="warning"
-          glyph="bulb-outline"
+          icon="bulb-outline"
           message={text}
           onPress={() => goToField(path)}
         />

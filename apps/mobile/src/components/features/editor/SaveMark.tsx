@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Tag } from '@/components/ui/Tag'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { useDraft, useEditor } from '@/hooks/useEditor'
 
 // Any narrower, and the word would push the head onto a second line.
@@ -23,15 +23,15 @@ export function SaveMark(): ReactElement | null {
   if (narrow)
     return (
       <View accessible role="img" aria-label={word}>
-        <Glyph name={status === 'saved' ? 'checkmark' : 'ellipsis-horizontal'} size={14} />
+        <Icon name={status === 'saved' ? 'checkmark' : 'ellipsis-horizontal'} size={14} />
       </View>
     )
   return (
     <View style={styles.mark}>
-      {status === 'saved' && <Glyph name="checkmark" size={14} />}
-      <Words kind="meta" muted>
+      {status === 'saved' && <Icon name="checkmark" size={14} />}
+      <Typography kind="meta" muted>
         {word}
-      </Words>
+      </Typography>
     </View>
   )
 }

@@ -1,9 +1,9 @@
 import type { EditorStep } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { EDITOR_STEPS, placeOfStep, stepOfField } from '@/constants/editorSteps'
 import { palette, radius, space } from '@/constants/theme'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
@@ -38,7 +38,7 @@ function StepTab({ step, title }: { step: EditorStep; title: string }): ReactEle
     >
       <View style={[styles.track, distance <= 0 && styles.reached]} />
       <View style={styles.caption}>
-        <Words
+        <Typography
           kind={current ? 'tag' : 'meta'}
           color={current ? palette.accent : unfinished ? palette.error : palette.secondary}
           // Four words share one line, and the step's fields say the same at full size.
@@ -46,8 +46,8 @@ function StepTab({ step, title }: { step: EditorStep; title: string }): ReactEle
           style={styles.label}
         >
           {label}
-        </Words>
-        {unfinished && <Glyph name="alert-circle" size={13} color={palette.error} />}
+        </Typography>
+        {unfinished && <Icon name="alert-circle" size={13} color={palette.error} />}
       </View>
     </Tappable>
   )

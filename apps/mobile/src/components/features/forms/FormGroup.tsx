@@ -2,14 +2,14 @@ import type { NotificationForm } from '@mcr/domain'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { palette, radius, space } from '@/constants/theme'
-import type { HeldCopy } from '@/services/storage/formShelf'
+import type { StoredForm } from '@/services/storage/formStore'
 
-const AVAILABILITY: Record<HeldCopy, string> = {
+const AVAILABILITY: Record<StoredForm, string> = {
   current: 'Available offline',
   older: 'Older version on this phone',
   none: 'Available when online',
@@ -18,7 +18,7 @@ const AVAILABILITY: Record<HeldCopy, string> = {
 interface Props {
   category: string
   forms: NotificationForm[]
-  copyOf: (form: NotificationForm) => HeldCopy
+  copyOf: (form: NotificationForm) => StoredForm
 }
 
 export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
@@ -34,21 +34,21 @@ export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
             style={styles.row}
           >
             <View style={[styles.tile, held && styles.heldTile]}>
-              <Glyph
+              <Icon
                 name={held ? 'document-text-outline' : 'cloud-download-outline'}
                 color={held ? palette.accent : palette.secondary}
               />
             </View>
             <View style={styles.words}>
-              <Words kind="control">{form.title}</Words>
-              <Words kind="meta" muted>
+              <Typography kind="control">{form.title}</Typography>
+              <Typography kind="meta" muted>
                 Version {form.version}
-              </Words>
-              <Words kind="label" color={held ? palette.accent : palette.secondary}>
+              </Typography>
+              <Typography kind="label" color={held ? palette.accent : palette.secondary}>
                 {AVAILABILITY[copyOf(form)]}
-              </Words>
+              </Typography>
             </View>
-            <Glyph name="chevron-forward" size={18} />
+            <Icon name="chevron-forward" size={18} />
           </Tappable>
         )
       })}

@@ -2,10 +2,10 @@ import { countOf } from '@mcr/domain'
 import { openBrowserAsync } from 'expo-web-browser'
 import { useState, type ComponentType, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { flash } from '@/components/ui/flash'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { Notice } from '@/components/ui/Notice'
-import { GlyphAction } from '@/components/ui/GlyphAction'
-import { Words } from '@/components/ui/Words'
+import { IconButton } from '@/components/ui/IconButton'
+import { Typography } from '@/components/ui/Typography'
 import { column, palette, space } from '@/constants/theme'
 import type { FormFile } from '@/hooks/useForms'
 import type { PdfPagesProps } from './PdfPages'
@@ -25,7 +25,7 @@ interface Props {
 
 async function openLink(url: string): Promise<void> {
   await openBrowserAsync(url, NO_WAY_BACK).catch(() =>
-    flash('This phone has no browser to open the link'),
+    showSnackbar('This phone has no browser to open the link'),
   )
 }
 
@@ -40,7 +40,7 @@ export function FormReader({ title, file, Pages }: Props): ReactElement {
           {file.older && (
             <Notice
               tone="warning"
-              glyph="time-outline"
+              icon="time-outline"
               title="This is an older version"
               message="The new one could not be downloaded. Open the form again when online."
             />
@@ -48,7 +48,7 @@ export function FormReader({ title, file, Pages }: Props): ReactElement {
           {unreadable && (
             <Notice
               tone="danger"
-              glyph="alert-circle-outline"
+              icon="alert-circle-outline"
               title="This form cannot be shown"
               message="Ask your administrator to load it again, with no password on it."
             />
@@ -68,19 +68,19 @@ export function FormReader({ title, file, Pages }: Props): ReactElement {
       </View>
       <View style={styles.bar}>
         <View style={styles.tools}>
-          <Words kind="detail" muted style={styles.count}>
+          <Typography kind="detail" muted style={styles.count}>
             {pageCount ? countOf(pageCount, 'page') : !unreadable && 'Opening…'}
-          </Words>
-          <GlyphAction
+          </Typography>
+          <IconButton
             label="Zoom out"
-            glyph="remove"
+            icon="remove"
             disabled={zoom <= 1}
             onPress={() => setZoom(zoom - ZOOM_STEP)}
           />
-          <Words kind="control" aria-live="polite">{`${zoom * 100}%`}</Words>
-          <GlyphAction
+          <Typography kind="control" aria-live="polite">{`${zoom * 100}%`}</Typography>
+          <IconButton
             label="Zoom in"
-            glyph="add"
+            icon="add"
             disabled={zoom >= MAX_ZOOM}
             onPress={() => setZoom(zoom + ZOOM_STEP)}
           />

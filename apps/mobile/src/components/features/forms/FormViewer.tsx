@@ -2,17 +2,17 @@ import type { NotificationForm } from '@mcr/domain'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { ServerWait } from '@/components/features/connection/ServerWait'
-import { GhostRows } from '@/components/ui/GhostRows'
+import { LoadingRows } from '@/components/ui/LoadingRows'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { useFormFile } from '@/hooks/useForms'
-import type { HeldCopy } from '@/services/storage/formShelf'
+import type { StoredForm } from '@/services/storage/formStore'
 import { FormReader } from './FormReader'
 
 interface Props {
   form: NotificationForm
-  copy: HeldCopy
+  copy: StoredForm
   /** A download may have failed because the list is out of date. */
   refreshList: () => void
 }
@@ -36,12 +36,12 @@ export function FormViewer({ form, copy, refreshList }: Props): ReactElement {
   return (
     <PageScroll>
       {file.isFetching || viewer.isFetching ? (
-        <GhostRows />
+        <LoadingRows />
       ) : (
         <>
           <ServerWait purpose="open this form" error={file.error ?? viewer.error} retry={retry} />
-          <Vacancy
-            glyph="cloud-download-outline"
+          <EmptyMessage
+            icon="cloud-download-outline"
             title="Available when online"
             advice="Once you have opened a form, it stays on this phone."
           />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { SendingLine } from '@/components/features/outbox/SendingLine'
 import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
 import { useOpenCases } from '@/hooks/useOpenCases'
 import { NextToGo } from './NextToGo'
@@ -32,12 +32,12 @@ export function CaseCounts(): ReactElement {
               onPress={() => router.navigate(route)}
               style={[styles.count, place > 0 && styles.divided]}
             >
-              <Words kind="detail" muted>
+              <Typography kind="detail" muted>
                 {label}
-              </Words>
-              <Words kind="title" color={count ? ink : undefined}>
+              </Typography>
+              <Typography kind="title" color={count ? ink : undefined}>
                 {count}
-              </Words>
+              </Typography>
             </Tappable>
           )
         })}

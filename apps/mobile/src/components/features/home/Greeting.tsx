@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { Initials } from '@/components/features/session/Initials'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { space } from '@/constants/theme'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
@@ -14,14 +14,20 @@ export function Greeting(): ReactElement {
       <Initials fullName={fullName} />
       <View style={styles.rest}>
         <View style={styles.line}>
-          <Words kind="heading" role="heading" aria-level={1} numberOfLines={3} style={styles.name}>
+          <Typography
+            kind="heading"
+            role="heading"
+            aria-level={1}
+            numberOfLines={3}
+            style={styles.name}
+          >
             {fullName}
-          </Words>
+          </Typography>
           <ConnectionTag />
         </View>
-        <Words kind="detail" muted numberOfLines={3}>
+        <Typography kind="detail" muted numberOfLines={3}>
           {role.name} · {home?.name ?? 'No home facility'}
-        </Words>
+        </Typography>
       </View>
     </View>
   )

@@ -1,7 +1,7 @@
 import { deadlineInWords } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { useCheckContext } from '@/hooks/useReference'
 import { useWaitReason } from '@/hooks/useWaitReason'
 import { deadlineOfUnsent, firstDue } from '@/utils/caseFacts'
@@ -12,10 +12,10 @@ export function NextToGo({ head, queued }: { head: LocalCase; queued: LocalCase[
   const reason = useWaitReason(head)
   const deadline = deadlineOfUnsent(firstDue(queued, context) ?? head, context)
   return (
-    <Words kind="meta" muted>
+    <Typography kind="meta" muted>
       {reason}
       {deadline &&
         ` ${queued.length > 1 ? 'The first' : 'It'} is ${deadlineInWords(deadline, context.today)}.`}
-    </Words>
+    </Typography>
   )
 }

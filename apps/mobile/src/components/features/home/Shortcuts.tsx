@@ -1,15 +1,15 @@
 import { useRouter, type Href } from 'expo-router'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Glyph, type GlyphName } from '@/components/ui/Glyph'
+import { Icon, type IconName } from '@/components/ui/Icon'
 import { Panel } from '@/components/ui/Panel'
 import { Tag } from '@/components/ui/Tag'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { palette, radius, size, space } from '@/constants/theme'
 import { usePendingCount } from '@/hooks/useApprovals'
-import { useFreshening } from '@/hooks/useFreshening'
+import { useScreenRefresh } from '@/hooks/useScreenRefresh'
 import { usePermission } from '@/hooks/usePermission'
 
 const ROOM_FOR_FOUR = 360
@@ -19,25 +19,25 @@ export function Shortcuts(): ReactElement {
   return (
     <>
       <Panel style={styles.tiles}>
-        <Tile label="Search patients" glyph="search-outline" route="/patients" />
-        <Tile label="My cases" glyph="documents-outline" route="/cases" />
-        <Tile label="Outbox" glyph="paper-plane-outline" route="/outbox" />
-        <Tile label="Forms" glyph="document-text-outline" route="/forms" />
+        <Tile label="Search patients" icon="search-outline" route="/patients" />
+        <Tile label="My cases" icon="documents-outline" route="/cases" />
+        <Tile label="Outbox" icon="paper-plane-outline" route="/outbox" />
+        <Tile label="Forms" icon="document-text-outline" route="/forms" />
       </Panel>
       {approves && <ApprovalsTile />}
     </>
   )
 }
 
-function Emblem({ glyph }: { glyph: GlyphName }): ReactElement {
+function Emblem({ icon }: { icon: IconName }): ReactElement {
   return (
     <View style={styles.emblem}>
-      <Glyph name={glyph} size={24} color={palette.accent} />
+      <Icon name={icon} size={24} color={palette.accent} />
     </View>
   )
 }
 
-function Tile(props: { label: string; glyph: GlyphName; route: Href }): ReactElement {
+function Tile(props: { label: string; icon: IconName; route: Href }): ReactElement {
   const router = useRouter()
   const { width, fontScale } = useWindowDimensions()
   const cramped = width / fontScale < ROOM_FOR_FOUR
@@ -46,10 +46,10 @@ function Tile(props: { label: string; glyph: GlyphName; route: Href }): ReactEle
       onPress={() => router.navigate(props.route)}
       style={[styles.tile, cramped && styles.half]}
     >
-      <Emblem glyph={props.glyph} />
-      <Words kind="label" style={styles.centred}>
+      <Emblem icon={props.icon} />
+      <Typography kind="label" style={styles.centred}>
         {props.label}
-      </Words>
+      </Typography>
     </Tappable>
   )
 }
@@ -57,14 +57,14 @@ function Tile(props: { label: string; glyph: GlyphName; route: Href }): ReactEle
 function ApprovalsTile(): ReactElement {
   const router = useRouter()
   const pending = usePendingCount()
-  useFreshening(cacheKeys.requests)
+  useScreenRefresh(cacheKeys.requests)
   return (
     <Tappable onPress={() => router.navigate('/requests')}>
       <Panel style={styles.wideTile}>
-        <Emblem glyph="people-outline" />
-        <Words kind="section" style={styles.grow}>
+        <Emblem icon="people-outline" />
+        <Typography kind="section" style={styles.grow}>
           Approvals
-        </Words>
+        </Typography>
         {pending !== undefined && (
           <Tag label={`${pending} pending`} tone={pending ? 'warning' : 'neutral'} />
         )}

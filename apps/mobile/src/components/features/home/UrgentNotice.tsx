@@ -31,7 +31,7 @@ export function UrgentNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      glyph="time-outline"
+      icon="time-outline"
       title={`${countOf(urgent.length, 'urgent case')} ${one ? 'is' : 'are'} not sent yet`}
       message={`${one ? '' : 'First: '}${what.filter(Boolean).join(', ')}. Phone it in now, and ${next}.`}
       onPress={() => router.navigate(`/case/${first.id}`)}

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useWorkspace, useWorkspaceState } from '@/hooks/useWorkspace'
 import { device } from '@/lib/device'
@@ -29,17 +29,17 @@ function NotHereYet(): ReactNode {
       }
     >
       <PageScroll>
-        <Vacancy
-          glyph="cloud-download-outline"
+        <EmptyMessage
+          icon="cloud-download-outline"
           title="The conditions and facilities are not here yet"
           advice="They download once. After that you can capture cases with no connection."
         >
           {needsSignIn ? (
-            <Action label="Sign in" onPress={() => device.askToSignIn()} />
+            <ActionButton label="Sign in" onPress={() => device.askToSignIn()} />
           ) : (
-            <Action label="Retry" busy={refreshing} onPress={() => workspace.refresh()} />
+            <ActionButton label="Retry" busy={refreshing} onPress={() => workspace.refresh()} />
           )}
-        </Vacancy>
+        </EmptyMessage>
       </PageScroll>
     </Page>
   )

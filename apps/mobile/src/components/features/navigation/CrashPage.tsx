@@ -1,9 +1,9 @@
 import type { ErrorBoundaryProps } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, type ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { KeyboardWatch } from '@/components/ui/keyboard'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { messageOf } from '@/utils/messageOf'
 import { DeadEnd } from './DeadEnd'
 
@@ -13,14 +13,14 @@ export function CrashPage({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
     <KeyboardWatch>
       <DeadEnd
-        glyph="bandage-outline"
+        icon="bandage-outline"
         title="Something went wrong"
         advice="Your saved cases are still on this phone. If it happens again, tell your administrator what it says below."
       >
-        <Words kind="meta" muted selectable>
+        <Typography kind="meta" muted selectable>
           {messageOf(error)}
-        </Words>
-        <Action label="Try again" onPress={retry} />
+        </Typography>
+        <ActionButton label="Try again" onPress={retry} />
       </DeadEnd>
     </KeyboardWatch>
   )

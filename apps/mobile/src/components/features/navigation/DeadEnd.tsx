@@ -2,14 +2,14 @@ import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Vacancy } from '@/components/ui/Vacancy'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
 
 /** A whole page that says why the user can go no further, and what to do. */
-export function DeadEnd(props: ComponentProps<typeof Vacancy>): ReactElement {
+export function DeadEnd(props: ComponentProps<typeof EmptyMessage>): ReactElement {
   return (
     <Page>
       <PageScroll contentContainerStyle={styles.centre}>
-        <Vacancy {...props} />
+        <EmptyMessage {...props} />
       </PageScroll>
     </Page>
   )

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { takeOverTab, type TabClaim } from '@/stores/tabClaim'
 import { DeadEnd } from './DeadEnd'
 
@@ -8,7 +8,7 @@ export function TabRefusal({ claim }: { claim: TabClaim }): ReactElement | null 
   if (claim === 'insecure')
     return (
       <DeadEnd
-        glyph="lock-open-outline"
+        icon="lock-open-outline"
         title="This address is not secure"
         advice="The browser can encrypt cases only at an https:// address or on localhost. Ask your administrator for the https:// address."
       />
@@ -16,11 +16,11 @@ export function TabRefusal({ claim }: { claim: TabClaim }): ReactElement | null 
   if (claim !== 'elsewhere') return null
   return (
     <DeadEnd
-      glyph="browsers-outline"
+      icon="browsers-outline"
       title="The app is open in another tab"
       advice="It runs in one tab at a time. What you typed there is saved before it moves."
     >
-      <Action label="Use it here" onPress={takeOverTab} />
+      <ActionButton label="Use it here" onPress={takeOverTab} />
     </DeadEnd>
   )
 }

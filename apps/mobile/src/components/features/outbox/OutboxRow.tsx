@@ -2,7 +2,7 @@ import type { LocalCase } from '@mcr/offline'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { CaseRow } from '@/components/features/cases/CaseRow'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useSending } from '@/hooks/useOutbox'
@@ -19,14 +19,14 @@ export function OutboxRow({ item }: { item: LocalCase }): ReactElement {
       {item.status !== 'submitting' && (
         <ActionRow>
           {failed && (
-            <Action
+            <ActionButton
               grow
               look="quiet"
               label="Edit"
               onPress={() => router.navigate(`/record/${item.id}`)}
             />
           )}
-          <Action
+          <ActionButton
             grow
             look="quiet"
             label="Retry"

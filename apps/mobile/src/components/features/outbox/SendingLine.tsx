@@ -1,6 +1,6 @@
 import { momentInWords } from '@mcr/domain'
 import type { ReactElement } from 'react'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { useToday } from '@/hooks/useDevice'
 import { useOutbox } from '@/hooks/useOutbox'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
@@ -25,8 +25,8 @@ export function SendingLine({ uncounted }: Props): ReactElement | null {
     `${standing ? 'last' : 'Last'} sent ${momentInWords(lastSentAt, today).replace(/^\D/, first => first.toLowerCase())}`
   if (!standing && !lastSent) return null
   return (
-    <Words kind="meta" muted role="status" aria-live="polite">
+    <Typography kind="meta" muted role="status" aria-live="polite">
       {[standing, lastSent].filter(Boolean).join(' · ')}
-    </Words>
+    </Typography>
   )
 }

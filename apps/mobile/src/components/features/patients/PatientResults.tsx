@@ -1,11 +1,11 @@
 import { readSaId } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Action } from '@/components/ui/Action'
-import { GhostRows } from '@/components/ui/GhostRows'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Tag } from '@/components/ui/Tag'
-import { Vacancy } from '@/components/ui/Vacancy'
-import { Words } from '@/components/ui/Words'
+import { EmptyMessage } from '@/components/ui/EmptyMessage'
+import { Typography } from '@/components/ui/Typography'
 import { space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
 import { usePatientSearch } from '@/hooks/usePatientSearch'
@@ -23,23 +23,23 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
   return (
     <>
       <View style={styles.head} aria-live="polite">
-        <Words kind="emphasis" muted role="heading" aria-level={2}>
+        <Typography kind="emphasis" muted role="heading" aria-level={2}>
           {searched ? `${patients?.length || 'None'} found` : 'Recent patients'}
-        </Words>
+        </Typography>
         {source === 'phone' && (
-          <Tag tone="warning" glyph="cloud-offline-outline" label="Offline results" />
+          <Tag tone="warning" icon="cloud-offline-outline" label="Offline results" />
         )}
         {source === 'asking' && <Tag tone="neutral" label="Asking the server" />}
       </View>
       {patients?.length ? (
         <PatientRows patients={patients} typed={typed} onPick={onPick} />
       ) : !patients || source === 'asking' ? (
-        <GhostRows count={1} />
+        <LoadingRows count={1} />
       ) : searched ? (
         <NoMatch typed={typed.trim()} onPick={onPick} />
       ) : (
-        <Vacancy
-          glyph="people-outline"
+        <EmptyMessage
+          icon="people-outline"
           title="No recent patients"
           advice="Patients notified at your facility show here, also offline."
         />
@@ -54,18 +54,24 @@ function NoMatch({ typed, onPick }: Props): ReactElement {
   // Of two words, either could be the surname.
   const surname = /^[\p{L}'’-]+$/u.test(typed) && typed.charAt(0).toUpperCase() + typed.slice(1)
   return (
-    <Vacancy
-      glyph="search-outline"
+    <EmptyMessage
+      icon="search-outline"
       title="No patient matches"
       advice="Try the surname alone, or a date of birth."
     >
       {isId && (
-        <Action label="Add with this ID" onPress={() => onPick({ typed: { idNumber: typed } })} />
+        <ActionButton
+          label="Add with this ID"
+          onPress={() => onPick({ typed: { idNumber: typed } })}
+        />
       )}
       {surname && (
-        <Action label="Add with this surname" onPress={() => onPick({ typed: { surname } })} />
+        <ActionButton
+          label="Add with this surname"
+          onPress={() => onPick({ typed: { surname } })}
+        />
       )}
-    </Vacancy>
+    </EmptyMessage>
   )
 }
 

@@ -1,7 +1,7 @@
 import type { KnownPatient } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { FoundRows } from '@/components/ui/FoundRows'
 import type { RowFace } from '@/components/ui/ListRow'
 import { Panel } from '@/components/ui/Panel'
@@ -37,7 +37,9 @@ export function PatientRows({ patients, typed, onPick }: Props): ReactElement {
           />
         </View>
       </Panel>
-      {folded && <Action look="raised" label="Show more" onPress={() => setUnfoldedFor(typed)} />}
+      {folded && (
+        <ActionButton look="raised" label="Show more" onPress={() => setUnfoldedFor(typed)} />
+      )}
     </>
   )
 }

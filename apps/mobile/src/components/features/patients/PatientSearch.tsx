@@ -1,12 +1,12 @@
 import { TEXT_LIMITS } from '@mcr/domain'
 import { use, useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { onceInSight } from '@/components/ui/OutOfSight'
 import { HiddenContext } from '@/components/ui/Overlay'
 import { SearchBox } from '@/components/ui/SearchBox'
 import type { Focusable } from '@/components/ui/useFocusTarget'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
 import type { PatientPick } from '@/lib/editor/patientRules'
 import { PatientResults } from './PatientResults'
@@ -29,13 +29,13 @@ export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void 
         onChangeText={setTyped}
       />
       {typed.length > TEXT_LIMITS.search && (
-        <Words kind="label" role="alert" color={palette.error}>
+        <Typography kind="label" role="alert" color={palette.error}>
           Use at most {TEXT_LIMITS.search} characters
-        </Words>
+        </Typography>
       )}
-      <Action
+      <ActionButton
         look="raised"
-        glyph="person-add-outline"
+        icon="person-add-outline"
         label="New patient"
         onPress={() => onPick({ typed: {} })}
       />

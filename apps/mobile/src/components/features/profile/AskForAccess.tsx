@@ -6,10 +6,10 @@ import { facilityList } from '@/components/features/facilities/facilityList'
 import { BoundChooser } from '@/components/react-hook-form/BoundChooser'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
 import { BoundPicker } from '@/components/react-hook-form/BoundPicker'
-import { Action } from '@/components/ui/Action'
-import { flash } from '@/components/ui/flash'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { showSnackbar } from '@/components/ui/showSnackbar'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useSendRequest } from '@/hooks/useOwnAccount'
 import { useReference } from '@/hooks/useReference'
 import { useServerAccess } from '@/hooks/useServerAccess'
@@ -47,19 +47,19 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
     await send(request)
     setOpen(false)
     form.reset()
-    flash('Request sent')
+    showSnackbar('Request sent')
   })
   const { control } = form
   return (
     <>
-      <Action
+      <ActionButton
         look="quiet"
         label={WORDING[type].title}
         disabled={access !== 'open'}
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Question
+        <ConfirmModal
           {...WORDING[type]}
           confirmLabel="Send"
           busy={busy}
@@ -95,8 +95,8 @@ export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
             multiline
             autoCorrect
           />
-          <Trouble message={failure} />
-        </Question>
+          <ErrorNotice message={failure} />
+        </ConfirmModal>
       )}
     </>
   )

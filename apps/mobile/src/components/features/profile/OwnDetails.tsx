@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
-import { Trouble } from '@/components/ui/Trouble'
-import { Words } from '@/components/ui/Words'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { Typography } from '@/components/ui/Typography'
 import { space } from '@/constants/theme'
 import type { DetailsForm } from '@/hooks/useDetailsForm'
 import { useServerAccess } from '@/hooks/useServerAccess'
@@ -23,12 +23,17 @@ export function OwnDetails({ control, unsaved, submit, busy, failure }: DetailsF
       />
       <BoundEntry {...entry} name="email" label="E-mail" inputMode="email" autoCapitalize="none" />
       <BoundEntry {...entry} name="jobTitle" label="Job title" />
-      <Trouble message={failure && `Not saved: ${failure}`} />
-      <Action label="Save" busy={busy} disabled={!unsaved || access !== 'open'} onPress={submit} />
+      <ErrorNotice message={failure && `Not saved: ${failure}`} />
+      <ActionButton
+        label="Save"
+        busy={busy}
+        disabled={!unsaved || access !== 'open'}
+        onPress={submit}
+      />
       {unsaved && (
-        <Words kind="meta" muted>
+        <Typography kind="meta" muted>
           Unsaved changes
-        </Words>
+        </Typography>
       )}
     </Panel>
   )

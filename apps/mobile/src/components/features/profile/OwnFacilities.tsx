@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { facilityList } from '@/components/features/facilities/facilityList'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
 import { SearchSheet } from '@/components/ui/SearchSheet'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { AskForAccess } from './AskForAccess'
 
@@ -29,14 +29,16 @@ export function OwnFacilities(): ReactElement {
             title={name}
             tag={id === activeFacilityId ? { label: 'Home facility', tone: 'good' } : undefined}
           />
-          <Words kind="meta" muted>
+          <Typography kind="meta" muted>
             {district}
-          </Words>
+          </Typography>
         </View>
       ))}
-      {facilities.length === 0 && <Words muted>None. Request a link to notify cases.</Words>}
+      {facilities.length === 0 && (
+        <Typography muted>None. Request a link to notify cases.</Typography>
+      )}
       {facilities.length > shown.length && (
-        <Action
+        <ActionButton
           look="link"
           label={`Show all ${facilities.length}`}
           onPress={() => setBrowsing(true)}

@@ -1,10 +1,10 @@
 import { momentInWords, type AccessRequest } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { REQUEST_STATUS, REQUEST_TYPE_LABELS, targetOf } from '@/constants/requestWords'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
@@ -27,13 +27,13 @@ export function OwnRequests({ requests, showOlder }: Props): ReactElement {
             title={targetOf(request, reference)}
             tag={REQUEST_STATUS[request.status]}
           />
-          <Words kind="meta" muted>
+          <Typography kind="meta" muted>
             {REQUEST_TYPE_LABELS[request.type]} · {momentInWords(request.createdAt, today)}
-          </Words>
-          {request.reason !== null && <Words kind="detail">“{request.reason}”</Words>}
+          </Typography>
+          {request.reason !== null && <Typography kind="detail">“{request.reason}”</Typography>}
         </View>
       ))}
-      {showOlder && <Action look="link" label="Show older requests" onPress={showOlder} />}
+      {showOlder && <ActionButton look="link" label="Show older requests" onPress={showOlder} />}
     </Panel>
   )
 }

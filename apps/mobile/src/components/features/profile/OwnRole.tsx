@@ -22,7 +22,7 @@ export function OwnRole({ requests }: { requests: AccessRequest[] }): ReactEleme
       {comingId && (
         <Notice
           tone="warning"
-          glyph="time-outline"
+          icon="time-outline"
           title="Pending approval"
           message={
             nextRoleId

@@ -1,10 +1,10 @@
 import { rejectionSchema, type AccessRequest } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
-import { ReasonQuestion } from '@/components/react-hook-form/ReasonQuestion'
-import { Action } from '@/components/ui/Action'
+import { ReasonModal } from '@/components/react-hook-form/ReasonModal'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { flash } from '@/components/ui/flash'
-import { Trouble } from '@/components/ui/Trouble'
+import { showSnackbar } from '@/components/ui/showSnackbar'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useDecide } from '@/hooks/useApprovals'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useServerAccess } from '@/hooks/useServerAccess'
@@ -18,21 +18,21 @@ export function Decision({ request }: { request: AccessRequest }): ReactElement 
   const [rejecting, setRejecting] = useState(false)
   const give = (verdict: Verdict): Promise<void> =>
     decide(verdict).then(
-      ({ status }) => flash(`Request ${status}`),
+      ({ status }) => showSnackbar(`Request ${status}`),
       ifChangedMeanwhile('This request has already been decided'),
     )
   return (
     <>
-      <Trouble message={error} />
+      <ErrorNotice message={error} />
       <ActionRow>
-        <Action
+        <ActionButton
           grow
           look="quiet"
           label="Reject"
           disabled={unreachable || busy}
           onPress={() => setRejecting(true)}
         />
-        <Action
+        <ActionButton
           grow
           label="Approve"
           busy={busy}
@@ -40,7 +40,7 @@ export function Decision({ request }: { request: AccessRequest }): ReactElement 
           onPress={() => attempt(() => give({ verb: 'approve' }))}
         />
       </ActionRow>
-      <ReasonQuestion
+      <ReasonModal
         open={rejecting}
         title="Reject this request?"
         message={`${request.requester.fullName} will see your reason.`}

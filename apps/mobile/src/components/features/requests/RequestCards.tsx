@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Fact } from '@/components/ui/Fact'
 import { Panel } from '@/components/ui/Panel'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { REQUEST_STATUS, REQUEST_TYPE_LABELS, roleReach } from '@/constants/requestWords'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
@@ -36,7 +36,7 @@ export function RequestCards({ request }: { request: AccessRequest }): ReactElem
         <Fact label="E-mail" value={requester.email} />
       </Panel>
       <Panel title="Justification">
-        <Words>{request.justification}</Words>
+        <Typography>{request.justification}</Typography>
       </Panel>
     </>
   )

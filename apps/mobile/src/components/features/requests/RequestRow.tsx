@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native'
 import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { REQUEST_TYPE_LABELS, targetOf } from '@/constants/requestWords'
 import { space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
@@ -22,12 +22,12 @@ export function RequestRow({ request }: { request: AccessRequest }): ReactElemen
           title={request.requester.fullName}
           tag={{ label: REQUEST_TYPE_LABELS[request.type], tone: 'info' }}
         />
-        <Words kind="detail" muted>
+        <Typography kind="detail" muted>
           {targetOf(request, reference)} · {momentInWords(request.createdAt, today)}
-        </Words>
-        <Words kind="detail" numberOfLines={2}>
+        </Typography>
+        <Typography kind="detail" numberOfLines={2}>
           {request.justification}
-        </Words>
+        </Typography>
       </Panel>
     </Tappable>
   )

@@ -1,10 +1,10 @@
 import type { CachedAccount } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from '@/components/ui/Glyph'
+import { Icon } from '@/components/ui/Icon'
 import { radioKeys } from '@/components/ui/radioKeys'
 import { Tappable } from '@/components/ui/Tappable'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
 import { Initials } from './Initials'
 
@@ -34,9 +34,9 @@ export function AccountList({ accounts, chosen, onChoose }: Props): ReactElement
         >
           <Face account={account} />
           {account === chosen ? (
-            <Glyph name="checkmark-circle" size={26} color={palette.accent} />
+            <Icon name="checkmark-circle" size={26} color={palette.accent} />
           ) : (
-            <Glyph name="ellipse-outline" size={26} color={palette.fieldEdge} />
+            <Icon name="ellipse-outline" size={26} color={palette.fieldEdge} />
           )}
         </Tappable>
       ))}
@@ -49,10 +49,10 @@ function Face({ account }: { account: CachedAccount }): ReactElement {
     <>
       <Initials fullName={account.fullName} />
       <View style={styles.words}>
-        <Words kind="section">{account.fullName}</Words>
-        <Words kind="meta" muted>
+        <Typography kind="section">{account.fullName}</Typography>
+        <Typography kind="meta" muted>
           {account.canUnlock ? account.username : `${account.username} · needs a connection`}
-        </Words>
+        </Typography>
       </View>
     </>
   )

@@ -8,7 +8,7 @@ export function ClockNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      glyph="alarm-outline"
+      icon="alarm-outline"
       title="This phone's clock looks wrong"
       message="Set the date and time, and check the dates you enter. You can still capture cases."
     />

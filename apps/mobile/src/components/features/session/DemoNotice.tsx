@@ -8,7 +8,7 @@ export function DemoNotice(): ReactElement | null {
   return (
     <Notice
       tone="info"
-      glyph="flask-outline"
+      icon="flask-outline"
       message="This is a demo. Nothing is really reported."
     />
   )

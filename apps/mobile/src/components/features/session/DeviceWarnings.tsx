@@ -13,7 +13,7 @@ export function DeviceWarnings(): ReactElement {
       {unreadable > 0 && (
         <Notice
           tone="danger"
-          glyph="warning-outline"
+          icon="warning-outline"
           title={`${countOf(unreadable, 'saved record')} could not be read`}
           message="The rest is safe. Check My cases, and enter again any unsent case that is missing."
         />

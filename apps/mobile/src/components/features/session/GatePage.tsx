@@ -4,7 +4,7 @@ import emblem from '@/assets/images/icon.png'
 import { Notice } from '@/components/ui/Notice'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { radius, space } from '@/constants/theme'
 import { useDeviceState } from '@/hooks/useDevice'
 import { ClockNotice } from './ClockNotice'
@@ -23,14 +23,14 @@ export function GatePage({ title, advice, children }: Props): ReactElement {
       <PageScroll contentContainerStyle={styles.stack}>
         <View style={styles.head}>
           <Image source={emblem} style={styles.emblem} aria-hidden alt="" />
-          <Words kind="title" role="heading" aria-level={1} style={styles.centred}>
+          <Typography kind="title" role="heading" aria-level={1} style={styles.centred}>
             {title}
-          </Words>
-          <Words muted style={styles.centred}>
+          </Typography>
+          <Typography muted style={styles.centred}>
             {advice}
-          </Words>
+          </Typography>
         </View>
-        {notice && <Notice tone="warning" glyph="information-circle-outline" message={notice} />}
+        {notice && <Notice tone="warning" icon="information-circle-outline" message={notice} />}
         <ClockNotice />
         {children}
         <DemoNotice />

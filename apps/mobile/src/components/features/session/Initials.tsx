@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Words } from '@/components/ui/Words'
+import { Typography } from '@/components/ui/Typography'
 import { radius, size, tones } from '@/constants/theme'
 
 /** The first letters of the first and the last name, on a disc. */
@@ -11,9 +11,9 @@ export function Initials({ fullName }: { fullName: string }): ReactElement {
     .map(([first]) => first)
   return (
     <View aria-hidden style={styles.disc}>
-      <Words kind="section" color={tones.good.ink} allowFontScaling={false}>
+      <Typography kind="section" color={tones.good.ink} allowFontScaling={false}>
         {[letters[0], letters.slice(1).pop()].join('').toUpperCase()}
-      </Words>
+      </Typography>
     </View>
   )
 }

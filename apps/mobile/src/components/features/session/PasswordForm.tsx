@@ -3,8 +3,8 @@ import { credentialsSchema, type Credentials } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
-import { Action } from '@/components/ui/Action'
-import { Trouble } from '@/components/ui/Trouble'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useAttempt } from '@/hooks/useAttempt'
 
 interface Props {
@@ -51,8 +51,8 @@ export function PasswordForm({ action, username, usernameHidden, onSubmit }: Pro
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Trouble message={error} />
-      <Action label={action} busy={busy} onPress={submit} />
+      <ErrorNotice message={error} />
+      <ActionButton label={action} busy={busy} onPress={submit} />
     </>
   )
 }

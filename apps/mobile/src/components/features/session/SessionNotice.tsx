@@ -34,7 +34,7 @@ export function SessionNotice(): ReactElement | null {
   return (
     <Notice
       tone="warning"
-      glyph="key-outline"
+      icon="key-outline"
       title={title}
       message={message}
       onPress={() => device.askToSignIn()}

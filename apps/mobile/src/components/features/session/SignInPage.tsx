@@ -1,7 +1,7 @@
 import type { DeviceState } from '@mcr/offline'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
 import { space } from '@/constants/theme'
 import { useDeviceState } from '@/hooks/useDevice'
@@ -46,7 +46,7 @@ export function SignInPage(): ReactElement {
         />
       </Panel>
       {wayBack && (
-        <Action
+        <ActionButton
           look="link"
           label={opened.workspace ? 'Not now' : 'Use an account on this phone'}
           onPress={() => device.dismissSignIn()}

@@ -1,9 +1,9 @@
 import type { CachedAccount } from '@mcr/offline'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
-import { Trouble } from '@/components/ui/Trouble'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { space } from '@/constants/theme'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useScreenLock } from '@/hooks/useScreenLock'
@@ -26,7 +26,7 @@ export function UnlockPage(): ReactElement | null {
         <AccountList accounts={accounts} chosen={chosen} onChoose={setChosenId} />
         <WaysIn key={chosen.userId} account={chosen} />
       </Panel>
-      <Action look="link" label="Use another account" onPress={() => device.askToSignIn()} />
+      <ActionButton look="link" label="Use another account" onPress={() => device.askToSignIn()} />
     </GatePage>
   )
 }
@@ -38,9 +38,9 @@ function WaysIn({ account }: { account: CachedAccount }): ReactElement | null {
   if (screenLock.offered && !wantsPassword)
     return (
       <>
-        <Trouble message={screenLock.error} />
-        <Action label="Unlock" glyph="finger-print" onPress={screenLock.ask} />
-        <Action look="quiet" label="Use my password" onPress={() => setWantsPassword(true)} />
+        <ErrorNotice message={screenLock.error} />
+        <ActionButton label="Unlock" icon="finger-print" onPress={screenLock.ask} />
+        <ActionButton look="quiet" label="Use my password" onPress={() => setWantsPassword(true)} />
       </>
     )
   return (

@@ -1,29 +1,29 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
-import { Glyph, type GlyphName } from './Glyph'
-import { Words } from './Words'
+import { Icon, type IconName } from './Icon'
+import { Typography } from './Typography'
 
 interface Props extends PropsWithChildren {
-  glyph: GlyphName
+  icon: IconName
   title: string
   advice?: string
 }
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Vacancy({ glyph, title, advice, children }: Props): ReactElement {
+export function EmptyMessage({ icon, title, advice, children }: Props): ReactElement {
   return (
     <View style={styles.vacancy}>
       <View style={styles.disc}>
-        <Glyph name={glyph} size={30} color={palette.accent} />
+        <Icon name={icon} size={30} color={palette.accent} />
       </View>
-      <Words kind="section" style={styles.centred}>
+      <Typography kind="section" style={styles.centred}>
         {title}
-      </Words>
+      </Typography>
       {advice !== undefined && (
-        <Words kind="detail" muted style={styles.centred}>
+        <Typography kind="detail" muted style={styles.centred}>
           {advice}
-        </Words>
+        </Typography>
       )}
       {children}
     </View>

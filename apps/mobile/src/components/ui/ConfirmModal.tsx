@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
-import { Action } from './Action'
+import { ActionButton } from './ActionButton'
 import { ActionRow } from './ActionRow'
 import { AboveKeyboard } from './keyboard'
 import { Overlay } from './Overlay'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 interface Props extends PropsWithChildren {
   title: string
@@ -19,21 +19,21 @@ interface Props extends PropsWithChildren {
 }
 
 /** A centred dialog, open for as long as it is rendered. Children sit above its buttons. */
-export function Question(props: Props): ReactElement {
+export function ConfirmModal(props: Props): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props
   return (
     <Overlay aria-label={title} onRequestClose={onCancel}>
       <AboveKeyboard behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
-            <Words kind="heading" role="heading" aria-level={2}>
+            <Typography kind="heading" role="heading" aria-level={2}>
               {title}
-            </Words>
-            {message !== undefined && <Words muted>{message}</Words>}
+            </Typography>
+            {message !== undefined && <Typography muted>{message}</Typography>}
             {props.children}
             <ActionRow>
-              <Action grow look="quiet" label={cancelLabel} onPress={onCancel} />
-              <Action
+              <ActionButton grow look="quiet" label={cancelLabel} onPress={onCancel} />
+              <ActionButton
                 grow
                 look={props.destructive ? 'danger' : 'main'}
                 label={confirmLabel}

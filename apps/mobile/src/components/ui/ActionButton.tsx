@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { palette, radius, space } from '@/constants/theme'
-import { Glyph, type GlyphName } from './Glyph'
+import { Icon, type IconName } from './Icon'
 import { Tappable, type TappableProps } from './Tappable'
-import { Words } from './Words'
+import { Typography } from './Typography'
 
 const LOOKS = {
   main: { ink: palette.onAccent, fill: palette.accent },
@@ -18,14 +18,14 @@ const LOOKS = {
 interface Props extends TappableProps {
   label: string
   look?: keyof typeof LOOKS
-  glyph?: GlyphName
+  icon?: IconName
   busy?: boolean
   /** Shares a row equally with its neighbours. */
   grow?: boolean
 }
 
-export function Action(props: Props): ReactElement {
-  const { label, look = 'main', glyph, busy, grow, disabled, style, ...rest } = props
+export function ActionButton(props: Props): ReactElement {
+  const { label, look = 'main', icon, busy, grow, disabled, style, ...rest } = props
   const { ink, fill } = LOOKS[look]
   return (
     <Tappable
@@ -44,11 +44,11 @@ export function Action(props: Props): ReactElement {
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        glyph && <Glyph name={glyph} size={20} color={ink} />
+        icon && <Icon name={icon} size={20} color={ink} />
       )}
-      <Words kind="section" color={ink} style={styles.label}>
+      <Typography kind="section" color={ink} style={styles.label}>
         {label}
-      </Words>
+      </Typography>
     </Tappable>
   )
 }

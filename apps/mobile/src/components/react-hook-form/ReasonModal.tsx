@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import type { z } from 'zod'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useServerForm } from '@/hooks/useServerForm'
 import { BoundEntry } from './BoundEntry'
 
@@ -19,15 +19,15 @@ interface Props {
 }
 
 /** A dialog that takes a reason to the server, and closes once it has arrived. */
-export function ReasonQuestion(props: Props): ReactElement | null {
+export function ReasonModal(props: Props): ReactElement | null {
   const { open, schema, send, onClose, ...wording } = props
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } })
   const { submit, busy, failure } = useServerForm(form, ({ reason }) => send(reason).then(onClose))
   if (!open) return null
   return (
-    <Question destructive {...wording} busy={busy} onConfirm={submit} onCancel={onClose}>
+    <ConfirmModal destructive {...wording} busy={busy} onConfirm={submit} onCancel={onClose}>
       <BoundEntry control={form.control} name="reason" label="Reason" multiline autoCorrect />
-      <Trouble message={failure} />
-    </Question>
+      <ErrorNotice message={failure} />
+    </ConfirmModal>
   )
 }

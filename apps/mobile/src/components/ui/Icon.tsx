@@ -3,15 +3,15 @@ import type { ComponentProps, ReactElement } from 'react'
 import type { ColorValue } from 'react-native'
 import { palette } from '@/constants/theme'
 
-export type GlyphName = ComponentProps<typeof Ionicons>['name']
+export type IconName = ComponentProps<typeof Ionicons>['name']
 
 interface Props {
-  name: GlyphName
+  name: IconName
   size?: number
   color?: ColorValue
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Glyph({ name, size = 22, color = palette.secondary }: Props): ReactElement {
+export function Icon({ name, size = 22, color = palette.secondary }: Props): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />
 }

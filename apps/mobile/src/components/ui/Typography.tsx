@@ -9,7 +9,7 @@ interface Props extends TextProps {
   muted?: boolean
 }
 
-export function Words({ kind = 'body', color, muted, style, ...rest }: Props): ReactElement {
+export function Typography({ kind = 'body', color, muted, style, ...rest }: Props): ReactElement {
   return (
     <Text
       {...rest}

@@ -6,7 +6,7 @@ import { palette, radius, space, typeScale } from '@/constants/theme'
 const ABOVE_THE_FOOT = -110
 
 /** A brief message at the foot of the screen. */
-export function flash(message: string): void {
+export function showSnackbar(message: string): void {
   AccessibilityInfo.announceForAccessibility(message)
   RootToast.show(message, {
     position: ABOVE_THE_FOOT,

@@ -1,9 +1,9 @@
 import { countOf } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
-import { Action } from '@/components/ui/Action'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { Question } from '@/components/ui/Question'
-import { Trouble } from '@/components/ui/Trouble'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useOutbox } from '@/hooks/useOutbox'
@@ -20,7 +20,7 @@ const WAYS = { 'Switch user': handOver, 'Sign out': () => device.signOut() }
 type Way = keyof typeof WAYS
 
 /** The two ways to leave. Each asks first when it would lose typing, hold up cases or lock out. */
-export function WaysOut({ unsavedDetails }: { unsavedDetails: boolean }): ReactElement {
+export function SignOutActions({ unsavedDetails }: { unsavedDetails: boolean }): ReactElement {
   const online = useDeviceState(state => state.online)
   const unsent = useOutbox().length
   const [asking, setAsking] = useState<Way | null>(null)
@@ -44,10 +44,10 @@ export function WaysOut({ unsavedDetails }: { unsavedDetails: boolean }): ReactE
 
   return (
     <>
-      <Trouble message={error} />
+      <ErrorNotice message={error} />
       <ActionRow>
         {(['Switch user', 'Sign out'] as const).map(way => (
-          <Action
+          <ActionButton
             grow
             key={way}
             look="raised"
@@ -57,7 +57,7 @@ export function WaysOut({ unsavedDetails }: { unsavedDetails: boolean }): ReactE
         ))}
       </ActionRow>
       {asking && (
-        <Question
+        <ConfirmModal
           destructive
           title={costsOf(asking)[0]?.title ?? `${asking}?`}
           message={costsOf(asking)

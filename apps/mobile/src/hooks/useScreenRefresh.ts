@@ -3,14 +3,14 @@ import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
 import { useWorkspace } from './useWorkspace'
 
-export interface Freshening {
+export interface ScreenRefresh {
   /** True only for a refresh that the user asked for. */
   refreshing: boolean
   onRefresh: () => void
 }
 
 /** Refreshes the store and the queries under `queryKey` when a screen comes into view, and on request. */
-export function useFreshening(queryKey: QueryKey): Freshening {
+export function useScreenRefresh(queryKey: QueryKey): ScreenRefresh {
   const workspace = useWorkspace()
   const cache = useQueryClient()
   const [refreshing, setRefreshing] = useState(false)

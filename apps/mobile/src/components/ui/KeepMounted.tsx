@@ -9,7 +9,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** Builds its children in spare time and keeps them, so that showing them costs a slow phone little. */
-export function Stowed({ shown, style, children }: Props): ReactNode {
+export function KeepMounted({ shown, style, children }: Props): ReactNode {
   const covered = use(HiddenContext)
   if (!useDeferredValue(true, shown) && !shown) return null
   return (

@@ -2,17 +2,17 @@ import type { NotificationForm } from '@mcr/domain'
 import type { Cipher } from '@mcr/offline'
 import { formFileNames, readFormFile, removeFormFile, writeFormFile } from './formFiles'
 
-export type HeldCopy = 'current' | 'older' | 'none'
+export type StoredForm = 'current' | 'older' | 'none'
 
-export interface ShelfContents {
+export interface StoredForms {
   /** Null until a list has been kept. */
   forms: NotificationForm[] | null
-  copyOf(form: NotificationForm): HeldCopy
+  copyOf(form: NotificationForm): StoredForm
 }
 
 /** One user's encrypted copies of the form list and of the forms they have opened, as base64. */
-export interface FormShelf {
-  contents(): Promise<ShelfContents>
+export interface FormStore {
+  contents(): Promise<StoredForms>
   /** Also removes the copies of forms that were withdrawn. */
   keepList(forms: NotificationForm[]): Promise<void>
   currentCopy(form: NotificationForm): Promise<string | null>
@@ -37,7 +37,7 @@ async function removeWhere(userId: string, unwanted: (name: string) => boolean):
 
 export const forgetForms = (userId: string): Promise<void> => removeWhere(userId, () => true)
 
-export function formShelfOf(userId: string, cipher: Cipher): FormShelf {
+export function formStoreOf(userId: string, cipher: Cipher): FormStore {
   async function write(name: string, text: string): Promise<void> {
     await writeFormFile(userId, name, await cipher.seal(text, name))
   }

@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { CaseRow } from '@/components/features/cases/CaseRow'
-import { Action } from '@/components/ui/Action'
-import { Words } from '@/components/ui/Words'
+import { ActionButton } from '@/components/ui/ActionButton'
+import { Typography } from '@/components/ui/Typography'
 import { useOpenCases } from '@/hooks/useOpenCases'
 
 const SHOWN = 8
 
 /** Work that only the user can move on: conflicts and returned cases, then drafts, newest first. */
-export function CarryOn(): ReactElement | null {
+export function UnfinishedCases(): ReactElement | null {
   const router = useRouter()
   const open = useOpenCases()
   const unfinished = [
@@ -18,9 +18,9 @@ export function CarryOn(): ReactElement | null {
   if (!unfinished.length) return null
   return (
     <>
-      <Words kind="section" role="heading" aria-level={2}>
+      <Typography kind="section" role="heading" aria-level={2}>
         Carry on
-      </Words>
+      </Typography>
       {unfinished.slice(0, SHOWN).map(item => (
         <CaseRow
           key={item.id}
@@ -31,7 +31,7 @@ export function CarryOn(): ReactElement | null {
         />
       ))}
       {unfinished.length > SHOWN && (
-        <Action
+        <ActionButton
           look="link"
           label={`See all ${unfinished.length}`}
           onPress={() => router.navigate('/cases?tab=captured')}

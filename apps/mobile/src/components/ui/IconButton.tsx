@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Glyph, type GlyphName } from './Glyph'
+import { Icon, type IconName } from './Icon'
 import { Tappable, type TappableProps } from './Tappable'
 
 interface Props extends TappableProps {
   label: string
-  glyph: GlyphName
+  icon: IconName
 }
 
 /** A button that is only an icon. */
-export function GlyphAction({ label, glyph, ...rest }: Props): ReactElement {
+export function IconButton({ label, icon, ...rest }: Props): ReactElement {
   return (
     <Tappable aria-label={label} {...rest} style={styles.action}>
-      <Glyph name={glyph} />
+      <Icon name={icon} />
     </Tappable>
   )
 }

@@ -4,7 +4,7 @@ import { palette, radius, space } from '@/constants/theme'
 import { Panel } from './Panel'
 
 /** The outline of cards that are still loading. */
-export function GhostRows({ count = 3 }: { count?: number }): ReactElement {
+export function LoadingRows({ count = 3 }: { count?: number }): ReactElement {
   return (
     <View role="progressbar" aria-label="Loading" style={styles.stack}>
       {Array.from({ length: count }, (_, row) => (
