@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { PASSWORD } from '../../apps/server/src/test/harness'
-import { idle } from '../../packages/offline/test/handset'
+import { idle } from '../../packages/offline/test/testPhone'
 import { carriesCases } from './network'
 import { checkCalm, checkScreen, checkStorage, heldFor } from './promises'
 import { disturb, riskCrash, toggleLink, troubles } from './troubles'

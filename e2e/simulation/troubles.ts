@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../packages/offline/src/time'
-import { idle } from '../../packages/offline/test/handset'
+import { idle } from '../../packages/offline/test/testPhone'
 import { carriesCases, type Packet, type Reply } from './network'
 import { visibleOn, type Phone, type World } from './world'
 

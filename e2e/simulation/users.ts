@@ -1,7 +1,7 @@
 import { dayOf, isEditable, type CaseForm } from '@mcr/domain'
 import type { LocalCase, Workspace } from '@mcr/offline'
 import { PASSWORD } from '../../apps/server/src/test/harness'
-import { idle, validForm } from '../../packages/offline/test/handset'
+import { idle, validForm } from '../../packages/offline/test/testPhone'
 import { lookUp, type Intent, type Phone, type Reporter, type Story, type World } from './world'
 
 /** So few that an edit often goes back to earlier content. */

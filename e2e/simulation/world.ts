@@ -3,7 +3,7 @@ import { createHttpTransport, ShownError, type Device, type Workspace } from '@m
 import { hash } from '@node-rs/argon2'
 import { sql } from 'drizzle-orm'
 import { PASSWORD, startTestServer } from '../../apps/server/src/test/harness'
-import { createHandset, idle, type Handset } from '../../packages/offline/test/handset'
+import { createTestPhone, idle, type TestPhone } from '../../packages/offline/test/testPhone'
 import { createNetwork, type Packet } from './network'
 
 const START = Date.parse('2027-01-06T08:00:00Z')
@@ -18,7 +18,7 @@ export interface Reporter {
   unlinked: boolean
 }
 
-export interface Phone extends Handset {
+export interface Phone extends TestPhone {
   name: string
   device: Device
   connected: boolean
@@ -74,11 +74,11 @@ export async function createWorld(stage: Stage, seed: number, tally: Map<string,
   }
 
   function addPhone(name: string): Phone {
-    const transport = createHttpTransport(network.clientFor(name, () => handset.clock))
-    const handset: Handset = createHandset(transport, START, () => random.string.uuid())
-    const phone = { ...handset, name, connected: true, space: 'free' } as Phone
-    const { setItem, values } = handset.storage
-    handset.storage.setItem = async (key, value) => {
+    const transport = createHttpTransport(network.clientFor(name, () => testPhone.clock))
+    const testPhone: TestPhone = createTestPhone(transport, START, () => random.string.uuid())
+    const phone = { ...testPhone, name, connected: true, space: 'free' } as Phone
+    const { setItem, values } = testPhone.storage
+    testPhone.storage.setItem = async (key, value) => {
       const crowded = phone.space === 'tight' && [...values.keys()].some(at => /cache/.test(at))
       if (crowded || phone.space === 'full') throw new Error('database or disk is full')
       return setItem(key, value)

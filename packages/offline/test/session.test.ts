@@ -30,10 +30,10 @@ describe('signing in', () => {
 
   it('shows no other gate on the way in', async () => {
     const phone = await (await ward()).addPhone(null)
-    const gates = new Set()
-    phone.device.state.subscribe(({ gate }) => gates.add(gate))
+    const authFlows = new Set()
+    phone.device.state.subscribe(({ gate }) => authFlows.add(gate))
     await phone.signIn()
-    expect([...gates]).toEqual(['signIn', null])
+    expect([...authFlows]).toEqual(['signIn', null])
   })
 
   it('tells a wrong password from a dead server', async () => {

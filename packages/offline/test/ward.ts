@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { CaseForm } from '@mcr/domain'
 import type { Device, DeviceOptions, Transport } from '../src'
 import { createStandIn, STAND_IN_PASSWORD, type StandIn } from '../src/testing'
-import { createHandset, idle, validForm } from './handset'
+import { createTestPhone, idle, validForm } from './testPhone'
 
 export const START = Date.parse('2027-01-06T08:00:00Z')
 
@@ -10,11 +10,11 @@ type Username = keyof StandIn['accounts']
 
 /** A phone in a test's hands. Each step waits until the app has nothing left to do. */
 function phoneOn(server: StandIn, transport: Transport, realTime: () => number) {
-  const handset = createHandset(transport, realTime())
+  const testPhone = createTestPhone(transport, realTime())
   let connected = true
 
   const phone = {
-    ...handset,
+    ...testPhone,
     device: undefined as unknown as Device,
     shows: () => phone.device.state.getState(),
     workspace: () => phone.shows().workspace!,
@@ -29,7 +29,7 @@ function phoneOn(server: StandIn, transport: Transport, realTime: () => number) 
     },
 
     async start(overrides?: Partial<DeviceOptions>) {
-      phone.device = handset.launch(overrides)
+      phone.device = testPhone.launch(overrides)
       phone.device.networkChanged(connected)
       await phone.does(phone.device.start())
     },

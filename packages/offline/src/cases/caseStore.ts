@@ -1,7 +1,7 @@
 import { CACHES, RECORDS } from '../store/layout'
-import { openShelf, type Shelf } from '../store/shelf'
+import { openBucketCache, type BucketCache } from '../store/bucketCache'
 import type { Vault } from '../store/vault'
-import { createTurns, succeeds } from '../turns'
+import { createMutex, succeeds } from '../mutex'
 import { inCreationOrder, isOpen, type StoredCase } from './storedCase'
 
 /** Gives the case's next state: the same object for no change, or undefined to remove it. */
@@ -15,7 +15,7 @@ export interface Changed {
 /** Changes to one case take turns, and each sees the result of the last. */
 export interface CaseStore {
   /** Submitted cases. An open case outranks its entry here. */
-  history: Shelf<StoredCase>
+  history: BucketCache<StoredCase>
   /** In creation order. */
   open(): StoredCase[]
   find(id: string): Promise<StoredCase | undefined>
@@ -35,14 +35,14 @@ export async function openCaseStore(
   vault: Vault,
   onChange: (changes: Changed[]) => void,
 ): Promise<CaseStore> {
-  const history = openShelf<StoredCase>({
+  const history = openBucketCache<StoredCase>({
     vault,
     name: CACHES.history,
     recency: stored => stored.submittedAt ?? '',
   })
   const records = await vault.readAll<StoredCase>(RECORDS.openCase)
   const open = new Map([...records.values()].map(stored => [stored.id, stored]))
-  const turns = createTurns()
+  const mutex = createMutex()
   let inOrder = [...open.values()].sort(inCreationOrder)
 
   const current = async (id: string): Promise<StoredCase | undefined> =>
@@ -74,7 +74,7 @@ export async function openCaseStore(
     change: Change,
     attempt: (writing: Promise<void>) => Promise<unknown>,
   ): Promise<Changed[]> =>
-    turns.take(id, async () => {
+    mutex.take(id, async () => {
       const before = await current(id)
       const after = change(before, id)
       if (after === before) return []
@@ -90,7 +90,7 @@ export async function openCaseStore(
   return {
     history,
     open: () => inOrder,
-    find: id => turns.take(id, () => current(id)),
+    find: id => mutex.take(id, () => current(id)),
     loaded: () => [...open.values(), ...history.loaded().filter(({ id }) => !open.has(id))],
     commit: async (id, change) => report(await apply(id, change, writing => writing)),
 
@@ -103,6 +103,6 @@ export async function openCaseStore(
       return allStored
     },
 
-    finished: turns.finished,
+    finished: mutex.finished,
   }
 }

@@ -9,7 +9,7 @@ import {
   move,
   NOT_WAITING,
   withEvent,
-  type Moment,
+  type EventStamp,
   type StoredCase,
 } from './storedCase'
 
@@ -23,12 +23,12 @@ export interface Edit {
 
 export const WAITING_TO_SEND = 'This case is waiting to be sent, so it cannot be changed now.'
 
-export function firstEdit(id: string, order: number, edit: Edit, moment: Moment): StoredCase {
+export function firstEdit(id: string, order: number, edit: Edit, stamp: EventStamp): StoredCase {
   const { form, step, baseVersion: version } = edit
-  const draft = { ...blankCase(id, form, instantOf(moment.now)), order, step, edited: true }
-  if (!version) return withEvent(draft, null, moment)
+  const draft = { ...blankCase(id, form, instantOf(stamp.now)), order, step, edited: true }
+  if (!version) return withEvent(draft, null, stamp)
   // A returned case that went with the caches while its editor was open.
-  return withEvent({ ...draft, status: 'returned', version }, 'submitted', moment, { version })
+  return withEvent({ ...draft, status: 'returned', version }, 'submitted', stamp, { version })
 }
 
 export function applyEdit(stored: StoredCase, edit: Edit, now: number): StoredCase {
@@ -50,11 +50,11 @@ export function enqueue(
   stored: StoredCase,
   content: CaseContent,
   status: 'queued' | 'submitting',
-  moment: Moment,
+  stamp: EventStamp,
 ): StoredCase {
   const others = stored.sends.filter(send => !sameContent(send.content, content))
   return {
-    ...move(stored, status, moment),
+    ...move(stored, status, stamp),
     ...NOT_WAITING,
     step: 'review',
     edited: false,

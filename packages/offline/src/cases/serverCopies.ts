@@ -8,7 +8,7 @@ import {
   isUnsent,
   move,
   NOT_WAITING,
-  type Moment,
+  type EventStamp,
   type StoredCase,
 } from './storedCase'
 
@@ -49,26 +49,34 @@ export function takeCopy(
   return copy.version === stored.version ? withFactsOf(stored, copy) : yieldTo(stored, copy, now)
 }
 
-export function takeReceipt(stored: StoredCase, receipt: CaseReceipt, moment: Moment): StoredCase {
+export function takeReceipt(
+  stored: StoredCase,
+  receipt: CaseReceipt,
+  stamp: EventStamp,
+): StoredCase {
   const { status, version, reference } = receipt
   const sent = stored.sends.at(-1)
   const settled = {
-    ...move(stored, status, moment, { version }),
+    ...move(stored, status, stamp, { version }),
     ...NOTHING_UNSENT,
     form: sent ? caseFormOf(sent.content) : stored.form,
     version,
     reference,
     handoff: null,
-    submittedAt: stored.submittedAt ?? instantOf(moment.now),
+    submittedAt: stored.submittedAt ?? instantOf(stamp.now),
   }
-  return stored.serverCopy ? takeCopy(settled, stored.serverCopy, moment.now) : settled
+  return stored.serverCopy ? takeCopy(settled, stored.serverCopy, stamp.now) : settled
 }
 
 /**
  * What a 409 does. When the server holds nothing but an earlier send of this phone, whose answer
  * was lost, the later edit goes on top of it. Anyone else's change wins.
  */
-export function takeConflict(stored: StoredCase, answered: CaseRecord, moment: Moment): StoredCase {
+export function takeConflict(
+  stored: StoredCase,
+  answered: CaseRecord,
+  stamp: EventStamp,
+): StoredCase {
   const copy = newer(answered, stored.serverCopy)
   const { status, version, reference } = copy
   const latest = stored.sends.at(-1)
@@ -76,11 +84,11 @@ export function takeConflict(stored: StoredCase, answered: CaseRecord, moment: M
     status === 'submitted' &&
     stored.sends.some(send => send.version + 1 === version && sameContent(send.content, copy))
   if (!latest || !isOwnSend || sameContent(latest.content, copy))
-    return yieldTo(move(stored, status, moment, { version }), copy, moment.now)
+    return yieldTo(move(stored, status, stamp, { version }), copy, stamp.now)
 
   const note = 'An earlier send had arrived. The later changes follow it.'
   return {
-    ...move(stored, 'queued', moment, { note }),
+    ...move(stored, 'queued', stamp, { note }),
     version,
     reference,
     sends: [{ version, content: latest.content }],

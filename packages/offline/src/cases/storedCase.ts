@@ -34,7 +34,7 @@ export interface StoredCase extends LocalCase {
 }
 
 /** Who changes a case, and when. Passing it in keeps the changes free of effects. */
-export interface Moment {
+export interface EventStamp {
   userId: string
   now: number
   newId(): string
@@ -101,7 +101,7 @@ export interface MoveDetails {
 export function withEvent(
   stored: StoredCase,
   fromStatus: CaseStatus | null,
-  moment: Moment,
+  stamp: EventStamp,
   { note = '', version }: MoveDetails = {},
 ): StoredCase {
   const earlier = stored.events.filter(event => event.version !== version)
@@ -110,12 +110,12 @@ export function withEvent(
     if (oldestTry >= 0) earlier.splice(oldestTry, earlier[oldestTry + 1]?.version === null ? 2 : 1)
   }
   const event = {
-    id: moment.newId(),
+    id: stamp.newId(),
     caseId: stored.id,
     fromStatus,
     toStatus: stored.status,
-    at: instantOf(moment.now),
-    byUserId: moment.userId,
+    at: instantOf(stamp.now),
+    byUserId: stamp.userId,
     note,
     version: version ?? null,
   }
@@ -125,10 +125,10 @@ export function withEvent(
 export function move(
   stored: StoredCase,
   status: CaseStatus,
-  moment: Moment,
+  stamp: EventStamp,
   details?: MoveDetails,
 ): StoredCase {
   if (!canMove(stored.status, status))
     throw new Error(`A case cannot go from ${stored.status} to ${status}`)
-  return withEvent({ ...stored, status }, stored.status, moment, details)
+  return withEvent({ ...stored, status }, stored.status, stamp, details)
 }

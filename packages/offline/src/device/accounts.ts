@@ -1,7 +1,7 @@
 import { PROBLEM_CODES, type User } from '@mcr/domain'
 import { ApiError, ConnectionError, ShownError } from '../errors'
 import { explainFailure } from '../transport/failures'
-import { succeeds } from '../turns'
+import { succeeds } from '../mutex'
 import type { ServerLink } from '../workspace/host'
 import { openWorkspace, type OpenWorkspace } from '../workspace/openWorkspace'
 import type { Account, DeviceContext } from './context'
@@ -33,22 +33,24 @@ export async function closeAccount(device: DeviceContext, account: Account): Pro
   const { open } = account
   account.open = null
   account.session = null
-  device.update(device.standing().atWork === account ? { atWork: null, locked: true } : {})
+  device.update(
+    device.facts().activeAccount === account ? { activeAccount: null, locked: true } : {},
+  )
   await open?.close()
 }
 
 /** Gives the words that tell the user what went. */
 export async function wipeAccount(device: DeviceContext, account: Account): Promise<string> {
-  const { atWork, locked } = device.standing()
+  const { activeAccount, locked } = device.facts()
   // The notice shows on Sign-in, but a colleague who is at work is not disturbed by it.
-  if (atWork === account || locked) device.update({ askedToSignIn: true })
+  if (activeAccount === account || locked) device.update({ askedToSignIn: true })
   await closeAccount(device, account)
   const unsent = await device.slots.countUnsent(account.slot)
   const cases = unsent === 1 ? '1 unsent case' : `${unsent || 'no'} unsent cases`
   const notice = `The account ${account.slot.username} is suspended. Its data was removed from this phone, with ${cases}.`
   await succeeds(device.keychain.notice.write(notice))
   await succeeds(device.slots.wipe(account.slot))
-  device.update({ accounts: device.standing().accounts.filter(other => other !== account), notice })
+  device.update({ accounts: device.facts().accounts.filter(other => other !== account), notice })
   return notice
 }
 
@@ -56,7 +58,7 @@ export async function wipeAccount(device: DeviceContext, account: Account): Prom
 export async function notePasswordReset(device: DeviceContext, account: Account): Promise<void> {
   if (!account.session?.verifier) return
   const saving = saveSession(device, account, { ...account.session, verifier: null })
-  if (device.standing().atWork === account)
+  if (device.facts().activeAccount === account)
     device.update({ locked: true, askedToSignIn: true, notice: PASSWORD_WAS_RESET })
   await succeeds(saving)
 }
@@ -74,8 +76,8 @@ async function actOnRefusal(
   // A refresh with an expired token only checks for a suspension, and must not interrupt capture.
   if (caller === 'background' && !hasLiveToken(account.session, device.time.now())) return
   const token = account.session?.token ?? null
-  const { atWork, locked } = device.standing()
-  const interrupts = account.refusedToken !== token && atWork === account && !locked
+  const { activeAccount, locked } = device.facts()
+  const interrupts = account.refusedToken !== token && activeAccount === account && !locked
   account.refusedToken = token
   device.update(interrupts && !account.renewing ? { askedToSignIn: true } : {})
 }
@@ -93,7 +95,7 @@ async function callAs<Result>(
   } catch (thrown) {
     const error = explainFailure(thrown)
     if (error instanceof ApiError && (error.status === 401 || isSuspension(error)))
-      await device.inTurn(async () => {
+      await device.exclusively(async () => {
         // A late answer about a token that has since been replaced says nothing about this session.
         if (account.session?.token === token) await actOnRefusal(device, account, error, caller)
       })
@@ -130,9 +132,9 @@ export async function openAccount(
         clockSuspect: time.isSuspect,
         after: (wait, call) => options.clock.after(wait, call),
         newId: () => options.cryptography.newId(),
-        isAtWork: () => device.standing().atWork === account,
+        isActiveAccount: () => device.facts().activeAccount === account,
         announce(announcement) {
-          if ((device.standing().atWork ?? account) === account) options.announce(announcement)
+          if ((device.facts().activeAccount ?? account) === account) options.announce(announcement)
         },
       },
     })

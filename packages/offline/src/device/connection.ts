@@ -2,7 +2,7 @@ import type { Health } from '@mcr/domain'
 import { ConnectionError } from '../errors'
 import type { Clock } from '../ports'
 import { MINUTE, SECOND } from '../time'
-import { ignore } from '../turns'
+import { ignore } from '../mutex'
 
 const PROBE_EVERY = 2 * SECOND
 /** In the background, and when the system reports no network: it is wrong under some VPNs. */

@@ -19,12 +19,12 @@ export interface Account {
 }
 
 /** The facts from which the device's state is worked out. */
-export interface Standing {
+export interface DeviceFacts {
   ready: boolean
   demo: boolean
   accounts: Account[]
   /** The account whose workspace is on screen, or behind a gate. */
-  atWork: Account | null
+  activeAccount: Account | null
   locked: boolean
   askedToSignIn: boolean
   notice: string | null
@@ -37,18 +37,18 @@ export interface DeviceContext {
   slots: Slots
   time: Timekeeper
   connection: Connection
-  standing(): Standing
+  facts(): DeviceFacts
   /** Applies the changes and publishes the state. With none, it publishes what time has changed. */
-  update(changes?: Partial<Standing>): void
+  update(changes?: Partial<DeviceFacts>): void
   /** Changes to accounts take turns. */
-  inTurn<Result>(work: () => Promise<Result>): Promise<Result>
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result>
 }
 
-export const NOT_STARTED: Standing = {
+export const NOT_STARTED: DeviceFacts = {
   ready: false,
   demo: false,
   accounts: [],
-  atWork: null,
+  activeAccount: null,
   locked: true,
   askedToSignIn: false,
   notice: null,

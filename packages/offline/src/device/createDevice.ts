@@ -2,14 +2,14 @@ import { shallow } from 'zustand/vanilla/shallow'
 import { createStore } from 'zustand/vanilla'
 import { ShownError, StorageError } from '../errors'
 import { MINUTE } from '../time'
-import { createTurns, ignore, succeeds } from '../turns'
+import { createMutex, ignore, succeeds } from '../mutex'
 import type { Device, DeviceOptions, DeviceState } from '../types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { closeAccount, openAccount } from './accounts'
 import { createConnection } from './connection'
-import { newAccount, NOT_STARTED, type DeviceContext, type Standing } from './context'
+import { newAccount, NOT_STARTED, type DeviceContext, type DeviceFacts } from './context'
 import { deviceStateOf, sessionFactsOf } from './deviceState'
-import { createGates } from './gates'
+import { createAuthFlows } from './authFlows'
 import { openKeychain } from './keychain'
 import { createSlots } from './slots'
 import { createTimekeeper, timeIn } from './timekeeper'
@@ -22,7 +22,7 @@ const STORAGE_UNREADABLE = 'The storage on this phone cannot be read. Restart th
 
 export function createDevice(options: DeviceOptions): Device {
   const { clock, transport } = options
-  const turns = createTurns()
+  const mutex = createMutex()
   const keychain = openKeychain(options.secrets)
   const slots = createSlots(options, keychain)
   const time = createTimekeeper(clock, keychain, () => update())
@@ -30,7 +30,7 @@ export function createDevice(options: DeviceOptions): Device {
     clock,
     health: () => time.learnFrom(transport.health(), timeIn),
     onHealth({ demo }) {
-      if (demo !== standing.demo) void succeeds(keychain.demo.write(demo))
+      if (demo !== facts.demo) void succeeds(keychain.demo.write(demo))
       update({ demo })
     },
     onChange(online) {
@@ -38,22 +38,22 @@ export function createDevice(options: DeviceOptions): Device {
       if (online) void catchUpAll(open => open.cancelWaits())
     },
   })
-  let standing = NOT_STARTED
+  let facts = NOT_STARTED
   let starting: Promise<void> | null = null
   let leftAt: { time: number; suspect: boolean } | null = null
   let cancelTick: () => void = ignore
 
   const currentState = (): DeviceState =>
-    deviceStateOf(standing, {
+    deviceStateOf(facts, {
       now: time.now(),
       online: connection.isOnline(),
       clockSuspect: time.isSuspect(),
     })
   const state = createStore(currentState)
 
-  function update(changes: Partial<Standing> = {}): void {
-    standing = { ...standing, ...changes }
-    for (const account of standing.accounts)
+  function update(changes: Partial<DeviceFacts> = {}): void {
+    facts = { ...facts, ...changes }
+    for (const account of facts.accounts)
       account.open?.showSession(sessionFactsOf(account, time.now()))
     const [last, next] = [state.getState(), currentState()]
     if (JSON.stringify(next.accounts) === JSON.stringify(last.accounts))
@@ -61,7 +61,7 @@ export function createDevice(options: DeviceOptions): Device {
     if (!shallow(last, next)) state.setState(next)
   }
 
-  const inTurn: DeviceContext['inTurn'] = work => turns.take('accounts', work)
+  const exclusively: DeviceContext['inTurn'] = work => mutex.take('accounts', work)
   const context: DeviceContext = {
     options,
     keychain,
@@ -69,26 +69,28 @@ export function createDevice(options: DeviceOptions): Device {
     time,
     connection,
     update,
-    inTurn,
-    standing: () => standing,
+    exclusively,
+    facts: () => facts,
   }
 
   async function findAccounts(): Promise<void> {
     if (!starting) throw new ShownError('The app is not open here. Reload it and try again.')
-    const found = await slots.find(standing.accounts.map(({ slot }) => slot.userId))
+    const found = await slots.find(facts.accounts.map(({ slot }) => slot.userId))
     const accounts = await Promise.all(
       found.slots.map(async slot => newAccount(slot, await keychain.session(slot.id).read())),
     )
     const notice = (await keychain.notice.read()) ?? (found.keyLost ? KEY_LOST : null)
-    update({ accounts: [...standing.accounts, ...accounts], notice })
+    update({ accounts: [...facts.accounts, ...accounts], notice })
   }
 
   /** Every signed-in account sends and refreshes under its own token, locked or not. */
   async function catchUpAll(first?: (open: OpenWorkspace) => Promise<void>): Promise<void> {
-    const catchingUp = standing.accounts.map(async account => {
+    const catchingUp = facts.accounts.map(async account => {
       const open =
         account.open ??
-        (await inTurn(async () => account.session && openAccount(context, account)).catch(ignore))
+        (await exclusively(async () => account.session && openAccount(context, account)).catch(
+          ignore,
+        ))
       if (!open) return
       await first?.(open)
       await Promise.all([open.send(), open.refresh()])
@@ -100,12 +102,12 @@ export function createDevice(options: DeviceOptions): Device {
     cancelTick = clock.after(REFRESH_EVERY, tick)
     void time.save()
     update()
-    for (const { open } of standing.accounts) void open?.send()
-    if (!leftAt) void standing.atWork?.open?.refresh()
+    for (const { open } of facts.accounts) void open?.send()
+    if (!leftAt) void facts.activeAccount?.open?.refresh()
   }
 
   function start(): Promise<void> {
-    starting ??= inTurn(async () => {
+    starting ??= exclusively(async () => {
       await findAccounts().catch((error: unknown) =>
         update({ notice: error instanceof ShownError ? error.message : STORAGE_UNREADABLE }),
       )
@@ -123,18 +125,18 @@ export function createDevice(options: DeviceOptions): Device {
   }
 
   return {
-    ...createGates(context, findAccounts),
+    ...createAuthFlows(context, findAccounts),
     state,
     now: time.now,
     start,
     askToSignIn: () => update({ askedToSignIn: true }),
     dismissSignIn: () => update({ askedToSignIn: false }),
     switchUser: () =>
-      inTurn(async () => update({ atWork: null, locked: true, askedToSignIn: false })),
+      exclusively(async () => update({ activeAccount: null, locked: true, askedToSignIn: false })),
 
     signOut: () =>
-      inTurn(async () => {
-        const account = standing.atWork
+      exclusively(async () => {
+        const account = facts.activeAccount
         if (!account) return
         if (!(await succeeds(keychain.session(account.slot.id).remove()))) throw new StorageError()
         update({ askedToSignIn: true })
@@ -155,10 +157,10 @@ export function createDevice(options: DeviceOptions): Device {
         leftAt && (time.now() - leftAt.time >= LOCK_AFTER_AWAY || time.isSuspect() > leftAt.suspect)
       leftAt = null
       connection.setForeground(true)
-      update(awayLong && !standing.locked ? { locked: true, askedToSignIn: false } : {})
+      update(awayLong && !facts.locked ? { locked: true, askedToSignIn: false } : {})
       void time.save()
       // The keychain stays shut if the system starts the app before the phone is first unlocked.
-      if (standing.notice === KEY_LOST) void succeeds(inTurn(findAccounts))
+      if (facts.notice === KEY_LOST) void succeeds(exclusively(findAccounts))
       void checkAndCatchUp()
     },
 
@@ -169,10 +171,10 @@ export function createDevice(options: DeviceOptions): Device {
 
     stop() {
       starting = null
-      return inTurn(async () => {
+      return exclusively(async () => {
         cancelTick()
         connection.stop()
-        for (const account of standing.accounts) await closeAccount(context, account)
+        for (const account of facts.accounts) await closeAccount(context, account)
         await time.unload()
         update(NOT_STARTED)
       })

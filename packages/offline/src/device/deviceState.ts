@@ -1,6 +1,6 @@
 import type { CachedAccount, DeviceState } from '../types'
 import type { SessionFacts } from '../workspace/openWorkspace'
-import type { Account, Standing } from './context'
+import type { Account, DeviceFacts } from './context'
 import { canUnlock, hasLiveToken, unlockEndsAt } from './session'
 
 export const UNLOCK_ENDED =
@@ -21,7 +21,7 @@ export const sessionFactsOf = (account: Account, now: number): SessionFacts => (
 })
 
 /** A colleague who signed out still knows the phone's passcode, so their account counts too. */
-export const needsPassword = ({ accounts }: Standing, clockSuspect: boolean): boolean =>
+export const needsPassword = ({ accounts }: DeviceFacts, clockSuspect: boolean): boolean =>
   accounts.length > 1 || clockSuspect
 
 const cachedAccounts = (accounts: Account[], now: number): CachedAccount[] =>
@@ -35,10 +35,10 @@ const cachedAccounts = (accounts: Account[], now: number): CachedAccount[] =>
       canUnlock: canUnlock(session, now),
     }))
 
-export function deviceStateOf(standing: Standing, surroundings: Surroundings): DeviceState {
-  const { ready, demo, atWork, locked, askedToSignIn, notice } = standing
+export function deviceStateOf(facts: DeviceFacts, surroundings: Surroundings): DeviceState {
+  const { ready, demo, activeAccount, locked, askedToSignIn, notice } = facts
   const { now, online, clockSuspect } = surroundings
-  const accounts = cachedAccounts(standing.accounts, now)
+  const accounts = cachedAccounts(facts.accounts, now)
   const unlockable = accounts.some(account => account.canUnlock)
   const lockedGate = unlockable ? 'unlock' : 'signIn'
   return {
@@ -47,8 +47,8 @@ export function deviceStateOf(standing: Standing, surroundings: Surroundings): D
     demo,
     clockSuspect,
     accounts,
-    passwordOnly: needsPassword(standing, clockSuspect),
-    workspace: atWork?.open?.workspace ?? null,
+    passwordOnly: needsPassword(facts, clockSuspect),
+    workspace: activeAccount?.open?.workspace ?? null,
     gate: askedToSignIn ? 'signIn' : locked ? lockedGate : null,
     notice: notice ?? (locked && accounts.length && !unlockable ? UNLOCK_ENDED : null),
   }

@@ -4,7 +4,7 @@ import { ShownError } from '../errors'
 import { formatAfter, MIGRATIONS } from '../store/format'
 import { FORMAT_KEY, RECORDS, slotIn } from '../store/layout'
 import { eraseSlot, openVault, type Vault } from '../store/vault'
-import { succeeds } from '../turns'
+import { succeeds } from '../mutex'
 import type { DeviceOptions } from '../types'
 import type { Keychain } from './keychain'
 

@@ -1,6 +1,6 @@
 import type { Clock } from '../ports'
 import { MINUTE } from '../time'
-import { oneRunAtATime, succeeds } from '../turns'
+import { oneRunAtATime, succeeds } from '../mutex'
 import type { Keychain } from './keychain'
 import { beliefFromServer, FIRST_BELIEF, observe, type TimeBelief } from './trustedTime'
 

@@ -1,7 +1,7 @@
 import type { CaseReceipt, CaseRecord, CaseSubmission, FieldErrors } from '@mcr/domain'
 import { unsentEvents } from '../cases/history'
 import { takeConflict, takeReceipt } from '../cases/serverCopies'
-import { move, type Moment, type StoredCase } from '../cases/storedCase'
+import { move, type EventStamp, type StoredCase } from '../cases/storedCase'
 import { HOUR, MINUTE, SECOND } from '../time'
 
 /** The wait after each try that came to nothing. There is none after the last. */
@@ -29,11 +29,11 @@ export const isDue = (stored: StoredCase, now: number): boolean =>
   isWaiting(stored) &&
   (stored.nextTryAt === null || stored.nextTryAt <= now || stored.nextTryAt > now + LONGEST_WAIT)
 
-export const beginSend = (stored: StoredCase, moment: Moment): StoredCase =>
-  stored.status === 'queued' ? { ...move(stored, 'submitting', moment), nextTryAt: null } : stored
+export const beginSend = (stored: StoredCase, stamp: EventStamp): StoredCase =>
+  stored.status === 'queued' ? { ...move(stored, 'submitting', stamp), nextTryAt: null } : stored
 
-export const requeue = (stored: StoredCase, note: string, moment: Moment): StoredCase =>
-  stored.status === 'submitting' ? move(stored, 'queued', moment, { note }) : stored
+export const requeue = (stored: StoredCase, note: string, stamp: EventStamp): StoredCase =>
+  stored.status === 'submitting' ? move(stored, 'queued', stamp, { note }) : stored
 
 export const withNextTry = (stored: StoredCase, nextTryAt: number | null): StoredCase =>
   stored.status === 'queued' && stored.nextTryAt !== nextTryAt ? { ...stored, nextTryAt } : stored
@@ -50,32 +50,32 @@ export function submissionOf({ id, createdAt, events, sends }: StoredCase): Case
   }
 }
 
-const fail = (stored: StoredCase, reason: string, moment: Moment): StoredCase => ({
-  ...move(stored, 'failed', moment, { note: reason }),
+const fail = (stored: StoredCase, reason: string, stamp: EventStamp): StoredCase => ({
+  ...move(stored, 'failed', stamp, { note: reason }),
   lastError: reason,
 })
 
-function useTry(stored: StoredCase, reason: string, moment: Moment): StoredCase {
+function useTry(stored: StoredCase, reason: string, stamp: EventStamp): StoredCase {
   const wait = WAITS[stored.tries]
   const tried = { ...stored, tries: stored.tries + 1, lastError: reason }
-  if (wait === undefined) return fail(tried, reason, moment)
-  return withNextTry(requeue(tried, reason, moment), moment.now + wait)
+  if (wait === undefined) return fail(tried, reason, stamp)
+  return withNextTry(requeue(tried, reason, stamp), stamp.now + wait)
 }
 
-export function settle(stored: StoredCase, outcome: Outcome, moment: Moment): StoredCase {
+export function settle(stored: StoredCase, outcome: Outcome, stamp: EventStamp): StoredCase {
   switch (outcome.kind) {
     case 'accepted':
-      return takeReceipt(stored, outcome.receipt, moment)
+      return takeReceipt(stored, outcome.receipt, stamp)
     case 'conflict':
-      return takeConflict(stored, outcome.copy, moment)
+      return takeConflict(stored, outcome.copy, stamp)
     case 'refused':
-      return { ...fail(stored, outcome.reason, moment), fieldErrors: outcome.fields }
+      return { ...fail(stored, outcome.reason, stamp), fieldErrors: outcome.fields }
     case 'faulted':
-      return useTry(stored, outcome.reason, moment)
+      return useTry(stored, outcome.reason, stamp)
     case 'throttled':
     case 'batchFailed':
-      return { ...requeue(stored, outcome.reason, moment), lastError: outcome.reason }
+      return { ...requeue(stored, outcome.reason, stamp), lastError: outcome.reason }
     case 'interrupted':
-      return requeue(stored, outcome.reason, moment)
+      return requeue(stored, outcome.reason, stamp)
   }
 }

@@ -1,6 +1,6 @@
 import { MAX_BATCH_CASES, NO_CONNECTION } from '@mcr/domain'
 import type { StoredCase } from '../cases/storedCase'
-import { ignore, oneRunAtATime } from '../turns'
+import { ignore, oneRunAtATime } from '../mutex'
 import type { WorkspaceParts } from '../workspace/host'
 import { deliver } from './deliver'
 import {
@@ -30,7 +30,7 @@ function nextBatchSize(size: number, outcomes: Outcome[]): number {
 }
 
 export function createSender(parts: WorkspaceParts, afterArrivals: () => void): Sender {
-  const { cases, server, host, notes, state, moment } = parts
+  const { cases, server, host, metadata, state, stamp } = parts
   let batchSize = MAX_BATCH_CASES
   let cancelTimer: () => void = ignore
   let stopped = false
@@ -52,7 +52,7 @@ export function createSender(parts: WorkspaceParts, afterArrivals: () => void): 
   async function sendTogether(chosen: StoredCase[]): Promise<Outcome[]> {
     const submissions = new Map(chosen.map(stored => [stored.id, submissionOf(stored)]))
     await advance(chosen, stored => {
-      const begun = beginSend(stored, moment())
+      const begun = beginSend(stored, stamp())
       submissions.set(stored.id, submissionOf(begun))
       return begun
     })
@@ -61,7 +61,7 @@ export function createSender(parts: WorkspaceParts, afterArrivals: () => void): 
     const outcomeById = new Map(chosen.map(({ id }, at) => [id, outcomes[at]]))
     await advance(chosen, stored => {
       const outcome = outcomeById.get(stored.id)
-      return outcome ? settle(stored, outcome, moment()) : stored
+      return outcome ? settle(stored, outcome, stamp()) : stored
     })
     return outcomes
   }
@@ -71,7 +71,7 @@ export function createSender(parts: WorkspaceParts, afterArrivals: () => void): 
     const throttle = outcomes.find(outcome => outcome.kind === 'throttled')
     if (!throttle) return
     const until = host.now() + throttle.wait
-    await advance(due(), stored => withNextTry(requeue(stored, throttle.reason, moment()), until))
+    await advance(due(), stored => withNextTry(requeue(stored, throttle.reason, stamp()), until))
   }
 
   function setTimer(): void {
@@ -97,12 +97,12 @@ export function createSender(parts: WorkspaceParts, afterArrivals: () => void): 
       await obeyThrottle(outcomes)
       if (!outcomes.some(arrived)) continue
       anyArrived = true
-      await notes.update({ lastSentAt: host.now() })
+      await metadata.update({ lastSentAt: host.now() })
     }
     if (stopped) return
     // Submit sends a case straight to "submitting", and the connection may go before its turn.
     const stranded = cases.open().filter(({ status }) => status === 'submitting')
-    if (!server.canSend()) await advance(stranded, s => requeue(s, NO_CONNECTION, moment()))
+    if (!server.canSend()) await advance(stranded, s => requeue(s, NO_CONNECTION, stamp()))
     if (state.getState().progress) state.setState({ progress: null })
     setTimer()
     if (anyArrived) afterArrivals()

@@ -9,7 +9,7 @@ export const FORMAT_KEY = 'mcr.format'
 export const RECORDS = {
   user: 'user',
   conditions: 'conditions',
-  notes: 'notes',
+  metadata: 'notes',
   casesSyncPoint: 'sync',
   openCase: 'case.',
   damaged: 'damaged.',

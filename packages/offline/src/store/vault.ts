@@ -1,6 +1,6 @@
 import { StorageError } from '../errors'
 import type { Cipher, KeyValueStorage } from '../ports'
-import { createTurns, succeeds } from '../turns'
+import { createMutex, succeeds } from '../mutex'
 import { decodeRecord, encodeRecord, type Migration } from './format'
 import { CACHES, isCache, keyOf, nameIn, RECORDS, slotIn } from './layout'
 
@@ -38,7 +38,7 @@ async function setMakingRoom(storage: KeyValueStorage, key: string, value: strin
 }
 
 export function openVault({ storage, slot, cipher, migrations, newId }: VaultOptions): Vault {
-  const turns = createTurns()
+  const mutex = createMutex()
   /** What could not be read, as it was found. */
   const unreadable = new Map<string, string>()
   let closed = false
@@ -64,7 +64,7 @@ export function openVault({ storage, slot, cipher, migrations, newId }: VaultOpt
   const alter = (name: string, work: () => Promise<void>): Promise<void> =>
     closed
       ? Promise.reject(new StorageError('Sign in again, then try once more.'))
-      : turns.take(name, work).catch(() => Promise.reject(new StorageError()))
+      : mutex.take(name, work).catch(() => Promise.reject(new StorageError()))
 
   const names = async (prefix: string): Promise<string[]> =>
     (await storage.getAllKeys()).filter(key => key.startsWith(keyOf(slot, prefix))).map(nameIn)
@@ -102,7 +102,7 @@ export function openVault({ storage, slot, cipher, migrations, newId }: VaultOpt
 
     async close() {
       closed = true
-      await turns.finished()
+      await mutex.finished()
     },
   }
 }

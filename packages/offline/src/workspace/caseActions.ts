@@ -26,10 +26,10 @@ export type CaseActions = Pick<
 const RECENT_CONDITIONS = 5
 
 export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseActions {
-  const { cases, state, host, server, notes, moment } = parts
+  const { cases, state, host, server, metadata, stamp } = parts
   /** An autosave may trail a delete, and must not bring the draft back. */
   const deleted = new Set<string>()
-  let lastOrder = Math.max(notes.read().lastOrder, cases.open().at(-1)?.order ?? 0)
+  let lastOrder = Math.max(metadata.read().lastOrder, cases.open().at(-1)?.order ?? 0)
 
   function review(form: CaseForm): { content: CaseContent } | { error: ShownError } {
     const { content, errors } = reviewForm(form, {
@@ -44,13 +44,13 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
     const reviewed = review(stored.form)
     if ('error' in reviewed) throw reviewed.error
     const atOnce = stored.status === 'draft' && server.canSend()
-    return enqueue(stored, reviewed.content, atOnce ? 'submitting' : 'queued', moment())
+    return enqueue(stored, reviewed.content, atOnce ? 'submitting' : 'queued', stamp())
   }
 
   /** A failed case goes again as it was sent, or as it was since edited if that is valid. */
   function queueAgain(stored: StoredCase): StoredCase {
     const reviewed = (!stored.edited && stored.sends.at(-1)) || review(stored.form)
-    if ('content' in reviewed) return enqueue(stored, reviewed.content, 'queued', moment())
+    if ('content' in reviewed) return enqueue(stored, reviewed.content, 'queued', stamp())
     return { ...stored, lastError: reviewed.error.message, fieldErrors: reviewed.error.fields }
   }
 
@@ -73,7 +73,7 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
       cases.commit(id, stored => {
         const edit = { form, step, baseVersion }
         if (stored) return applyEdit(stored, edit, host.now())
-        return deleted.has(id) ? undefined : firstEdit(id, ++lastOrder, edit, moment())
+        return deleted.has(id) ? undefined : firstEdit(id, ++lastOrder, edit, stamp())
       }),
 
     async submit(id) {
@@ -84,8 +84,11 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
         return queueForm(stored)
       })
       const conditionId = (await cases.find(id))?.form.conditionId ?? ''
-      const recent = new Set([conditionId, ...notes.read().recentConditionIds])
-      void notes.update({ lastOrder, recentConditionIds: [...recent].slice(0, RECENT_CONDITIONS) })
+      const recent = new Set([conditionId, ...metadata.read().recentConditionIds])
+      void metadata.update({
+        lastOrder,
+        recentConditionIds: [...recent].slice(0, RECENT_CONDITIONS),
+      })
     },
 
     deleteDraft: id =>

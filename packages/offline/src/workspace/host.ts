@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla'
 import type { CaseStore } from '../cases/caseStore'
-import type { Moment } from '../cases/storedCase'
+import type { EventStamp } from '../cases/storedCase'
 import type { Clock } from '../ports'
 import type { Vault } from '../store/vault'
 import type { Transport } from '../transport/transport'
 import type { Announcement, WorkspaceState } from '../types'
-import type { Notebook } from './notebook'
+import type { MetadataStore } from './metadata'
 
 /** The server, as one account reaches it. */
 export interface ServerLink {
@@ -29,7 +29,7 @@ export interface WorkspaceHost {
   after: Clock['after']
   newId(): string
   /** False while another account is at work, or none is. */
-  isAtWork(): boolean
+  isActiveAccount(): boolean
   announce(announcement: Announcement): void
 }
 
@@ -40,6 +40,6 @@ export interface WorkspaceParts {
   vault: Vault
   state: StoreApi<WorkspaceState>
   cases: CaseStore
-  notes: Notebook
-  moment(): Moment
+  metadata: MetadataStore
+  stamp(): EventStamp
 }

@@ -2,19 +2,19 @@ import { dayOf, type User } from '@mcr/domain'
 import { createStore } from 'zustand/vanilla'
 import { openCaseStore, type Changed } from '../cases/caseStore'
 import { duplicatesAmong } from '../cases/localDuplicates'
-import { hasLocalWork, type Moment } from '../cases/storedCase'
+import { hasLocalWork, type EventStamp } from '../cases/storedCase'
 import { ShownError } from '../errors'
 import { isWaiting, requeue } from '../queue/outcomes'
 import { createSender } from '../queue/sender'
 import { RECORDS } from '../store/layout'
 import type { Vault } from '../store/vault'
 import { latestFirst } from '../time'
-import { succeeds } from '../turns'
+import { succeeds } from '../mutex'
 import type { Workspace, WorkspaceState } from '../types'
 import { createCaseActions } from './caseActions'
-import { readUser } from './directory'
+import { readUser } from './referenceStore'
 import type { ServerLink, WorkspaceHost, WorkspaceParts } from './host'
-import { openNotebook } from './notebook'
+import { openMetadata } from './metadata'
 import { openPatientCache } from './patientCache'
 import { createRefresher } from './refresher'
 
@@ -65,11 +65,11 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     accessEpoch: 0,
   }))
   const cases = await openCaseStore(vault, publishCases)
-  const notes = await openNotebook(vault, ({ lastSentAt, recentConditionIds }) =>
+  const metadata = await openMetadata(vault, ({ lastSentAt, recentConditionIds }) =>
     state.setState({ lastSentAt, recentConditionIds }),
   )
-  const moment = (): Moment => ({ userId: user.id, now: host.now(), newId: host.newId })
-  const parts: WorkspaceParts = { host, server, vault, state, cases, notes, moment }
+  const stamp = (): EventStamp => ({ userId: user.id, now: host.now(), newId: host.newId })
+  const parts: WorkspaceParts = { host, server, vault, state, cases, metadata, stamp }
   const patients = openPatientCache(parts)
   const { refresh, takeUser, loadReference } = createRefresher({
     parts,
@@ -94,8 +94,8 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
   function remindToSignIn(): void {
     const { needsSignIn } = state.getState()
     const count = needsSignIn ? cases.open().filter(isWaiting).length : 0
-    if (count === notes.read().remindedOf || (count && !server.connection.isOnline())) return
-    void notes.update({ remindedOf: count })
+    if (count === metadata.read().remindedOf || (count && !server.connection.isOnline())) return
+    void metadata.update({ remindedOf: count })
     if (count) host.announce({ kind: 'signInToSend', count })
   }
 
@@ -123,7 +123,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
 
   await cases.advance(
     cases.open().map(({ id }) => id),
-    stored => stored && requeue(stored, 'The app closed while sending', moment()),
+    stored => stored && requeue(stored, 'The app closed while sending', stamp()),
   )
   state.setState({ open: cases.open() })
 

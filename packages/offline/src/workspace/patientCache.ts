@@ -9,7 +9,7 @@ import {
 import { readForm } from '../cases/forms'
 import type { StoredCase } from '../cases/storedCase'
 import { CACHES } from '../store/layout'
-import { openShelf } from '../store/shelf'
+import { openBucketCache } from '../store/bucketCache'
 import { instantOf } from '../time'
 import type { WorkspaceParts } from './host'
 import { createPatientFinder } from './patientFinder'
@@ -35,11 +35,15 @@ const hasPatient = ({ status, step }: StoredCase): boolean =>
   status !== 'draft' || step === 'clinical' || step === 'review'
 
 export function openPatientCache({ vault, cases, host }: WorkspaceParts): PatientCache {
-  const shelf = openShelf<MetPatient>({ vault, name: CACHES.patients, recency: met => met.metAt })
+  const cache = openBucketCache<MetPatient>({
+    vault,
+    name: CACHES.patients,
+    recency: met => met.metAt,
+  })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
   let point: string | undefined
   let loadedAll = false
-  const finder = createPatientFinder(() => shelf.loaded().map(({ patient }) => patient))
+  const finder = createPatientFinder(() => cache.loaded().map(({ patient }) => patient))
 
   const patientIn = onceEach((form: CaseForm) => readForm(form, host.now()).fields.patient)
 
@@ -51,12 +55,12 @@ export function openPatientCache({ vault, cases, host }: WorkspaceParts): Patien
 
   async function put(patients: KnownPatient[]): Promise<boolean> {
     const metAt = instantOf(host.now())
-    const known = await Promise.all(patients.map(({ id }) => shelf.find(id)))
+    const known = await Promise.all(patients.map(({ id }) => cache.find(id)))
     const news = patients.filter(
       (patient, at) => JSON.stringify(patient) !== JSON.stringify(known[at]?.patient),
     )
     finder.take(news)
-    return shelf.put(news.map(patient => ({ id: patient.id, patient, metAt })))
+    return cache.put(news.map(patient => ({ id: patient.id, patient, metAt })))
   }
 
   const remember = async (patients: KnownPatient[]): Promise<void> => void (await put(patients))
@@ -66,7 +70,7 @@ export function openPatientCache({ vault, cases, host }: WorkspaceParts): Patien
     rememberFrom: settled => remember(settled.flatMap(patientsOf)),
 
     async load() {
-      await shelf.loadAll()
+      await cache.loadAll()
       if (!loadedAll) finder.reindex()
       loadedAll = true
     },
@@ -76,16 +80,16 @@ export function openPatientCache({ vault, cases, host }: WorkspaceParts): Patien
       return finder.find(typed, dayOf(host.now()), unsent)
     },
 
-    syncPoint: async () => (point ??= (await shelf.readMark()) ?? FROM_THE_START),
+    syncPoint: async () => (point ??= (await cache.readMark()) ?? FROM_THE_START),
 
     async takeChanges(patients, syncPoint) {
-      const unbroken = point === FROM_THE_START || (await shelf.readMark()) !== undefined
-      if ((await put(patients)) && unbroken) await shelf.writeMark(syncPoint)
+      const unbroken = point === FROM_THE_START || (await cache.readMark()) !== undefined
+      if ((await put(patients)) && unbroken) await cache.writeMark(syncPoint)
       point = syncPoint
     },
 
     async clear() {
-      await shelf.clear()
+      await cache.clear()
       point = undefined
       finder.reindex()
     },

@@ -3,8 +3,8 @@ import { takeCopy } from '../cases/serverCopies'
 import { hasLocalWork } from '../cases/storedCase'
 import { ConnectionError } from '../errors'
 import { RECORDS } from '../store/layout'
-import { createTurns, oneRunAtATime, succeeds } from '../turns'
-import { readReference, sameAccess, writeReference, writeUser, type Tagged } from './directory'
+import { createMutex, oneRunAtATime, succeeds } from '../mutex'
+import { readReference, sameAccess, writeReference, writeUser, type Tagged } from './referenceStore'
 import type { WorkspaceParts } from './host'
 import type { PatientCache } from './patientCache'
 
@@ -28,7 +28,7 @@ const WHOLE = 'whole'
 export function createRefresher(options: RefresherOptions): Refresher {
   const { parts, patients, onHistoryChange } = options
   const { vault, state, cases, server, host } = parts
-  const turns = createTurns()
+  const mutex = createMutex()
   let { userTag } = options
   let referenceTag: string | null = null
 
@@ -36,7 +36,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
 
   /** A download that began under other links or another scope must not refill the caches. */
   const storeUnder = (began: number, store: () => Promise<unknown>): Promise<unknown> =>
-    turns.take('caches', () => (began === epoch() ? store() : Promise.resolve()))
+    mutex.take('caches', () => (began === epoch() ? store() : Promise.resolve()))
 
   async function dropCaches(): Promise<void> {
     await vault.remove([RECORDS.casesSyncPoint])
@@ -49,7 +49,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
   }
 
   const takeUser = (user: Tagged<User>): Promise<void> =>
-    turns.take('caches', async () => {
+    mutex.take('caches', async () => {
       const changed = !sameAccess(state.getState().user, user.value)
       // Before the user is stored, so that a crash here leaves the change to be noticed again.
       if (changed) await dropCaches()
@@ -59,7 +59,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
     })
 
   const loadReference = (): Promise<void> =>
-    turns.take('reference', async () => {
+    mutex.take('reference', async () => {
       if (state.getState().reference) return
       const stored = await readReference(vault, state.getState().user)
       referenceTag = stored?.tag ?? null
@@ -126,11 +126,13 @@ export function createRefresher(options: RefresherOptions): Refresher {
     if (began !== epoch()) return findStale()
 
     const isNew = (point: string, changed: boolean): boolean => changed || point === FROM_THE_START
-    const atWork = host.isAtWork()
+    const activeAccount = host.isActiveAccount()
     return [
-      atWork && news.referenceTag !== referenceTag && (() => pullReference(news.referenceTag)),
+      activeAccount &&
+        news.referenceTag !== referenceTag &&
+        (() => pullReference(news.referenceTag)),
       isNew(points.cases, news.casesChanged) && (() => pullCases(points.cases, began)),
-      atWork &&
+      activeAccount &&
         isNew(points.patients, news.patientsChanged) &&
         (() => pullPatients(points.patients, began)),
     ].filter(pull => pull !== false)

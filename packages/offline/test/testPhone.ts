@@ -12,7 +12,7 @@ const never = (): Promise<never> => new Promise(() => undefined)
 const WRITES = ['setItem', 'multiRemove', 'write', 'remove']
 
 /** A phone's hardware, on which the app can be launched, killed and launched again. */
-export function createHandset(transport: Transport, start: number, newId?: () => string) {
+export function createTestPhone(transport: Transport, start: number, newId?: () => string) {
   const storage = memoryStorage()
   const secrets = memorySecrets()
   const clock = fakeClock(start)
@@ -64,7 +64,7 @@ export function createHandset(transport: Transport, start: number, newId?: () =>
   }
 }
 
-export type Handset = ReturnType<typeof createHandset>
+export type TestPhone = ReturnType<typeof createTestPhone>
 
 export interface FormChoices {
   facilityId: string

@@ -1,7 +1,7 @@
 import { normalUsername, WRONG_CREDENTIALS, type Credentials, type SignInAnswer } from '@mcr/domain'
 import { ApiError, ConnectionError, ShownError, StorageError } from '../errors'
 import { MINUTE, SECOND } from '../time'
-import { ignore, succeeds } from '../turns'
+import { ignore, succeeds } from '../mutex'
 import type { Device } from '../types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { isSuspension, notePasswordReset, openAccount, saveSession, wipeAccount } from './accounts'
@@ -9,7 +9,7 @@ import { newAccount, type Account, type DeviceContext } from './context'
 import { needsPassword, UNLOCK_ENDED } from './deviceState'
 import { canUnlock, guessWait, issuedAt, sessionOf, type Session } from './session'
 
-export type Gates = Pick<Device, 'signIn' | 'unlockWithPassword' | 'unlockWithScreenLock'>
+export type AuthFlows = Pick<Device, 'signIn' | 'unlockWithPassword' | 'unlockWithScreenLock'>
 
 const waitInWords = (wait: number): string =>
   wait > MINUTE ? `${Math.ceil(wait / MINUTE)} minutes` : `${Math.ceil(wait / SECOND)} seconds`
@@ -19,11 +19,14 @@ const notStored = (): never => {
 }
 
 /** The ways in. `findAccounts` looks again for accounts that could not be read at the start. */
-export function createGates(device: DeviceContext, findAccounts: () => Promise<void>): Gates {
-  const { options, connection, time, standing, update, inTurn } = device
+export function createAuthFlows(
+  device: DeviceContext,
+  findAccounts: () => Promise<void>,
+): AuthFlows {
+  const { options, connection, time, facts, update, exclusively } = device
 
   const accountOf = (userId: string): Account | undefined =>
-    standing().accounts.find(({ slot }) => slot.userId === userId)
+    facts().accounts.find(({ slot }) => slot.userId === userId)
 
   function signedIn(userId: string): { account: Account; session: Session } {
     const account = accountOf(userId)
@@ -34,7 +37,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   async function askServer(credentials: Credentials): Promise<SignInAnswer> {
     const username = normalUsername(credentials.username)
     const named = (): Account | undefined =>
-      standing().accounts.find(({ slot }) => slot.username === username)
+      facts().accounts.find(({ slot }) => slot.username === username)
     try {
       const asking = options.transport.signIn(credentials, named()?.session?.token)
       return await connection.guard(time.learnFrom(asking, issuedAt))
@@ -42,7 +45,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
       if (error instanceof ApiError && error.status === 401)
         throw new ApiError(401, { ...error.problem, message: WRONG_CREDENTIALS })
       if (!isSuspension(error)) throw error
-      const notice = await inTurn(async () => {
+      const notice = await exclusively(async () => {
         const account = named()
         return account && wipeAccount(device, account)
       })
@@ -63,24 +66,24 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
     const answer = await askServer(credentials)
     const salt = options.cryptography.newId()
     const hash = await options.cryptography.slowHash(credentials.password, salt)
-    const { account, open } = await inTurn(async () => {
+    const { account, open } = await exclusively(async () => {
       if (!accountOf(answer.user.id)) await findAccounts()
       const known = accountOf(answer.user.id)
       const account = known ?? newAccount(await device.slots.create(answer.user))
-      if (!known) update({ accounts: [...standing().accounts, account] })
+      if (!known) update({ accounts: [...facts().accounts, account] })
       const open = await openAccount(device, account, answer.user)
       await open.takeUser(answer.user)
       update({ askedToSignIn: gate === 'signIn' })
       await startSession(account, sessionOf(answer, { salt, hash }))
       await open.prepare()
       await succeeds(device.keychain.notice.remove())
-      update({ atWork: account, locked: true })
+      update({ activeAccount: account, locked: true })
       return { account, open }
     })
     if (!connection.isOnline()) await connection.check()
     void catchUp(open)
     await firstReference(open)
-    if (standing().atWork === account && account.session?.verifier) letIn(account)
+    if (facts().activeAccount === account && account.session?.verifier) letIn(account)
   }
 
   /** No case can be recorded without the list of conditions, so a first sign-in waits for it. */
@@ -94,7 +97,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   }
 
   const letIn = (account: Account): void =>
-    update({ atWork: account, locked: false, askedToSignIn: false, notice: null })
+    update({ activeAccount: account, locked: false, askedToSignIn: false, notice: null })
 
   async function unlock(account: Account, session: Session): Promise<void> {
     const open = await openAccount(device, account)
@@ -129,7 +132,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
   async function renew(account: Account, password: string): Promise<void> {
     const verifier = account.session?.verifier
     const ifStillSignedIn = (work: () => Promise<unknown>): Promise<unknown> =>
-      inTurn(async () => account.session?.verifier === verifier && work())
+      exclusively(async () => account.session?.verifier === verifier && work())
     try {
       const answer = await askServer({ username: account.slot.username, password })
       if (verifier) await ifStillSignedIn(() => startSession(account, sessionOf(answer, verifier)))
@@ -148,7 +151,7 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
     async unlockWithPassword(userId, password) {
       const { account } = signedIn(userId)
       try {
-        await inTurn(() => unlockLocally(userId, password))
+        await exclusively(() => unlockLocally(userId, password))
       } catch (refusal) {
         if (!connection.isOnline()) throw refusal
         // The server has the last word: the password may be a new one, or the 7 days may be over.
@@ -162,11 +165,11 @@ export function createGates(device: DeviceContext, findAccounts: () => Promise<v
     },
 
     unlockWithScreenLock: userId =>
-      inTurn(async () => {
+      exclusively(async () => {
         const { account, session } = signedIn(userId)
         await time.save()
         if (!canUnlock(session, time.now())) throw new ShownError(UNLOCK_ENDED)
-        if (needsPassword(standing(), time.isSuspect()))
+        if (needsPassword(facts(), time.isSuspect()))
           throw new ShownError('Enter your password to unlock.')
         await unlock(account, session)
       }),

@@ -1,4 +1,4 @@
-export interface Turns {
+export interface Mutex {
   /** Work under one name runs in the order asked, each after the last has ended. */
   take<Result>(name: string, work: () => Promise<Result>): Promise<Result>
   /** Resolves once all the work asked for so far has ended. */
@@ -14,7 +14,7 @@ export const succeeds = (work: Promise<unknown>): Promise<boolean> =>
     () => false,
   )
 
-export function createTurns(): Turns {
+export function createMutex(): Mutex {
   const lastInLine = new Map<string, Promise<unknown>>()
   return {
     take(name, work) {

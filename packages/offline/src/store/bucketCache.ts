@@ -1,5 +1,5 @@
 import { latestFirst } from '../time'
-import { oneRunAtATime, succeeds } from '../turns'
+import { oneRunAtATime, succeeds } from '../mutex'
 import type { Vault } from './vault'
 
 const BUCKETS = 128
@@ -9,20 +9,20 @@ const ITEMS_PER_BUCKET = 64
  * A bounded cache, spread over buckets by id, so that finding or storing one item costs the same
  * however many there are. What storage cannot take is still held in memory.
  */
-export interface Shelf<Item> {
+export interface BucketCache<Item> {
   find(id: string): Promise<Item | undefined>
   loadAll(): Promise<void>
   /** The items read or put so far. */
   loaded(): Item[]
   /** False when an item was dropped for room, or could not be stored. */
   put(items: Item[]): Promise<boolean>
-  /** A note about the shelf as a whole. It goes as soon as the shelf loses anything. */
+  /** A note about the whole cache. It is removed as soon as the cache loses an item. */
   readMark(): Promise<string | undefined>
   writeMark(mark: string): Promise<void>
   clear(): Promise<void>
 }
 
-export interface ShelfOptions<Item> {
+export interface BucketCacheOptions<Item> {
   vault: Vault
   name: string
   /** A full bucket drops the item for which this instant is earliest. */
@@ -35,7 +35,9 @@ interface Bucket<Item> {
   save(): Promise<boolean>
 }
 
-export function openShelf<Item extends { id: string }>(options: ShelfOptions<Item>): Shelf<Item> {
+export function openBucketCache<Item extends { id: string }>(
+  options: BucketCacheOptions<Item>,
+): BucketCache<Item> {
   const { vault, name, recency } = options
   const buckets = new Map<string, Bucket<Item>>()
 
