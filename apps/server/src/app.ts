@@ -23,7 +23,7 @@ import { problems } from './http/problems'
 import { limitRate } from './http/rateLimit'
 import { meRoutes } from './me/routes'
 import { patientRoutes } from './patients/routes'
-import { catalogueCache, type Catalogue } from './reference/catalogue'
+import { referenceDataCache, type ReferenceData } from './reference/referenceData'
 import { referenceRoutes } from './reference/routes'
 import { requestRoutes } from './requests/routes'
 import { syncRoutes } from './sync/routes'
@@ -31,7 +31,7 @@ import { webRoutes } from './web/routes'
 
 declare module 'fastify' {
   interface FastifyInstance {
-    catalogueAt(tag: string): Promise<Catalogue>
+    referenceDataAt(tag: string): Promise<ReferenceData>
   }
 }
 
@@ -74,7 +74,7 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   app.setNotFoundHandler(() => {
     throw problems.notFound('address')
   })
-  app.decorate('catalogueAt', catalogueCache(db))
+  app.decorate('catalogueAt', referenceDataCache(db))
 
   sendApiHeaders(app)
   await readTokens(app, signingSecret)

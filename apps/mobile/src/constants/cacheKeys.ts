@@ -1,6 +1,6 @@
 /** Every react-query key. Each user has a cache of their own, so no key names the user. */
 export const cacheKeys = {
-  heldCase: (id: string) => ['cases', 'one', id],
+  serverCase: (id: string) => ['cases', 'one', id],
   cases: ['cases'],
   caseList: (filter: object) => ['cases', 'list', filter],
   formList: ['forms', 'list'],

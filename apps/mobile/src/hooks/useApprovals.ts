@@ -12,7 +12,7 @@ import {
   fetchRequest,
   fetchRequests,
   type RequestFilter,
-  type Verdict,
+  type RequestDecision,
 } from '@/services/api/requests'
 import { usePermission } from './usePermission'
 import { useServerAccess } from './useServerAccess'
@@ -54,11 +54,11 @@ export function useAccessRequest(id: string): UseQueryResult<AccessRequest> {
   })
 }
 
-export function useDecide(id: string): (verdict: Verdict) => Promise<AccessRequest> {
+export function useDecide(id: string): (verdict: RequestDecision) => Promise<AccessRequest> {
   const workspace = useWorkspace()
   const cache = useQueryClient()
   return useMutation({
-    mutationFn: (verdict: Verdict) => decideRequest(workspace, id, verdict),
+    mutationFn: (verdict: RequestDecision) => decideRequest(workspace, id, verdict),
     onSuccess: decided => cache.setQueryData(cacheKeys.request(id), decided),
     // After a refusal too, since a colleague may have decided first.
     onSettled: () => void cache.invalidateQueries({ queryKey: cacheKeys.requests }),

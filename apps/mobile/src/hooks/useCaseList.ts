@@ -1,8 +1,8 @@
-import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, type HeldCase } from '@mcr/domain'
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, type ServerCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import { useEffect, useState } from 'react'
 import { cacheKeys } from '@/constants/cacheKeys'
-import { fetchCases } from '@/services/api/heldCases'
+import { fetchCases } from '@/services/api/cases'
 import { passesFilter, type CaseFilter } from '@/utils/caseFilter'
 import { useToday } from './useDevice'
 import { useServerPages } from './useServerPages'
@@ -13,7 +13,7 @@ import { useWorkspace, useWorkspaceState } from './useWorkspace'
 export type CaseListView = 'captured' | 'notified' | 'facilities'
 
 export interface CaseList {
-  items: (LocalCase | HeldCase)[]
+  items: (LocalCase | ServerCase)[]
   /** What is still to come, and from where. */
   awaiting: 'store' | 'server' | null
   error?: Error | null
@@ -21,9 +21,9 @@ export interface CaseList {
   loadMore?: () => void
 }
 
-const receivedAt = (item: LocalCase | HeldCase): string => item.submittedAt ?? item.createdAt
+const receivedAt = (item: LocalCase | ServerCase): string => item.submittedAt ?? item.createdAt
 
-const newestReceivedFirst = (a: LocalCase | HeldCase, b: LocalCase | HeldCase): number =>
+const newestReceivedFirst = (a: LocalCase | ServerCase, b: LocalCase | ServerCase): number =>
   Number(receivedAt(a) < receivedAt(b)) - Number(receivedAt(a) > receivedAt(b))
 
 function useCaptured(filter: CaseFilter): CaseList {

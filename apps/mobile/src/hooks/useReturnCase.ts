@@ -1,7 +1,7 @@
 import type { CaseRecord, CaseStatus } from '@mcr/domain'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
-import { returnCase } from '@/services/api/heldCases'
+import { returnCase } from '@/services/api/cases'
 import { usePermission } from './usePermission'
 import { useWorkspace } from './useWorkspace'
 
@@ -15,7 +15,7 @@ export function useReturnCase(id: string): (caseReturn: CaseReturn) => Promise<C
   const cache = useQueryClient()
   return useMutation({
     mutationFn: (caseReturn: CaseReturn) => returnCase(workspace, id, caseReturn),
-    onSuccess: returned => cache.setQueryData(cacheKeys.heldCase(id), returned),
+    onSuccess: returned => cache.setQueryData(cacheKeys.serverCase(id), returned),
     // After a refusal too, since the case may have changed. An official's own case is in the store.
     onSettled() {
       void cache.invalidateQueries({ queryKey: cacheKeys.cases })

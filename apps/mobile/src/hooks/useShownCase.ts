@@ -2,7 +2,7 @@ import { caseFormOf, type CaseRecord } from '@mcr/domain'
 import { ApiError, type LocalCase } from '@mcr/offline'
 import { useQuery } from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
-import { fetchCase } from '@/services/api/heldCases'
+import { fetchCase } from '@/services/api/cases'
 import { useLocalCase } from './useLocalCase'
 import { useServerAccess } from './useServerAccess'
 import { useWorkspace } from './useWorkspace'
@@ -38,7 +38,7 @@ export function useShownCase(id: string): Search {
   const local = useLocalCase(id)
   const access = useServerAccess()
   const { data, error, refetch } = useQuery({
-    queryKey: cacheKeys.heldCase(id),
+    queryKey: cacheKeys.serverCase(id),
     queryFn: () => fetchCase(workspace, id),
     enabled: local === null && access === 'open',
   })

@@ -4,13 +4,13 @@ import { installation, users } from '../db/schema'
 import { shareQueries } from '../db/shareQueries'
 import type { Account } from './actor'
 
-export interface Standing {
+export interface AccountSnapshot {
   account: Account
   referenceTag: string
 }
 
 /** Reads a caller's account afresh for each request. */
-export function accountReader(db: Db): (id: string) => Promise<Standing | undefined> {
+export function accountReader(db: Db): (id: string) => Promise<AccountSnapshot | undefined> {
   // With the ids in a subquery, PostgreSQL plans this once and not at every call.
   const findAccounts = db
     .select({ account: users, referenceTag: installation.referenceTag })

@@ -1,6 +1,6 @@
 import { permissionsOf, SCOPES, type Facility, type Permission, type Role } from '@mcr/domain'
 import type { users } from '../db/schema'
-import { entryOf, type Catalogue } from '../reference/catalogue'
+import { entryOf, type ReferenceData } from '../reference/referenceData'
 
 export type Account = typeof users.$inferSelect
 
@@ -14,7 +14,7 @@ export interface Actor {
   nextRoleId: string | null
   permissions: Permission[]
   home: Facility
-  catalogue: Catalogue
+  referenceData: ReferenceData
 }
 
 export const breadthOf = ({ scope }: Pick<Role, 'scope'>): number => SCOPES.indexOf(scope)
@@ -30,8 +30,12 @@ function roleInForce(inToken: Role, current: Role): Role {
   return { ...inToken, scope: narrower.scope, canApprove: false }
 }
 
-export function actorOf(account: Account, tokenRoleId: string, catalogue: Catalogue): Actor {
-  const roleOf = (id: string): Role => entryOf(catalogue.roles, id)
+export function actorOf(
+  account: Account,
+  tokenRoleId: string,
+  referenceData: ReferenceData,
+): Actor {
+  const roleOf = (id: string): Role => entryOf(referenceData.roles, id)
   const role = roleInForce(roleOf(tokenRoleId), roleOf(account.roleId))
   return {
     id: account.id,
@@ -39,7 +43,7 @@ export function actorOf(account: Account, tokenRoleId: string, catalogue: Catalo
     role,
     nextRoleId: role.id === account.roleId ? null : account.roleId,
     permissions: permissionsOf(role),
-    home: entryOf(catalogue.facilities, account.activeFacilityId),
-    catalogue,
+    home: entryOf(referenceData.facilities, account.activeFacilityId),
+    referenceData,
   }
 }

@@ -38,7 +38,7 @@ export function guardRoutes(app: Api, { db, now }: Context): void {
     requireActive(found.account)
     if (claims.mark !== passwordMark(found.account)) throw problems.passwordReset()
     if (claims.exp * 1000 <= now().getTime()) throw problems.tokenExpired()
-    return actorOf(found.account, claims.roleId, await app.catalogueAt(found.referenceTag))
+    return actorOf(found.account, claims.roleId, await app.referenceDataAt(found.referenceTag))
   }
 
   app.decorateRequest('actor')

@@ -24,7 +24,7 @@ export const requestInView = (actor: Actor): SQL | undefined =>
 
 /** Never one's own, and never for a role of wider scope than one's own. */
 export function requestToDecide(actor: Actor): SQL | undefined {
-  const grantable = [...actor.catalogue.roles.values()]
+  const grantable = [...actor.referenceData.roles.values()]
     .filter(role => breadthOf(role) <= breadthOf(actor.role))
     .map(role => role.id)
   return and(

@@ -53,7 +53,7 @@ export const authRoutes: Routes = (app, { db, now }) => {
       requireActive(account)
 
       const { referenceTag } = await readInstallation(db)
-      const actor = actorOf(account, account.roleId, await app.catalogueAt(referenceTag))
+      const actor = actorOf(account, account.roleId, await app.referenceDataAt(referenceTag))
       return {
         accessToken: issueToken(app, actor, now()),
         expiresIn: SESSION_SECONDS,

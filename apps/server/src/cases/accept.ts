@@ -13,7 +13,7 @@ import { linkedTo } from '../access/rules'
 import { recordAudit, type Stamp } from '../audit/trail'
 import type { Context } from '../context'
 import { problems } from '../http/problems'
-import { entryOf } from '../reference/catalogue'
+import { entryOf } from '../reference/referenceData'
 import { idsOf, readCaseRecord } from './records'
 import { caseStore, type Submission } from './store'
 
@@ -25,15 +25,15 @@ export interface Accepted {
 /** Throws at once for a malformed case. One that only breaks a rule may still be a repeat. */
 function readSubmission(
   input: unknown,
-  { catalogue }: Actor,
+  { referenceData }: Actor,
   stamp: Stamp,
 ): { submission: Submission; errors: FieldErrors } {
   const envelope = caseEnvelopeSchema.safeParse(input)
   const { content, fields, errors } = checkCase(input, {
     today: dayOf(stamp.at),
-    conditionById: id => catalogue.conditions.get(id),
+    conditionById: id => referenceData.conditions.get(id),
   })
-  if (fields.facilityId && !catalogue.facilities.has(fields.facilityId))
+  if (fields.facilityId && !referenceData.facilities.has(fields.facilityId))
     errors.facilityId = 'Choose a facility from the list'
   if (!envelope.success || !content)
     throw problems.invalid({ ...errors, ...fieldErrorsOf(envelope.error?.issues ?? []) })
@@ -49,7 +49,8 @@ export function caseAcceptor(
 
   async function requireLink(actor: Actor, facilityId: string): Promise<void> {
     const { rows } = await db.execute(sql`select 1 where ${linkedTo(actor.id, sql`${facilityId}`)}`)
-    if (!rows.length) throw problems.notLinked(entryOf(actor.catalogue.facilities, facilityId).name)
+    if (!rows.length)
+      throw problems.notLinked(entryOf(actor.referenceData.facilities, facilityId).name)
   }
 
   return async (input, actor, stamp) => {

@@ -1,4 +1,4 @@
-import type { HeldCase, Page } from '@mcr/domain'
+import type { ServerCase, Page } from '@mcr/domain'
 import { and, desc, lt, max, sql, type SQL } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
 import { fewFacilitiesInView } from '../access/fewFacilities'
@@ -8,7 +8,7 @@ import { cases, RUN_LENGTH, runOf } from '../db/schema'
 import { readByStretch, STRETCH } from '../db/stretches'
 import { pageOf } from '../http/paging'
 import { diagnosedWithin, matching, type CaseQuery } from './query'
-import { readHeldCases } from './records'
+import { readServerCases } from './records'
 
 /** Skips each run with no case of those days, where a plain query would pass every newer case. */
 function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: CaseQuery): SQL {
@@ -27,7 +27,7 @@ export async function listCases(
   context: Context,
   actor: Actor,
   query: CaseQuery,
-): Promise<Page<HeldCase>> {
+): Promise<Page<ServerCase>> {
   const { cursor, limit } = query
   const days = diagnosedWithin(query)
   const few = actor.permissions.includes('review')
@@ -38,7 +38,7 @@ export async function listCases(
     matching(actor, query),
     cursor && lt(cases.serial, cursor.serial),
   )
-  const rows = await readHeldCases(context, {
+  const rows = await readServerCases(context, {
     where: days ? newestOfDays(days, where, query) : where,
     orderBy: [desc(cases.serial)],
     limit: limit + 1,

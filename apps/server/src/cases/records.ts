@@ -1,4 +1,4 @@
-import { caseRecordSchema, type CaseRecord, type HeldCase } from '@mcr/domain'
+import { caseRecordSchema, type CaseRecord, type ServerCase } from '@mcr/domain'
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Context } from '../context'
 import { caseEvents, cases, caseVersions, users } from '../db/schema'
@@ -50,10 +50,10 @@ async function readCases<Case>(
   return rows.map(({ content, facts }) => Object.assign(facts, content))
 }
 
-export const readHeldCases = (
+export const readServerCases = (
   context: Context,
   selection: Selection,
-): Promise<Placed<HeldCase>[]> => readCases(context, selection)
+): Promise<Placed<ServerCase>[]> => readCases(context, selection)
 
 export const readCaseRecords = (
   context: Context,
@@ -71,7 +71,7 @@ export async function readCaseRecord(
 
 /** What an audit entry says was shown. */
 export const idsOf = (
-  shown: Pick<HeldCase, 'id' | 'patientId'>[],
+  shown: Pick<ServerCase, 'id' | 'patientId'>[],
 ): { caseIds: string[]; patientIds: string[] } => ({
   caseIds: shown.map(({ id }) => id),
   patientIds: shown.map(({ patientId }) => patientId),

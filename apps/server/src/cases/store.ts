@@ -1,6 +1,6 @@
 import {
   dayOf,
-  HELD_STATUSES,
+  SERVER_STATUSES,
   identityKeys,
   type CaseContent,
   type caseEnvelopeSchema,
@@ -47,7 +47,7 @@ function sentRow({ id, version, createdAt, events, content, stamp }: Submission)
   const { terms, surnames } = indexEntriesOf(content.patient)
   // A phone cannot vouch for the server's own moves.
   const phoneEvents = events.filter(
-    ({ toStatus }) => !HELD_STATUSES.some(held => held === toStatus),
+    ({ toStatus }) => !SERVER_STATUSES.some(held => held === toStatus),
   )
   return {
     id,

@@ -6,7 +6,7 @@ import { print } from '../cli/terminal'
 import type { Db } from '../db/connection'
 import { readInstallation } from '../db/installation'
 import { cases, caseVersions, facilities, users } from '../db/schema'
-import { catalogueCache, entryOf } from '../reference/catalogue'
+import { referenceDataCache, entryOf } from '../reference/referenceData'
 import { writeCsv } from './csv'
 import { IDENTIFYING_COLUMNS, PLAIN_COLUMNS, type ListedCase } from './lineListColumns'
 import { pagesOf } from './pages'
@@ -43,7 +43,7 @@ function pageReader(
   db: Db,
   filter: SQL | undefined,
 ): (after: number, limit: number) => Promise<(ListedCase & { key: number })[]> {
-  const catalogueAt = catalogueCache(db)
+  const referenceDataAt = referenceDataCache(db)
   const { id, reference, status, version, submittedAt } = cases
   return async (after, limit) => {
     const rows = await db
@@ -61,11 +61,11 @@ function pageReader(
       .where(and(filter, gt(cases.serial, after)))
       .orderBy(cases.serial)
       .limit(limit)
-    const catalogue = await catalogueAt((await readInstallation(db)).referenceTag)
+    const referenceData = await referenceDataAt((await readInstallation(db)).referenceTag)
     return rows.map(row =>
       Object.assign(row, {
-        condition: entryOf(catalogue.conditions, row.content.conditionId),
-        facility: entryOf(catalogue.facilities, row.content.facilityId),
+        condition: entryOf(referenceData.conditions, row.content.conditionId),
+        facility: entryOf(referenceData.facilities, row.content.facilityId),
       }),
     )
   }

@@ -4,12 +4,15 @@ import { z } from 'zod'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
 import type { Settings } from '../settings'
-import type { Catalogue } from './catalogue'
+import type { ReferenceData } from './referenceData'
 
-export const referenceTagOf = ({ tag }: Catalogue, { NOTIFY_PHONE }: Settings): string =>
+export const referenceTagOf = ({ tag }: ReferenceData, { NOTIFY_PHONE }: Settings): string =>
   digest([tag, NOTIFY_PHONE])
 
-const referenceOf = ({ conditions, facilities, roles }: Catalogue, settings: Settings): Reference =>
+const referenceOf = (
+  { conditions, facilities, roles }: ReferenceData,
+  settings: Settings,
+): Reference =>
   referenceSchema.parse({
     conditions: [...conditions.values()],
     facilities: [...facilities.values()],
@@ -30,12 +33,12 @@ export const referenceRoutes: Routes = (app, { settings }) => {
         response: { 200: referenceSchema, 304: z.undefined() },
       },
     },
-    async ({ actor: { catalogue }, headers }, reply) => {
-      const tag = referenceTagOf(catalogue, settings)
+    async ({ actor: { referenceData }, headers }, reply) => {
+      const tag = referenceTagOf(referenceData, settings)
       reply.header('etag', `W/"${tag}"`)
       if (headers['if-none-match']?.includes(tag)) return reply.code(304).send()
       if (written?.tag !== tag)
-        written = { tag, json: Buffer.from(JSON.stringify(referenceOf(catalogue, settings))) }
+        written = { tag, json: Buffer.from(JSON.stringify(referenceOf(referenceData, settings))) }
       return reply.type('application/json; charset=utf-8').send(written.json)
     },
   )

@@ -13,11 +13,11 @@ const MAX_PENDING = 50
 
 async function faultIn(db: Db, actor: Actor, asked: NewRequest): Promise<FieldErrors | null> {
   if (asked.type === 'role') {
-    const role = actor.catalogue.roles.get(asked.targetRoleId ?? '')
+    const role = actor.referenceData.roles.get(asked.targetRoleId ?? '')
     if (!role) return { targetRoleId: 'Choose a role from the list' }
     return role.id === actor.account.roleId ? { targetRoleId: 'You already have this role' } : null
   }
-  const facility = actor.catalogue.facilities.get(asked.targetFacilityId ?? '')
+  const facility = actor.referenceData.facilities.get(asked.targetFacilityId ?? '')
   if (!facility) return { targetFacilityId: 'Choose a facility from the list' }
   if (asked.type === 'facility')
     return facility.id === actor.home.id

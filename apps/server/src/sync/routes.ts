@@ -37,11 +37,11 @@ export const syncRoutes: Routes = (app, { db, now, settings }) => {
         ${anyRow(cases, and(newCases, eq(cases.createdBy, actor.id), caseInView(actor)))} as cases,
         ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients`)
       const [found] = rows
-      const { account, role, catalogue } = actor
+      const { account, role, referenceData } = actor
       return {
         time: now().toISOString(),
-        userTag: digest([account, role, catalogue.tag, eraOf(point)]),
-        referenceTag: referenceTagOf(catalogue, settings),
+        userTag: digest([account, role, referenceData.tag, eraOf(point)]),
+        referenceTag: referenceTagOf(referenceData, settings),
         // With no usable point, the phone needs a download to get one.
         casesChanged: !newCases || Boolean(found?.cases),
         patientsChanged: !newPatients || Boolean(found?.patients),

@@ -12,7 +12,7 @@ import { links } from '../db/schema'
  * A point holds only within its `era`, which ends when the user's view changes, and when PostgreSQL
  * restarts, since a restored database counts transactions afresh. Written `era-next-running-…`.
  */
-interface Moment {
+interface TransactionSnapshot {
   era: string
   next: string
   running: string[]
@@ -28,7 +28,7 @@ export const changedSinceField = z
   .string(ADVICE)
   .refine(point => point === FROM_THE_START || WRITTEN_FORM.test(point), ADVICE)
 
-function momentOf(point: string): Moment {
+function momentOf(point: string): TransactionSnapshot {
   const [era = '', next = '0', ...running] = point.split('-')
   return { era, next, running }
 }

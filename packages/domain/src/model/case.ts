@@ -20,7 +20,7 @@ export const CASE_STATUSES = [
   'returned',
 ] as const
 /** The statuses that a case can have on the server. */
-export const HELD_STATUSES = ['submitted', 'returned'] as const
+export const SERVER_STATUSES = ['submitted', 'returned'] as const
 export const DIAGNOSIS_METHODS = ['clinical', 'laboratory', 'epidemiological'] as const
 export const OUTCOMES = ['alive', 'died', 'unknown'] as const
 export const YES_NO_UNKNOWN = ['yes', 'no', 'unknown'] as const
@@ -125,11 +125,11 @@ export const caseSubmissionSchema = caseEnvelopeSchema.extend(caseInputSchema.sh
 export const caseReceiptSchema = z.object({
   reference: z.string(),
   version: z.number(),
-  status: z.enum(HELD_STATUSES),
+  status: z.enum(SERVER_STATUSES),
 })
 
 /** A case as the server holds it, in lists. */
-export const heldCaseSchema = caseContentSchema.extend({
+export const serverCaseSchema = caseContentSchema.extend({
   ...caseReceiptSchema.shape,
   id: z.guid(),
   patientId: z.guid(),
@@ -141,7 +141,7 @@ export const heldCaseSchema = caseContentSchema.extend({
   handoff: z.enum(HANDOFF_STATES),
 })
 
-export const caseRecordSchema = heldCaseSchema.extend({ events: z.array(caseEventSchema) })
+export const caseRecordSchema = serverCaseSchema.extend({ events: z.array(caseEventSchema) })
 
 export const caseReturnSchema = z.object({
   reason: requiredTextField(TEXT_LIMITS.longText, 'Say what must be corrected'),
@@ -149,11 +149,11 @@ export const caseReturnSchema = z.object({
 })
 
 export type CaseStatus = (typeof CASE_STATUSES)[number]
-export type HeldStatus = (typeof HELD_STATUSES)[number]
+export type ServerStatus = (typeof SERVER_STATUSES)[number]
 export type HandoffState = (typeof HANDOFF_STATES)[number]
 export type CaseContent = z.infer<typeof caseContentSchema>
 export type CaseEvent = z.infer<typeof caseEventSchema>
 export type CaseSubmission = z.input<typeof caseSubmissionSchema>
 export type CaseReceipt = z.infer<typeof caseReceiptSchema>
-export type HeldCase = z.infer<typeof heldCaseSchema>
+export type ServerCase = z.infer<typeof serverCaseSchema>
 export type CaseRecord = z.infer<typeof caseRecordSchema>

@@ -5,7 +5,7 @@ import type { EditorStep } from '../types'
 import { saySame, typedAlike } from './forms'
 import {
   blankCase,
-  holdEdit,
+  keepAsConflict,
   move,
   NOT_WAITING,
   withEvent,
@@ -42,7 +42,7 @@ export function applyEdit(stored: StoredCase, edit: Edit, now: number): StoredCa
   if (saySame(form, stored.form, now)) return stored
   if (isInOutbox(stored.status) && baseVersion === stored.version)
     throw new ShownError(WAITING_TO_SEND)
-  return holdEdit(stored, { baseVersion, form })
+  return keepAsConflict(stored, { baseVersion, form })
 }
 
 /** The send is recorded here, before it is made, so that sending itself needs no free space. */

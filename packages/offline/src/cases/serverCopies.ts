@@ -4,7 +4,7 @@ import { saySame } from './forms'
 import { mergeEvents } from './history'
 import {
   blankCase,
-  holdEdit,
+  keepAsConflict,
   isUnsent,
   move,
   NOT_WAITING,
@@ -34,7 +34,7 @@ function yieldTo(stored: StoredCase, copy: CaseRecord, now: number): StoredCase 
   const form = caseFormOf(copy)
   const taken = { ...withFactsOf(stored, copy), ...NOTHING_UNSENT, form }
   const loses = (stored.edited || stored.sends.length > 0) && !saySame(stored.form, form, now)
-  return loses ? holdEdit(taken, { baseVersion: stored.version, form: stored.form }) : taken
+  return loses ? keepAsConflict(taken, { baseVersion: stored.version, form: stored.form }) : taken
 }
 
 /** What a refresh does with a copy. It never touches unsent work, but keeps the copy beside it. */

@@ -16,7 +16,7 @@ export interface Send {
 }
 
 /** An edit that lost to a newer copy on the server. */
-export interface HeldEdit {
+export interface ConflictingEdit {
   baseVersion: number
   form: CaseForm
 }
@@ -30,7 +30,7 @@ export interface StoredCase extends LocalCase {
   /** The newest copy that a refresh found while the case was unsent. */
   serverCopy: CaseRecord | null
   /** `conflict` shows the last of these. */
-  heldEdits: HeldEdit[]
+  heldEdits: ConflictingEdit[]
 }
 
 /** Who changes a case, and when. Passing it in keeps the changes free of effects. */
@@ -79,15 +79,18 @@ export const isOpen = ({ status, conflict }: StoredCase): boolean =>
 export const inCreationOrder = (first: StoredCase, second: StoredCase): number =>
   first.order - second.order
 
-export const withHeldEdits = (stored: StoredCase, heldEdits: HeldEdit[]): StoredCase => ({
+export const withConflictingEdits = (
+  stored: StoredCase,
+  heldEdits: ConflictingEdit[],
+): StoredCase => ({
   ...stored,
   heldEdits,
   conflict: heldEdits.at(-1)?.form ?? null,
 })
 
 /** A later state of the same edit takes the place of the earlier one. */
-export const holdEdit = (stored: StoredCase, edit: HeldEdit): StoredCase =>
-  withHeldEdits(stored, [
+export const keepAsConflict = (stored: StoredCase, edit: ConflictingEdit): StoredCase =>
+  withConflictingEdits(stored, [
     ...stored.heldEdits.filter(held => held.baseVersion !== edit.baseVersion),
     edit,
   ])

@@ -12,7 +12,7 @@ import {
 import { applyEdit, enqueue, firstEdit, WAITING_TO_SEND } from '../cases/edits'
 import { saySame } from '../cases/forms'
 import { takeCopy } from '../cases/serverCopies'
-import { withHeldEdits, type StoredCase } from '../cases/storedCase'
+import { withConflictingEdits, type StoredCase } from '../cases/storedCase'
 import { ShownError } from '../errors'
 import type { Sender } from '../queue/sender'
 import type { Workspace } from '../types'
@@ -113,7 +113,7 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
     resolveConflict: (id, merged) =>
       commitAndSend(id, stored => {
         if (!stored.conflict) return stored
-        const resolved = withHeldEdits(stored, stored.heldEdits.slice(0, -1))
+        const resolved = withConflictingEdits(stored, stored.heldEdits.slice(0, -1))
         if (!merged || saySame(merged, stored.form, host.now())) return resolved
         const edited = { ...resolved, form: merged, edited: true }
         if (isEditable(stored.status)) return edited

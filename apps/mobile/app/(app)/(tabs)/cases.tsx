@@ -1,4 +1,4 @@
-import type { HeldCase } from '@mcr/domain'
+import type { ServerCase } from '@mcr/domain'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { CaseFilters } from '@/components/features/case-list/CaseFilters'
@@ -40,7 +40,7 @@ export default function CasesScreen(): ReactElement {
   const { items, awaiting, error, retry, loadMore } = useCaseList(view, filter)
   const screenRefresh = useScreenRefresh(cacheKeys.cases)
 
-  const originOf = ({ notifier, facilityId }: HeldCase): string =>
+  const originOf = ({ notifier, facilityId }: ServerCase): string =>
     [facilityById(facilityId)?.name, notifier.fullName].filter(Boolean).join(' · ')
 
   return (

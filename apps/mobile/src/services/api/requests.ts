@@ -18,7 +18,7 @@ export interface RequestFilter {
   facilityId?: string
 }
 
-export type Verdict = { verb: 'approve' } | { verb: 'reject'; reason: string }
+export type RequestDecision = { verb: 'approve' } | { verb: 'reject'; reason: string }
 
 export const fetchRequests = (
   workspace: Workspace,
@@ -35,7 +35,7 @@ export const sendRequest = (workspace: Workspace, data: NewRequest): Promise<Acc
 export const decideRequest = (
   workspace: Workspace,
   id: string,
-  { verb, ...data }: Verdict,
+  { verb, ...data }: RequestDecision,
 ): Promise<AccessRequest> =>
   callBackend(workspace, accessRequestSchema, {
     method: 'POST',

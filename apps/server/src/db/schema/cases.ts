@@ -1,4 +1,4 @@
-import { CASE_STATUSES, HELD_STATUSES, type CaseContent, type Patient } from '@mcr/domain'
+import { CASE_STATUSES, SERVER_STATUSES, type CaseContent, type Patient } from '@mcr/domain'
 import {
   bigint,
   date,
@@ -35,7 +35,7 @@ export const cases = pgTable(
     /** Counts cases in the order received, and ends the reference. */
     serial: bigint({ mode: 'number' }).notNull(),
     reference: text().notNull(),
-    status: text({ enum: HELD_STATUSES }).notNull(),
+    status: text({ enum: SERVER_STATUSES }).notNull(),
     version: integer().notNull(),
     /** The row of `caseVersions` in force. A return raises `version` and leaves this. */
     contentVersion: integer().notNull(),

@@ -1,4 +1,4 @@
-import { deadlineInWords, readTypedDate, shortDay, type HeldCase } from '@mcr/domain'
+import { deadlineInWords, readTypedDate, shortDay, type ServerCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -12,7 +12,7 @@ import { deadlineOfUnsent } from '@/utils/caseFacts'
  * A case in brief: its condition and what makes it pressing, then how long there is to send it or,
  * on a line of their own so that neither is split, its reference and diagnosis date.
  */
-export function CaseLine({ item }: { item: LocalCase | HeldCase }): ReactElement {
+export function CaseLine({ item }: { item: LocalCase | ServerCase }): ReactElement {
   const context = useCheckContext()
   const local = 'form' in item
   const { conditionId, diagnosisDate, outcome } = local ? item.form : item

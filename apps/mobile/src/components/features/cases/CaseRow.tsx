@@ -1,4 +1,4 @@
-import type { HeldCase } from '@mcr/domain'
+import type { ServerCase } from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import { useRouter } from 'expo-router'
 import type { PropsWithChildren, ReactElement } from 'react'
@@ -13,7 +13,7 @@ import { listedName, returnReason } from '@/utils/caseFacts'
 import { CaseLine } from './CaseLine'
 
 interface Props extends PropsWithChildren {
-  item: LocalCase | HeldCase
+  item: LocalCase | ServerCase
   /** One more line, such as why the case waits. A returned case shows its reason by itself. */
   remark?: string
   /** In place of opening Case Detail. */

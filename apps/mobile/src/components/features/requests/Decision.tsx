@@ -8,7 +8,7 @@ import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useDecide } from '@/hooks/useApprovals'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useServerAccess } from '@/hooks/useServerAccess'
-import type { Verdict } from '@/services/api/requests'
+import type { RequestDecision } from '@/services/api/requests'
 import { ifChangedMeanwhile } from '@/utils/changedMeanwhile'
 
 export function Decision({ request }: { request: AccessRequest }): ReactElement {
@@ -16,7 +16,7 @@ export function Decision({ request }: { request: AccessRequest }): ReactElement 
   const unreachable = useServerAccess() !== 'open'
   const { attempt, busy, error } = useAttempt()
   const [rejecting, setRejecting] = useState(false)
-  const give = (verdict: Verdict): Promise<void> =>
+  const give = (verdict: RequestDecision): Promise<void> =>
     decide(verdict).then(
       ({ status }) => showSnackbar(`Request ${status}`),
       ifChangedMeanwhile('This request has already been decided'),

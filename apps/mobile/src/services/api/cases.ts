@@ -1,9 +1,9 @@
 import {
   caseRecordSchema,
-  heldCaseSchema,
+  serverCaseSchema,
   pageSchema,
   type CaseRecord,
-  type HeldCase,
+  type ServerCase,
   type Page,
 } from '@mcr/domain'
 import type { Workspace } from '@mcr/offline'
@@ -13,8 +13,8 @@ import { callBackend } from './backend'
 export const fetchCases = (
   workspace: Workspace,
   params: CaseFilter & { mine?: true; limit?: number; cursor?: string },
-): Promise<Page<HeldCase>> =>
-  callBackend(workspace, pageSchema(heldCaseSchema), { url: '/cases', params })
+): Promise<Page<ServerCase>> =>
+  callBackend(workspace, pageSchema(serverCaseSchema), { url: '/cases', params })
 
 export const returnCase = (
   workspace: Workspace,
