@@ -74,7 +74,7 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   app.setNotFoundHandler(() => {
     throw problems.notFound('address')
   })
-  app.decorate('catalogueAt', referenceDataCache(db))
+  app.decorate('referenceDataAt', referenceDataCache(db))
 
   sendApiHeaders(app)
   await readTokens(app, signingSecret)

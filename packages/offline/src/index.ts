@@ -1,4 +1,5 @@
 export { createDevice } from './device/createDevice'
+export type * from './device/types'
 export { ApiError, ConnectionError, ShownError, StorageError } from './errors'
 export type * from './ports'
 export { MAX_TRIES } from './queue/outcomes'

@@ -4,7 +4,7 @@ export const cacheKeys = {
   cases: ['cases'],
   caseList: (filter: object) => ['cases', 'list', filter],
   formList: ['forms', 'list'],
-  storedForms: ['forms', 'shelf'],
+  storedForms: ['forms', 'stored'],
   formViewer: ['forms', 'viewer'],
   formFile: (id: string, fileKey: string) => ['forms', 'file', id, fileKey],
   requests: ['requests'],

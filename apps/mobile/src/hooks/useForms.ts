@@ -8,7 +8,7 @@ import { useServerAccess } from './useServerAccess'
 import { useWorkspace, useWorkspaceState } from './useWorkspace'
 
 export interface Forms {
-  /** Undefined until the shelf or the server has given a list. */
+  /** Undefined until the phone or the server has given a list. */
   forms: NotificationForm[] | undefined
   copyOf: (form: NotificationForm) => StoredForm
   readingStore: boolean
@@ -54,7 +54,7 @@ export function useForms(): Forms {
   }
 }
 
-/** The current version from the shelf, else from the server, else an older one from the shelf. */
+/** The current version from the phone, else from the server, else an older one from the phone. */
 export function useFormFile(form: NotificationForm, copy: StoredForm): UseQueryResult<FormFile> {
   const workspace = useWorkspace()
   const formStore = useFormStore()
@@ -72,7 +72,7 @@ export function useFormFile(form: NotificationForm, copy: StoredForm): UseQueryR
   return useQuery({
     queryKey: cacheKeys.formFile(form.id, form.fileKey),
     enabled: access === 'open' || copy !== 'none',
-    // The shelf holds the file; memory need not.
+    // The store holds the file; memory need not.
     gcTime: 0,
     staleTime: Infinity,
     async queryFn() {

@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander'
 import manifest from '../../../../package.json' with { type: 'json' }
 import { isDatabaseAway } from '../db/outage'
 import { OperatorError } from '../OperatorError'
+import { addHandoffCommands } from './commands/handoff'
 import { addRecordCommands } from './commands/records'
 import { addReferenceCommands } from './commands/reference'
 import { addRequestCommands } from './commands/requests'
@@ -36,6 +37,7 @@ function buildProgram(host: Host): Command {
   addRequestCommands(program, host)
   addReferenceCommands(program, host)
   addRecordCommands(program, host)
+  addHandoffCommands(program, host)
   return program
 }
 

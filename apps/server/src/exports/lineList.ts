@@ -38,7 +38,7 @@ async function filterOf(db: Db, options: LineListOptions): Promise<SQL | undefin
   )
 }
 
-/** Conditions and facilities come from the catalogue, so that each is read once, not for each case. */
+/** Conditions and facilities come from the reference data, so that each is read once, not for each case. */
 function pageReader(
   db: Db,
   filter: SQL | undefined,

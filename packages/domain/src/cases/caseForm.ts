@@ -1,8 +1,8 @@
 import type { Day } from '../dates/calendar'
 import { readTypedDate, typedDateOf, type DateKind } from '../dates/typedDate'
-import type { CaseContent } from '../model/case'
-import type { FieldErrors } from '../model/fields'
-import type { IdType, Patient, Sex } from '../model/patient'
+import type { CaseContent } from './content'
+import type { FieldErrors } from '../inputs'
+import type { IdType, Patient, Sex } from './patient'
 import { checkCase, type CheckContext, type PartialContent } from './checkCase'
 import { hintsFor } from './hints'
 

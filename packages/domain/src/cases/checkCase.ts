@@ -2,10 +2,10 @@ import type { z } from 'zod'
 import { limitYearsFrom, type Day } from '../dates/calendar'
 import { idAgreesWithBirth, INVALID_ID, readSaId } from '../identity/idNumber'
 import { MAX_AGE_YEARS } from '../limits'
-import { caseInputSchema, type CaseContent } from '../model/case'
-import { fieldErrorsOf, type FieldErrors } from '../model/fields'
-import { patientInputSchema, type Patient } from '../model/patient'
-import type { Condition } from '../model/reference'
+import { caseInputSchema, type CaseContent } from './content'
+import { fieldErrorsOf, type FieldErrors } from '../inputs'
+import { patientInputSchema, type Patient } from './patient'
+import type { Condition } from '../reference/referenceData'
 
 export interface CheckContext {
   today: Day

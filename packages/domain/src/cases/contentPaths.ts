@@ -1,5 +1,5 @@
-import { caseContentSchema, type CaseContent } from '../model/case'
-import { patientSchema, type Patient } from '../model/patient'
+import { caseContentSchema, type CaseContent } from './content'
+import { patientSchema, type Patient } from './patient'
 import type { CaseForm } from './caseForm'
 
 export type ContentPath = Exclude<keyof CaseContent, 'patient'> | `patient.${keyof Patient}`

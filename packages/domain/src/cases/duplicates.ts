@@ -1,8 +1,8 @@
 import { daysBetween } from '../dates/calendar'
-import type { CaseContent } from '../model/case'
-import { caseInputSchema } from '../model/case'
-import { uuidField } from '../model/fields'
-import { patientInputSchema, type Patient } from '../model/patient'
+import type { CaseContent } from './content'
+import { caseInputSchema } from './content'
+import { uuidField } from '../inputs'
+import { patientInputSchema, type Patient } from './patient'
 import { foldCompact, foldWords } from '../search/fold'
 import { isUnidentified } from '../search/patientSearch'
 

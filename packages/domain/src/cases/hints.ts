@@ -1,5 +1,5 @@
 import { ageOn, factsFromId } from '../identity/age'
-import type { FieldErrors } from '../model/fields'
+import type { FieldErrors } from '../inputs'
 import { datesAhead, type CheckContext, type PartialContent } from './checkCase'
 
 // Old enough to be the mother rather than the child.

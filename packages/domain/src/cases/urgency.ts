@@ -1,7 +1,7 @@
 import { addToDay, daysBetween, type Day } from '../dates/calendar'
 import { countOf, relativeDay } from '../dates/dateWords'
-import type { CaseContent } from '../model/case'
-import type { Category } from '../model/reference'
+import type { CaseContent } from './content'
+import type { Category } from '../reference/referenceData'
 
 /** The last day on which the regulations let a case be notified in writing. */
 export function deadlineOf(category: Category, diagnosisDate: Day): Day {

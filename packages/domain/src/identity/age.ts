@@ -1,5 +1,5 @@
 import { yearsBetween, type Day } from '../dates/calendar'
-import type { Patient } from '../model/patient'
+import type { Patient } from '../cases/patient'
 import { readSaId, type SaIdFacts } from './idNumber'
 
 export const factsFromId = ({ idType, idNumber }: Partial<Patient>, day: Day): SaIdFacts | null =>

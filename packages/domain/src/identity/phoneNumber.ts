@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import { TEXT_LIMITS } from '../limits'
-import { textField } from '../model/fields'
+import { textField } from '../inputs'
 
 const BETWEEN_NUMBERS = /[/,;]|\bor\b/i
 

@@ -1,4 +1,4 @@
-import type { Condition, Facility } from '../model/reference'
+import type { Condition, Facility } from '../reference/referenceData'
 import { foldCompact, foldWords, withinOneTypo } from './fold'
 
 const MIN_TYPO_LENGTH = 5

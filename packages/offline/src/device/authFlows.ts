@@ -2,7 +2,7 @@ import { normalUsername, WRONG_CREDENTIALS, type Credentials, type SignInAnswer 
 import { ApiError, ConnectionError, ShownError, StorageError } from '../errors'
 import { MINUTE, SECOND } from '../time'
 import { ignore, succeeds } from '../mutex'
-import type { Device } from '../types'
+import type { Device } from './types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { isSuspension, notePasswordReset, openAccount, saveSession, wipeAccount } from './accounts'
 import { newAccount, type Account, type DeviceContext } from './context'

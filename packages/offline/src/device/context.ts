@@ -1,4 +1,4 @@
-import type { DeviceOptions } from '../types'
+import type { DeviceOptions } from './types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import type { Connection } from './connection'
 import type { Keychain } from './keychain'

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import { ShownError, StorageError } from '../errors'
 import { MINUTE } from '../time'
 import { createMutex, ignore, succeeds } from '../mutex'
-import type { Device, DeviceOptions, DeviceState } from '../types'
+import type { Device, DeviceOptions, DeviceState } from './types'
 import type { OpenWorkspace } from '../workspace/openWorkspace'
 import { closeAccount, openAccount } from './accounts'
 import { createConnection } from './connection'
@@ -61,7 +61,7 @@ export function createDevice(options: DeviceOptions): Device {
     if (!shallow(last, next)) state.setState(next)
   }
 
-  const exclusively: DeviceContext['inTurn'] = work => mutex.take('accounts', work)
+  const exclusively: DeviceContext['exclusively'] = work => mutex.take('accounts', work)
   const context: DeviceContext = {
     options,
     keychain,

@@ -1,4 +1,4 @@
-import type { CachedAccount, DeviceState } from '../types'
+import type { CachedAccount, DeviceState } from './types'
 import type { SessionFacts } from '../workspace/openWorkspace'
 import type { Account, DeviceFacts } from './context'
 import { canUnlock, hasLiveToken, unlockEndsAt } from './session'

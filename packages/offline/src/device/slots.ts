@@ -5,7 +5,7 @@ import { formatAfter, MIGRATIONS } from '../store/format'
 import { FORMAT_KEY, RECORDS, slotIn } from '../store/layout'
 import { eraseSlot, openVault, type Vault } from '../store/vault'
 import { succeeds } from '../mutex'
-import type { DeviceOptions } from '../types'
+import type { DeviceOptions } from './types'
 import type { Keychain } from './keychain'
 
 /** One account's place in storage and in the keychain. */

@@ -4,7 +4,8 @@ import type { EventStamp } from '../cases/storedCase'
 import type { Clock } from '../ports'
 import type { Vault } from '../store/vault'
 import type { Transport } from '../transport/transport'
-import type { Announcement, WorkspaceState } from '../types'
+import type { Announcement } from '../device/types'
+import type { WorkspaceState } from '../types'
 import type { MetadataStore } from './metadata'
 
 /** The server, as one account reaches it. */

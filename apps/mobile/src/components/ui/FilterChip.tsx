@@ -10,7 +10,7 @@ interface ChipProps extends TappableProps {
   label: string
   icon: IconName
   active: boolean
-  /** A second button, in place of the glyph. */
+  /** A second button, in place of the icon. */
   end?: ReactNode
 }
 

@@ -5,7 +5,6 @@ import { lazyActions } from '../lazyAction'
 export function addRecordCommands(program: Command, host: Host): void {
   const lineList = lazyActions(host, () => import('../../exports/lineList'))
   const auditTrail = lazyActions(host, () => import('../../exports/auditTrail'))
-  const handoffActions = lazyActions(host, () => import('../../admin/handoff'))
 
   program
     .command('cases')
@@ -30,14 +29,4 @@ export function addRecordCommands(program: Command, host: Host): void {
     .option('--from <YYYY-MM-DD>', 'on or after this day')
     .option('--to <YYYY-MM-DD>', 'on or before this day')
     .action(auditTrail(m => m.exportAudit))
-
-  const handoff = program.command('handoff').description('passing cases on to the national system')
-  handoff
-    .command('status')
-    .description('show what waits to be passed on, and why')
-    .action(handoffActions(m => m.showBacklog))
-  handoff
-    .command('retry')
-    .description('have the server try every failed hand-off again now')
-    .action(handoffActions(m => m.retryBacklog))
 }

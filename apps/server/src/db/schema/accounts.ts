@@ -1,8 +1,26 @@
-import { REQUEST_STATUSES, REQUEST_TYPES, USER_STATUSES } from '@mcr/domain'
+import { REQUEST_STATUSES, REQUEST_TYPES, SCOPES, USER_STATUSES } from '@mcr/domain'
 import { sql } from 'drizzle-orm'
-import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { idColumn, instant } from './columns'
-import { facilities, roles } from './reference'
+import { facilities } from './reference'
+
+export const roles = pgTable('roles', {
+  id: idColumn(),
+  /** What an administrator types. */
+  code: text().notNull().unique(),
+  name: text().notNull(),
+  canApprove: boolean().notNull(),
+  scope: text({ enum: SCOPES }).notNull(),
+})
 
 export const users = pgTable('users', {
   id: idColumn(),

@@ -1,4 +1,4 @@
-import { CASE_STATUSES, SERVER_STATUSES, type CaseContent, type Patient } from '@mcr/domain'
+import { CASE_STATUSES, SERVER_STATUSES, type CaseContent } from '@mcr/domain'
 import {
   bigint,
   date,
@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core'
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { users } from './accounts'
-import { changedIn, instant, tsvector } from './columns'
+import { changedIn, instant } from './columns'
 import { conditions, facilities } from './reference'
 
 export const caseSerials = pgSequence('case_serials')
@@ -21,11 +21,6 @@ export const caseSerials = pgSequence('case_serials')
 /** Cases are indexed by diagnosis date within runs of this many serial numbers. */
 export const RUN_LENGTH = sql.raw('4096')
 export const runOf = (serial: SQLWrapper): SQL => sql`(${serial} / ${RUN_LENGTH})`
-
-/** Patients' search terms are indexed within periods of this length. */
-export const PERIOD_LENGTH = sql.raw(`interval '1000 hours'`)
-export const periodOf = (time: SQLWrapper): SQL =>
-  sql`date_bin(${PERIOD_LENGTH}, ${time}, timestamptz '2000-01-01Z')`
 
 /** Where a case stands, and what it is looked up by. Its content is in `caseVersions`. */
 export const cases = pgTable(
@@ -102,34 +97,3 @@ export const caseEvents = pgTable(
   },
   row => [primaryKey({ columns: [row.caseId, row.id] })],
 )
-
-/**
- * A patient as last notified at one facility, for search. Phones choose the ids, so the facility
- * is part of the key: no id can reach another facility's row.
- */
-export const patients = pgTable(
-  'patients',
-  {
-    facilityId: uuid().notNull(),
-    id: uuid().notNull(),
-    details: jsonb().$type<Patient>().notNull(),
-    terms: tsvector().notNull(),
-    updatedAt: instant().notNull(),
-    changedIn: changedIn(),
-  },
-  row => [
-    primaryKey({ columns: [row.facilityId, row.id] }),
-    index('patients_by_facility').on(row.facilityId, row.updatedAt, row.changedIn),
-    index().on(row.updatedAt),
-    // Each search of a period reads the whole pending list, so that is as short as it can be.
-    index('patients_by_term')
-      .using('gin', row.terms, sql`(array[${periodOf(row.updatedAt)}])`)
-      .with({ gin_pending_list_limit: 64 }),
-  ],
-)
-
-/** Every distinct folded surname, to find what a mistyped one may have meant. */
-export const surnames = pgTable('surnames', { token: text().primaryKey() }, row => [
-  index('surnames_by_start').on(sql`length(${row.token})`, sql`${row.token} collate "C"`),
-  index('surnames_by_end').on(sql`length(${row.token})`, sql`reverse(${row.token}) collate "C"`),
-])

@@ -1,4 +1,6 @@
 export * from './accounts'
 export * from './audit'
 export * from './cases'
+export * from './installation'
+export * from './patients'
 export * from './reference'

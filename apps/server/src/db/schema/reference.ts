@@ -1,24 +1,6 @@
-import { CATEGORIES, FACILITY_TYPES, SCOPES } from '@mcr/domain'
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { CATEGORIES, FACILITY_TYPES } from '@mcr/domain'
+import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core'
 import { bytes, idColumn } from './columns'
-
-/** One row, written by the migration. */
-export const installation = pgTable('installation', {
-  signingSecret: text().notNull(),
-  /** A trigger renews it whenever roles, facilities or conditions change. */
-  referenceTag: uuid().notNull().defaultRandom(),
-  /** Set in a demo database alone: the hash of the password that its accounts share. */
-  demoPasswordHash: text(),
-})
-
-export const roles = pgTable('roles', {
-  id: idColumn(),
-  /** What an administrator types. */
-  code: text().notNull().unique(),
-  name: text().notNull(),
-  canApprove: boolean().notNull(),
-  scope: text({ enum: SCOPES }).notNull(),
-})
 
 export const facilities = pgTable(
   'facilities',

@@ -1,4 +1,16 @@
-import type { CaseStatus } from '../model/case'
+export const CASE_STATUSES = [
+  'draft',
+  'queued',
+  'submitting',
+  'submitted',
+  'failed',
+  'returned',
+] as const
+/** The statuses that a case can have on the server. */
+export const SERVER_STATUSES = ['submitted', 'returned'] as const
+
+export type CaseStatus = (typeof CASE_STATUSES)[number]
+export type ServerStatus = (typeof SERVER_STATUSES)[number]
 
 const NEXT_STATUSES: Record<CaseStatus, readonly CaseStatus[]> = {
   draft: ['queued', 'submitting'],

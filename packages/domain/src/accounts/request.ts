@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { TEXT_LIMITS } from '../limits'
-import { choiceField, requiredTextField, uuidField } from './fields'
+import { choiceField, requiredTextField, uuidField } from '../inputs'
 
 /** `facility` moves the home facility; `link` adds one. Only an administrator makes `newUser`. */
 export const REQUEST_TYPES = ['newUser', 'facility', 'role', 'link'] as const

@@ -1,9 +1,8 @@
 import { z } from 'zod'
+import { roleSchema } from '../accounts/role'
 
 export const CATEGORIES = ['category1', 'category2', 'category3', 'category4'] as const
 export const FACILITY_TYPES = ['clinic', 'hospital', 'laboratory', 'other'] as const
-/** Narrowest first. */
-export const SCOPES = ['facility', 'district', 'province', 'national'] as const
 
 export const conditionSchema = z.object({
   id: z.guid(),
@@ -28,13 +27,6 @@ export const facilitySchema = z.object({
   notifyPhone: z.string().nullable(),
 })
 
-export const roleSchema = z.object({
-  id: z.guid(),
-  name: z.string(),
-  canApprove: z.boolean(),
-  scope: z.enum(SCOPES),
-})
-
 export const referenceSchema = z.object({
   conditions: z.array(conditionSchema),
   facilities: z.array(facilitySchema),
@@ -52,9 +44,7 @@ export const notificationFormSchema = z.object({
 })
 
 export type Category = (typeof CATEGORIES)[number]
-export type Scope = (typeof SCOPES)[number]
 export type Condition = z.infer<typeof conditionSchema>
 export type Facility = z.infer<typeof facilitySchema>
-export type Role = z.infer<typeof roleSchema>
 export type Reference = z.infer<typeof referenceSchema>
 export type NotificationForm = z.infer<typeof notificationFormSchema>

@@ -1,36 +1,16 @@
 import { z } from 'zod'
-import { MAX_EVENTS_PER_SEND, TEXT_LIMITS } from '../limits'
+import { caseContentSchema, caseInputSchema } from '../cases/content'
 import {
   choiceField,
-  dayField,
   instantField,
   orElse,
   requiredTextField,
   textField,
   uuidField,
-} from './fields'
-import { patientInputSchema, patientSchema } from './patient'
+} from '../inputs'
+import { MAX_EVENTS_PER_SEND, TEXT_LIMITS } from '../limits'
+import { CASE_STATUSES, SERVER_STATUSES } from './status'
 
-export const CASE_STATUSES = [
-  'draft',
-  'queued',
-  'submitting',
-  'submitted',
-  'failed',
-  'returned',
-] as const
-/** The statuses that a case can have on the server. */
-export const SERVER_STATUSES = ['submitted', 'returned'] as const
-export const DIAGNOSIS_METHODS = ['clinical', 'laboratory', 'epidemiological'] as const
-export const OUTCOMES = ['alive', 'died', 'unknown'] as const
-export const YES_NO_UNKNOWN = ['yes', 'no', 'unknown'] as const
-export const ADMISSIONS = [
-  'inpatient',
-  'outpatient',
-  'discharged',
-  'transferred',
-  'unknown',
-] as const
 /** `off` means that this server passes nothing on to the national system. */
 export const HANDOFF_STATES = ['passedOn', 'waiting', 'off'] as const
 
@@ -38,51 +18,6 @@ const versionField = () => {
   const advice = 'Must be a whole number from 0 to 1000000'
   return z.int(advice).min(0, advice).max(1_000_000, advice)
 }
-
-/** What the user entered, as sent: what is left out is null or empty. */
-export const caseInputSchema = z.object(
-  {
-    facilityId: uuidField('Choose the facility'),
-    patient: patientInputSchema,
-    conditionId: uuidField('Choose the condition'),
-    onsetDate: orElse(dayField(), null),
-    diagnosisDate: dayField('Enter the diagnosis date'),
-    diagnosisMethod: orElse(choiceField(DIAGNOSIS_METHODS), 'clinical'),
-    specimenTaken: orElse(z.boolean('Must be true, false or null'), null),
-    specimenType: orElse(textField(TEXT_LIMITS.shortText), null),
-    specimenDate: orElse(dayField(), null),
-    specimenBarcode: orElse(textField(TEXT_LIMITS.identifier), null),
-    outcome: orElse(choiceField(OUTCOMES), 'unknown'),
-    dateOfDeath: orElse(dayField(), null),
-    notes: orElse(textField(TEXT_LIMITS.longText), ''),
-    pregnant: orElse(choiceField(YES_NO_UNKNOWN), null),
-    vaccinated: orElse(choiceField(YES_NO_UNKNOWN), null),
-    admission: orElse(choiceField(ADMISSIONS), null),
-    travelHistory: orElse(textField(TEXT_LIMITS.longText), ''),
-  },
-  'Must be a JSON object that holds a case',
-)
-
-/** What the user entered, as stored and answered. Parsing a whole case with it picks the content. */
-export const caseContentSchema = z.object({
-  facilityId: z.guid(),
-  patient: patientSchema,
-  conditionId: z.guid(),
-  onsetDate: z.string().nullable(),
-  diagnosisDate: z.string(),
-  diagnosisMethod: z.enum(DIAGNOSIS_METHODS),
-  specimenTaken: z.boolean().nullable(),
-  specimenType: z.string().nullable(),
-  specimenDate: z.string().nullable(),
-  specimenBarcode: z.string().nullable(),
-  outcome: z.enum(OUTCOMES),
-  dateOfDeath: z.string().nullable(),
-  notes: z.string(),
-  pregnant: z.enum(YES_NO_UNKNOWN).nullable(),
-  vaccinated: z.enum(YES_NO_UNKNOWN).nullable(),
-  admission: z.enum(ADMISSIONS).nullable(),
-  travelHistory: z.string(),
-})
 
 /** A move that the phone made. The server fills in the case and the user. */
 export const phoneEventSchema = z.object({
@@ -148,10 +83,7 @@ export const caseReturnSchema = z.object({
   version: versionField(),
 })
 
-export type CaseStatus = (typeof CASE_STATUSES)[number]
-export type ServerStatus = (typeof SERVER_STATUSES)[number]
 export type HandoffState = (typeof HANDOFF_STATES)[number]
-export type CaseContent = z.infer<typeof caseContentSchema>
 export type CaseEvent = z.infer<typeof caseEventSchema>
 export type CaseSubmission = z.input<typeof caseSubmissionSchema>
 export type CaseReceipt = z.infer<typeof caseReceiptSchema>

@@ -1,5 +1,5 @@
-import type { CaseContent } from '../model/case'
-import { sameContent } from './contentPaths'
+import type { CaseContent } from '../cases/content'
+import { sameContent } from '../cases/contentPaths'
 
 export interface CaseVersion {
   authorId: string

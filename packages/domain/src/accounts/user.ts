@@ -1,8 +1,9 @@
 import { z } from 'zod'
 import { phoneField } from '../identity/phoneNumber'
 import { TEXT_LIMITS } from '../limits'
-import { requiredTextField, textField } from './fields'
-import { facilitySchema, roleSchema, type Role } from './reference'
+import { requiredTextField, textField } from '../inputs'
+import { facilitySchema } from '../reference/referenceData'
+import { roleSchema, type Role } from './role'
 
 export const USER_STATUSES = ['pending', 'active', 'suspended'] as const
 

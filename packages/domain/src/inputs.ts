@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { isDay } from '../dates/calendar'
+import { isDay } from './dates/calendar'
 
 /** Messages keyed by a field's path, such as `patient.idNumber`. */
 export type FieldErrors = Record<string, string>

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { caseRecordSchema } from './case'
-import { pageSchema } from './fields'
-import { knownPatientSchema } from './patient'
+import { caseRecordSchema } from './serverCase'
+import { pageSchema } from '../inputs'
+import { knownPatientSchema } from '../cases/patient'
 
 /** Every error that the API gives. An answer without this shape is not ours. */
 export const problemSchema = z.object({

@@ -2,8 +2,8 @@ import { z } from 'zod'
 import { compactId } from '../identity/idNumber'
 import { phoneField } from '../identity/phoneNumber'
 import { MAX_AGE_YEARS, TEXT_LIMITS } from '../limits'
-import { PATIENT_DISTRICTS } from './districts'
-import { choiceField, dayField, orElse, requiredTextField, textField, uuidField } from './fields'
+import { PATIENT_DISTRICTS } from '../reference/districts'
+import { choiceField, dayField, orElse, requiredTextField, textField, uuidField } from '../inputs'
 
 export const ID_TYPES = ['nationalId', 'passport', 'none'] as const
 export const SEXES = ['female', 'male', 'unknown'] as const

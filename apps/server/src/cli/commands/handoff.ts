@@ -1,0 +1,17 @@
+import type { Command } from 'commander'
+import type { Host } from '../host'
+import { lazyActions } from '../lazyAction'
+
+export function addHandoffCommands(program: Command, host: Host): void {
+  const handoffActions = lazyActions(host, () => import('../../admin/handoff'))
+
+  const handoff = program.command('handoff').description('passing cases on to the national system')
+  handoff
+    .command('status')
+    .description('show what waits to be passed on, and why')
+    .action(handoffActions(m => m.showBacklog))
+  handoff
+    .command('retry')
+    .description('have the server try every failed hand-off again now')
+    .action(handoffActions(m => m.retryBacklog))
+}

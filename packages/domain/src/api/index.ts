@@ -1,0 +1,4 @@
+export * from './answers'
+export * from './serverCase'
+export * from './status'
+export * from './versionTable'

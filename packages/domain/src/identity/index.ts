@@ -1,0 +1,4 @@
+export * from './age'
+export * from './idNumber'
+export * from './phoneNumber'
+export * from './samePerson'

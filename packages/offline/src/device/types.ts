@@ -1,0 +1,77 @@
+import type { Credentials } from '@mcr/domain'
+import type { Clock, Cryptography, KeyValueStorage, SecretStore } from '../ports'
+import type { Migration } from '../store/format'
+import type { Transport } from '../transport/transport'
+import type { Watchable, Workspace } from '../types'
+
+export interface CachedAccount {
+  userId: string
+  username: string
+  fullName: string
+  /** False once the 7 days are over, or a password reset is known. */
+  canUnlock: boolean
+}
+
+export interface DeviceState {
+  ready: boolean
+  /** Online means that our own `/health` answered as expected. */
+  online: boolean
+  demo: boolean
+  clockSuspect: boolean
+  /** Signed-in accounts on this phone, the last used first. */
+  accounts: CachedAccount[]
+  /** True when the phone holds more than one account or its clock is suspect. */
+  passwordOnly: boolean
+  /** The user at work. It stays set behind Sign-in after a 401, so they return to the same step. */
+  workspace: Workspace | null
+  /** What must be passed before the workspace may be shown. */
+  gate: 'signIn' | 'unlock' | null
+  /** For the Sign-in screen, such as what a suspension removed. */
+  notice: string | null
+}
+
+/** Something to tell the user of in a notification. It names no patient or condition. */
+export interface Announcement {
+  kind: 'failed' | 'returned' | 'signInToSend'
+  count: number
+}
+
+export interface DeviceOptions {
+  storage: KeyValueStorage
+  secrets: SecretStore
+  cryptography: Cryptography
+  clock: Clock
+  transport: Transport
+  announce(announcement: Announcement): void
+  /** Removes whatever the app keeps for this user outside the store. */
+  onWipe(userId: string): Promise<void>
+  /** The steps from the store's first format to its present one. A test may bring its own. */
+  migrations?: readonly Migration[]
+}
+
+/** The phone as a whole. Methods that the user calls reject with a message fit to show. */
+export interface Device {
+  state: Watchable<DeviceState>
+  /** The best estimate of the real time: the server's clock where its offset is known. */
+  now(): number
+
+  start(): Promise<void>
+  signIn(credentials: Credentials): Promise<void>
+  /** Works offline. Online, it also renews the session, so that sending needs no second step. */
+  unlockWithPassword(userId: string, password: string): Promise<void>
+  /** For when the system has accepted the passcode or biometrics. */
+  unlockWithScreenLock(userId: string): Promise<void>
+  /** Shows Sign-in over the workspace, for "Sign in to send"; `dismissSignIn` goes back to it. */
+  askToSignIn(): void
+  dismissSignIn(): void
+  /** Locks only: offline unlock and unsent work stay. */
+  switchUser(): Promise<void>
+  signOut(): Promise<void>
+
+  networkChanged(connected: boolean): void
+  movedToBackground(): void
+  movedToForeground(): void
+  /** For the system's background task: sends what is due without unlocking the screen. */
+  sendInBackground(): Promise<void>
+  stop(): Promise<void>
+}
