@@ -39,7 +39,10 @@ it(
     for (const tool of ['esbuild', 'typescript', 'expo'])
       expect(existsSync(join(folder, 'node_modules', tool)), tool).toBe(false)
 
-    const server = await demoServer(join(folder, 'data'), {}, join(folder, 'node_modules/.bin/mcr'))
+    const server = await demoServer(
+      { DATA_DIR: join(folder, 'data') },
+      join(folder, 'node_modules/.bin/mcr'),
+    )
     onTestFinished(() => server.stop())
 
     const page = await (await fetch(server.url)).text()

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { promisify } from 'node:util'
 import getPort from 'get-port'
+import pg from 'pg'
 import { glob } from 'tinyglobby'
 
 const run = promisify(execFile)
@@ -58,4 +59,18 @@ export async function startCluster(settings: Record<string, string> = {}): Promi
     stop,
     remove: () => stop('immediate').finally(() => rm(folder, { recursive: true })),
   }
+}
+
+async function runOn(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url)
+  await client.connect()
+  await client.query(statement).finally(() => client.end())
+}
+
+/** A database in the cluster of `clusterUrl`: empty, or a copy of `template`. */
+export async function createDatabase(clusterUrl: string, template = 'template0') {
+  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`
+  await runOn(clusterUrl, `create database ${name} template ${template}`)
+  const url = Object.assign(new URL(clusterUrl), { pathname: name }).href
+  return { name, url, drop: () => runOn(clusterUrl, `drop database ${name} with (force)`) }
 }

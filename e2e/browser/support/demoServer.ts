@@ -8,18 +8,14 @@ export const PASSWORD = 'demo-password-for-tests'
 const MCR = resolve(import.meta.dirname, '../../../bin/mcr.js')
 
 /** The built `mcr demo` on a port of its own. It can be stopped and started again on that port. */
-export async function demoServer(
-  dataDir: string,
-  settings: Record<string, string> = {},
-  bin = MCR,
-) {
+export async function demoServer(settings: Record<string, string>, bin = MCR) {
   const port = await getPort({ host: '127.0.0.1' })
   const env = {
     ...process.env,
     DATABASE_URL: undefined,
     HOST: '127.0.0.1',
     PORT: String(port),
-    DATA_DIR: dataDir,
+    DEMO_HISTORY: 'off',
     DEMO_PASSWORD: PASSWORD,
     ...settings,
   }
@@ -49,14 +45,14 @@ export async function demoServer(
 
   /** Runs an admin command. The embedded database allows one process, so the server pauses. */
   async function mcr(...args: string[]) {
-    await stop()
+    if (!settings.DATABASE_URL) await stop()
     const { stdout } = await promisify(execFile)(process.execPath, [bin, ...args], { env })
-    await start()
+    if (!settings.DATABASE_URL) await start()
     return stdout
   }
 
   await start()
-  return { url, start, stop, mcr }
+  return { url, databaseUrl: settings.DATABASE_URL, start, stop, mcr }
 }
 
 export type DemoServer = Awaited<ReturnType<typeof demoServer>>

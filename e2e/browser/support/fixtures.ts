@@ -1,10 +1,8 @@
-import { cp, mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { test as base, expect, type Page } from '@playwright/test'
 import axe from 'axe-core'
 import { apiUser } from './apiUser'
 import { demoServer, PASSWORD, type DemoServer } from './demoServer'
+import { demoTemplate, type DemoTemplate } from './demoTemplate'
 
 export { expect, PASSWORD }
 
@@ -16,26 +14,23 @@ interface EachTest {
   noPageErrors: undefined
 }
 
-export const test = base.extend<EachTest, { seededData: string }>({
-  // Copying a seeded database is much quicker than seeding one for each test.
-  seededData: [
+export const test = base.extend<EachTest, { template: DemoTemplate }>({
+  template: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, use) => {
-      const scratch = await mkdtemp(join(tmpdir(), 'mcr-browser-'))
-      await (await demoServer(join(scratch, 'seeded'))).stop()
-      await use(join(scratch, 'seeded'))
-      await rm(scratch, { recursive: true })
+      const template = await demoTemplate()
+      await use(template)
+      await template.remove()
     },
     { scope: 'worker' },
   ],
   settings: [{}, { option: true }],
-  server: async ({ seededData, settings }, use) => {
-    const dataDir = `${seededData}-copy`
-    await cp(seededData, dataDir, { recursive: true })
-    const server = await demoServer(dataDir, settings)
+  server: async ({ template, settings }, use) => {
+    const database = await template.copy()
+    const server = await demoServer({ ...database.settings, ...settings })
     await use(server)
     await server.stop()
-    await rm(dataDir, { recursive: true })
+    await database.remove()
   },
   baseURL: ({ server }, use) => use(server.url),
   api: ({ server }, use) => use(username => apiUser(server.url, username)),

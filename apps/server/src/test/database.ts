@@ -3,7 +3,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { existsSync } from 'node:fs'
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import pg from 'pg'
+import { createDatabase as createInCluster } from '../../../../e2e/support/postgres'
 import manifest from '../../../../package.json'
 import { MIGRATIONS_DIR } from '../assets'
 import { connectEmbedded } from '../db/embedded'
@@ -15,19 +15,7 @@ const CLUSTER_URL = process.env.TEST_DATABASE_URL
 
 export const onPostgres = Boolean(CLUSTER_URL)
 
-async function runOn(url: string, statement: string) {
-  const client = new pg.Client(url)
-  await client.connect()
-  await client.query(statement).finally(() => client.end())
-}
-
-/** An empty database in the cluster of `clusterUrl`. */
-export async function createDatabase(clusterUrl = CLUSTER_URL!) {
-  const name = `test_${crypto.randomUUID().replaceAll('-', '')}`
-  await runOn(clusterUrl, `create database ${name}`)
-  const url = Object.assign(new URL(clusterUrl), { pathname: name }).href
-  return { url, drop: () => runOn(clusterUrl, `drop database ${name} with (force)`) }
-}
+export const createDatabase = (clusterUrl = CLUSTER_URL!) => createInCluster(clusterUrl)
 
 /** Loading an image is several times quicker than initialising a cluster, so test files share one. */
 async function emptyImage() {
