@@ -7,10 +7,12 @@ import { guardRoutes } from './access/guard'
 import { WEB_DIR } from './assets'
 import { authRoutes } from './auth/routes'
 import { readTokens } from './auth/tokens'
+import { caseDecisionRoutes } from './cases/decisionRoutes'
 import { caseReadRoutes } from './cases/readRoutes'
 import { caseWriteRoutes } from './cases/writeRoutes'
 import type { Context } from './context'
 import { readInstallation } from './db/installation'
+import { exportRoutes } from './exports/routes'
 import { formRoutes } from './forms/routes'
 import { healthRoutes } from './health/routes'
 import type { Api, Routes } from './http/api'
@@ -26,6 +28,8 @@ import { patientRoutes } from './patients/routes'
 import { referenceDataCache, type ReferenceData } from './reference/referenceData'
 import { referenceRoutes } from './reference/routes'
 import { requestRoutes } from './requests/routes'
+import { staffRoutes } from './staff/routes'
+import { summaryRoutes } from './summary/routes'
 import { syncRoutes } from './sync/routes'
 import { webRoutes } from './web/routes'
 
@@ -44,7 +48,11 @@ const RESOURCES: Routes[] = [
   patientRoutes,
   caseReadRoutes,
   caseWriteRoutes,
+  caseDecisionRoutes,
+  summaryRoutes,
+  exportRoutes,
   requestRoutes,
+  staffRoutes,
   formRoutes,
 ]
 

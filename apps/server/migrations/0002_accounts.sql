@@ -1,0 +1,1 @@
+-- Area links, reset codes and practice numbers.

@@ -1,0 +1,1 @@
+-- Facility details, closing, and usual symptoms.

@@ -1,0 +1,1 @@
+-- Restores, and officials' decisions on a case.
