@@ -13,7 +13,7 @@ const between = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, at) => first + at))
 
 // Latin with its accents, and Tshivenda's letters. The browser finds a font for anything else.
-const LETTERS = `${between(0x20, 0x7e)}${between(0xa0, 0x17f)}ḒḓḼḽṄṅṊṋṰṱ–—‘’“”•…`
+const LETTERS = `${between(0x20, 0x7e)}${between(0xa0, 0x17f)}ḒḓḼḽṄṅṊṋṰṱ–—‘’“”•…→↑↓`
 
 /** The icons whose names stand in quotes in the app's source, each with its outline form. */
 async function iconsInUse(): Promise<string> {
