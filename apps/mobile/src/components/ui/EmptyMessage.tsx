@@ -13,7 +13,7 @@ interface Props extends PropsWithChildren {
 /** Stands where there is nothing to show, and says what to do next. */
 export function EmptyMessage({ icon, title, advice, children }: Props): ReactElement {
   return (
-    <View style={styles.vacancy}>
+    <View style={styles.message}>
       <View style={styles.disc}>
         <Icon name={icon} size={30} color={palette.accent} />
       </View>
@@ -31,7 +31,7 @@ export function EmptyMessage({ icon, title, advice, children }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  vacancy: { alignItems: 'center', gap: space.md, padding: space.xl },
+  message: { alignItems: 'center', gap: space.md, padding: space.xl },
   disc: { padding: space.lg, borderRadius: radius.round, backgroundColor: palette.accentTint },
   centred: { textAlign: 'center' },
 })

@@ -5,6 +5,7 @@ import { column, palette, radius, space } from '@/constants/theme'
 import { IconButton } from './IconButton'
 import { AboveKeyboard } from './keyboard'
 import { Overlay } from './Overlay'
+import { ignoringSecondTap } from './Tappable'
 import { Typography } from './Typography'
 
 interface Props extends PropsWithChildren {
@@ -25,7 +26,12 @@ export function Sheet({ title, tall, onShow, onClose, children }: Props): ReactE
         keyboardVerticalOffset={-bottom}
         style={[styles.scrim, { paddingTop: top + space.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={ignoringSecondTap(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <View style={styles.head}>
             <Typography kind="heading" role="heading" aria-level={2} style={styles.tall}>

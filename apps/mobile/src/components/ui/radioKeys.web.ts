@@ -20,3 +20,14 @@ export const radioKeys = {
     radio?.click()
   },
 }
+
+/** `Pressable` takes the space bar on a button alone. A tick box or a tab needs it too. */
+export const spaceKey = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const { key, target, currentTarget } = event
+    if (key !== ' ' || target !== currentTarget) return
+    if (!['checkbox', 'switch', 'tab'].includes(currentTarget.role ?? '')) return
+    event.preventDefault()
+    currentTarget.click()
+  },
+}
