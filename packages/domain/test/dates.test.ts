@@ -13,6 +13,7 @@ import {
   momentInWords,
   readTypedDate,
   typedDateOf,
+  weekStartOf,
 } from '../src'
 import { SEEDED, TODAY } from './samples'
 
@@ -112,6 +113,8 @@ describe.each(['America/Los_Angeles', 'Africa/Johannesburg', 'Pacific/Kiritimati
       expect(dayOf('2027-01-05T21:59:59Z')).toBe('2027-01-05')
       expect(dayOf('2027-01-05T22:00:00Z')).toBe('2027-01-06')
       expect(addToDay('2026-11-01', 1)).toBe('2026-11-02')
+      expect(weekStartOf('2026-11-01')).toBe('2026-10-26')
+      expect(epidemiologicalWeek('2026-11-02')).toEqual({ year: 2026, week: 45 })
       expect(momentInWords('2027-01-06T06:05:00Z', TODAY)).toBe('Today 08:05')
     })
   },
@@ -145,11 +148,13 @@ describe('dates in words', () => {
 })
 
 it.each([
-  ['2027-01-02', 2026, 52],
-  ['2027-01-03', 2027, 1],
-  ['2026-01-03', 2025, 53],
-  ['2024-12-29', 2025, 1],
-  ['2021-01-02', 2020, 53],
-])('%s is in epidemiological year %i, week %i', (day, year, week) => {
+  ['2025-12-28', 2025, 52, '2025-12-22'],
+  ['2025-12-29', 2026, 1, '2025-12-29'],
+  ['2026-03-01', 2026, 9, '2026-02-23'],
+  ['2026-03-02', 2026, 10, '2026-03-02'],
+  ['2027-01-03', 2026, 53, '2026-12-28'],
+  ['2027-01-04', 2027, 1, '2027-01-04'],
+])('%s is in ISO year %i, week %i, which starts on Monday %s', (day, year, week, monday) => {
   expect(epidemiologicalWeek(day)).toEqual({ year, week })
+  expect(weekStartOf(day)).toBe(monday)
 })

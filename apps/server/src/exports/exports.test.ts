@@ -60,11 +60,11 @@ beforeAll(async () => {
 })
 
 describe('the line list', () => {
-  it('gives the epidemiological week, Sunday to Saturday, and the age at diagnosis', async () => {
+  it('gives the ISO week, Monday to Sunday, and the age at diagnosis', async () => {
     expect(await exported('cases export')).toMatchObject([
       { reference: named.reference, epi_year: '2020', epi_week: '53', age_years: '30' },
-      { condition: 'Malaria', epi_year: '2021', epi_week: '1', age_years: '0' },
-      { district: 'Namakwa', epi_year: '2025', epi_week: '1', age_years: '4' },
+      { condition: 'Malaria', epi_year: '2020', epi_week: '53', age_years: '0' },
+      { district: 'Namakwa', epi_year: '2024', epi_week: '52', age_years: '4' },
     ])
   })
 

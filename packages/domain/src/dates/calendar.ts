@@ -1,7 +1,9 @@
 import dayjs, { type Dayjs } from 'dayjs'
+import isoWeek from 'dayjs/plugin/isoWeek.js'
 import utc from 'dayjs/plugin/utc.js'
 
 dayjs.extend(utc)
+dayjs.extend(isoWeek)
 
 /** A calendar day, `YYYY-MM-DD`. Days compare correctly as strings. */
 export type Day = string
@@ -61,9 +63,11 @@ export function dayInLatestCentury(
   return day && day > latest ? dayFromParts(year - 100, month, date) : day
 }
 
-/** Weeks run Sunday to Saturday, and week 1 is the first with four days in the year. */
+/** The Monday of a day's week. */
+export const weekStartOf = (day: Day): Day => writtenDay(midnightOf(day).startOf('isoWeek'))
+
+/** The ISO week: Monday to Sunday, and week 1 is the one with the year's first Thursday. */
 export function epidemiologicalWeek(day: Day): { year: number; week: number } {
-  const wednesday = midnightOf(day).day(3)
-  const daysIntoYear = wednesday.diff(wednesday.startOf('year'), 'day')
-  return { year: wednesday.year(), week: Math.floor(daysIntoYear / 7) + 1 }
+  const midnight = midnightOf(day)
+  return { year: midnight.isoWeekYear(), week: midnight.isoWeek() }
 }
