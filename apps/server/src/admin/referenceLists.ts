@@ -55,6 +55,10 @@ export async function listFacilities({ db, stdout }: Admin): Promise<void> {
       province: row => row.province,
       type: row => row.type,
       notifyPhone: row => row.notifyPhone,
+      subDistrict: row => row.subDistrict,
+      registrationNumber: row => row.registrationNumber,
+      phone: row => row.phone,
+      active: row => row.active,
     },
     [rows],
   )
@@ -72,6 +76,7 @@ export async function listConditions({ db, stdout }: Admin): Promise<void> {
       active: row => row.active,
       icd10: row => row.icd10,
       synonyms: row => row.synonyms.join('|'),
+      symptoms: row => row.symptoms.join('|'),
     },
     [rows],
   )

@@ -25,13 +25,14 @@ export const CONDITION_LAYOUT: TableLayout<Field> = {
     active: ['active'],
     icd10: ['ICD-10', 'ICD-10 code'],
     synonyms: ['synonyms', 'search words'],
+    symptoms: ['symptoms', 'usual symptoms'],
   },
   required: ['name', 'category'],
 }
 
 const nameRule = textField(TEXT_LIMITS.shortText)
 const icd10Rule = textField(TEXT_LIMITS.identifier)
-const synonymsRule = textField(TEXT_LIMITS.longText)
+const listRule = textField(TEXT_LIMITS.longText)
 
 function readCategory(written = ''): Category {
   const number = Number(written.replace(/^cat(egory)?\W*/i, '').replace(',', '.'))
@@ -40,10 +41,10 @@ function readCategory(written = ''): Category {
   return category
 }
 
-const readSynonyms = (written: string): string[] =>
-  checked('Synonyms', synonymsRule, written)
+const readList = (label: string, written: string): string[] =>
+  checked(label, listRule, written)
     .split(/[|;,]/)
-    .map(synonym => synonym.trim())
+    .map(item => item.trim())
     .filter(Boolean)
 
 function derivedCode(name: string): string {
@@ -82,7 +83,10 @@ export function planConditions(
         laboratoryOnly,
       active: readYesOrNo('Active', values.active) ?? held?.active ?? true,
       icd10: optionalCell(values.icd10, held?.icd10, icd => checked('ICD-10', icd10Rule, icd)),
-      synonyms: optionalCell(values.synonyms, held?.synonyms, readSynonyms) ?? [],
+      synonyms:
+        optionalCell(values.synonyms, held?.synonyms, list => readList('Synonyms', list)) ?? [],
+      symptoms:
+        optionalCell(values.symptoms, held?.symptoms, list => readList('Symptoms', list)) ?? [],
     }
     codeOfName.set(foldCompact(name), code)
     return { item, held, key: code }

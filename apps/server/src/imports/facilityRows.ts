@@ -12,7 +12,7 @@ import { checked } from '../admin/checked'
 import { groupBy } from '../admin/collections'
 import { findDistrict } from '../admin/lookups'
 import { OperatorError } from '../OperatorError'
-import { optionalCell, readCode, saysNothing } from './cells'
+import { optionalCell, readCode, readYesOrNo, saysNothing } from './cells'
 import { matchProvince } from './places'
 import { planImport, type ImportPlan } from './plan'
 import type { Table, TableLayout } from './table'
@@ -45,6 +45,10 @@ export const FACILITY_LAYOUT: TableLayout<Field> = {
     code: ['facility code', 'code', 'MFL code'],
     type: ['facility type', 'type of facility', 'type', 'category'],
     notifyPhone: ['notify phone', 'notification phone', 'focal person phone'],
+    subDistrict: ['sub-district', 'local municipality'],
+    registrationNumber: ['registration number'],
+    phone: ['contact number', 'phone'],
+    active: ['active'],
   },
   required: ['name', 'district'],
 }
@@ -129,6 +133,18 @@ export function planFacilities(
       notifyPhone: optionalCell(values.notifyPhone, held?.notifyPhone, phone =>
         checked('Notify phone', phoneRule, phone),
       ),
+      subDistrict: optionalCell(values.subDistrict, held?.subDistrict, written =>
+        checked('Sub-district', nameRule, written),
+      ),
+      registrationNumber: optionalCell(
+        values.registrationNumber,
+        held?.registrationNumber,
+        written => checked('Registration number', nameRule, written),
+      ),
+      phone: optionalCell(values.phone, held?.phone, phone =>
+        checked('Contact number', phoneRule, phone),
+      ),
+      active: readYesOrNo('Active', values.active) ?? held?.active ?? true,
     }
     return { item, held, key: held?.id ?? code }
   })

@@ -11,9 +11,11 @@ export const conditionSchema = z.object({
   category: z.enum(CATEGORIES),
   requiresSpecimen: z.boolean(),
   active: z.boolean(),
-  /** A search hint only: unofficial and not unique. */
+  /** Unofficial and not unique, so it is offered and never filled in unasked. */
   icd10: z.string().nullable(),
   synonyms: z.array(z.string()),
+  /** The usual ones, offered while a case is recorded. */
+  symptoms: z.array(z.string()).default([]),
 })
 
 export const facilitySchema = z.object({
@@ -25,6 +27,12 @@ export const facilitySchema = z.object({
   type: z.enum(FACILITY_TYPES),
   /** Who to phone about an urgent case: the sub-district's focal person. */
   notifyPhone: z.string().nullable(),
+  subDistrict: z.string().nullable().default(null),
+  registrationNumber: z.string().nullable().default(null),
+  /** The facility's own contact number. */
+  phone: z.string().nullable().default(null),
+  /** A closed one keeps its cases and accepts queued ones, but is offered for nothing new. */
+  active: z.boolean().default(true),
 })
 
 export const referenceSchema = z.object({

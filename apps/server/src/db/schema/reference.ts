@@ -12,6 +12,10 @@ export const facilities = pgTable(
     province: text().notNull(),
     type: text({ enum: FACILITY_TYPES }).notNull(),
     notifyPhone: text(),
+    subDistrict: text(),
+    registrationNumber: text(),
+    phone: text(),
+    active: boolean().notNull().default(true),
   },
   row => [index().on(row.district), index().on(row.province)],
 )
@@ -25,6 +29,7 @@ export const conditions = pgTable('conditions', {
   active: boolean().notNull().default(true),
   icd10: text('icd10'),
   synonyms: text().array().notNull().default([]),
+  symptoms: text().array().notNull().default([]),
 })
 
 export const forms = pgTable('forms', {
