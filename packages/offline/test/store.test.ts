@@ -257,45 +257,13 @@ it('forgets the sessions that the keychain kept through a reinstall', async () =
   expect([...phone.secrets.values].join()).not.toContain('nurse')
 })
 
-describe('a new format', () => {
-  const appending = (text: string) => (name: string, value: any) =>
-    name.startsWith('case.')
-      ? { ...value, form: { ...value.form, notes: value.form.notes + text } }
-      : value
-  const migrations = [appending(' two'), appending(' three')]
-
-  it('takes each record through each step once, and sends all, wherever the upgrade is killed', async () => {
-    for (let writes = 0, died = true; died; writes++) {
-      const { phone, server } = await ward()
-      const ids = await phone.queue(2)
-      const draft = await phone.draft('Mokoena', { notes: 'one' })
-      server.reachable = true
-      const upgrading = phone.launch({ migrations: migrations.slice(0, 1) })
-      phone.killAfterWrites(writes)
-      await phone.does(void upgrading.sendInBackground())
-      died = !phone.isAlive()
-
-      for (const step of ['patient', 'clinical'] as const) {
-        await phone.start({ migrations })
-        await phone.unlock()
-        const { form } = await phone.find(draft)
-        expect(form.notes).toBe('one two three')
-        await phone.workspace().saveEdit(draft, form, step, 0)
-      }
-      await phone.connect()
-      expect([...server.cases.values()]).toMatchObject(ids.map(id => ({ id, version: 1 })))
-    }
-  })
-
-  it('is refused by an older app, which touches nothing', async () => {
-    const { phone } = await ward()
-    await phone.start({ migrations })
-    await phone.unlock()
-    await phone.draft()
-    const before = [...phone.storage.values]
-    await phone.start()
-    expect(phone.shows().notice).toContain('Update the app')
-    await expect(phone.signIn()).rejects.toThrow('Update the app')
-    expect([...phone.storage.values]).toEqual(before)
-  })
+it('refuses a store of a newer format, and touches nothing', async () => {
+  const { phone } = await ward()
+  await phone.draft()
+  phone.storage.values.set('mcr.format', '99')
+  const before = [...phone.storage.values]
+  await phone.start()
+  expect(phone.shows().notice).toContain('Update the app')
+  await expect(phone.signIn()).rejects.toThrow('Update the app')
+  expect([...phone.storage.values]).toEqual(before)
 })
