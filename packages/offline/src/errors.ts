@@ -47,12 +47,14 @@ export class ApiError extends ShownError {
  */
 export type ConnectionFault = 'lost' | 'unanswered'
 
+export const SERVER_NOT_ANSWERING = 'The server is not answering'
+
 /** No answer came from our API. */
 export class ConnectionError extends ShownError {
   readonly fault: ConnectionFault
 
   constructor(fault: ConnectionFault) {
-    super(NO_CONNECTION)
+    super(fault === 'lost' ? NO_CONNECTION : SERVER_NOT_ANSWERING)
     this.fault = fault
   }
 }

@@ -6,10 +6,11 @@ import { ApiError, ConnectionError } from '../errors'
 
 const TIMED_OUT: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT]
 const TOO_LARGE = 413
+const LOGIN_PAGE = 511
 
 /** A download that is refused has its JSON in bytes. */
 function decoded(body: unknown): unknown {
-  if (!(body instanceof ArrayBuffer)) return body
+  if (!(body instanceof ArrayBuffer || body instanceof Uint8Array)) return body
   try {
     return JSON.parse(strFromU8(new Uint8Array(body)))
   } catch {
@@ -25,7 +26,8 @@ export function refusalOf(
 ): ApiError | ConnectionError {
   if (problemSchema.safeParse(body).success)
     return new ApiError(status, body as Problem, Number(retryAfter) || null)
-  return new ConnectionError(status >= 500 || status === TOO_LARGE ? 'unanswered' : 'lost')
+  const fromGateway = (status >= 500 && status !== LOGIN_PAGE) || status === TOO_LARGE
+  return new ConnectionError(fromGateway ? 'unanswered' : 'lost')
 }
 
 /** Turns what axios or a schema threw into one of this package's errors, and leaves the rest. */
