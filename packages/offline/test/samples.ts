@@ -29,7 +29,11 @@ export const sampleFacility = (): Facility => ({
   district: `${faker.location.state()} District`,
   province: faker.location.state(),
   type: 'clinic',
+  subDistrict: `${faker.location.city()} Local Municipality`,
+  registrationNumber: null,
+  phone: null,
   notifyPhone: null,
+  active: true,
 })
 
 export const times = <Item>(length: number, make: () => Item): Item[] =>

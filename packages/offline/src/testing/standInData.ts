@@ -18,8 +18,12 @@ const facility = (code: string, name: string, type: Facility['type']): Facility 
   name,
   type,
   district: 'City of Johannesburg',
+  subDistrict: null,
   province: 'Gauteng',
+  registrationNumber: null,
+  phone: null,
   notifyPhone: null,
+  active: true,
 })
 
 const condition = (code: string, name: string, category: Condition['category']): Condition => ({
@@ -31,6 +35,7 @@ const condition = (code: string, name: string, category: Condition['category']):
   active: true,
   icd10: null,
   synonyms: [],
+  symptoms: [],
 })
 
 const role = (name: string, scope: Role['scope']): Role => ({
