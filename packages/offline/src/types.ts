@@ -106,6 +106,8 @@ export interface Workspace {
 
   /** Fetches what changed on the server. Never rejects. */
   refresh(): Promise<void>
+  /** Stores the user as an answer from the server has just described her. */
+  keepUser(user: User): Promise<void>
   /** Runs any other API call with the token, and acts on a 401, a suspension or a lost link. */
   withToken<Result>(call: (token: string) => Promise<Result>): Promise<Result>
   /** The user's cipher, for files kept outside the store. */

@@ -134,6 +134,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     cipher: vault.cipher,
     findCase: cases.find,
     loadNotified,
+    keepUser: value => takeUser({ value, tag: null }),
     loadPatients: patients.load,
     searchPatients: patients.search,
     rememberPatients: patients.remember,
@@ -154,7 +155,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     refresh,
     send: sender.run,
     cancelWaits: sender.cancelWaits,
-    takeUser: value => takeUser({ value, tag: null }),
+    takeUser: workspace.keepUser,
 
     async prepare() {
       await loadReference()

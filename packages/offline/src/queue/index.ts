@@ -1,0 +1,1 @@
+export { MAX_TRIES } from './outcomes'
