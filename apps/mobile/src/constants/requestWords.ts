@@ -13,6 +13,7 @@ export const REQUEST_STATUS: Record<AccessRequest['status'], { label: string; to
   pending: { label: 'Pending', tone: 'warning' },
   approved: { label: 'Approved', tone: 'good' },
   rejected: { label: 'Rejected', tone: 'danger' },
+  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 }
 
 /** The role or the facility that is asked for; a new user asks for both. */

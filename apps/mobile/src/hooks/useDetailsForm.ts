@@ -12,7 +12,12 @@ export interface DetailsForm extends ServerForm {
   unsaved: boolean
 }
 
-const detailsOf = ({ phone, email, jobTitle }: Profile): Profile => ({ phone, email, jobTitle })
+const detailsOf = ({ phone, email, jobTitle, practiceNumber }: Profile): Profile => ({
+  phone,
+  email,
+  jobTitle,
+  practiceNumber,
+})
 
 /** The user's phone, e-mail and job title, as they are being typed. */
 export function useDetailsForm(): DetailsForm {

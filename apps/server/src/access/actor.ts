@@ -19,15 +19,24 @@ export interface Actor {
 
 export const breadthOf = ({ scope }: Pick<Role, 'scope'>): number => SCOPES.indexOf(scope)
 
+/** Whether `role` shows cases that `other` would not, given the same links. */
+export const seesMore = (role: Role, other: Role): boolean =>
+  breadthOf(role) > breadthOf(other) || (role.canOversee && !other.canOversee)
+
 const grantsMore = (role: Role, other: Role): boolean =>
-  breadthOf(role) > breadthOf(other) || (role.canApprove && !other.canApprove)
+  seesMore(role, other) || (role.canApprove && !other.canApprove)
 
 /** A new role waits for a fresh token, but whatever it takes away goes at once. */
 function roleInForce(inToken: Role, current: Role): Role {
   if (!grantsMore(inToken, current)) return inToken
   if (!grantsMore(current, inToken)) return current
   const narrower = breadthOf(current) < breadthOf(inToken) ? current : inToken
-  return { ...inToken, scope: narrower.scope, canApprove: false }
+  return {
+    ...inToken,
+    scope: narrower.scope,
+    canApprove: inToken.canApprove && current.canApprove,
+    canOversee: inToken.canOversee && current.canOversee,
+  }
 }
 
 export function actorOf(

@@ -25,7 +25,7 @@ it('keeps a wider role waiting for the next sign-in', async () => {
   const afresh = await server.as(user.user.username)
   expect(await me(afresh)).toMatchObject({
     nextRoleId: null,
-    permissions: ['report', 'review', 'approve'],
+    permissions: ['report', 'oversee', 'review', 'approve'],
   })
   expect((await afresh.get(path)).status).toBe(200)
 })
@@ -54,7 +54,7 @@ it.each([
   expect(await me(user)).toMatchObject({
     role: { scope, canApprove: false },
     nextRoleId: server.roleId(to),
-    permissions: ['report', 'review'],
+    permissions: ['report', 'oversee', 'review'],
   })
 })
 

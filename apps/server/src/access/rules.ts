@@ -32,16 +32,28 @@ export const facilitiesInView = (actor: Actor): SQL =>
 export const facilityInScope = (actor: Actor, facilityId: SQLWrapper): SQL =>
   actor.role.scope === 'facility' ? linkedTo(actor.id, facilityId) : inArea(actor, facilityId)
 
+/** A case is its reporter's, until it is reassigned. */
+export const ownCase = (actor: Actor): SQL => eq(cases.createdBy, actor.id)
+
 /**
- * One's own cases, and for an official everyone's in the area, at linked facilities alone.
- * `fewInView` makes an official's quicker to find.
+ * The cases that the actor answers for, and that her figures count: everyone's at the facilities
+ * in view. Her own case in another district is not among them. `fewInView`, from
+ * `fewFacilitiesInView`, makes them quicker to find.
  */
+export function caseOverseen(actor: Actor, fewInView?: string | null): SQL {
+  if (!actor.role.canOversee) return sql`false`
+  return fewInView
+    ? sql`${cases.facilityId} = any(${fewInView}::uuid[])`
+    : facilityInView(actor, cases.facilityId)
+}
+
+/** The cases that the actor oversees, and her own at any linked facility. */
 export function caseInView(actor: Actor, fewInView?: string | null): SQL | undefined {
-  const own = eq(cases.createdBy, actor.id)
+  const own = ownCase(actor)
   const linked = linkedTo(actor.id, cases.facilityId)
   const ownAndLinked = and(own, rowByRow(linked))
-  if (!actor.permissions.includes('review')) return ownAndLinked
+  if (!actor.role.canOversee) return ownAndLinked
   return fewInView
-    ? or(sql`${cases.facilityId} = any(${fewInView}::uuid[])`, ownAndLinked)
+    ? or(caseOverseen(actor, fewInView), ownAndLinked)
     : and(linked, or(own, inArea(actor, cases.facilityId)))
 }

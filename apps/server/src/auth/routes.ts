@@ -14,7 +14,8 @@ import { hashPassword, newPassword, passwordMatches } from './passwords'
 import { refuseIfWaiting, settleGuess } from './throttle'
 import { issueToken, passwordMark } from './tokens'
 
-export const authRoutes: Routes = (app, { db, now }) => {
+export const authRoutes: Routes = (app, context) => {
+  const { db, now } = context
   // An unknown username costs the same work as a wrong password, so timing tells nothing.
   const decoyHash = hashPassword(newPassword())
 
@@ -57,7 +58,7 @@ export const authRoutes: Routes = (app, { db, now }) => {
       return {
         accessToken: issueToken(app, actor, now()),
         expiresIn: SESSION_SECONDS,
-        user: await userOf(db, actor),
+        user: await userOf(context, actor),
       }
     },
   )

@@ -32,7 +32,7 @@ describe('signing in', () => {
     const { body } = await signIn('approver', PASSWORD)
     const claims = server.app.jwt.decode<any>(body.accessToken)
     expect([body.expiresIn, claims.exp - claims.iat]).toEqual([43_200, 43_200])
-    expect(claims.permissions).toEqual(['report', 'review', 'approve'])
+    expect(claims.permissions).toEqual(['report', 'oversee', 'review', 'approve'])
     expect(body.user.facilities.map(({ code }: any) => code)).toEqual(['DEMO-HOSP', 'DEMO-CLINIC'])
     expect(JSON.stringify(body)).not.toMatch(/argon2/)
   })

@@ -5,14 +5,16 @@ import { users } from '../db/schema'
 import type { Routes } from '../http/api'
 import { userOf } from './user'
 
-export const meRoutes: Routes = (app, { db }) => {
+export const meRoutes: Routes = (app, context) => {
+  const { db } = context
+
   app.get(
     '/me',
     {
       config: { access: 'signedIn' },
       schema: { summary: 'The signed-in user', response: { 200: userSchema } },
     },
-    ({ actor }) => userOf(db, actor),
+    ({ actor }) => userOf(context, actor),
   )
 
   app.patch(
@@ -20,7 +22,7 @@ export const meRoutes: Routes = (app, { db }) => {
     {
       config: { access: 'signedIn' },
       schema: {
-        summary: 'Change phone, e-mail or job title; anything else is ignored',
+        summary: 'Change phone, e-mail, job title or practice number; anything else is ignored',
         body: profileSchema.partial(),
         response: { 200: userSchema },
       },
@@ -32,7 +34,7 @@ export const meRoutes: Routes = (app, { db }) => {
           await tx.update(users).set(body).where(eq(users.id, actor.id))
           await recordAudit(tx, { ...stamp, action: 'profile.change', detail: { fields } })
         })
-      return userOf(db, { ...actor, account: { ...actor.account, ...body } })
+      return userOf(context, { ...actor, account: { ...actor.account, ...body } })
     },
   )
 }

@@ -1,3 +1,4 @@
+export * from './credentials'
 export * from './request'
 export * from './role'
 export * from './user'

@@ -4,7 +4,7 @@ import { choiceField, requiredTextField, uuidField } from '../inputs'
 
 /** `facility` moves the home facility; `link` adds one. Only an administrator makes `newUser`. */
 export const REQUEST_TYPES = ['newUser', 'facility', 'role', 'link'] as const
-export const REQUEST_STATUSES = ['pending', 'approved', 'rejected'] as const
+export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const
 
 export const newRequestSchema = z
   .object({

@@ -7,6 +7,8 @@ export const roleSchema = z.object({
   id: z.guid(),
   name: z.string(),
   canApprove: z.boolean(),
+  /** Reads colleagues' cases: officials, and infection control. */
+  canOversee: z.boolean().default(false),
   scope: z.enum(SCOPES),
 })
 

@@ -1,17 +1,21 @@
 import { z } from 'zod'
 import { phoneField } from '../identity/phoneNumber'
 import { TEXT_LIMITS } from '../limits'
-import { requiredTextField, textField } from '../inputs'
+import { textField } from '../inputs'
 import { facilitySchema } from '../reference/referenceData'
 import { roleSchema, type Role } from './role'
 
 export const USER_STATUSES = ['pending', 'active', 'suspended'] as const
 
-/** `review` sees and returns the cases of others; `approve` decides requests. */
-export type Permission = 'report' | 'review' | 'approve'
+/**
+ * `oversee` reads and counts the cases of others. `review` also returns, acknowledges, classifies
+ * and reassigns them. `approve` decides requests and looks after staff.
+ */
+export type Permission = 'report' | 'oversee' | 'review' | 'approve'
 
-export const permissionsOf = (role: Pick<Role, 'scope' | 'canApprove'>): Permission[] => [
+export const permissionsOf = (role: Role): Permission[] => [
   'report',
+  ...(role.canOversee ? (['oversee'] as const) : []),
   ...(role.scope === 'facility' ? [] : (['review'] as const)),
   ...(role.canApprove ? (['approve'] as const) : []),
 ]
@@ -23,26 +27,36 @@ export const userSchema = z.object({
   email: z.string(),
   phone: z.string(),
   jobTitle: z.string(),
+  practiceNumber: z.string().default(''),
   roleId: z.guid(),
   /** The role in force for this token. */
   role: roleSchema,
   /** An approved role that takes effect at the next sign-in. */
   nextRoleId: z.guid().nullable(),
+  /** A role that was asked for, and waits for an approver. */
+  requestedRoleId: z.guid().nullable().default(null),
   permissions: z.array(z.string()),
   status: z.enum(USER_STATUSES),
   activeFacilityId: z.guid(),
   /** The facilities of approved links. */
   facilities: z.array(facilitySchema),
-})
-
-export const normalUsername = (typed: string): string => typed.trim().toLowerCase()
-
-export const credentialsSchema = z.object({
-  username: requiredTextField(TEXT_LIMITS.username, 'Enter your username'),
-  password: z
-    .string('Enter your password')
-    .min(1, 'Enter your password')
-    .max(TEXT_LIMITS.password, `Use at most ${TEXT_LIMITS.password} characters`),
+  /** How many of her area's facilities an official is linked to. Null for everyone else. */
+  area: z
+    .object({
+      name: z.string(),
+      linked: z.number(),
+      total: z.number(),
+      /** True when facilities that open in the area are linked by themselves. */
+      standing: z.boolean(),
+    })
+    .nullable()
+    .default(null),
+  /** True until the user replaces the password that an administrator gave. */
+  passwordIssued: z.boolean().default(false),
+  /** Who gave reset codes for this account in the last 30 days, newest first. */
+  resetCodes: z
+    .array(z.object({ issuedBy: z.string(), issuedAt: z.string(), used: z.boolean() }))
+    .default([]),
 })
 
 export const signInAnswerSchema = z.object({
@@ -51,17 +65,21 @@ export const signInAnswerSchema = z.object({
   user: userSchema,
 })
 
+/** Any alphabet will do, but no part between dots may be empty, and the domain needs a dot. */
+const EMAIL =
+  /^[^\s@".,;:<>()]+(\.[^\s@".,;:<>()]+)*@([\p{L}\p{N}]([\p{L}\p{N}-]*[\p{L}\p{N}])?\.)+\p{L}{2,}$/u
+
 export const profileSchema = z.object({
   phone: phoneField(),
   email: textField(TEXT_LIMITS.email).refine(
-    value => !value || (z.regexes.unicodeEmail.test(value) && /\.[^.@]+$/.test(value)),
+    value => !value || EMAIL.test(value),
     'Check the e-mail address',
   ),
   jobTitle: textField(TEXT_LIMITS.shortText),
+  practiceNumber: textField(TEXT_LIMITS.identifier),
 })
 
 export type User = z.infer<typeof userSchema>
-export type Credentials = z.infer<typeof credentialsSchema>
 export type SignInAnswer = z.infer<typeof signInAnswerSchema>
 export type Profile = z.infer<typeof profileSchema>
 
