@@ -1,30 +1,7 @@
-import { resolve } from 'node:path'
 import { recordAudit, type AuditEntry, type Stamp } from '../audit/trail'
-import type { Host } from '../cli/host'
-import { print, type Terminal } from '../cli/terminal'
 import type { Db } from '../db/connection'
-import { seedConditions } from '../imports/conditions'
-import { readSettings, type Settings } from '../settings'
 
-/** What an administrator's command works with. */
-export interface Admin extends Terminal {
-  db: Db
-  settings: Settings
-}
-
-export async function asAdmin(host: Host, work: (admin: Admin) => Promise<void>): Promise<void> {
-  const settings = readSettings(host.env)
-  // Someone who forgot to set DATABASE_URL must not believe that they changed the real database.
-  if (!settings.DATABASE_URL && !host.env.DATA_DIR)
-    print(host.stderr, `DATABASE_URL is not set. Using the demo's ${resolve(settings.DATA_DIR)}.`)
-  const { db, close } = await host.openDatabase(settings)
-  try {
-    await seedConditions(db)
-    await work({ ...host, db, settings })
-  } finally {
-    await close()
-  }
-}
+export type { Admin } from '../cli/session'
 
 /** The command line has no user of its own. */
 export const commandStamp = (): Stamp => ({ at: new Date(), userId: null, address: 'command line' })

@@ -1,5 +1,5 @@
-import type { Admin } from '../admin/session'
 import type { Host } from './host'
+import type { Admin } from './session'
 
 /** Makes a command's action from a function that is loaded, and given the database, on use. */
 export const lazyActions =
@@ -8,6 +8,6 @@ export const lazyActions =
     pick: (actions: Actions) => (admin: Admin, ...args: Args) => Promise<void>,
   ) =>
   async (...args: Args): Promise<void> => {
-    const [{ asAdmin }, actions] = await Promise.all([import('../admin/session'), load()])
+    const [{ asAdmin }, actions] = await Promise.all([import('./session'), load()])
     await asAdmin(host, admin => pick(actions)(admin, ...args))
   }
