@@ -30,7 +30,7 @@ export async function listCases(
 ): Promise<Page<ServerCase>> {
   const { cursor, limit } = query
   const days = diagnosedWithin(query)
-  const few = actor.permissions.includes('review')
+  const few = actor.permissions.includes('oversee')
     ? await fewFacilitiesInView(context.db, actor)
     : null
   const where = and(

@@ -1,1 +1,3 @@
-export {}
+export * from './caseFilter'
+export * from './caseSearch'
+export * from './counts'
