@@ -3,9 +3,12 @@ import type { TextStyle, ViewStyle } from 'react-native'
 export const palette = {
   accent: '#15803D',
   accentTint: '#DCFCE7',
+  /** The open row of a table. */
+  accentWash: '#F0FDF4',
   page: '#F3F4F6',
   card: '#FFFFFF',
   line: '#E5E7EB',
+  chipEdge: '#D1D5DB',
   /** A field's edge needs 3:1 against the card to be seen in sunlight. */
   fieldEdge: '#8B93A1',
   text: '#111827',
@@ -27,6 +30,13 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
+/** Three steps of lightness, which stay apart without colour. */
+export const chartInks = {
+  confirmed: '#14532D',
+  probable: '#22A355',
+  suspected: '#A7D9B8',
+} as const
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
@@ -34,6 +44,7 @@ export const fonts = {
 } as const
 
 export const typeScale = {
+  figure: { fontFamily: fonts.semibold, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
   section: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
@@ -49,7 +60,18 @@ export const typeScale = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const
 export const radius = { control: 12, card: 16, dialog: 24, round: 999 } as const
-export const size = { target: 48, field: 56, column: 640 } as const
+export const size = {
+  target: 48,
+  /** A table's row, or a chip beside it. */
+  denseTarget: 44,
+  field: 56,
+  column: 640,
+  sideNavigation: 228,
+  /** The open case beside a table. */
+  pane: 392,
+  /** The smallest window that has side navigation. */
+  wide: { width: 900, height: 480 },
+} as const
 
 export const cardShadow: ViewStyle = { boxShadow: '0 4px 10px rgba(0, 0, 0, 0.04)' }
 

@@ -1,4 +1,4 @@
-import { usePathname, useRouter, useSegments, type Href } from 'expo-router'
+import { useGlobalSearchParams, usePathname, useRouter, useSegments, type Href } from 'expo-router'
 import { useEffect, useRef } from 'react'
 import { device } from '@/lib/device'
 
@@ -8,16 +8,18 @@ import { device } from '@/lib/device'
  */
 export function useOpeningRoute(userId: string | undefined): void {
   const router = useRouter()
-  const path = usePathname()
-  const inApp = useSegments()[0] === '(app)'
+  const atHome = usePathname() === '/'
+  const segments = useSegments()
+  const href = { pathname: `/${segments.join('/')}`, params: useGlobalSearchParams() } as Href
+  const inApp = segments[0] === '(app)'
   const opening = useRef(
-    inApp && path !== '/' ? { path, owner: device.state.getState().accounts[0]?.userId } : null,
+    inApp && !atHome ? { href, owner: device.state.getState().accounts[0]?.userId } : null,
   )
 
   useEffect(() => {
     if (!userId || !inApp || !opening.current) return
-    const { path, owner = userId } = opening.current
+    const { href, owner = userId } = opening.current
     opening.current = null
-    if (owner === userId) router.navigate(path as Href)
+    if (owner === userId) router.navigate(href)
   }, [userId, inApp, router])
 }

@@ -1,14 +1,14 @@
-import { readTypedDate, type CaseForm, type Day } from '@mcr/domain'
+import { readTypedDate, type CaseFilter, type CaseForm, type Day } from '@mcr/domain'
+import type { Href } from 'expo-router'
 
-export interface CaseFilter {
-  conditionId?: string
-  facilityId?: string
-  /** Diagnosis days, inclusive. */
-  from?: Day
-  to?: Day
+export const isFiltering = (filter: object): boolean =>
+  Object.values(filter).some(value => value !== undefined && value !== '')
+
+/** The list behind a figure, or a patient's or a household's cases. Search text is left out. */
+export function casesHref(filter: CaseFilter): Href {
+  const entries = Object.entries(filter).filter(([key, value]) => key !== 'q' && value != null)
+  return { pathname: '/list', params: Object.fromEntries(entries.map(pair => pair.map(String))) }
 }
-
-export const isFiltering = (filter: object): boolean => Object.values(filter).some(Boolean)
 
 /** A draft with no readable diagnosis date lies in no range. */
 export function passesFilter(form: CaseForm, filter: CaseFilter, today: Day): boolean {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { fonts, palette, space } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
 
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
@@ -12,12 +13,19 @@ const TABS = [
   { name: 'profile', title: 'Profile', icon: 'person' },
 ] as const
 const BAR_HEIGHT = 62
+/** The officials' screens are reached from Home, or from the side navigation. */
+const NO_BUTTON = { tabBarButton: () => null, tabBarItemStyle: { display: 'none' } } as const
 
 export default function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets()
+  const wide = useIsWide()
   return (
     <Tabs
-      screenOptions={{
+      // A browser's Back retraces each step. A phone's leads Home.
+      backBehavior={wide ? 'fullHistory' : 'firstRoute'}
+      tabBar={wide ? () => null : undefined}
+      screenOptions={({ route }) => ({
+        ...(!TABS.some(({ name }) => name === route.name) && NO_BUTTON),
         headerShown: false,
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.secondary,
@@ -25,7 +33,7 @@ export default function TabsLayout(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-      }}
+      })}
     >
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen

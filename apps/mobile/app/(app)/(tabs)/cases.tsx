@@ -14,11 +14,12 @@ import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { cacheKeys } from '@/constants/cacheKeys'
+import { useCaseFilter } from '@/hooks/useCaseFilter'
 import { useCaseList } from '@/hooks/useCaseList'
 import { useScreenRefresh } from '@/hooks/useScreenRefresh'
 import { usePermission } from '@/hooks/usePermission'
 import { useReference } from '@/hooks/useReference'
-import { isFiltering, type CaseFilter } from '@/utils/caseFilter'
+import { isFiltering } from '@/utils/caseFilter'
 
 const TABS = [
   { value: 'captured', label: 'Captured' },
@@ -34,7 +35,7 @@ export default function CasesScreen(): ReactElement {
   const tab =
     TABS.find(({ value }) => value === asked)?.value ?? (reviews ? 'notified' : 'captured')
   const [onlyMine, setOnlyMine] = useState(false)
-  const [filter, setFilter] = useState<CaseFilter>({})
+  const [filter, setFilter] = useCaseFilter()
   const hasScope = reviews && tab === 'notified'
   const view = hasScope && !onlyMine ? 'facilities' : tab
   const { items, awaiting, error, retry, loadMore } = useCaseList(view, filter)

@@ -1,28 +1,29 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { palette, radius, space, tones } from '@/constants/theme'
+import { palette, radius, size, space, tones } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
 import { Icon, type IconName } from './Icon'
-import { IconButton } from './IconButton'
 import { Tappable, type TappableProps } from './Tappable'
 import { Typography } from './Typography'
 
 interface ChipProps extends TappableProps {
   label: string
-  icon: IconName
+  icon?: IconName
   active: boolean
   /** A second button, in place of the icon. */
   end?: ReactNode
 }
 
-function Chip({ label, icon, active, end, ...rest }: ChipProps): ReactElement {
+export function Chip({ label, icon, active, end, ...rest }: ChipProps): ReactElement {
   const ink = active ? tones.good.ink : palette.text
+  const wide = useIsWide()
   return (
-    <View style={[styles.chip, active && styles.active]}>
+    <View style={[styles.chip, !wide && styles.grow, active && styles.active]}>
       <Tappable {...rest} style={[styles.face, Boolean(end) && styles.beforeEnd]}>
         <Typography kind="label" color={ink} style={styles.label}>
           {label}
         </Typography>
-        {!end && <Icon name={icon} size={16} color={ink} />}
+        {!end && icon && <Icon name={icon} size={16} color={ink} />}
       </Tappable>
       {end}
     </View>
@@ -49,7 +50,9 @@ export function ChoiceChip({ name, chosen, onPress, onClear }: ChoiceProps): Rea
       onPress={onPress}
       end={
         active && (
-          <IconButton label={`Clear ${name.toLowerCase()}`} icon="close" onPress={onClear} />
+          <Tappable aria-label={`Clear ${name.toLowerCase()}`} onPress={onClear} style={styles.end}>
+            <Icon name="close" size={16} color={tones.good.ink} />
+          </Tappable>
         )
       }
     />
@@ -81,27 +84,28 @@ export function FilterChips({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
-    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     borderWidth: 1,
-    borderColor: palette.line,
-    borderRadius: radius.control,
+    borderColor: palette.chipEdge,
+    borderRadius: radius.dialog,
     backgroundColor: palette.card,
   },
+  grow: { flexGrow: 1 },
   active: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   face: {
+    minHeight: size.denseTarget,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
   beforeEnd: { paddingRight: 0 },
+  end: { minHeight: size.denseTarget, minWidth: size.denseTarget, alignItems: 'center' },
   label: { flexShrink: 1 },
 })

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react'
+import { use, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, size, space } from '@/constants/theme'
 import { Icon } from './Icon'
+import { SideNavigationContext } from './Page'
 import { Tappable } from './Tappable'
 import { Typography } from './Typography'
 
@@ -13,16 +14,17 @@ interface Props extends PropsWithChildren {
 
 /** A title, with its children (such as the connection badge) at the far end. */
 export function PageHead({ title, onBack, children }: Props): ReactElement {
+  const hasBack = use(SideNavigationContext) !== 'leadsHere' && onBack !== undefined
   return (
     <View style={styles.head}>
-      {onBack && (
+      {hasBack && (
         <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
           <Icon name="arrow-back" color={palette.text} />
         </Tappable>
       )}
       <View style={styles.rest}>
         <Typography
-          kind={onBack ? 'heading' : 'title'}
+          kind={hasBack ? 'heading' : 'title'}
           role="heading"
           aria-level={1}
           numberOfLines={2}

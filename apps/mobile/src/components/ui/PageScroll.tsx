@@ -9,9 +9,9 @@ import {
   type RefObject,
 } from 'react'
 import { StyleSheet, type ScrollViewProps, type View } from 'react-native'
-import { column, size, space } from '@/constants/theme'
+import { size, space } from '@/constants/theme'
 import { KeyboardScroll } from './keyboard'
-import { FootHeightContext } from './Page'
+import { FootHeightContext, PageWidthContext } from './Page'
 
 /** Scrolls a control into view. A phone does that by itself only for a text field. */
 export const RevealContext = createContext<((control: View) => void) | null>(null)
@@ -27,6 +27,7 @@ interface Props extends ScrollViewProps {
 /** A scrolling stack of cards that keeps the field in use clear of the keyboard and the foot. */
 export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): ReactElement {
   const footHeight = use(FootHeightContext)
+  const width = use(PageWidthContext)
   const scroll = useRef<ComponentRef<typeof KeyboardScroll>>(null)
   const content = useRef<View>(null) as RefObject<View>
   const jumpTo = (y: number): void => scroll.current?.scrollTo({ y, animated: false })
@@ -44,12 +45,12 @@ export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): Reac
         // A page with nothing to tap must still scroll from a keyboard.
         tabIndex={0}
         {...rest}
-        contentContainerStyle={[styles.stack, contentContainerStyle]}
+        contentContainerStyle={[width, styles.stack, contentContainerStyle]}
       />
     </RevealContext>
   )
 }
 
 const styles = StyleSheet.create({
-  stack: { ...column, padding: space.lg, paddingTop: space.md, gap: space.md },
+  stack: { padding: space.lg, paddingTop: space.md, gap: space.md },
 })

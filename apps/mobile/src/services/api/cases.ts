@@ -1,18 +1,20 @@
 import {
+  attentionStateSchema,
   caseRecordSchema,
   serverCaseSchema,
   pageSchema,
+  type AttentionState,
+  type CaseFilter,
   type CaseRecord,
   type ServerCase,
   type Page,
 } from '@mcr/domain'
 import type { Workspace } from '@mcr/offline'
-import type { CaseFilter } from '@/utils/caseFilter'
 import { callBackend } from './backend'
 
 export const fetchCases = (
   workspace: Workspace,
-  params: CaseFilter & { mine?: true; limit?: number; cursor?: string },
+  params: CaseFilter & { limit?: number; cursor?: string },
 ): Promise<Page<ServerCase>> =>
   callBackend(workspace, pageSchema(serverCaseSchema), { url: '/cases', params })
 
@@ -25,3 +27,6 @@ export const returnCase = (
 
 export const fetchCase = (workspace: Workspace, id: string): Promise<CaseRecord> =>
   callBackend(workspace, caseRecordSchema, { url: `/cases/${encodeURIComponent(id)}` })
+
+export const fetchAttentionState = (workspace: Workspace): Promise<AttentionState> =>
+  callBackend(workspace, attentionStateSchema, { url: '/attention' })

@@ -1,37 +1,43 @@
-import { conditionTerms, listSearcher, type Condition } from '@mcr/domain'
+import { conditionTerms, listSearcher, type CaseFilter, type Condition } from '@mcr/domain'
 import type { PropsWithChildren, ReactElement } from 'react'
-import { FacilityFilter } from '@/components/features/facilities/FacilityFilter'
-import { FilterChips } from '@/components/ui/FilterChip'
+import { Chip, FilterChips } from '@/components/ui/FilterChip'
 import { SearchFilter } from '@/components/ui/SearchFilter'
 import { useReference } from '@/hooks/useReference'
-import { useWorkspaceState } from '@/hooks/useWorkspace'
-import type { CaseFilter } from '@/utils/caseFilter'
 import { DateRangeFilter } from './DateRangeFilter'
+import { otherFiltersOf } from './filterWords'
+import { PlaceFilter } from './PlaceFilter'
 
-interface Props extends PropsWithChildren {
+export interface CaseFiltersProps extends PropsWithChildren {
   filter: CaseFilter
   onChange: (filter: CaseFilter) => void
 }
 
-export function CaseFilters({ filter, onChange, children }: Props): ReactElement {
+/** Every filter in force shows as a chip, so that nothing narrows a list or a count unseen. */
+export function CaseFilters({ filter, onChange, children }: CaseFiltersProps): ReactElement {
   const { conditions, conditionById } = useReference()
-  const facilities = useWorkspaceState(state => state.user.facilities)
+  const change = (part: CaseFilter): void => onChange({ ...filter, ...part })
   return (
     <FilterChips>
+      <DateRangeFilter range={filter} onChange={change} />
       <SearchFilter<Condition>
         title="Condition"
         search={listSearcher(conditions, conditionTerms)}
         keyOf={condition => condition.id}
         faceOf={condition => ({ title: condition.name })}
-        chosen={filter.conditionId && conditionById(filter.conditionId)?.name}
-        onChange={conditionId => onChange({ ...filter, conditionId })}
+        chosen={filter.conditionId && (conditionById(filter.conditionId)?.name ?? 'One condition')}
+        onChange={conditionId => change({ conditionId })}
       />
-      <FacilityFilter
-        facilities={facilities}
-        facilityId={filter.facilityId}
-        onChange={facilityId => onChange({ ...filter, facilityId })}
-      />
-      <DateRangeFilter range={filter} onChange={range => onChange({ ...filter, ...range })} />
+      <PlaceFilter place={filter} onChange={change} />
+      {otherFiltersOf(filter).map(({ key, label }) => (
+        <Chip
+          key={key}
+          active
+          label={label}
+          aria-label={`Clear filter: ${label}`}
+          icon="close"
+          onPress={() => change({ [key]: undefined })}
+        />
+      ))}
       {children}
     </FilterChips>
   )

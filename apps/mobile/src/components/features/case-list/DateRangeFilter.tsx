@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { readTypedDate, shortDay, typedDateOf, type Day } from '@mcr/domain'
+import { addToDay, readTypedDate, typedDateOf, type CaseFilter, type Day } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
-import { ChoiceChip } from '@/components/ui/FilterChip'
+import { Chip, ChoiceChip, FilterChips } from '@/components/ui/FilterChip'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { useToday } from '@/hooks/useDevice'
-import type { CaseFilter } from '@/utils/caseFilter'
+import { rangeInWords } from './filterWords'
 
 type DayRange = Pick<CaseFilter, 'from' | 'to'>
 
@@ -30,18 +30,21 @@ function rangeSchema(today: Day): z.ZodType<DayRange, { from: string; to: string
     })
 }
 
-function rangeInWords({ from, to }: DayRange): string | undefined {
-  if (from && to) return from === to ? shortDay(from) : `${shortDay(from)} to ${shortDay(to)}`
-  return from ? `From ${shortDay(from)}` : to && `Up to ${shortDay(to)}`
-}
+/** Each ends today. */
+const periodsOf = (today: Day): { label: string; from: Day }[] => [
+  { label: 'Last 7 days', from: addToDay(today, -6) },
+  { label: 'Last 4 weeks', from: addToDay(today, -27) },
+  { label: 'Last 12 weeks', from: addToDay(today, -83) },
+  { label: 'Last 12 months', from: addToDay(addToDay(today, -1, 'year'), 1) },
+]
 
-function RangeQuestion({
-  range,
-  onChange,
-  onClose,
-}: Props & { onClose: () => void }): ReactElement {
+const periodNameOf = (range: DayRange, today: Day): string | undefined =>
+  periodsOf(today).find(({ from }) => from === range.from && today === range.to)?.label
+
+function RangeModal({ range, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+  const today = useToday()
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(rangeSchema(useToday())),
+    resolver: zodResolver(rangeSchema(today)),
     defaultValues: { from: typedDateOf(range.from ?? null), to: typedDateOf(range.to ?? null) },
   })
   const apply = (chosen: DayRange): void => {
@@ -55,6 +58,16 @@ function RangeQuestion({
       onConfirm={() => void handleSubmit(apply)()}
       onCancel={onClose}
     >
+      <FilterChips>
+        {periodsOf(today).map(({ label, from }) => (
+          <Chip
+            key={label}
+            label={label}
+            active={label === periodNameOf(range, today)}
+            onPress={() => apply({ from, to: today })}
+          />
+        ))}
+      </FilterChips>
       <BoundDay control={control} name="from" label="From" optional />
       <BoundDay control={control} name="to" label="To" optional />
     </ConfirmModal>
@@ -63,15 +76,16 @@ function RangeQuestion({
 
 export function DateRangeFilter({ range, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false)
+  const today = useToday()
   return (
     <>
       <ChoiceChip
         name="Dates"
-        chosen={rangeInWords(range)}
+        chosen={periodNameOf(range, today) ?? rangeInWords(range.from, range.to)}
         onPress={() => setOpen(true)}
         onClear={() => onChange({ from: undefined, to: undefined })}
       />
-      {open && <RangeQuestion range={range} onChange={onChange} onClose={() => setOpen(false)} />}
+      {open && <RangeModal range={range} onChange={onChange} onClose={() => setOpen(false)} />}
     </>
   )
 }

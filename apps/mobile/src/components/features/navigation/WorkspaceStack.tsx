@@ -6,6 +6,7 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission'
 import { useUserQueries } from '@/hooks/useUserQueries'
 import { WorkspaceContext } from '@/hooks/useWorkspace'
 import { AwaitReference } from './AwaitReference'
+import { Shell } from './Shell'
 
 /** One user's screens, over that user's data and query cache. */
 export function WorkspaceStack({ workspace }: { workspace: Workspace }): ReactElement {
@@ -14,14 +15,16 @@ export function WorkspaceStack({ workspace }: { workspace: Workspace }): ReactEl
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queries}>
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ route, children }) =>
-            route.name === '(tabs)' ? children : <AwaitReference>{children}</AwaitReference>
-          }
-        >
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+        <Shell>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ route, children }) =>
+              route.name === '(tabs)' ? children : <AwaitReference>{children}</AwaitReference>
+            }
+          >
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </Shell>
       </QueryClientProvider>
     </WorkspaceContext>
   )

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+import type { Choice } from './ChoicePills'
+import { Chip } from './FilterChip'
+import { ListRow } from './ListRow'
+import { Sheet } from './Sheet'
+
+interface Props<Value> {
+  name: string
+  options: readonly Choice<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+/** A chip that always holds one of a few choices, such as Days or Weeks. */
+export function MenuChip<Value>({ name, options, value, onChange }: Props<Value>): ReactElement {
+  const [open, setOpen] = useState(false)
+  const label = options.find(option => option.value === value)?.label ?? name
+  return (
+    <>
+      <Chip
+        label={label}
+        aria-label={`${name}: ${label}`}
+        icon="chevron-down"
+        active={false}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={name} onClose={() => setOpen(false)}>
+          <ScrollView>
+            {options.map(option => (
+              <ListRow
+                key={option.label}
+                title={option.label}
+                chosen={option.value === value}
+                onPress={() => {
+                  setOpen(false)
+                  onChange(option.value)
+                }}
+              />
+            ))}
+          </ScrollView>
+        </Sheet>
+      )}
+    </>
+  )
+}
