@@ -1,10 +1,10 @@
 import { countOf, wallClock } from '@mcr/domain'
 import { print } from '../cli/terminal'
-import { readBacklog, retryNow } from '../handoff/backlog'
+import { readBacklog, resend, retryNow } from '../handoff/backlog'
 import { auditedChange, type Admin } from './session'
 
 export async function showBacklog({ db, settings, stdout }: Admin): Promise<void> {
-  const { passedOn, waiting, oldestWaiting, failures } = await readBacklog(db)
+  const { passedOn, waiting, oldestWaiting, failures, unconfirmed } = await readBacklog(db)
   const since = oldestWaiting && wallClock(oldestWaiting).format('YYYY-MM-DD HH:mm')
   print(
     stdout,
@@ -14,13 +14,26 @@ export async function showBacklog({ db, settings, stdout }: Admin): Promise<void
     `Passed on: ${countOf(passedOn, 'version')}`,
     `Waiting: ${countOf(waiting, 'version')}${since ? `, the oldest since ${since}` : ''}`,
     ...failures.map(
-      ({ cause, versions, references }) =>
-        `Last try failed for ${versions}: ${cause}. See ${references.join(', ')}`,
+      ({ cause, refused, changes, references }) =>
+        `${refused ? 'Refused' : 'Last try failed for'} ${changes}: ${cause}. See ${references.join(', ')}`,
     ),
   )
+  if (unconfirmed)
+    print(
+      stdout,
+      `Marked by 0.2.1, and not known to have arrived: ${countOf(unconfirmed, 'case')}. Run \`mcr handoff resend\`.`,
+    )
 }
 
 export async function retryBacklog({ db, stdout }: Admin): Promise<void> {
   const woken = await auditedChange(db, 'handoff.retried', {}, retryNow)
   print(stdout, `${countOf(woken, 'version')} will be tried again now, by the running server.`)
+}
+
+export async function resendCases(
+  { db, stdout }: Admin,
+  { all }: { all?: boolean },
+): Promise<void> {
+  const queued = await auditedChange(db, 'handoff.resent', { all }, tx => resend(tx, { all }))
+  print(stdout, `${countOf(queued, 'case')} will be sent again, by the running server.`)
 }

@@ -1,54 +1,68 @@
-import { count, isNull, min, sql } from 'drizzle-orm'
+import { and, count, desc, eq, isNotNull, isNull, min, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/connection'
-import { cases, caseVersions } from '../db/schema'
-import { HANDOFF_QUEUE, WAKE_RETRIES } from './queue'
+import { cases } from '../db/schema'
+import { handoffs } from '../db/schema/handoffs'
+import { IS_LATEST_CHANGE } from './queue'
 
-export type FailureGroup = {
-  cause: string
-  versions: number
+export interface FailureGroup {
+  cause: string | null
+  refused: boolean
+  changes: number
   /** A few of the cases. */
   references: string[]
 }
 
 export interface Backlog {
   passedOn: number
+  /** Refused changes included. */
   waiting: number
   oldestWaiting: Date | null
   failures: FailureGroup[]
+  /** Cases that 0.2.1 marked as passed on, and that have not been sent since. */
+  unconfirmed: number
 }
 
-/** pg-boss's tables are made when a server first starts with a receiver. */
-async function hasQueue(db: Db): Promise<boolean> {
-  const { rows } = await db.execute(sql`select where to_regclass('pgboss.job') is not null`)
-  return rows.length > 0
-}
-
-async function failureGroups(db: Db): Promise<FailureGroup[]> {
-  const { rows } = await db.execute<FailureGroup>(sql`
-    select coalesce(output ->> 'cause', 'The server stopped while sending') as cause,
-      count(*)::int as versions,
-      (array_agg(distinct ${cases.reference}))[:3] as references
-    from pgboss.job join ${cases} on ${cases.id} = (data ->> 'caseId')::uuid
-    where name = ${HANDOFF_QUEUE} and output is not null
-    group by 1 order by 2 desc`)
-  return rows
-}
+const IS_WAITING = isNull(handoffs.passedOnAt)
+const HAS_FAILED = and(IS_WAITING, isNotNull(handoffs.failure))
 
 export async function readBacklog(db: Db): Promise<Backlog> {
   const [waiting] = await db
-    .select({ versions: count(), oldest: min(caseVersions.receivedAt) })
-    .from(caseVersions)
-    .where(isNull(caseVersions.passedOnAt))
+    .select({ changes: count(), oldest: min(handoffs.queuedAt) })
+    .from(handoffs)
+    .where(IS_WAITING)
+  const failures = await db
+    .select({
+      cause: handoffs.failure,
+      refused: handoffs.refused,
+      changes: count(),
+      references: sql<string[]>`(array_agg(distinct ${cases.reference}))[:3]`,
+    })
+    .from(handoffs)
+    .innerJoin(cases, eq(cases.id, handoffs.caseId))
+    .where(HAS_FAILED)
+    .groupBy(handoffs.failure, handoffs.refused)
+    .orderBy(desc(count()))
   return {
-    passedOn: await db.$count(caseVersions, sql`${caseVersions.passedOnAt} is not null`),
-    waiting: waiting?.versions ?? 0,
+    passedOn: await db.$count(handoffs, isNotNull(handoffs.passedOnAt)),
+    waiting: waiting?.changes ?? 0,
     oldestWaiting: waiting?.oldest ?? null,
-    failures: (await hasQueue(db)) ? await failureGroups(db) : [],
+    failures,
+    unconfirmed: await db.$count(handoffs, sql`unconfirmed and ${IS_LATEST_CHANGE}`),
   }
 }
 
-/** Gives the number of versions whose wait for another try it ended. */
-export async function retryNow(db: Db): Promise<number> {
-  if (!(await hasQueue(db))) return 0
-  return (await db.execute(sql`${WAKE_RETRIES} returning id`)).rows.length
+async function makeDue(db: Db, where: SQL | undefined): Promise<number> {
+  const { rows } = await db.execute<{ changes: number }>(sql`
+    with due as (
+      update ${handoffs} set due_at = now(), tries = 0, passed_on_at = null, unconfirmed = false
+      where ${where} and (claimed_until is null or claimed_until <= now()) returning 1)
+    select count(*)::int as changes from due`)
+  return rows[0]?.changes ?? 0
 }
+
+/** Ends every wait for another try, and says how many there were. */
+export const retryNow = (db: Db): Promise<number> => makeDue(db, HAS_FAILED)
+
+/** Queues again the cases that are unconfirmed, or `all` that were passed on. Says how many. */
+export const resend = (db: Db, { all = false }: { all?: boolean }): Promise<number> =>
+  makeDue(db, sql`passed_on_at is not null and (unconfirmed or ${all}) and ${IS_LATEST_CHANGE}`)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { caseInputSchema, NAME_NOT_KNOWN } from '@mcr/domain'
+import { caseInputSchema, facilitySchema, NAME_NOT_KNOWN } from '@mcr/domain'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { bundleFor } from './bundle'
@@ -8,13 +8,15 @@ import { conditionIn, extensionOf, startReceiver, validationFaults } from './tes
 
 const BASE = 'https://surveillance.example/fhir/'
 const caseId = randomUUID()
-const facility = {
+const facility = facilitySchema.parse({
   id: randomUUID(),
   code: 'DEMO-CLINIC',
   name: 'Thohoyandou Clinic',
   district: 'Vhembe',
   province: 'Limpopo',
-}
+  type: 'clinic',
+  notifyPhone: null,
+})
 const notifier = { id: randomUUID(), fullName: 'Naledi Sithole', phone: '', email: '' }
 
 const FULL = {
@@ -56,11 +58,12 @@ function bundleOf({ patient = {}, ...clinical } = {}, version = 1, replacesVersi
     caseId,
     reference: '260106-000347',
     version,
-    replacesVersion,
-    submittedAt: '2026-01-06T06:05:00.000Z',
-    acceptedAt: '2026-01-06T06:05:00.000Z',
+    changeId: `change-${version}`,
+    replacesChangeId: replacesVersion && `change-${replacesVersion}`,
+    submittedAt: new Date('2026-01-06T06:05Z'),
+    changedAt: new Date('2026-01-06T06:05Z'),
     content,
-    condition: { code: 'MEASLES', name: 'Measles', category: 'category1' },
+    condition: { code: 'MEASLES', name: 'Measles', category: 'category1' as const },
     facility,
     notifier,
   }

@@ -1,62 +1,67 @@
-import type { Bundle, BundleEntry, Coding, Resource } from '@medplum/fhirtypes'
-import { ownSystem, referenceTo } from './fhir'
+import type { Bundle, BundleEntry, Provenance, Resource } from '@medplum/fhirtypes'
+import { listOf, ownSystem, referenceTo } from './fhir'
+import type { Notification } from './notification'
 import {
   conditionResource,
   organizationResource,
   patientResource,
   practitionerResource,
-  type Notification,
 } from './resources'
 
-/** One accepted version as a FHIR R4 transaction, for the server at `baseUrl`. */
+const CHANGE_SYSTEM = ownSystem('change')
+
+/** One change to a case as a FHIR R4 transaction, for the server at `baseUrl`. */
 export function bundleFor(notification: Notification, baseUrl: string): Bundle {
+  const { changeId, changedAt } = notification
+  const { origin, pathname } = new URL(baseUrl)
+  const pathOf = ({ resourceType, id }: Resource): string => `${resourceType}/${id}`
+  // R4 resolves a relative reference only in an entry whose `fullUrl` is a web address.
+  const entryOf = (resource: Resource, request: BundleEntry['request']): BundleEntry => ({
+    fullUrl: `${origin}${pathname.replace(/\/$/, '')}/${pathOf(resource)}`,
+    resource,
+    request,
+  })
   const resources = [organizationResource, practitionerResource, patientResource, conditionResource]
   return {
     resourceType: 'Bundle',
+    identifier: { system: CHANGE_SYSTEM, value: changeId },
     type: 'transaction',
-    timestamp: notification.acceptedAt,
+    timestamp: changedAt.toISOString(),
     entry: [
-      versionGuard(notification),
-      ...resources.map(resourceOf => putEntry(resourceOf(notification), baseUrl)),
+      entryOf(provenanceResource(notification), {
+        method: 'POST',
+        url: 'Provenance',
+        ifNoneExist: `_tag=${CHANGE_SYSTEM}|${changeId}`,
+      }),
+      // A PUT to an id of ours, so that a repeat makes no second copy.
+      ...resources
+        .map(resourceOf => resourceOf(notification))
+        .map(resource => entryOf(resource, { method: 'PUT', url: pathOf(resource) })),
     ],
   }
 }
 
-/** A PUT to an id of ours, so that a repeat makes no second copy. */
-function putEntry(resource: Resource, baseUrl: string): BundleEntry {
-  const url = `${resource.resourceType}/${resource.id}`
-  const { origin, pathname } = new URL(baseUrl)
-  const fullUrl = `${origin}${pathname.replace(/\/$/, '')}/${url}`
-  return { fullUrl, resource, request: { method: 'PUT', url } }
-}
-
 /**
- * Records the version, tagged with its own number and that of the version it replaces, unless a
- * record with its own tag exists. Once a newer version has landed there are two such records, and
- * FHIR then has the receiver refuse the whole transaction with 412. So even a request that was
- * held up on its way cannot overwrite a newer version.
+ * Records the change, and guards the order. It is tagged with its own id and that of the change it
+ * replaces, and is created unless its own tag exists. Once a later change has landed, two have that
+ * tag, and FHIR has the receiver refuse the whole transaction with 412. So a request that was
+ * delayed on its way cannot overwrite a later change.
  */
-function versionGuard(notification: Notification): BundleEntry {
-  const { caseId, version, replacesVersion, notifier, facility } = notification
-  const tagOf = (tagged: number): Coding => ({
-    system: ownSystem('case-version'),
-    code: `${caseId}.${tagged}`,
-  })
-  const own = tagOf(version)
+function provenanceResource(notification: Notification): Provenance {
+  const { caseId, changeId, replacesChangeId, notifier, facility } = notification
   return {
-    fullUrl: `urn:uuid:${caseId}`,
-    resource: {
-      resourceType: 'Provenance',
-      meta: { tag: replacesVersion === null ? [own] : [own, tagOf(replacesVersion)] },
-      target: [referenceTo('Condition', caseId), referenceTo('Patient', caseId)],
-      recorded: notification.acceptedAt,
-      agent: [
-        {
-          who: referenceTo('Practitioner', notifier.id),
-          onBehalfOf: referenceTo('Organization', facility.id),
-        },
-      ],
+    resourceType: 'Provenance',
+    id: changeId,
+    meta: {
+      tag: listOf(changeId, replacesChangeId)?.map(code => ({ system: CHANGE_SYSTEM, code })),
     },
-    request: { method: 'POST', url: 'Provenance', ifNoneExist: `_tag=${own.system}|${own.code}` },
+    target: [referenceTo('Condition', caseId), referenceTo('Patient', caseId)],
+    recorded: notification.changedAt.toISOString(),
+    agent: [
+      {
+        who: referenceTo('Practitioner', notifier.id),
+        onBehalfOf: referenceTo('Organization', facility.id),
+      },
+    ],
   }
 }

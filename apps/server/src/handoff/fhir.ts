@@ -1,7 +1,10 @@
 import type { CodeableConcept, Extension, Identifier, Reference } from '@medplum/fhirtypes'
 
-/** Names a code system, identifier or extension of this product. A URN claims no web address. */
+/** Names a code system or identifier of this product. A URN claims no web address. */
 export const ownSystem = (name: string): string => `urn:medical-case-reporting:${name}`
+
+/** R4 wants an extension named by a URL. This domain is reserved, so no one else can come to own it. */
+const EXTENSION_BASE = 'https://medical-case-reporting.example/fhir/StructureDefinition/'
 
 export const identifier = (system: string, value: string | null): Identifier[] =>
   text(value) ? [{ system: ownSystem(system), value: text(value) }] : []
@@ -13,7 +16,9 @@ export const concept = (system: string, code: string, display?: string): Codeabl
 
 /** An answer that FHIR has no field for. An unanswered one is left out. */
 export const extension = (name: string, value: Omit<Extension, 'url'>): Extension[] =>
-  Object.values(value).every(part => part === undefined) ? [] : [{ url: ownSystem(name), ...value }]
+  Object.values(value).every(part => part === undefined)
+    ? []
+    : [{ url: EXTENSION_BASE + name, ...value }]
 
 export const referenceTo = (resourceType: string, id: string): Pick<Reference, 'reference'> => ({
   reference: `${resourceType}/${id}`,

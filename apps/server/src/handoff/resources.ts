@@ -1,22 +1,7 @@
 import { NAME_NOT_KNOWN, type CaseContent } from '@mcr/domain'
 import type * as fhir from '@medplum/fhirtypes'
 import { concept, extension, identifier, listOf, ownSystem, referenceTo, text } from './fhir'
-
-/** One accepted version of a case, with all that the national system is told about it. */
-export interface Notification {
-  caseId: string
-  reference: string
-  version: number
-  /** The accepted version before this one, or null for the first. */
-  replacesVersion: number | null
-  /** When the server first received the case. */
-  submittedAt: string
-  acceptedAt: string
-  content: CaseContent
-  condition: { code: string; name: string; category: string }
-  facility: { id: string; code: string; name: string; district: string; province: string }
-  notifier: { id: string; fullName: string; phone: string; email: string }
-}
+import type { Notification } from './notification'
 
 const contact = (system: 'phone' | 'email', typed: string | null): fhir.ContactPoint | false =>
   Boolean(text(typed)) && { system, value: text(typed) }
@@ -108,7 +93,7 @@ export function conditionResource(notification: Notification): fhir.Condition {
     code: concept(ownSystem('condition'), condition.code, text(condition.name)),
     subject: referenceTo('Patient', caseId),
     onsetDateTime: content.onsetDate ?? undefined,
-    recordedDate: notification.submittedAt,
+    recordedDate: notification.submittedAt.toISOString(),
     recorder: referenceTo('Practitioner', notification.notifier.id),
     note: listOf(notes && { text: notes }),
   }

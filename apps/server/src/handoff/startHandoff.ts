@@ -1,83 +1,94 @@
-import { setTimeout as pause } from 'node:timers/promises'
+import { EventEmitter, once, setMaxListeners } from 'node:events'
 import type { FastifyBaseLogger } from 'fastify'
-import PgBoss from 'pg-boss'
 import type { Connection } from '../db/connection'
-import { deliver } from './deliver'
-import { installQueue } from './installQueue'
-import { enqueueBacklog, HANDOFF_QUEUE, WAKE_RETRIES, type HandoffJob } from './queue'
-import { HandoffFailure, type Receiver } from './receiver'
+import type { Handoff } from '../db/schema/handoffs'
+import { bundleFor } from './bundle'
+import { readNotification } from './notification'
+import { claimHandoffs, markFailed, markPassedOn } from './queue'
+import { HandoffFailure, postBundle, type Receiver } from './receiver'
 
-const JOBS_AT_ONCE = 8
-const IDLE_PAUSE_MS = 1000
-/** pg-boss doubles the wait after each failure without limit, so this sets the limit. */
-const LONGEST_WAIT_MS = 60_000
-const BACKLOG_CHECK_MS = 5 * 60_000
-/** The backlog is queued in portions, so that a new case never waits behind all of it. */
-const BACKLOG_PORTION = 500
+/** How many sends may follow the latest one that was answered. */
+const SENDS_AHEAD = 8
+/** A send that hangs keeps its socket until its deadline. */
+const MOST_OPEN_SENDS = 2000
+const PAUSE_MS = 1000
 
 /**
- * Passes accepted versions on until the function that it gives is called. Await it before taking
- * cases, since it makes the table that their jobs go in.
+ * Passes changes on until the function that it gives is called.
+ *
+ * The receiver's answers set the pace. A send stops taking up room once a later one is answered, so
+ * one that hangs delays no other. While nothing is answered, a few more are tried after each pause.
  */
 export async function startHandoff(
-  { db, executeSql }: Connection,
+  { db }: Pick<Connection, 'db'>,
   { url, token }: Pick<Receiver, 'url' | 'token'>,
   log: FastifyBaseLogger,
 ): Promise<() => Promise<void>> {
   const logFault = (err: unknown): void => log.error({ err }, 'The hand-off met a fault')
-  const boss = new PgBoss({ db: { executeSql }, schedule: false, maintenanceIntervalSeconds: 15 })
-  await installQueue(db, boss.on('error', logFault))
-
   const stop = new AbortController()
+  setMaxListeners(MOST_OPEN_SENDS, stop.signal)
   const receiver = { url, token, stopping: stop.signal }
-  let nextWake = 0
-  let nextBacklogCheck = 0
-  let backlogRemains = false
+  const events = new EventEmitter()
+  const openSends = new Set<Promise<unknown>>()
+  let sendsStarted = 0
+  let latestAnswered = 0
 
-  async function runJob({ id, data }: PgBoss.Job<HandoffJob>): Promise<boolean> {
+  /** True for an answer that settles something. Being refused again does not speed the rest up. */
+  async function send(handoff: Handoff): Promise<boolean> {
     try {
-      await deliver(db, receiver, data)
-      await boss.deleteJob(HANDOFF_QUEUE, id)
+      await postBundle(receiver, bundleFor(await readNotification(db, handoff), url))
+      await markPassedOn(db, handoff)
       return true
     } catch (error) {
       // The message of any other error may quote the case.
       const known = error instanceof HandoffFailure
-      const cause = known ? error.message : 'A fault on this server. See its log'
-      log.warn({ ...data, cause, err: known ? undefined : error }, 'A case was not passed on')
-      await boss.fail(HANDOFF_QUEUE, id, { cause })
-      return false
+      const failure = known ? error : new HandoffFailure('A fault on this server. See its log')
+      const { caseId, version } = handoff
+      log.warn(
+        { caseId, version, cause: failure.message, err: known ? undefined : error },
+        'A case was not passed on',
+      )
+      await markFailed(db, handoff, failure)
+      return failure.refused && !handoff.refused
     }
   }
 
-  /** True when there may be more to do at once. */
-  async function work(): Promise<boolean> {
-    if (Date.now() >= nextWake) {
-      nextWake = Date.now() + LONGEST_WAIT_MS
-      await db.execute(WAKE_RETRIES)
-    }
-    const jobs = await boss.fetch<HandoffJob>(HANDOFF_QUEUE, { batchSize: JOBS_AT_ONCE })
-    if (jobs.length) {
-      const passedOn = (await Promise.all(jobs.map(runJob))).includes(true)
-      if (passedOn && backlogRemains) nextBacklogCheck = 0
-      return passedOn
-    }
-    if (Date.now() < nextBacklogCheck) return false
-    const { rows } = await db.execute(enqueueBacklog(BACKLOG_PORTION))
-    nextBacklogCheck = Date.now() + BACKLOG_CHECK_MS
-    backlogRemains = rows.length > 0
-    return backlogRemains
+  function start(handoff: Handoff): void {
+    const number = ++sendsStarted
+    const sending = send(handoff)
+      .then(answered => {
+        if (!answered) return
+        latestAnswered = Math.max(latestAnswered, number)
+        events.emit('wake')
+      }, logFault)
+      .finally(() => openSends.delete(sending))
+    openSends.add(sending)
   }
 
-  // pg-boss's own workers leave a failed database call unhandled, which would end the process.
-  const working = (async () => {
-    while (!stop.signal.aborted)
-      if (!(await work().catch(logFault)))
-        await pause(IDLE_PAUSE_MS, null, { signal: stop.signal }).catch(() => null)
-  })()
+  const pause = setInterval(() => {
+    latestAnswered = sendsStarted
+    events.emit('wake')
+  }, PAUSE_MS)
 
+  async function work(): Promise<void> {
+    while (!stop.signal.aborted) {
+      pause.refresh()
+      const woken = once(events, 'wake')
+      const room = Math.min(
+        latestAnswered + SENDS_AHEAD - sendsStarted,
+        MOST_OPEN_SENDS - openSends.size,
+      )
+      if (room > 0) await claimHandoffs(db, room).then(claimed => claimed.forEach(start), logFault)
+      await woken
+    }
+  }
+
+  const working = work()
   return async () => {
     stop.abort()
+    events.emit('wake')
     await working
-    await boss.stop({ graceful: false })
+    clearInterval(pause)
+    await Promise.all(openSends)
   }
 }

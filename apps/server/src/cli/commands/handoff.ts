@@ -14,4 +14,9 @@ export function addHandoffCommands(program: Command, host: Host): void {
     .command('retry')
     .description('have the server try every failed hand-off again now')
     .action(handoffActions(m => m.retryBacklog))
+  handoff
+    .command('resend')
+    .description('send again the cases that release 0.2.1 marked as passed on')
+    .option('--all', 'every case that was passed on, for a receiver that is new or has lost data')
+    .action(handoffActions(m => m.resendCases))
 }

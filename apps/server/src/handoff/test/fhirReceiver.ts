@@ -36,14 +36,15 @@ export async function startReceiver() {
   const router = new FhirRouter()
   const repository = new MemoryRepository()
 
-  async function store(bundle) {
-    const request = makeSimpleRequest('POST', '/', structuredClone(bundle))
+  async function handle(request) {
     const [outcome, answer] = await router.handleRequest(
       { ...request, config: { transactions: true } },
       repository,
     )
     return { status: getStatus(outcome), body: answer ?? outcome }
   }
+
+  const store = bundle => handle(makeSimpleRequest('POST', '/', structuredClone(bundle)))
 
   const receiver = {
     url: '',
@@ -53,13 +54,17 @@ export async function startReceiver() {
     held: resourceType => repository.searchResources<any>({ resourceType, count: 1000 }),
   }
   const server = createServer(async (request, response) => {
+    const answer = ({ status, body }) =>
+      response
+        .writeHead(status, { 'content-type': 'application/fhir+json' })
+        .end(JSON.stringify(body))
+    if (request.method === 'GET')
+      return answer(await handle(makeSimpleRequest('GET', request.url!.replace('/fhir', ''))))
     const bundle = await json(request)
     receiver.requests.push({ headers: request.headers, bundle })
     await receiver.intercept?.(bundle, response)
     if (response.writableEnded || response.destroyed) return
-    const { status, body } = await store(bundle)
-    response.writeHead(status, { 'content-type': 'application/fhir+json' })
-    response.end(JSON.stringify(body))
+    answer(await store(bundle))
   }).listen(0, '127.0.0.1')
   await once(server, 'listening')
   receiver.url = `http://127.0.0.1:${(server.address() as any).port}/fhir`
@@ -71,6 +76,6 @@ export const conditionIn = bundle =>
   bundle.entry.find(({ resource }) => resource.resourceType === 'Condition').resource
 
 export const extensionOf = (resource, name) =>
-  resource.extension?.find(({ url }) => url.endsWith(`:${name}`))
+  resource.extension?.find(({ url }) => url.endsWith(`/${name}`))
 
 export const versionIn = bundle => extensionOf(conditionIn(bundle), 'case-version').valueInteger
