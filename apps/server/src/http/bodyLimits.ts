@@ -2,6 +2,8 @@ import type { Api } from './api'
 import { problems } from './problems'
 
 export const MAX_BODY_BYTES = 2 * 1024 * 1024
+export const CASE_BODY_LIMIT = 512 * 1024
+export const BATCH_BODY_LIMIT = 2 * 1024 * 1024
 const MAX_NESTING = 8
 
 const nestsDeeperThan = (levels: number, value: unknown): boolean =>
