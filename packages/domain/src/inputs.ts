@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { isDay } from './dates/calendar'
+import { TEXT_LIMITS } from './limits'
 
 /** Messages keyed by a field's path, such as `patient.idNumber`. */
 export type FieldErrors = Record<string, string>
@@ -11,6 +12,12 @@ export interface Page<Item> {
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u
+
+// Zero-width spaces and direction marks, but not the joiner inside an emoji.
+const INVISIBLE = /(?!\u200d[\u2600-\u27bf\u{1f300}-\u{1faff}])[\p{Cf}\u3164]/gu
+
+/** Drops the spaces around text, and the invisible characters that pasting brings along. */
+export const cleanText = (text: string): string => text.replace(INVISIBLE, '').trim()
 
 /** A missing value and one of the wrong type need different advice. */
 const missingOr = (whenMissing: string, otherwise: string) => ({
@@ -33,12 +40,21 @@ export const dayField = (whenMissing = 'Enter a date') =>
 export const textField = (limit: number, whenMissing = 'Must be text') =>
   z
     .string(missingOr(whenMissing, 'Must be text'))
-    .trim()
-    .max(limit, `Use at most ${limit} characters`)
+    .overwrite(cleanText)
+    .max(limit, { error: `Use at most ${limit} characters`, abort: true })
     .refine(value => !UNSTORABLE.test(value), 'Remove the unreadable character')
 
 export const requiredTextField = (limit: number, whenMissing: string) =>
   textField(limit, whenMissing).min(1, whenMissing)
+
+// zod's Unicode pattern lets any dots through.
+const DOTTED_WELL = /^[^.]+(\.[^.]+)*@[^.,;]+(\.[^.,;]+)+$/
+
+export const emailField = () =>
+  textField(TEXT_LIMITS.email).refine(
+    value => !value || (z.regexes.unicodeEmail.test(value) && DOTTED_WELL.test(value)),
+    'Check the e-mail address',
+  )
 
 export const choiceField = <const Values extends readonly [string, ...string[]]>(
   values: Values,

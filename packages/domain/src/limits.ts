@@ -13,6 +13,7 @@ export const TEXT_LIMITS = {
 } as const
 
 export const MAX_AGE_YEARS = 120
+export const MAX_AGE_DAYS = 730
 export const MAX_BATCH_CASES = 50
 export const MAX_EVENTS_PER_SEND = 100
 export const MAX_PAGE_SIZE = 200

@@ -49,12 +49,12 @@ describe('review', () => {
     [
       { patient: { ...noBirth, estimatedAgeYears: '121' } },
       'patient.estimatedAgeYears',
-      'Enter the age in whole years, from 0 to 120',
+      'Enter the age as a whole number of days, months or years, up to 120 years',
     ],
     [
-      { patient: { ...noBirth, estimatedAgeYears: '6 months' } },
+      { patient: { ...noBirth, estimatedAgeYears: 'six' } },
       'patient.estimatedAgeYears',
-      'Enter the age in whole years, from 0 to 120',
+      'Enter the age as a whole number of days, months or years, up to 120 years',
     ],
     [{ patient: { surname: 'a'.repeat(101) } }, 'patient.surname', 'Use at most 100 characters'],
     [{ patient: { district: 'Atlantis' } }, 'patient.district', 'Choose a district from the list'],

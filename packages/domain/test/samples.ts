@@ -21,8 +21,10 @@ const condition = (number: number, name: string, more: Partial<Condition>): Cond
 export const conditions = {
   measles: condition(1, 'Measles', { category: 'category1', icd10: 'B05.9' }),
   rubella: condition(2, 'Rubella', { category: 'category1', synonyms: ['German measles'] }),
-  syphilis: condition(3, 'Congenital syphilis', {}),
-  maternal: condition(4, 'Maternal death (pregnancy, childbirth and puerperium)', {}),
+  syphilis: condition(3, 'Congenital syphilis', { code: 'CONGENITAL-SYPHILIS' }),
+  maternal: condition(4, 'Maternal death (pregnancy, childbirth and puerperium)', {
+    code: 'MATERNAL-DEATH',
+  }),
   shigella: condition(5, 'Shigellosis', { category: 'category3', requiresSpecimen: true }),
   mdr: condition(6, 'Tuberculosis: multidrug-resistant (MDR-TB)', { synonyms: ['TB', 'MDR'] }),
   poison: condition(7, 'Agricultural or stock remedy poisoning', { synonyms: ['rat poison'] }),
@@ -48,6 +50,7 @@ export function formWith({ patient, ...changes }: FormChanges = {}): CaseForm {
       ...blank.patient,
       surname: 'Mokoena',
       sex: 'female',
+      address: '12 Mahlangu Street',
       dateOfBirth: '14/03/1990',
       ...patient,
     },

@@ -1,24 +1,35 @@
 import type { Day } from '../dates/calendar'
-import { readTypedDate, typedDateOf, type DateKind } from '../dates/typedDate'
-import type { CaseContent } from './content'
+import { readTypedDate, typedDateOf, type TypedDate } from '../dates/typedDate'
+import { readTypedAge, typedAgeOf } from '../identity/age'
 import type { FieldErrors } from '../inputs'
-import type { IdType, Patient, Sex } from './patient'
+import { MAX_AGE_YEARS } from '../limits'
 import { checkCase, type CheckContext, type PartialContent } from './checkCase'
+import type { CaseContent, Patient } from './content'
+import { FIELD_PATHS, FIELDS, type FieldPath, type FieldTable, type FieldValue } from './fields'
 import { hintsFor } from './hints'
+import {
+  answerAt,
+  emptyValueOf,
+  isShown,
+  mapFields,
+  valueAt,
+  type AnswerTo,
+  type CaseOf,
+  type CaseValues,
+} from './values'
 
-export interface PatientForm extends Record<Exclude<keyof Patient, 'idType' | 'sex'>, string> {
-  idType: IdType
-  sex: Sex | null
-}
+type Typed = CaseOf<{
+  [Path in FieldPath]: FieldTable[Path] extends { kind: 'choice' | 'yesNo' }
+    ? AnswerTo<Path> | (FieldTable[Path] extends { empty: string } ? never : null)
+    : string
+}>
 
-type ChosenField =
-  'diagnosisMethod' | 'specimenTaken' | 'outcome' | 'pregnant' | 'vaccinated' | 'admission'
+/** An estimated age has one box, `estimatedAgeYears`, which also takes "9 months" or "12 days". */
+export type PatientForm = Omit<Typed['patient'], 'estimatedAgeDays'>
+export type FormPath = Exclude<FieldPath, 'patient.estimatedAgeDays'>
 
 /** A case exactly as typed, mistakes included, so that a draft never loses or changes a keystroke. */
-export interface CaseForm
-  extends
-    Record<Exclude<keyof CaseContent, 'patient' | ChosenField>, string>,
-    Pick<CaseContent, ChosenField> {
+export interface CaseForm extends Omit<Typed, 'patient'> {
   patient: PatientForm
 }
 
@@ -30,130 +41,72 @@ export interface ReviewedForm {
   hints: FieldErrors
 }
 
-export const blankPatientForm = (id: string): PatientForm => ({
-  id,
-  firstName: '',
-  surname: '',
-  idType: 'nationalId',
-  idNumber: '',
-  dateOfBirth: '',
-  estimatedAgeYears: '',
-  sex: null,
-  phone: '',
-  address: '',
-  district: '',
-  folderNumber: '',
-})
-
-export const blankCaseForm = (facilityId: string, patientId: string): CaseForm => ({
-  facilityId,
-  patient: blankPatientForm(patientId),
-  conditionId: '',
-  onsetDate: '',
-  diagnosisDate: '',
-  diagnosisMethod: 'clinical',
-  specimenTaken: null,
-  specimenType: '',
-  specimenDate: '',
-  specimenBarcode: '',
-  outcome: 'unknown',
-  dateOfDeath: '',
-  notes: '',
-  pregnant: null,
-  vaccinated: null,
-  admission: null,
-  travelHistory: '',
-})
-
-export const patientFormOf = (patient: Patient): PatientForm => ({
-  id: patient.id,
-  firstName: patient.firstName,
-  surname: patient.surname,
-  idType: patient.idType,
-  idNumber: patient.idNumber ?? '',
-  dateOfBirth: typedDateOf(patient.dateOfBirth),
-  estimatedAgeYears: String(patient.estimatedAgeYears ?? ''),
-  sex: patient.sex,
-  phone: patient.phone ?? '',
-  address: patient.address,
-  district: patient.district,
-  folderNumber: patient.folderNumber ?? '',
-})
-
-export const caseFormOf = (content: CaseContent): CaseForm => ({
-  facilityId: content.facilityId,
-  patient: patientFormOf(content.patient),
-  conditionId: content.conditionId,
-  onsetDate: typedDateOf(content.onsetDate),
-  diagnosisDate: typedDateOf(content.diagnosisDate),
-  diagnosisMethod: content.diagnosisMethod,
-  specimenTaken: content.specimenTaken,
-  specimenType: content.specimenType ?? '',
-  specimenDate: typedDateOf(content.specimenDate),
-  specimenBarcode: content.specimenBarcode ?? '',
-  outcome: content.outcome,
-  dateOfDeath: typedDateOf(content.dateOfDeath),
-  notes: content.notes,
-  pregnant: content.pregnant,
-  vaccinated: content.vaccinated,
-  admission: content.admission,
-  travelHistory: content.travelHistory,
-})
-
-/** Which of the fields that depend on another answer are in view. A hidden value is not sent. */
-export const shownFields = (form: CaseForm) => ({
-  idNumber: form.patient.idType !== 'none',
-  estimatedAge: !form.patient.dateOfBirth.trim(),
-  specimen: form.specimenTaken === true,
-  dateOfDeath: form.outcome === 'died',
-  pregnant: form.patient.sex !== 'male',
-})
-
-/** Text that is not a number of years stays text, for validation to refuse. */
-function typedAge(typed: string): number | string | null {
-  const years = /^\s*(\d+)\s*(y|yrs?|years?)?\s*$/i.exec(typed)?.[1]
-  return years ? Number(years) : typed.trim() || null
+function formOf(content: PartialContent): CaseForm {
+  return mapFields(path => {
+    const [{ kind }, value] = [FIELDS[path], valueAt(content, path)]
+    if (path === 'patient.estimatedAgeDays') return undefined
+    if (path === 'patient.estimatedAgeYears') return typedAgeOf(content.patient)
+    if (kind === 'choice' || kind === 'yesNo') return value
+    return kind === 'day' ? typedDateOf(value as Day | null) : String(value ?? '')
+  })
 }
+
+export const caseFormOf = (content: CaseContent): CaseForm => formOf(content)
+
+export const patientFormOf = (patient: Patient): PatientForm => formOf({ patient }).patient
+
+export const blankCaseForm = (facilityId: string, patientId: string): CaseForm =>
+  formOf({ facilityId, patient: { id: patientId, idType: 'nationalId' } })
+
+export const blankPatientForm = (id: string): PatientForm => blankCaseForm('', id).patient
+
+const BLANK = blankCaseForm('', '')
+
+/** Gives a form that was stored in an older format the keys that have been added since. */
+export const wholeForm = (stored: CaseForm): CaseForm => ({
+  ...BLANK,
+  ...stored,
+  patient: { ...BLANK.patient, ...stored.patient },
+})
+
+const readDay = (path: FieldPath, typed: string, today: Day): TypedDate =>
+  readTypedDate(typed, today, path === 'patient.dateOfBirth' ? 'birth' : 'event')
+
+/** What a form says. A hidden value is empty, and what cannot be read stays as it was typed. */
+export function valuesOf(form: CaseForm, today: Day): CaseValues {
+  const values = mapFields<CaseValues>((path): FieldValue => {
+    const { kind, tidy } = FIELDS[path]
+    const typed = isShown(form, path) ? answerAt(form, path) : null
+    if (typeof typed !== 'string') return typed ?? emptyValueOf(path)
+    return kind === 'day' ? (readDay(path, typed, today).day ?? typed) : (tidy?.(typed) ?? typed)
+  })
+  const { idNumber, idType, estimatedAgeYears: age } = values.patient
+  return {
+    ...values,
+    patient: {
+      ...values.patient,
+      idType: idNumber ? idType : 'none',
+      ...(typeof age === 'string' && readTypedAge(age)),
+    },
+  }
+}
+
+const AGE_ADVICE = `Enter the age as a whole number of days, months or years, up to ${MAX_AGE_YEARS} years`
 
 /** Reads what was typed and validates it, as Review shows it and Submit sends it. */
 export function reviewForm(form: CaseForm, context: CheckContext): ReviewedForm {
-  const typingErrors: FieldErrors = {}
-  const dayAt = (path: string, typed: string, kind: DateKind = 'event'): Day | null => {
-    const { day, error } = readTypedDate(typed, context.today, kind)
-    if (error) typingErrors[path] = error
-    return day
+  const { content, fields, errors } = checkCase(valuesOf(form, context.today), context)
+  // The schema's advice is for programs. A person is told how to type the value.
+  for (const path of FIELD_PATHS) {
+    const error = errors[path]
+    if (error && FIELDS[path].kind === 'day')
+      errors[path] = readDay(path, String(valueAt(form, path) ?? ''), context.today).error ?? error
   }
-  const { patient } = form
-  const shown = shownFields(form)
-  const idNumber = shown.idNumber ? patient.idNumber.trim() : ''
-
-  const checked = checkCase(
-    {
-      ...form,
-      facilityId: form.facilityId || null,
-      conditionId: form.conditionId || null,
-      patient: {
-        ...patient,
-        idType: idNumber ? patient.idType : 'none',
-        idNumber,
-        dateOfBirth: dayAt('patient.dateOfBirth', patient.dateOfBirth, 'birth'),
-        estimatedAgeYears: shown.estimatedAge ? typedAge(patient.estimatedAgeYears) : null,
-      },
-      onsetDate: dayAt('onsetDate', form.onsetDate),
-      diagnosisDate: dayAt('diagnosisDate', form.diagnosisDate),
-      specimenType: shown.specimen ? form.specimenType : null,
-      specimenDate: shown.specimen ? dayAt('specimenDate', form.specimenDate) : null,
-      specimenBarcode: shown.specimen ? form.specimenBarcode : null,
-      dateOfDeath: shown.dateOfDeath ? dayAt('dateOfDeath', form.dateOfDeath) : null,
-      pregnant: shown.pregnant ? form.pregnant : null,
-    },
-    context,
-  )
-  const errors = { ...checked.errors, ...typingErrors }
+  if (errors['patient.estimatedAgeYears']) errors['patient.estimatedAgeYears'] = AGE_ADVICE
   return {
-    content: Object.keys(errors).length ? null : checked.content,
-    fields: checked.fields,
+    content: Object.keys(errors).length ? null : content,
+    fields,
     errors,
-    hints: hintsFor(checked.fields, context),
+    hints: hintsFor(fields, context),
   }
 }

@@ -1,11 +1,12 @@
 import type { z } from 'zod'
 import { limitYearsFrom, type Day } from '../dates/calendar'
 import { idAgreesWithBirth, INVALID_ID, readSaId } from '../identity/idNumber'
-import { MAX_AGE_YEARS } from '../limits'
-import { caseInputSchema, type CaseContent } from './content'
 import { fieldErrorsOf, type FieldErrors } from '../inputs'
-import { patientInputSchema, type Patient } from './patient'
+import { MAX_AGE_YEARS } from '../limits'
 import type { Condition } from '../reference/referenceData'
+import { caseInputSchema, patientInputSchema, type CaseContent, type Patient } from './content'
+import { FIELD_PATHS, FIELDS, type FieldPath } from './fields'
+import { givenAt, type PartOf } from './values'
 
 export interface CheckContext {
   today: Day
@@ -13,10 +14,12 @@ export interface CheckContext {
   conditionById: (id: string) => Condition | undefined
   /** While the phone's clock is in doubt, a date that seems to be ahead only gets a hint. */
   clockSuspect?: boolean
+  /** For a case that was notified earlier: its diagnosis is expected near that day, not today. */
+  notifiedOn?: Day
 }
 
 /** The fields that could be read. One that could not is undefined; one left empty is null. */
-export type PartialContent = Partial<Omit<CaseContent, 'patient'>> & { patient: Partial<Patient> }
+export type PartialContent = PartOf<CaseContent>
 
 export interface CheckedCase {
   /** Set when every field is well formed, even if a rule is broken. */
@@ -26,34 +29,22 @@ export interface CheckedCase {
   errors: FieldErrors
 }
 
-type Report = (path: string, message: string) => void
+type Report = (path: FieldPath, message: string) => void
 
-const EVENT_DATES = {
-  onsetDate: 'Onset date',
-  diagnosisDate: 'Diagnosis date',
-  specimenDate: 'Specimen date',
-  dateOfDeath: 'Date of death',
-} as const
+const DAY_PATHS = FIELD_PATHS.filter(path => FIELDS[path].kind === 'day')
 
-const eventDates = (fields: PartialContent): { path: string; label: string; day: Day }[] =>
-  Object.entries(EVENT_DATES).flatMap(([path, label]) => {
-    const day = fields[path as keyof typeof EVENT_DATES]
-    return day ? [{ path, label, day }] : []
+/** The dates that a case gives, each with its name as a sentence would begin. */
+export const daysIn = (fields: PartialContent): { path: FieldPath; label: string; day: Day }[] =>
+  DAY_PATHS.flatMap(path => {
+    const day = givenAt(fields, path)
+    const label = path === 'onsetDate' ? 'Onset date' : FIELDS[path].label
+    return typeof day === 'string' ? [{ path, label, day }] : []
   })
 
-export function datesAhead(fields: PartialContent, today: Day): { path: string; label: string }[] {
-  const birth = { path: 'patient.dateOfBirth', label: 'Date of birth' }
-  return [{ ...birth, day: fields.patient.dateOfBirth ?? '' }, ...eventDates(fields)].filter(
-    ({ day }) => day > today,
-  )
-}
-
 function checkIdentity(patient: Partial<Patient>, today: Day, report: Report): void {
-  const { idType, idNumber, dateOfBirth, estimatedAgeYears } = patient
-  if (idNumber === null && dateOfBirth === null && estimatedAgeYears === null)
+  const { idType, idNumber, dateOfBirth, estimatedAgeYears, estimatedAgeDays } = patient
+  if ([idNumber, dateOfBirth, estimatedAgeYears, estimatedAgeDays].every(given => given === null))
     report('patient.dateOfBirth', 'Enter an ID number, a date of birth or an estimated age')
-  if (idNumber && idType === 'none')
-    report('patient.idType', 'Say whether the number is an SA ID or a passport')
   if (!idNumber || idType !== 'nationalId') return
   if (!readSaId(idNumber, today)) report('patient.idNumber', INVALID_ID)
   else if (dateOfBirth && !idAgreesWithBirth(idNumber, dateOfBirth))
@@ -61,21 +52,24 @@ function checkIdentity(patient: Partial<Patient>, today: Day, report: Report): v
 }
 
 function checkDates(fields: PartialContent, context: CheckContext, report: Report): void {
-  const { onsetDate, diagnosisDate, dateOfDeath } = fields
   const { dateOfBirth } = fields.patient
-  if (!context.clockSuspect)
-    for (const { path, label } of datesAhead(fields, context.today))
+  const isBefore = (day?: Day | null, other?: Day | null): boolean =>
+    Boolean(day && other && day < other)
+  for (const { path, label, day } of daysIn(fields)) {
+    if (day > context.today && !context.clockSuspect)
       report(path, `${label} cannot be in the future`)
-  if (dateOfBirth) {
-    if (dateOfBirth < limitYearsFrom(context.today, -MAX_AGE_YEARS))
-      report('patient.dateOfBirth', `Date of birth cannot be over ${MAX_AGE_YEARS} years ago`)
-    for (const { path, label, day } of eventDates(fields))
-      if (day < dateOfBirth) report(path, `${label} cannot be before the date of birth`)
+    if (isBefore(day, dateOfBirth)) report(path, `${label} cannot be before the date of birth`)
   }
-  if (onsetDate && diagnosisDate && onsetDate > diagnosisDate)
+  if (isBefore(dateOfBirth, limitYearsFrom(context.today, -MAX_AGE_YEARS)))
+    report('patient.dateOfBirth', `Date of birth cannot be over ${MAX_AGE_YEARS} years ago`)
+  if (isBefore(fields.diagnosisDate, fields.onsetDate))
     report('onsetDate', 'Onset date must be on or before the diagnosis date')
-  if (onsetDate && dateOfDeath && dateOfDeath < onsetDate)
+  if (isBefore(fields.dateOfDeath, fields.onsetDate))
     report('dateOfDeath', 'Date of death must be on or after the onset date')
+  if (isBefore(fields.labResultDate, fields.specimenDate))
+    report('labResultDate', 'Result date must be on or after the specimen date')
+  if (isBefore(fields.travelTo, fields.travelFrom))
+    report('travelTo', 'Last day of travel must be on or after the first')
 }
 
 function checkClinical(fields: PartialContent, context: CheckContext, report: Report): void {
@@ -84,11 +78,15 @@ function checkClinical(fields: PartialContent, context: CheckContext, report: Re
   if (conditionId && !condition) report('conditionId', 'Choose a condition from the list')
   if (condition?.requiresSpecimen && specimenTaken === null)
     report('specimenTaken', 'Say whether a specimen was taken')
-  const hasSpecimenDetails = fields.specimenType ?? fields.specimenDate ?? fields.specimenBarcode
-  if (hasSpecimenDetails && !specimenTaken)
-    report('specimenTaken', 'Specimen details need the answer Yes')
   if (outcome === 'died' && dateOfDeath === null) report('dateOfDeath', 'Enter the date of death')
-  if (outcome !== 'died' && dateOfDeath) report('outcome', 'A date of death needs the outcome Died')
+}
+
+function checkHiddenValues(fields: PartialContent, report: Report): void {
+  for (const path of FIELD_PATHS) {
+    const reveal = FIELDS[path].revealedBy
+    if (!reveal?.otherwise || !givenAt(fields, path)) continue
+    if (!reveal.when(givenAt(fields, reveal.field) ?? null)) report(reveal.field, reveal.otherwise)
+  }
 }
 
 function readableFields(shape: Record<string, z.ZodType>, input: unknown): Record<string, unknown> {
@@ -115,5 +113,6 @@ export function checkCase(input: unknown, context: CheckContext): CheckedCase {
   if (!errors.body && !errors.patient) checkIdentity(fields.patient, context.today, report)
   checkDates(fields, context, report)
   checkClinical(fields, context, report)
+  checkHiddenValues(fields, report)
   return { content: parsed.data ?? null, fields, errors }
 }

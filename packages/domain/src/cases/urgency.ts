@@ -1,7 +1,11 @@
 import { addToDay, daysBetween, type Day } from '../dates/calendar'
 import { countOf, relativeDay } from '../dates/dateWords'
+import type { Category, Condition } from '../reference/referenceData'
 import type { CaseContent } from './content'
-import type { Category } from '../reference/referenceData'
+import type { CaseValues } from './values'
+
+/** The code of the one condition that is a death whatever the outcome says. */
+export const MATERNAL_DEATH = 'MATERNAL-DEATH'
 
 /** The last day on which the regulations let a case be notified in writing. */
 export function deadlineOf(category: Category, diagnosisDate: Day): Day {
@@ -29,4 +33,40 @@ export function phoneNoticeFor(
   if (outcome === 'died' && (category === 'category1' || category === 'category2'))
     return { title: `Category ${category.slice(-1)} death: also notify by phone.`, advice }
   return category === 'category1' ? { title: 'Category 1: also notify by phone.', advice } : null
+}
+
+/** What a call about the case, as it stands, would report. One about a death covers the case too. */
+const subjectOf = ({ patient, conditionId, outcome }: CaseValues): string =>
+  `${patient.id} ${conditionId}${outcome === 'died' ? ' died' : ''}`
+
+/** The fields that record a call: when it was made, and what there was to say. */
+export const callAbout = (
+  values: CaseValues,
+  instant: string,
+): Record<'phonedAt' | 'phonedAbout', string> => ({
+  phonedAt: instant,
+  phonedAbout: subjectOf(values),
+})
+
+/** Another program sends `phonedAt` alone. That call was about the case as it stood then. */
+export function subjectOfStandingCall(previous: CaseContent, next: CaseContent): string | null {
+  if (!next.phonedAt || next.phonedAt !== previous.phonedAt) return null
+  const then = subjectOf(previous)
+  return previous.phonedAbout ?? (then === subjectOf(next) ? null : then)
+}
+
+/**
+ * The banner for a case that must still be phoned in, or null. A call ends it until there is a new
+ * reason for one: a death, another condition or another patient.
+ */
+export function callNoticeFor(
+  { code, category }: Pick<Condition, 'code' | 'category'>,
+  values: CaseValues,
+): PhoneNotice | null {
+  const { phonedAt, phonedAbout, withdrawalReason, outcome } = values
+  const maternal = code === MATERNAL_DEATH
+  const subject = subjectOf(maternal ? { ...values, outcome: null } : values)
+  const phoned = phonedAt && String(phonedAbout || subject).startsWith(subject)
+  if (phoned || withdrawalReason) return null
+  return phoneNoticeFor(category, maternal || outcome === 'died' ? 'died' : 'unknown')
 }

@@ -1,3 +1,4 @@
+import { cleanText } from '../inputs'
 import { dayFromParts, dayInLatestCentury, limitYearsFrom, midnightOf, type Day } from './calendar'
 
 /** A two-digit birth year is never ahead; a two-digit event year is the nearest, so a slip shows. */
@@ -45,7 +46,7 @@ function splitParts(text: string): string[] {
 
 /** Reads a date as people type it, day first. Blank text is no date and no error. */
 export function readTypedDate(typed: string, today: Day, kind: DateKind): TypedDate {
-  const text = typed.trim().toLowerCase()
+  const text = cleanText(typed).toLowerCase()
   if (!text) return { day: null }
 
   const parts = splitParts(text)

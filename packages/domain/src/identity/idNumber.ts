@@ -1,4 +1,5 @@
 import { dayInLatestCentury, type Day } from '../dates/calendar'
+import { cleanText } from '../inputs'
 
 export const INVALID_ID = 'Invalid ID number'
 
@@ -9,7 +10,9 @@ export interface SaIdFacts {
 
 /** Drops the spaces and hyphens that people group an ID or passport number with. */
 export const compactId = (typed: string): string =>
-  typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase()
+  cleanText(typed)
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .toUpperCase()
 
 function passesLuhn(digits: string): boolean {
   const sum = [...digits].reverse().reduce((total, digit, place) => {

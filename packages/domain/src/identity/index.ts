@@ -1,4 +1,5 @@
 export * from './age'
 export * from './idNumber'
 export * from './phoneNumber'
+export * from './samePatient'
 export * from './samePerson'

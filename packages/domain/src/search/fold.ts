@@ -1,10 +1,12 @@
+import { cleanText } from '../inputs'
+
 const APOSTROPHES = /['`´‘’ʼ]/g
 const ACCENTS = /[\u0300-\u036f]/g
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{N}]+/u
 
 /** Lower-case words with no accents or apostrophes, so that O’Brien, OBRIEN and o'brien agree. */
 export const foldWords = (text: string): string[] =>
-  text
+  cleanText(text)
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .replace(ACCENTS, '')

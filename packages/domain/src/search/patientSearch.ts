@@ -1,6 +1,7 @@
 import type { Day } from '../dates/calendar'
 import { readTypedDate } from '../dates/typedDate'
-import { NAME_NOT_KNOWN, type Patient } from '../cases/patient'
+import type { Patient } from '../cases/content'
+import { NAME_NOT_KNOWN } from '../cases/patient'
 import { foldCompact, foldWords, nameTokens, withinOneTypo } from './fold'
 
 /** A shorter word is one typo away from too many surnames. */

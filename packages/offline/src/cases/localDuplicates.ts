@@ -1,21 +1,11 @@
 import {
   isLikelyDuplicate,
-  readTypedDate,
-  type CaseForm,
+  reviewForm,
   type Day,
   type DuplicateNotice,
   type DuplicateProbe,
 } from '@mcr/domain'
 import type { LocalCase } from '../types'
-
-function probeOf(form: CaseForm, today: Day): DuplicateProbe | null {
-  const { patient } = form
-  const diagnosisDate = readTypedDate(form.diagnosisDate, today, 'event').day
-  if (!diagnosisDate) return null
-  const dateOfBirth = readTypedDate(patient.dateOfBirth, today, 'birth').day
-  const idNumber = patient.idType === 'none' ? null : patient.idNumber
-  return { ...form, diagnosisDate, patient: { ...patient, dateOfBirth, idNumber } }
-}
 
 export const duplicatesAmong = (
   cases: LocalCase[],
@@ -23,8 +13,12 @@ export const duplicatesAmong = (
   today: Day,
 ): DuplicateNotice[] =>
   cases.flatMap(({ form, reference }) => {
-    const other = form.conditionId === probe.conditionId && probeOf(form, today)
-    return other && isLikelyDuplicate(probe, other)
-      ? [{ diagnosisDate: other.diagnosisDate, reference }]
+    if (form.conditionId !== probe.conditionId || form.withdrawalReason) return []
+    const { patient, diagnosisDate } = reviewForm(form, {
+      today,
+      conditionById: () => undefined,
+    }).fields
+    return diagnosisDate && isLikelyDuplicate(probe, { ...form, patient, diagnosisDate })
+      ? [{ diagnosisDate, reference }]
       : []
   })

@@ -1,13 +1,13 @@
-import { shownFields, type CaseForm } from '@mcr/domain'
+import { isShown, type CaseForm } from '@mcr/domain'
 import { FIELD_NAMES, type FieldName } from '@/constants/caseFields'
 import { stepOfField } from '@/constants/editorSteps'
 
 /** False for what is hidden, and for an answer that was filled in or has a default. */
 function isStop(name: FieldName, form: CaseForm): boolean {
-  const shown = shownFields(form)
+  const needsAge = isShown(form, 'patient.estimatedAgeYears')
   const stops: Partial<Record<FieldName, boolean>> = {
-    'patient.dateOfBirth': shown.estimatedAge,
-    'patient.estimatedAgeYears': shown.estimatedAge,
+    'patient.dateOfBirth': needsAge,
+    'patient.estimatedAgeYears': needsAge,
     'patient.sex': form.patient.sex === null,
     diagnosisMethod: false,
   }

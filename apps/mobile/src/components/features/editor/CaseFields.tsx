@@ -1,4 +1,4 @@
-import { shownFields, TEXT_LIMITS, type CaseForm } from '@mcr/domain'
+import { isShown, TEXT_LIMITS, type CaseForm } from '@mcr/domain'
 import type { ComponentProps, ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
@@ -6,7 +6,7 @@ import { BoundEntry, type OwnEntryProps } from '@/components/react-hook-form/Bou
 import { BoundPills } from '@/components/react-hook-form/BoundPills'
 import type { Binding } from '@/components/react-hook-form/useTypedField'
 import type { FieldProps } from '@/components/ui/FieldFrame'
-import { FIELD_CHOICES, FIELD_LABELS, type FieldName } from '@/constants/caseFields'
+import { choicesOf, FIELD_LABELS, type FieldName } from '@/constants/caseFields'
 import { useDraft, useEditor } from '@/hooks/useEditor'
 import { fieldAfter } from '@/lib/editor/fieldOrder'
 
@@ -62,13 +62,11 @@ export function CasePills({
   name,
   labelHidden,
 }: {
-  name: keyof typeof FIELD_CHOICES
+  name: FieldName
   labelHidden?: boolean
 }): ReactElement {
-  return (
-    <BoundPills {...useCaseField(name)} options={FIELD_CHOICES[name]} labelHidden={labelHidden} />
-  )
+  return <BoundPills {...useCaseField(name)} options={choicesOf(name)} labelHidden={labelHidden} />
 }
 
-export const useShown = (part: keyof ReturnType<typeof shownFields>): boolean =>
-  useDraft(({ values }) => shownFields(values)[part])
+export const useShown = (name: FieldName): boolean =>
+  useDraft(({ values }) => isShown(values, name))

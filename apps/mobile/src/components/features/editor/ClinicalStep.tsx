@@ -15,7 +15,7 @@ export function ClinicalStep(): ReactElement {
   const justPicked = usePlace(place => place.justPicked)
   const conditionId = useDraft(({ values }) => values.conditionId)
   const facilityId = useDraft(({ values }) => values.facilityId)
-  const [hasSpecimen, died] = [useShown('specimen'), useShown('dateOfDeath')]
+  const [hasSpecimen, died] = [useShown('specimenType'), useShown('dateOfDeath')]
   return (
     <>
       {justPicked && <PickedPatient />}

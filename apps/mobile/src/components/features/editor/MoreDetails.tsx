@@ -4,13 +4,13 @@ import { BoundPicker } from '@/components/react-hook-form/BoundPicker'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
-import { FIELD_CHOICES } from '@/constants/caseFields'
+import { choicesOf } from '@/constants/caseFields'
 import { space } from '@/constants/theme'
 import { useDraft } from '@/hooks/useEditor'
 import { CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
 import { FieldPanel } from './FieldPanel'
 
-const ADMISSIONS = [{ value: null, label: 'Not answered' }, ...FIELD_CHOICES.admission]
+const ADMISSIONS = [{ value: null, label: 'Not answered' }, ...choicesOf('admission')]
 
 /** Optional extras. They start folded unless one of them has an answer. */
 export function MoreDetails(): ReactElement {

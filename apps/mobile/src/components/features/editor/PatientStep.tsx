@@ -24,7 +24,7 @@ const searchDistricts = listSearcher(
 
 export function PatientStep(): ReactElement {
   const { goTo } = useEditor()
-  const [hasId, needsAge] = [useShown('idNumber'), useShown('estimatedAge')]
+  const [hasId, needsAge] = [useShown('patient.idNumber'), useShown('patient.estimatedAgeYears')]
   return (
     <>
       <FieldPanel>
