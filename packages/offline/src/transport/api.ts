@@ -1,4 +1,4 @@
-import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios'
+import type { AxiosError, AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios'
 import { gzipSync, strToU8 } from 'fflate'
 import type { z } from 'zod'
 import { ConnectionError } from '../errors'
@@ -28,13 +28,9 @@ const TIMEOUT_PER_BYTE = 1
 const NO_CONTENT = 204
 const NOT_MODIFIED = 304
 
-/** The server reads what is left out as null or empty. */
-const withoutBlanks = (_field: string, value: unknown): unknown =>
-  value === null || value === '' ? undefined : value
-
 /** A POST of cases, made as small as it can be. */
 export function gzipped(url: string, token: string, body: unknown): ApiRequest {
-  const bytes = gzipSync(strToU8(JSON.stringify(body, withoutBlanks)), { mtime: 0 })
+  const bytes = gzipSync(strToU8(JSON.stringify(body)), { mtime: 0 })
   return {
     method: 'POST',
     url,
@@ -54,12 +50,13 @@ function bodyOf({ status, headers, data }: AxiosResponse, isFile: boolean): unkn
 }
 
 /** The one client of our API, for the queue, the refresh and the screens. */
-export function createApi(http: AxiosInstance, clock: Pick<Clock, 'after'> = systemClock): CallApi {
+export function createApi(http: AxiosInstance, clock: Clock = systemClock): CallApi {
   /** The deadline is ours, since Android reports its own timeout as a broken link. */
   function send(request: ApiRequest, isFile: boolean): Promise<AxiosResponse> {
     const { token, timeout = USUAL_TIMEOUT, signal, onDownloadProgress, ...config } = request
     const exchange = new AbortController()
     const abort = (): void => exchange.abort()
+    let deadline = 0
     let cancelDeadline: () => void = ignore
     if (signal?.aborted) abort()
     signal?.addEventListener?.('abort', abort)
@@ -67,6 +64,7 @@ export function createApi(http: AxiosInstance, clock: Pick<Clock, 'after'> = sys
     return new Promise<AxiosResponse>((resolve, reject) => {
       function startDeadline(): void {
         cancelDeadline()
+        deadline = clock.uptime() + timeout
         cancelDeadline = clock.after(timeout, () => {
           reject(new ConnectionError('unanswered'))
           abort()
@@ -91,7 +89,13 @@ export function createApi(http: AxiosInstance, clock: Pick<Clock, 'after'> = sys
           maxRedirects: 0,
           validateStatus: status => status < 300 || status === NOT_MODIFIED,
         })
-        .then(resolve, reject)
+        .then(resolve, (error: unknown) =>
+          reject(
+            clock.uptime() >= deadline && !(error as AxiosError).response
+              ? new ConnectionError('unanswered')
+              : error,
+          ),
+        )
     }).finally(() => {
       cancelDeadline()
       signal?.removeEventListener?.('abort', abort)
