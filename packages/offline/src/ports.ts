@@ -9,6 +9,14 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>
 }
 
+/** A second place for records, apart from `KeyValueStorage`, so that one fault cannot take both. */
+export interface SpareStorage {
+  keys(): Promise<string[]>
+  read(key: string): Promise<string | null>
+  write(key: string, value: string): Promise<void>
+  remove(key: string): Promise<void>
+}
+
 /** The keychain. Names hold letters, digits, `.`, `-` and `_`; values stay under 2 KB. */
 export interface SecretStore {
   read(name: string): Promise<string | null>

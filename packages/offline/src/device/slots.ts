@@ -1,7 +1,7 @@
 import type { User } from '@mcr/domain'
 import { hasLocalWork, type StoredCase } from '../cases/storedCase'
 import { ShownError } from '../errors'
-import { formatAfter, MIGRATIONS } from '../store/format'
+import { STORE_FORMAT } from '../store/format'
 import { FORMAT_KEY, RECORDS, slotIn } from '../store/layout'
 import { eraseSlot, openVault, type Vault } from '../store/vault'
 import { succeeds } from '../mutex'
@@ -39,7 +39,7 @@ const MAX_ACCOUNTS = 100
 const SLOT_ID_LENGTH = 12
 
 export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
-  const { storage, cryptography, onWipe, migrations = MIGRATIONS } = options
+  const { storage, cryptography, onWipe } = options
   const newId = (): string => cryptography.newId()
 
   const listed = async (): Promise<string[]> => (await keychain.slots.read()) ?? []
@@ -57,11 +57,11 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
   }
 
   const vaultOf = async ({ id, key }: Slot): Promise<Vault> =>
-    openVault({ storage, slot: id, cipher: await cryptography.cipherFor(key), migrations, newId })
+    openVault({ storage, slot: id, cipher: await cryptography.cipherFor(key), newId })
 
   async function checkInstallation(holdsRecords: boolean): Promise<void> {
     const format = Number(await storage.getItem(FORMAT_KEY))
-    if (format > formatAfter(migrations))
+    if (format > STORE_FORMAT)
       throw new ShownError(
         'A newer version of this app stored the cases on this phone. Update the app to reach them.',
       )
@@ -70,8 +70,7 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
       for (const id of await listed()) await forget(id)
       await Promise.all([keychain.time.remove(), keychain.notice.remove(), keychain.demo.remove()])
     }
-    if (format !== formatAfter(migrations))
-      await succeeds(storage.setItem(FORMAT_KEY, String(formatAfter(migrations))))
+    if (format !== STORE_FORMAT) await succeeds(storage.setItem(FORMAT_KEY, String(STORE_FORMAT)))
   }
 
   /** A keychain that failed for a while leaves one user with two slots. The newer takes all. */

@@ -1,6 +1,5 @@
 import type { Credentials } from '@mcr/domain'
 import type { Clock, Cryptography, KeyValueStorage, SecretStore } from '../ports'
-import type { Migration } from '../store/format'
 import type { Transport } from '../transport/transport'
 import type { Watchable, Workspace } from '../types'
 
@@ -45,8 +44,6 @@ export interface DeviceOptions {
   announce(announcement: Announcement): void
   /** Removes whatever the app keeps for this user outside the store. */
   onWipe(userId: string): Promise<void>
-  /** The steps from the store's first format to its present one. A test may bring its own. */
-  migrations?: readonly Migration[]
 }
 
 /** The phone as a whole. Methods that the user calls reject with a message fit to show. */

@@ -1,5 +1,5 @@
 import { latestFirst } from '../time'
-import { oneRunAtATime, succeeds } from '../mutex'
+import { createMutex, oneRunAtATime, succeeds } from '../mutex'
 import type { Vault } from './vault'
 
 const BUCKETS = 128
@@ -7,7 +7,7 @@ const ITEMS_PER_BUCKET = 64
 
 /**
  * A bounded cache, spread over buckets by id, so that finding or storing one item costs the same
- * however many there are. What storage cannot take is still held in memory.
+ * however many there are. What storage cannot take stays in memory.
  */
 export interface BucketCache<Item> {
   find(id: string): Promise<Item | undefined>
@@ -16,6 +16,8 @@ export interface BucketCache<Item> {
   loaded(): Item[]
   /** False when an item was dropped for room, or could not be stored. */
   put(items: Item[]): Promise<boolean>
+  /** False when the change could not be stored. */
+  remove(ids: string[]): Promise<boolean>
   /** A note about the whole cache. It is removed as soon as the cache loses an item. */
   readMark(): Promise<string | undefined>
   writeMark(mark: string): Promise<void>
@@ -32,6 +34,8 @@ export interface BucketCacheOptions<Item> {
 interface Bucket<Item> {
   items: Map<string, Item>
   ready: Promise<unknown>
+  /** False for a stored bucket only when it could not be read. */
+  everFilled: boolean
   save(): Promise<boolean>
 }
 
@@ -40,6 +44,8 @@ export function openBucketCache<Item extends { id: string }>(
 ): BucketCache<Item> {
   const { vault, name, recency } = options
   const buckets = new Map<string, Bucket<Item>>()
+  // One bucket at a time: compressing them all in one go would freeze a slow phone for seconds.
+  const mutex = createMutex()
 
   const bucketNameOf = (id: string): string => `${name}.${parseInt(id.slice(-2), 16) % BUCKETS}`
 
@@ -47,6 +53,7 @@ export function openBucketCache<Item extends { id: string }>(
     const newestFirst = [...items.values()].sort((a, b) => latestFirst(recency(a), recency(b)))
     const dropped = newestFirst.splice(ITEMS_PER_BUCKET)
     for (const { id } of dropped) items.delete(id)
+    if (!items.size) return succeeds(vault.remove([bucketName]))
     if (dropped.length) await succeeds(vault.remove([name]))
     if (await succeeds(vault.write(bucketName, newestFirst))) return !dropped.length
     // A missing bucket is better than one that is out of date.
@@ -58,13 +65,15 @@ export function openBucketCache<Item extends { id: string }>(
     const known = buckets.get(bucketName)
     if (known) return known
     const items = new Map<string, Item>()
-    const reading = vault.read<Item[]>(bucketName).then(stored => {
-      for (const item of stored ?? []) items.set(item.id, item)
+    const reading = mutex.take('reading', async () => {
+      for (const item of (await vault.read<Item[]>(bucketName)) ?? []) items.set(item.id, item)
+      bucket.everFilled = items.size > 0
     })
     const bucket = {
       items,
+      everFilled: false,
       ready: succeeds(reading),
-      save: oneRunAtATime(() => save(bucketName, items)),
+      save: oneRunAtATime(() => mutex.take('saving', () => save(bucketName, items))),
     }
     buckets.set(bucketName, bucket)
     return bucket
@@ -78,10 +87,11 @@ export function openBucketCache<Item extends { id: string }>(
     },
 
     async loadAll() {
-      const stored = (await vault.names(`${name}.`)).map(bucketAt)
-      await Promise.all(stored.map(({ ready }) => ready))
-      const anyUnreadable = stored.some(({ items }) => !items.size)
-      if (anyUnreadable) await succeeds(vault.remove([name]))
+      for (const bucketName of await vault.names(`${name}.`)) {
+        const bucket = bucketAt(bucketName)
+        await bucket.ready
+        if (!bucket.everFilled) await succeeds(vault.remove([name]))
+      }
     },
 
     loaded: () => [...buckets.values()].flatMap(({ items }) => [...items.values()]),
@@ -91,7 +101,17 @@ export function openBucketCache<Item extends { id: string }>(
         const bucket = bucketAt(bucketNameOf(item.id))
         await bucket.ready
         bucket.items.set(item.id, item)
+        bucket.everFilled = true
         return bucket.save()
+      })
+      return (await Promise.all(saving)).every(Boolean)
+    },
+
+    async remove(ids) {
+      const saving = ids.map(async id => {
+        const bucket = bucketAt(bucketNameOf(id))
+        await bucket.ready
+        return !bucket.items.delete(id) || bucket.save()
       })
       return (await Promise.all(saving)).every(Boolean)
     },

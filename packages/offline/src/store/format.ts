@@ -1,12 +1,12 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate'
 
 /** Takes one record from a format to the next. */
-export type Migration = (name: string, value: unknown) => unknown
+type Migration = (name: string, value: unknown) => unknown
 
 /** The first step leads from format 1 to format 2. Add steps at the end, and never change one. */
-export const MIGRATIONS: readonly Migration[] = []
+const MIGRATIONS: readonly Migration[] = []
 
-export const formatAfter = (migrations: readonly Migration[]): number => migrations.length + 1
+export const STORE_FORMAT = MIGRATIONS.length + 1
 
 const DEFLATE_FROM_LENGTH = 4096
 const DEFLATED = 'z'
@@ -16,11 +16,8 @@ const NOT_ASCII = /[\u0080-\uffff]/g
 const escaped = (character: string): string =>
   `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
 
-export function encodeRecord(value: unknown, migrations: readonly Migration[]): string {
-  const json = JSON.stringify({ format: formatAfter(migrations), value }).replace(
-    NOT_ASCII,
-    escaped,
-  )
+export function encodeRecord(value: unknown): string {
+  const json = JSON.stringify({ format: STORE_FORMAT, value }).replace(NOT_ASCII, escaped)
   if (json.length < DEFLATE_FROM_LENGTH) return json
   return DEFLATED + btoa(strFromU8(deflateSync(strToU8(json, true), { level: 3 }), true))
 }
@@ -29,15 +26,11 @@ export function encodeRecord(value: unknown, migrations: readonly Migration[]): 
  * Each record carries its own format and is upgraded as it is read. An upgrade thus rewrites
  * nothing, and no crash can leave a store half way through one.
  */
-export function decodeRecord(
-  name: string,
-  text: string,
-  migrations: readonly Migration[],
-): unknown {
+export function decodeRecord(name: string, text: string): unknown {
   const json = text.startsWith(DEFLATED)
     ? strFromU8(inflateSync(strToU8(atob(text.slice(1)), true)), true)
     : text
   const { format, value } = JSON.parse(json) as { format: number; value: unknown }
-  if (format > formatAfter(migrations)) throw new Error(`Format ${format} is too new`)
-  return migrations.slice(format - 1).reduce((record, migrate) => migrate(name, record), value)
+  if (format > STORE_FORMAT) throw new Error(`Format ${format} is too new`)
+  return MIGRATIONS.slice(format - 1).reduce((record, migrate) => migrate(name, record), value)
 }

@@ -13,12 +13,14 @@ export const RECORDS = {
   casesSyncPoint: 'sync',
   openCase: 'case.',
   damaged: 'damaged.',
+  signedOut: 'signedOut',
 } as const
 
 /** What the server can give again, in the order in which it gives way when storage is full. */
 export const CACHES = {
   patients: 'cache.patients',
   facilities: 'cache.facilities',
+  links: 'cache.links',
   history: 'cache.history',
 } as const
 

@@ -1,7 +1,9 @@
+import { z } from 'zod'
+import { readAnswer } from '../transport/readAnswer'
 import type { Vault } from './vault'
 
-/** Keeps each part far below the 2 MB that Android allows a value. */
-const ITEMS_PER_PART = 1000
+/** A part is compressed in one go, and a phone takes no taps meanwhile. */
+export const ITEMS_PER_PART = 250
 
 export interface LongList<Head, Item> {
   head: Head
@@ -17,30 +19,41 @@ interface Index<Head> {
 const partNames = (name: string, { generation, parts }: Index<unknown>): string[] =>
   Array.from({ length: parts }, (_, part) => `${name}.${generation}.${part}`)
 
-/** The whole list or nothing. */
-export async function readLongList<Head, Item>(
+/** The whole list or nothing. `item` fills in what an earlier release did not store. */
+export const readLongList = <Head, Item>(
   vault: Vault,
   name: string,
-): Promise<LongList<Head, Item> | undefined> {
-  const index = await vault.read<Index<Head>>(name)
-  if (!index) return undefined
-  const parts = await Promise.all(partNames(name, index).map(part => vault.read<Item[]>(part)))
-  return parts.every(part => part !== undefined)
-    ? { head: index.head, items: parts.flat() }
-    : undefined
-}
+  item: z.ZodType<Item>,
+): Promise<LongList<Head, Item> | undefined> =>
+  vault.exclusively(name, async () => {
+    const index = await vault.read<Index<Head>>(name)
+    if (!index) return undefined
+    const items: Item[] = []
+    for (const partName of partNames(name, index)) {
+      const part = await vault.read(partName)
+      if (!part) return undefined
+      items.push(...readAnswer(z.array(item), part))
+    }
+    return { head: index.head, items }
+  })
 
 /** The index is written last, so a crash leaves the old list or the new one. */
-export async function writeLongList<Head, Item>(
+export const writeLongList = <Head, Item>(
   vault: Vault,
   name: string,
   { head, items }: LongList<Head, Item>,
-): Promise<void> {
-  const generation = ((await vault.read<Index<Head>>(name))?.generation ?? 0) + 1
-  const index = { head, generation, parts: Math.ceil(items.length / ITEMS_PER_PART) }
-  const parts = partNames(name, index)
-  for (const [at, part] of parts.entries())
-    await vault.write(part, items.slice(at * ITEMS_PER_PART, (at + 1) * ITEMS_PER_PART))
-  await vault.write(name, index)
-  await vault.remove((await vault.names(`${name}.`)).filter(part => !parts.includes(part)))
-}
+): Promise<void> =>
+  vault.exclusively(name, async () => {
+    let stored = await vault.read<Index<Head>>(name)
+    const generation = (stored?.generation ?? 0) + 1
+    const index = { head, generation, parts: Math.ceil(items.length / ITEMS_PER_PART) }
+    try {
+      for (const [at, part] of partNames(name, index).entries())
+        await vault.write(part, items.slice(at * ITEMS_PER_PART, (at + 1) * ITEMS_PER_PART))
+      await vault.write(name, index)
+      stored = index
+    } finally {
+      const inUse = stored ? partNames(name, stored) : []
+      await vault.remove((await vault.names(`${name}.`)).filter(part => !inUse.includes(part)))
+    }
+  })

@@ -1,7 +1,7 @@
 import { StorageError } from '../errors'
 import type { Cipher, KeyValueStorage } from '../ports'
-import { createMutex, succeeds } from '../mutex'
-import { decodeRecord, encodeRecord, type Migration } from './format'
+import { createMutex, succeeds, type Mutex } from '../mutex'
+import { decodeRecord, encodeRecord } from './format'
 import { CACHES, isCache, keyOf, nameIn, RECORDS, slotIn } from './layout'
 
 /** One account's encrypted records. Each write is atomic. */
@@ -11,9 +11,11 @@ export interface Vault {
   read<Value>(name: string): Promise<Value | undefined>
   readAll<Value>(prefix: string): Promise<Map<string, Value>>
   names(prefix: string): Promise<string[]>
-  /** A record that is not a cache makes room for itself, by evicting every account's caches. */
+  /** When storage is full, it makes room by evicting caches, other accounts' too. */
   write(name: string, value: unknown): Promise<void>
   remove(names: string[]): Promise<void>
+  /** For a value that spans several records: work under one name takes turns. */
+  exclusively: Mutex['take']
   countUnreadable(): Promise<number>
   /** Waits for the writes under way. Later ones are refused. */
   close(): Promise<void>
@@ -23,21 +25,28 @@ export interface VaultOptions {
   storage: KeyValueStorage
   slot: string
   cipher: Cipher
-  migrations: readonly Migration[]
   newId(): string
 }
 
+/** Opening this many records is one task, short enough for a slow phone. */
+const READ_TOGETHER = 100
+const FACILITY_LISTS = [CACHES.facilities, CACHES.links]
+
+/** A cache pushes out only other accounts' lists of facilities. Anything else pushes out any cache. */
 async function setMakingRoom(storage: KeyValueStorage, key: string, value: string): Promise<void> {
-  for (const cache of Object.values(CACHES)) {
+  const forCache = isCache(nameIn(key))
+  for (const cache of forCache ? FACILITY_LISTS : Object.values(CACHES)) {
     if (await succeeds(storage.setItem(key, value))) return
+    const evicted = (await storage.getAllKeys()).filter(
+      other => nameIn(other).startsWith(cache) && !(forCache && slotIn(other) === slotIn(key)),
+    )
     // Sorted, so that a cache's own key, which vouches for its parts, goes before them.
-    const evicted = (await storage.getAllKeys()).filter(at => nameIn(at).startsWith(cache)).sort()
-    if (evicted.length) await storage.multiRemove(evicted)
+    if (evicted.length) await storage.multiRemove(evicted.sort())
   }
   await storage.setItem(key, value)
 }
 
-export function openVault({ storage, slot, cipher, migrations, newId }: VaultOptions): Vault {
+export function openVault({ storage, slot, cipher, newId }: VaultOptions): Vault {
   const mutex = createMutex()
   /** What could not be read, as it was found. */
   const unreadable = new Map<string, string>()
@@ -46,7 +55,7 @@ export function openVault({ storage, slot, cipher, migrations, newId }: VaultOpt
   async function unseal<Value>(name: string, sealed: string | null): Promise<Value | undefined> {
     if (sealed === null) return undefined
     try {
-      return decodeRecord(name, await cipher.open(sealed, name), migrations) as Value
+      return decodeRecord(name, await cipher.open(sealed, name)) as Value
     } catch {
       if (!isCache(name)) unreadable.set(name, sealed)
       return undefined
@@ -72,25 +81,28 @@ export function openVault({ storage, slot, cipher, migrations, newId }: VaultOpt
   return {
     cipher,
     names,
+    exclusively: createMutex().take,
     read: async name => unseal(name, await storage.getItem(keyOf(slot, name))),
 
     async readAll<Value>(prefix: string) {
       const keys = (await names(prefix)).map(name => keyOf(slot, name))
       const found = new Map<string, Value>()
-      const reading = (keys.length ? await storage.multiGet(keys) : []).map(async ([key, text]) => {
-        const value = await unseal<Value>(nameIn(key), text)
-        if (value !== undefined) found.set(nameIn(key), value)
-      })
-      await Promise.all(reading)
+      while (keys.length) {
+        const records = await storage.multiGet(keys.splice(0, READ_TOGETHER))
+        const reading = records.map(async ([key, sealed]) => {
+          const value = await unseal<Value>(nameIn(key), sealed)
+          if (value !== undefined) found.set(nameIn(key), value)
+        })
+        await Promise.all(reading)
+      }
       return found
     },
 
     write: (name, value) =>
       alter(name, async () => {
-        const sealed = await cipher.seal(encodeRecord(value, migrations), name)
+        const sealed = await cipher.seal(encodeRecord(value), name)
         await setAside(name)
-        if (isCache(name)) await storage.setItem(keyOf(slot, name), sealed)
-        else await setMakingRoom(storage, keyOf(slot, name), sealed)
+        await setMakingRoom(storage, keyOf(slot, name), sealed)
       }),
 
     async remove(doomed) {
