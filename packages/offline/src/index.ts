@@ -1,5 +1,4 @@
-export { createDevice } from './device/createDevice'
-export type * from './device/types'
+export * from './device'
 export * from './errors'
 export type * from './ports'
 export * from './queue'

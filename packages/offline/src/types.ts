@@ -9,11 +9,11 @@ import type {
   FieldErrors,
   HandoffState,
   KnownPatient,
-  Reference,
   User,
 } from '@mcr/domain'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Cipher } from './ports'
+import type { LocalReference } from './workspace/referenceStore'
 
 export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>
 
@@ -48,7 +48,7 @@ export interface LocalCase {
 export interface WorkspaceState {
   user: User
   /** Null until the first whole download. */
-  reference: Reference | null
+  reference: LocalReference | null
   /** Every case that is not submitted, and any that holds a conflict, in creation order. */
   open: LocalCase[]
   /** Own submitted cases, newest first. Null until `loadNotified`, so that unlocking stays quick. */

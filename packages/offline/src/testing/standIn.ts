@@ -19,6 +19,7 @@ import type { Transport } from '../transport/transport'
 import { randomId } from './memoryPorts'
 import { createStandInCases, invalidCase, isLinked } from './standInCases'
 import { STAND_IN_PASSWORD, standInData, type StandInUsername } from './standInData'
+import { standInDeviceCalls, type StandInDeviceCalls } from './standInDeviceCalls'
 
 /**
  * 409 stores the case and answers as if it were known already. `timeout` stores nothing, and
@@ -27,7 +28,7 @@ import { STAND_IN_PASSWORD, standInData, type StandInUsername } from './standInD
 export type ScriptedAnswer = 'ok' | 401 | 403 | 409 | 422 | 429 | 500 | 'timeout' | 'lostAnswer'
 
 /** A server in memory. A test may change its accounts and reference data in place. */
-export interface StandIn extends Transport {
+export interface StandIn extends Transport, StandInDeviceCalls {
   accounts: Record<StandInUsername, User>
   reference: Reference
   cases: Map<string, CaseRecord>
@@ -117,6 +118,7 @@ export function createStandIn(now: () => number = Date.now): StandIn {
   })
 
   const standIn: StandIn = {
+    ...standInDeviceCalls(() => standIn),
     accounts,
     reference,
     cases: held.cases,

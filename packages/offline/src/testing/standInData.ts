@@ -1,5 +1,6 @@
 import {
   permissionsOf,
+  userSchema,
   type Condition,
   type Facility,
   type Reference,
@@ -43,23 +44,25 @@ const role = (name: string, scope: Role['scope']): Role => ({
   name,
   scope,
   canApprove: false,
+  canOversee: scope !== 'facility',
 })
 
-const user = (username: string, fullName: string, held: Role, facilities: Facility[]): User => ({
-  id: randomId(),
-  username,
-  fullName,
-  email: '',
-  phone: '',
-  jobTitle: '',
-  roleId: held.id,
-  role: held,
-  nextRoleId: null,
-  permissions: permissionsOf(held),
-  status: 'active',
-  activeFacilityId: facilities[0]?.id ?? '',
-  facilities,
-})
+const user = (username: string, fullName: string, role: Role, facilities: Facility[]): User =>
+  userSchema.parse({
+    id: randomId(),
+    username,
+    fullName,
+    email: '',
+    phone: '',
+    jobTitle: '',
+    roleId: role.id,
+    role,
+    nextRoleId: null,
+    permissions: permissionsOf(role),
+    status: 'active',
+    activeFacilityId: facilities[0]?.id ?? '',
+    facilities,
+  })
 
 export function standInData(): { reference: Reference; accounts: Record<StandInUsername, User> } {
   const clinic = facility('DEMO-CLINIC', 'Demo Clinic', 'clinic')

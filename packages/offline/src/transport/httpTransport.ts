@@ -18,6 +18,7 @@ import { ApiError, ConnectionError } from '../errors'
 import type { Clock } from '../ports'
 import { MINUTE, SECOND } from '../time'
 import { createApi, gzipped, type ApiRequest } from './api'
+import { deviceCalls } from './deviceCalls'
 import { explainFailure, refusalOf } from './failures'
 import { readAnswer } from './readAnswer'
 import type { Transport } from './transport'
@@ -44,6 +45,7 @@ function answerFor(id: string, result?: BatchAnswer['results'][number]): CaseRec
 export function createHttpTransport(http: AxiosInstance, clock?: Clock): Transport {
   const call = createApi(http, clock)
   return {
+    ...deviceCalls(call),
     health: () => call(healthSchema, { url: '/health', timeout: HEALTH_TIMEOUT }),
     signIn: (data, token) =>
       call(signInAnswerSchema, {

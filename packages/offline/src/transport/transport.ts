@@ -12,6 +12,7 @@ import type {
   User,
 } from '@mcr/domain'
 import type { ApiError } from '../errors'
+import type { DeviceCalls } from './deviceCalls'
 
 export interface SyncPoints {
   cases: string
@@ -19,7 +20,7 @@ export interface SyncPoints {
 }
 
 /** The server as the phone needs it. A call rejects with an `ApiError` or a `ConnectionError`. */
-export interface Transport {
+export interface Transport extends DeviceCalls {
   health(): Promise<Health>
   /** With the user's last token, strangers' wrong guesses do not make this phone wait. */
   signIn(credentials: Credentials, lastToken?: string): Promise<SignInAnswer>

@@ -4,7 +4,7 @@ import { hasLocalWork } from '../cases/storedCase'
 import { ConnectionError } from '../errors'
 import { RECORDS } from '../store/layout'
 import { createMutex, oneRunAtATime, succeeds } from '../mutex'
-import { readReference, sameAccess, writeReference, writeUser, type Tagged } from './referenceStore'
+import { openReferenceStore, sameAccess, writeUser, type Tagged } from './referenceStore'
 import type { WorkspaceParts } from './host'
 import type { PatientCache } from './patientCache'
 
@@ -30,7 +30,7 @@ export function createRefresher(options: RefresherOptions): Refresher {
   const { vault, state, cases, server, host } = parts
   const mutex = createMutex()
   let { userTag } = options
-  let referenceTag: string | null = null
+  const reference = openReferenceStore(parts)
 
   const epoch = (): number => state.getState().accessEpoch
 
@@ -57,21 +57,6 @@ export function createRefresher(options: RefresherOptions): Refresher {
       state.setState({ user: user.value, accessEpoch: epoch() + (changed ? 1 : 0) })
       await succeeds(writeUser(vault, user))
     })
-
-  const loadReference = (): Promise<void> =>
-    mutex.take('reference', async () => {
-      if (state.getState().reference) return
-      const stored = await readReference(vault, state.getState().user)
-      referenceTag = stored?.tag ?? null
-      state.setState({ reference: stored?.value ?? null })
-    })
-
-  async function pullReference(tag: string): Promise<void> {
-    const value = await server.call((transport, token) => transport.fetchReference(token))
-    await succeeds(writeReference(vault, { tag, value }))
-    referenceTag = tag
-    state.setState({ reference: value })
-  }
 
   async function pullCases(since: string, began: number): Promise<void> {
     let cursor: string | null = null
@@ -129,8 +114,8 @@ export function createRefresher(options: RefresherOptions): Refresher {
     const activeAccount = host.isActiveAccount()
     return [
       activeAccount &&
-        news.referenceTag !== referenceTag &&
-        (() => pullReference(news.referenceTag)),
+        reference.isStale(news.referenceTag) &&
+        (() => reference.pull(news.referenceTag)),
       isNew(points.cases, news.casesChanged) && (() => pullCases(points.cases, began)),
       activeAccount &&
         isNew(points.patients, news.patientsChanged) &&
@@ -153,5 +138,5 @@ export function createRefresher(options: RefresherOptions): Refresher {
     if (state.getState().refreshing) state.setState({ refreshing: false })
   })
 
-  return { refresh, takeUser, loadReference }
+  return { refresh, takeUser, loadReference: reference.load }
 }
