@@ -1,0 +1,7 @@
+export * from './curve'
+export * from './download'
+export * from './filters'
+export * from './places'
+export * from './signal'
+export * from './summary'
+export * from './weeklyReport'
