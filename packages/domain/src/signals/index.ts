@@ -1,0 +1,2 @@
+export * from './findRises'
+export * from './usualWeek'
