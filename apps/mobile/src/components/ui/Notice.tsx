@@ -5,13 +5,18 @@ import { Icon, type IconName } from './Icon'
 import { Tappable } from './Tappable'
 import { Typography } from './Typography'
 
+export interface NoticeAction {
+  label: string
+  onPress: () => void
+}
+
 interface Props {
   tone: Tone
   icon: IconName
   title?: string
   message?: string
-  /** An outlined button at the end, such as Call. */
-  action?: { label: string; onPress: () => void }
+  /** One or two outlined buttons at the end, such as Call. */
+  action?: NoticeAction | NoticeAction[]
   /** Makes the whole notice a button that leads somewhere. */
   onPress?: () => void
 }
@@ -20,7 +25,7 @@ export function Notice({ tone, icon, title, message, action, onPress }: Props): 
   const { ink, fill } = tones[tone]
   const frame = [styles.notice, { backgroundColor: fill }]
   const body = (
-    <View style={styles.body}>
+    <View style={[styles.body, Array.isArray(action) && action.length > 1 && styles.wholeRow]}>
       <Icon name={icon} size={20} color={ink} />
       <View style={styles.words}>
         {title !== undefined && (
@@ -47,13 +52,13 @@ export function Notice({ tone, icon, title, message, action, onPress }: Props): 
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={frame}>
       {body}
-      {action && (
-        <Tappable onPress={action.onPress} style={[styles.action, { borderColor: ink }]}>
+      {[action ?? []].flat().map(({ label, onPress: act }) => (
+        <Tappable key={label} onPress={act} style={[styles.action, { borderColor: ink }]}>
           <Typography kind="emphasis" color={ink}>
-            {action.label}
+            {label}
           </Typography>
         </Tappable>
-      )}
+      ))}
     </View>
   )
 }
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  wholeRow: { flexBasis: '100%' },
   words: { flex: 1 },
   title: { fontFamily: fonts.semibold },
   action: {

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, palette, radius, space } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
 import { IconButton } from './IconButton'
 import { AboveKeyboard } from './keyboard'
 import { Overlay } from './Overlay'
@@ -16,15 +17,16 @@ interface Props extends PropsWithChildren {
   onClose: () => void
 }
 
-/** A panel that rises from the foot of the screen, open for as long as it is rendered. */
+/** A panel at the foot of a phone, or in the middle of a wide screen. Open for as long as it is rendered. */
 export function Sheet({ title, tall, onShow, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
+  const wide = useIsWide()
   return (
     <Overlay aria-label={title} onShow={onShow} onRequestClose={onClose}>
       <AboveKeyboard
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[styles.scrim, { paddingTop: top + space.xl }]}
+        style={[styles.scrim, { paddingTop: top + space.xl }, wide && styles.centred]}
       >
         <Pressable
           aria-hidden
@@ -32,7 +34,13 @@ export function Sheet({ title, tall, onShow, onClose, children }: Props): ReactE
           onPress={ignoringSecondTap(onClose)}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            wide ? styles.dialog : { paddingBottom: bottom },
+          ]}
+        >
           <View style={styles.head}>
             <Typography kind="heading" role="heading" aria-level={2} style={styles.tall}>
               {title}
@@ -54,6 +62,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.dialog,
     backgroundColor: palette.card,
   },
+  centred: { justifyContent: 'center', paddingBottom: space.xl },
+  dialog: { maxHeight: 640, borderRadius: radius.dialog, overflow: 'hidden' },
   tall: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
 })

@@ -6,11 +6,17 @@ import { Panel } from './Panel'
 import { Tappable } from './Tappable'
 import { Typography } from './Typography'
 
-const ROOM_FOR_FOUR = 360
+const ROOM_FOR_ONE_ROW = 360
 
-/** A card of tiles: four in a row, or two where the screen is narrow or the text large. */
+function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  return width / fontScale < ROOM_FOR_ONE_ROW
+}
+
+/** A card of tiles: one row, or two to a row where the screen is narrow or the text large. */
 export function TilePanel({ children }: PropsWithChildren): ReactElement {
-  return <Panel style={styles.panel}>{children}</Panel>
+  const cramped = useIsCramped()
+  return <Panel style={[styles.panel, cramped && styles.wrapping]}>{children}</Panel>
 }
 
 export function TileIcon({ icon }: { icon: IconName }): ReactElement {
@@ -28,8 +34,7 @@ export interface TileProps {
 }
 
 export function Tile({ label, icon, onPress }: TileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions()
-  const cramped = width / fontScale < ROOM_FOR_FOUR
+  const cramped = useIsCramped()
   return (
     <Tappable aria-label={label} onPress={onPress} style={[styles.tile, cramped && styles.half]}>
       <TileIcon icon={icon} />
@@ -43,12 +48,18 @@ export function Tile({ label, icon, onPress }: TileProps): ReactElement {
 const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     paddingHorizontal: space.sm,
     columnGap: space.xs,
     rowGap: space.md,
   },
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+  },
   half: { flexBasis: '40%' },
   icon: {
     width: size.target,

@@ -18,3 +18,6 @@ export function showSnackbar(message: string): void {
     containerStyle: { borderRadius: radius.control, paddingHorizontal: space.lg },
   })
 }
+
+/** For an action that has no place of its own to say why it failed. */
+export const showFailure = (error: Error): void => showSnackbar(error.message)
