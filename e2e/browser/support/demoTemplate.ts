@@ -18,10 +18,13 @@ async function embedded(original?: string) {
   return { name: folder, settings: { DATA_DIR: folder }, remove }
 }
 
+const create = CLUSTER_URL ? onPostgres : embedded
+
+export const emptyDatabase = () => create()
+
 /** A seeded demo database. Copying it is much quicker than seeding one for each test. */
 export async function demoTemplate() {
-  const create = CLUSTER_URL ? onPostgres : embedded
-  const { name, settings, remove } = await create()
+  const { name, settings, remove } = await emptyDatabase()
   await (await demoServer(settings)).stop()
   return { copy: () => create(name), remove }
 }
