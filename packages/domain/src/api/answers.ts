@@ -15,13 +15,21 @@ export const caseExistsSchema = problemSchema.extend({
   case: caseRecordSchema,
 })
 
+export const staleVersionSchema = problemSchema.extend({ case: caseRecordSchema })
+
 /** The codes on which the phone acts, beyond the HTTP status. */
 export const PROBLEM_CODES = {
   accountSuspended: 'account_suspended',
   accountPending: 'account_pending',
+  accountRejected: 'account_rejected',
   passwordReset: 'password_reset',
+  serverRestored: 'server_restored',
   caseExists: 'case_exists',
+  caseReassigned: 'case_reassigned',
+  changeProposed: 'change_proposed',
   notLinked: 'not_linked',
+  reassignFirst: 'reassign_first',
+  staleVersion: 'stale_version',
 } as const
 
 export const ROLE_DOES_NOT_ALLOW = 'Your role does not allow this'
@@ -33,6 +41,8 @@ export const healthSchema = z.object({
   time: z.string(),
   /** True when nothing sent here is really reported. */
   demo: z.boolean(),
+  /** Whom to phone about a forgotten password. */
+  helpPhone: z.string().nullable().default(null),
 })
 
 export const batchAnswerSchema = z.object({
@@ -46,12 +56,18 @@ export const FROM_THE_START = 'start'
 const changesSchema = <Item extends z.ZodType>(item: Item) =>
   pageSchema(item).extend({ syncPoint: z.string() })
 
-export const caseChangesSchema = changesSchema(caseRecordSchema)
+export const caseChangesSchema = changesSchema(caseRecordSchema).extend({
+  /** True when the pages hold every case, since the sync point could not be used. */
+  whole: z.boolean(),
+  /** On the last page: the cases that were the user's, and have been reassigned. */
+  gone: z.array(z.guid()),
+})
 export const patientChangesSchema = changesSchema(knownPatientSchema)
 
 /** One small answer that tells a phone which of its four downloads are out of date. */
 export const syncStateSchema = z.object({
   time: z.string(),
+  era: z.number(),
   userTag: z.string(),
   referenceTag: z.string(),
   casesChanged: z.boolean(),

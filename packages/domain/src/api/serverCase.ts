@@ -1,91 +1,81 @@
 import { z } from 'zod'
-import { caseContentSchema, caseInputSchema } from '../cases/content'
-import {
-  choiceField,
-  instantField,
-  orElse,
-  requiredTextField,
-  textField,
-  uuidField,
-} from '../inputs'
-import { MAX_EVENTS_PER_SEND, TEXT_LIMITS } from '../limits'
-import { CASE_STATUSES, SERVER_STATUSES } from './status'
+import { fieldChangeSchema } from '../cases/compare'
+import { caseContentSchema } from '../cases/content'
+import { caseEventSchema } from './caseEvent'
+import { CLASSIFICATIONS } from './classification'
+import { caseReceiptSchema } from './submission'
 
 /** `off` means that this server passes nothing on to the national system. */
-export const HANDOFF_STATES = ['passedOn', 'waiting', 'off'] as const
+export const HANDOFF_STATES = ['passedOn', 'waiting', 'refused', 'off'] as const
 
-const versionField = () => {
-  const advice = 'Must be a whole number from 0 to 1000000'
-  return z.int(advice).min(0, advice).max(1_000_000, advice)
-}
+/** Why a case is in an official's list, the most pressing first. */
+export const ATTENTION_REASONS = [
+  'death',
+  'category1',
+  'unverified',
+  'proposedChange',
+  // Returned, and its reporter can no longer receive it.
+  'stranded',
+  'likelyDuplicate',
+  'resubmitted',
+  'conditionChanged',
+  'outcomeChanged',
+  'resultChanged',
+  'patientChanged',
+  'facilityChanged',
+  'withdrawn',
+  'reinstated',
+  'decisionLapsed',
+] as const
 
-/** A move that the phone made. The server fills in the case and the user. */
-export const phoneEventSchema = z.object({
-  id: uuidField(),
-  fromStatus: orElse(choiceField(CASE_STATUSES), null),
-  toStatus: choiceField(CASE_STATUSES),
-  at: instantField(),
-  note: orElse(textField(TEXT_LIMITS.longText), ''),
-})
-
-export const caseEventSchema = z.object({
-  id: z.guid(),
-  caseId: z.guid(),
-  fromStatus: z.enum(CASE_STATUSES).nullable(),
-  toStatus: z.enum(CASE_STATUSES),
-  at: z.string(),
-  byUserId: z.guid(),
-  note: z.string(),
-  /** The version that this move made on the server; null for a move on the phone. */
-  version: z.number().nullable(),
-})
-
-/** What `POST /cases` carries beside the content. */
-export const caseEnvelopeSchema = z.object(
-  {
-    id: uuidField(),
-    version: orElse(versionField(), 0),
-    createdAt: orElse(instantField(), null),
-    events: z
-      .array(phoneEventSchema, 'Must be a list of events')
-      .max(MAX_EVENTS_PER_SEND, `Send at most ${MAX_EVENTS_PER_SEND} events`)
-      .nullish()
-      .transform(events => events ?? []),
-  },
-  'Must be a JSON object that holds a case',
-)
-
-export const caseSubmissionSchema = caseEnvelopeSchema.extend(caseInputSchema.shape)
-
-export const caseReceiptSchema = z.object({
-  reference: z.string(),
-  version: z.number(),
-  status: z.enum(SERVER_STATUSES),
-})
+const { era, receipt, ...acceptance } = caseReceiptSchema.shape
+const contactSchema = z.object({ fullName: z.string(), phone: z.string() })
+const byWhomSchema = z.object({ byName: z.string(), at: z.string() })
 
 /** A case as the server holds it, in lists. */
 export const serverCaseSchema = caseContentSchema.extend({
-  ...caseReceiptSchema.shape,
+  ...acceptance,
   id: z.guid(),
   patientId: z.guid(),
+  /** The reference that it had before a restore lost it, if it had no receipt. */
+  formerReference: z.string().nullable(),
+  /** The first notifier, whose details are `notifier`. */
   createdBy: z.guid(),
+  notifier: contactSchema.extend({ practiceNumber: z.string() }),
+  /** Who has the case now, and alone can send its next version. */
+  assigneeId: z.guid(),
   createdAt: z.string(),
   /** When the server first received it. */
   submittedAt: z.string(),
-  notifier: z.object({ fullName: z.string(), phone: z.string() }),
+  classification: z.enum(CLASSIFICATIONS),
+  counted: z.boolean(),
   handoff: z.enum(HANDOFF_STATES),
+  /** Set when it needs the attention of the official who asks. */
+  attention: z
+    .object({ since: z.string(), reasons: z.array(z.enum(ATTENTION_REASONS)) })
+    .nullable(),
 })
 
-export const caseRecordSchema = serverCaseSchema.extend({ events: z.array(caseEventSchema) })
-
-export const caseReturnSchema = z.object({
-  reason: requiredTextField(TEXT_LIMITS.longText, 'Say what must be corrected'),
-  version: versionField(),
+/** One case in full. */
+export const caseRecordSchema = serverCaseSchema.extend({
+  events: z.array(caseEventSchema),
+  era,
+  /** Null unless the one who asks has the case. */
+  receipt: receipt.nullable(),
+  /** `reachable` means that a return would reach them. */
+  assignee: contactSchema.extend({ reachable: z.boolean() }),
+  /** The latest acknowledgement, and the version that it was of. */
+  seen: byWhomSchema.extend({ note: z.string(), version: z.number() }).nullable(),
+  /** Null while the classification follows the content. */
+  decision: byWhomSchema.extend({ reason: z.string() }).nullable(),
+  // A link between a duplicate and the case that was kept shows only to those who see both.
+  duplicateOf: z.guid().nullable(),
+  linkedCases: z.array(z.object({ id: z.guid(), reference: z.string() })),
+  /** Changes that wait for an official to accept or decline them. Only officials get these. */
+  proposals: z.array(byWhomSchema.extend({ id: z.guid(), changes: z.array(fieldChangeSchema) })),
 })
 
 export type HandoffState = (typeof HANDOFF_STATES)[number]
-export type CaseEvent = z.infer<typeof caseEventSchema>
-export type CaseSubmission = z.input<typeof caseSubmissionSchema>
-export type CaseReceipt = z.infer<typeof caseReceiptSchema>
+export type AttentionReason = (typeof ATTENTION_REASONS)[number]
 export type ServerCase = z.infer<typeof serverCaseSchema>
 export type CaseRecord = z.infer<typeof caseRecordSchema>
