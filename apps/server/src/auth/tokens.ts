@@ -7,6 +7,8 @@ import type { Api } from '../http/api'
 export interface Claims extends TokenClaims {
   roleId: string
   mark: string
+  /** Missing from 0.2.1's tokens. */
+  era?: number
 }
 
 declare module 'fastify' {
@@ -28,6 +30,7 @@ export function issueToken(app: Api, actor: Actor, now: Date): string {
     permissions: actor.permissions,
     roleId: actor.role.id,
     mark: passwordMark(actor.account),
+    era: app.era(),
   } satisfies Claims)
 }
 

@@ -1,179 +1,217 @@
 import {
   dayOf,
   SERVER_STATUSES,
-  identityKeys,
-  type CaseContent,
-  type caseEnvelopeSchema,
-  type CaseReceipt,
+  type CaseEvent,
+  type EventKind,
+  type PhoneEvent,
 } from '@mcr/domain'
-import { sql, type SQL } from 'drizzle-orm'
-import type { z } from 'zod'
+import { getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
 import { linkedTo, rowByRow } from '../access/rules'
-import type { Stamp } from '../audit/trail'
-import type { Context } from '../context'
-import { shareQueries } from '../db/shareQueries'
+import type { AuditEntry, Stamp } from '../audit/trail'
+import type { Db } from '../db/connection'
+import { cases } from '../db/schema'
 import { enqueueHandoffs } from '../handoff/queue'
-import { indexEntriesOf } from '../patients/terms'
+import { DROP_FORMER_PATIENT, KEEP_PATIENTS, patientFactsOf } from './keepPatient'
+import { entryOf, type ReferenceData } from '../reference/referenceData'
+import { referenceOf } from '../restore/references'
+import { caseColumnsOf } from './columns'
+import { attentionAfter } from './rules'
+import type { CaseState, StoredCase } from './state'
 
 /**
- * Storing a version is one prepared statement: one round trip, and atomic with no transaction to
- * hold open. Its parts read the rows `sent`, and write only for those that the part `stored` gives.
- * New cases that arrive together share it. Two with one id or one patient make it fail on a key,
- * and are then stored apart.
+ * Every change to a case is written here, by one statement: the case's row, its content, history,
+ * audit entry, attention, hand-off and patient. A new case therefore needs no transaction.
  */
 
-export interface Submission extends z.output<typeof caseEnvelopeSchema> {
-  content: CaseContent
+export interface CaseChange {
+  /** Missing for a new case. */
+  before?: StoredCase
+  after: CaseState
+  event: { kind: EventKind } & Partial<
+    Pick<CaseEvent, 'note' | 'byUserId' | 'classification' | 'assigneeName'>
+  >
+  phoneEvents?: PhoneEvent[]
+  /** A new case is otherwise stored only if its notifier is linked to its facility. */
+  needsNoLink?: boolean
   stamp: Stamp
+  referenceData: ReferenceData
 }
 
-/** Gives nothing when the case is not as expected or the facility is not linked. */
-type Write = (submission: Submission) => Promise<CaseReceipt | undefined>
-type WriteAll = (submissions: readonly Submission[]) => Promise<(CaseReceipt | undefined)[]>
+export interface Written {
+  reference: string
+  counted: boolean
+  era: number
+  signingSecret: string
+}
 
-// Times travel as milliseconds, since writing a Date as text is slow in V8.
-const timeOf = (milliseconds: string): SQL => sql.raw(`to_timestamp(${milliseconds} / 1000.0)`)
+/** Gives nothing for a new case whose id is taken, or whose facility is not linked. */
+type Write = (changes: readonly CaseChange[]) => Promise<(Written | undefined)[]>
+
+/** Every other kind of change is a version from a reporter, `case.submit`. */
+const AUDIT_ACTIONS: Partial<Record<EventKind, AuditEntry['action']>> = {
+  handedIn: 'case.handIn',
+  restored: 'case.restore',
+  returned: 'case.return',
+  acknowledged: 'case.acknowledge',
+  classified: 'case.classify',
+  lapsed: 'case.lapse',
+  reassigned: 'case.reassign',
+  changeProposed: 'case.proposeChange',
+  changeAccepted: 'case.acceptChange',
+  changeDeclined: 'case.declineChange',
+}
+
+function eventsOf({ before, after, event, phoneEvents = [], stamp }: CaseChange): object[] {
+  const { kind, note = '', byUserId = stamp.userId, ...detail } = event
+  const fromPhone = after.content !== before?.content && kind !== 'changeAccepted'
+  return [
+    // A phone cannot vouch for the server's own moves.
+    ...phoneEvents
+      .filter(({ toStatus }) => !SERVER_STATUSES.some(status => status === toStatus))
+      .map(move => ({ ...move, kind: 'moved', at: new Date(move.at), byUserId })),
+    {
+      id: crypto.randomUUID(),
+      kind,
+      fromStatus: fromPhone ? 'submitting' : before?.status,
+      toStatus: after.status,
+      at: stamp.at,
+      byUserId,
+      note,
+      version: after.version === before?.version ? null : after.version,
+      detail,
+    },
+  ]
+}
+
+function rowOf(change: CaseChange): object {
+  const { before, after, event, needsNoLink, stamp, referenceData } = change
+  const { content, version, classification, assigneeId } = after
+  const { category } = entryOf(referenceData.conditions, content.conditionId)
+  const hasContent = after.contentVersion !== before?.contentVersion
+  return {
+    ...after,
+    ...caseColumnsOf(content, category, after.submittedAt),
+    ...attentionAfter(change, referenceData),
+    ...stamp,
+    day: dayOf(stamp.at),
+    needsNoLink,
+    content: hasContent ? content : null,
+    patientFacts: hasContent ? patientFactsOf(content, before?.content) : null,
+    events: eventsOf(change),
+    isPassedOn: hasContent || event.classification !== undefined,
+    action: AUDIT_ACTIONS[event.kind] ?? 'case.submit',
+    detail: {
+      version,
+      ...(event.classification && { classification }),
+      ...(event.assigneeName && { assigneeId }),
+    },
+  }
+}
+
+// The database sets the first five itself.
+const { serial, changedIn, duplicateDied, counted, countedDeath, reference, ...written } =
+  getTableColumns(cases)
+const columnsOf = (prefix = ''): SQL =>
+  sql.raw(
+    Object.keys(written)
+      .map(key => prefix + toSnakeCase(key))
+      .join(),
+  )
+
+/** The keys of `rowOf`, with their types. */
+const ROW_TYPES = Object.entries({
+  ...Object.fromEntries(Object.entries(written).map(([key, column]) => [key, column.getSQLType()])),
+  reference: 'text',
+  raised: 'text[]',
+  ended: 'text[]',
+  at: 'timestamptz',
+  userId: 'uuid',
+  address: 'text',
+  day: 'date',
+  needsNoLink: 'boolean',
+  content: 'jsonb',
+  patientFacts: 'jsonb',
+  events: 'json',
+  isPassedOn: 'boolean',
+  action: 'text',
+  detail: 'jsonb',
+})
 
 const SENT = sql`
-  select *, ${timeOf('at_ms')} as at, ${timeOf('created_ms')} as created_at,
-    (content ->> 'facilityId')::uuid as facility_id, (content ->> 'conditionId')::uuid as condition_id,
-    (content #>> '{patient,id}')::uuid as patient_id, (content ->> 'diagnosisDate')::date as diagnosis_date
-  from jsonb_to_recordset(${sql.placeholder('sent')}::text::jsonb) as sent(
-    id uuid, version int, content jsonb, identity_keys text[], terms text[], surnames text[],
-    events jsonb, created_ms bigint, at_ms bigint, day date, user_id uuid, address text)`
+  select ${sql.raw(ROW_TYPES.map(([key]) => `"${key}" as ${toSnakeCase(key)}`).join())}
+  from json_to_recordset(${sql.placeholder('rows')}::text::json)
+    as row(${sql.raw(ROW_TYPES.map(([key, type]) => `"${key}" ${type}`).join())})`
 
-function sentRow({ id, version, createdAt, events, content, stamp }: Submission): object {
-  const at = stamp.at.getTime()
-  const { terms, surnames } = indexEntriesOf(content.patient)
-  // A phone cannot vouch for the server's own moves.
-  const phoneEvents = events.filter(
-    ({ toStatus }) => !SERVER_STATUSES.some(held => held === toStatus),
-  )
-  return {
-    id,
-    version,
-    content,
-    identity_keys: identityKeys(content),
-    terms,
-    surnames,
-    events: [
-      ...phoneEvents.map(event => ({ ...event, at: Date.parse(event.at) })),
-      { id: crypto.randomUUID(), fromStatus: 'submitting', toStatus: 'submitted', at, note: '' },
-    ],
-    created_ms: createdAt ? Date.parse(createdAt) : at,
-    at_ms: at,
-    day: dayOf(at),
-    user_id: stamp.userId,
-    address: stamp.address,
-  }
-}
+const RETURNING = sql`returning cases.id, cases.reference, cases.counted`
 
-// Row by row, since the planner takes any list that is sent for a hundred cases.
-const isLinked = (facilityId: SQL): SQL => rowByRow(linkedTo(sql`sent.user_id`, facilityId))
-const IS_NEW = rowByRow(sql`not exists (select from cases where id = sent.id)`)
-const STORED = sql`returning cases.id as case_id, cases.version, cases.reference, cases.status`
-
-/** The rows sent that were stored. */
-const KEPT = sql`stored join sent on sent.id = stored.case_id`
-
-const FIRST_VERSION = sql`
-  insert into cases (id, serial, reference, status, version, content_version, facility_id,
-    condition_id, patient_id, diagnosis_date, identity_keys, created_by, created_at, submitted_at)
-  select id, serial, to_char(day, 'YYMMDD-') || to_char(serial, 'FM999999000000'), 'submitted', 1, 1,
-    facility_id, condition_id, patient_id, diagnosis_date, identity_keys, user_id, created_at, at
+// Row by row, since the planner takes any list that is sent for a hundred cases. Checking the id
+// first keeps a repeat from using up a serial number.
+const INSERT_CASES = sql`
+  insert into cases (serial, reference, ${columnsOf()})
+  select serial, coalesce(reference, ${referenceOf(sql`day`, sql`serial`)}), ${columnsOf()}
   from (
     select *, nextval('case_serials') as serial from sent
-    where ${isLinked(sql`sent.facility_id`)} and ${IS_NEW}
+    where (needs_no_link or ${rowByRow(linkedTo(sql`sent.user_id`, sql`sent.facility_id`))})
+      and ${rowByRow(sql`not exists (select from cases where id = sent.id)`)}
   ) as numbered
-  on conflict (id) do nothing ${STORED}`
+  on conflict (id) do nothing ${RETURNING}`
 
-const NEXT_VERSION = sql`
-  update cases set status = 'submitted', version = sent.version + 1,
-    content_version = sent.version + 1, facility_id = sent.facility_id,
-    condition_id = sent.condition_id, patient_id = sent.patient_id,
-    diagnosis_date = sent.diagnosis_date, identity_keys = sent.identity_keys, changed_in = default
-  from sent
-  where cases.id = sent.id and cases.version = sent.version and cases.created_by = sent.user_id
-    and ${isLinked(sql`sent.facility_id`)} and ${isLinked(sql`cases.facility_id`)}
-  ${STORED}`
+const UPDATE_CASES = sql`
+  update cases set (${columnsOf()}) = (${columnsOf('sent.')}), changed_in = default
+  from sent where cases.id = sent.id and cases.id = any(array(select id from sent)) ${RETURNING}`
 
-const KEEP_CONTENT = sql`
-  insert into case_versions (case_id, version, content, received_at)
-  select case_id, stored.version, content, at from ${KEPT}`
+const EFFECTS = [
+  sql`insert into case_versions (case_id, version, content, received_at)
+    select id, version, content, accepted_at from new_versions`,
+  sql`insert into case_events
+      (case_id, id, kind, from_status, to_status, at, by_user_id, note, version, detail)
+    select changed.id, event.* from changed, json_to_recordset(events) as event(id uuid, kind text,
+      "fromStatus" text, "toStatus" text, at timestamptz, "byUserId" uuid, note text, version int, detail jsonb)
+    on conflict do nothing`,
+  sql`insert into audit_entries (at, action, user_id, address, case_ids, patient_ids, detail)
+    select at, action, user_id, address, array[id], array[patient_id], detail from changed`,
+  sql`insert into attention_items (case_id, facility_id, reason, since)
+    select id, facility_id, unnest(raised), at from changed`,
+  enqueueHandoffs(sql`(select id as case_id, version from changed where is_passed_on) as due`),
+  ...KEEP_PATIENTS,
+]
 
-const KEEP_EVENTS = sql`
-  insert into case_events (case_id, id, from_status, to_status, at, by_user_id, note, version)
-  select case_id, event.id, "fromStatus", "toStatus", ${timeOf('event.at')}, user_id, note,
-    case when "toStatus" = 'submitted' then stored.version end
-  from ${KEPT}, jsonb_to_recordset(events)
-    as event(id uuid, "fromStatus" text, "toStatus" text, at bigint, note text)
-  on conflict do nothing`
+const UPDATE_ATTENTION = sql`
+  update attention_items as item
+  set facility_id = changed.facility_id, up_to = case when reason = any(ended) then 0 else up_to end
+  from changed where item.case_id = changed.id and item.case_id = any(array(select id from changed))
+    and (item.facility_id <> changed.facility_id or reason = any(ended) and up_to > 0)`
 
-// Resending an old case with its patient unchanged must not undo what a later case said of them.
-const KEEP_PATIENT = sql`
-  insert into patients (facility_id, id, details, terms, updated_at)
-  select facility_id, patient_id, content -> 'patient', array_to_tsvector(terms), at
-  from ${KEPT}
-  where not exists (
-    select from case_versions as earlier
-    where earlier.case_id = sent.id
-      and earlier.version = (select content_version from cases where id = sent.id)
-      and earlier.content -> 'patient' = sent.content -> 'patient'
-      and earlier.content -> 'facilityId' = sent.content -> 'facilityId')
-  on conflict (facility_id, id) do update set details = excluded.details, terms = excluded.terms,
-    updated_at = excluded.updated_at, changed_in = default`
-
-// In one order everywhere, so that two transactions cannot deadlock on them.
-const KEEP_SURNAMES = sql`
-  insert into surnames select unnest(sent.surnames) from ${KEPT} order by 1 on conflict do nothing`
-
-// A correction may take a patient's only case to another patient or facility.
-const DROP_FORMER_PATIENT = sql`
-  delete from patients using ${KEPT}, cases as former
-  where former.id = sent.id
-    and (patients.facility_id, patients.id) = (former.facility_id, former.patient_id)
-    and (patients.facility_id, patients.id) <> (sent.facility_id, sent.patient_id)
-    and not exists (select from cases as other where other.id <> former.id
-      and other.facility_id = former.facility_id and other.patient_id = former.patient_id)`
-
-const AUDIT = sql`
-  insert into audit_entries (at, action, user_id, address, case_ids, patient_ids, detail)
-  select at, 'case.submit', user_id, address, array[case_id], array[patient_id],
-    jsonb_build_object('version', stored.version)
-  from ${KEPT}`
-
-export function caseStore({ db, settings }: Context): { create: Write; update: Write } {
-  const always = [KEEP_CONTENT, KEEP_EVENTS, KEEP_PATIENT, KEEP_SURNAMES, AUDIT]
-  if (settings.SURVEILLANCE_URL) always.push(enqueueHandoffs(sql`stored`))
-
-  function prepare(name: string, stored: SQL, effects: SQL[]): WriteAll {
-    const parts = {
-      sent: SENT,
-      stored,
-      ...Object.fromEntries(effects.map((effect, n) => [`effect_${n}`, effect])),
-    }
-    const statement = db
-      .with(...Object.entries(parts).map(([alias, part]) => db.$with(alias, {}).as(part)))
-      .select({
-        id: sql<string>`case_id`,
-        receipt: {
-          reference: sql<string>`reference`,
-          version: sql<number>`version`,
-          status: sql<'submitted'>`status`,
-        },
-      })
-      .from(sql`stored`)
-      .prepare(name)
-    return async submissions => {
-      const rows = await statement.execute({ sent: JSON.stringify(submissions.map(sentRow)) })
-      return submissions.map(({ id }) => rows.find(row => row.id === id)?.receipt)
-    }
+function prepare(db: Db, name: string, stored: SQL, effects: SQL[]): Write {
+  const parts = {
+    sent: SENT,
+    stored,
+    changed: sql`select sent.* from stored join sent using (id)`,
+    new_versions: sql`select * from changed where content is not null`,
+    ...Object.fromEntries(effects.map((effect, n) => [`effect_${n}`, effect])),
   }
-
-  const update = prepare('update_case', NEXT_VERSION, [...always, DROP_FORMER_PATIENT])
-  return {
-    create: shareQueries(prepare('create_cases', FIRST_VERSION, always)),
-    // Alone, since one correction may drop the patient whom another keeps.
-    update: async submission => (await update([submission]))[0],
+  const statement = db
+    .with(...Object.entries(parts).map(([alias, part]) => db.$with(alias, {}).as(part)))
+    .select({
+      id: sql<string>`id`,
+      reference: sql<string>`reference`,
+      counted: sql<boolean>`counted`,
+      era: sql`(select era from installation)`.mapWith(Number),
+      signingSecret: sql<string>`(select signing_secret from installation)`,
+    })
+    .from(sql`stored`)
+    .prepare(name)
+  return async changes => {
+    const rows = await statement.execute({ rows: JSON.stringify(changes.map(rowOf)) })
+    const byId = new Map(rows.map(row => [row.id, row]))
+    return changes.map(({ after }) => byId.get(after.id))
   }
 }
+
+/** Two cases with one id or one patient make the statement fail on a key, and must go apart. */
+export const newCaseWriter = (db: Db): Write => prepare(db, 'create_cases', INSERT_CASES, EFFECTS)
+
+/** For cases that `lockCases` gave. Call it through `saveChanges`. */
+export const changeWriter = (tx: Db): Write =>
+  prepare(tx, 'change_cases', UPDATE_CASES, [...EFFECTS, UPDATE_ATTENTION, DROP_FORMER_PATIENT])

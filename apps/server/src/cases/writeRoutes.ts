@@ -2,45 +2,59 @@ import {
   batchAnswerSchema,
   caseExistsSchema,
   caseReceiptSchema,
-  caseRecordSchema,
-  caseReturnSchema,
   caseSubmissionSchema,
+  countField,
   fieldErrorsOf,
+  handInAnswerSchema,
   MAX_BATCH_CASES,
+  MAX_HAND_IN_CASES,
+  orElse,
   type BatchAnswer,
 } from '@mcr/domain'
 import { z } from 'zod'
 import { isDatabaseAway } from '../db/outage'
 import type { Routes } from '../http/api'
+import { BATCH_BODY_LIMIT, CASE_BODY_LIMIT } from '../http/bodyLimits'
 import { reportProblem } from '../http/errorHandler'
-import { idParams } from '../http/paging'
 import { problems } from '../http/problems'
 import { caseAcceptor } from './accept'
-import { returnCase } from './returnCase'
+import { handInTaker } from './handIn'
 
-const batchOf = <Case extends z.ZodType>(item: Case) =>
+const batchOf = <Case extends z.ZodType>(item: Case, most = MAX_BATCH_CASES) =>
   z.object(
     {
       cases: z
         .array(item, 'Must be a list of cases')
-        .max(MAX_BATCH_CASES, `Send at most ${MAX_BATCH_CASES} cases at a time`),
+        .max(most, `Send at most ${most} cases at a time`),
     },
     'Must be a JSON object that holds `cases`',
   )
 
+const handInOf = <Case extends z.ZodType>(item: Case) =>
+  batchOf(item, MAX_HAND_IN_CASES).extend({ leftBehind: orElse(countField(), 0) })
+
 const uncheckedBatch = batchOf(z.unknown())
+const uncheckedHandIn = handInOf(z.unknown())
 const idHolder = z.object({ id: z.string().max(100) })
 
 /** The schema only describes the body: the acceptor checks each case, rules and fields together. */
 const checkedByAcceptor = () => (value: unknown) => ({ value })
 
+function parsed<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const { data, error } = schema.safeParse(body)
+  if (error) throw problems.invalid(fieldErrorsOf(error.issues))
+  return data
+}
+
 export const caseWriteRoutes: Routes = (app, context) => {
   const accept = caseAcceptor(context)
+  const takeHandIn = handInTaker(context.db)
 
   app.post(
     '/cases',
     {
       config: { access: 'report' },
+      bodyLimit: CASE_BODY_LIMIT,
       validatorCompiler: checkedByAcceptor,
       schema: {
         summary: 'Notify a case or its next version; sending it again does no harm',
@@ -58,6 +72,7 @@ export const caseWriteRoutes: Routes = (app, context) => {
     '/cases/batch',
     {
       config: { access: 'report' },
+      bodyLimit: BATCH_BODY_LIMIT,
       validatorCompiler: checkedByAcceptor,
       schema: {
         summary: 'What POST /cases would answer for each case, in order',
@@ -66,10 +81,8 @@ export const caseWriteRoutes: Routes = (app, context) => {
       },
     },
     async request => {
-      const batch = uncheckedBatch.safeParse(request.body)
-      if (!batch.success) throw problems.invalid(fieldErrorsOf(batch.error.issues))
       const results: BatchAnswer['results'] = []
-      for (const input of batch.data.cases) {
+      for (const input of parsed(uncheckedBatch, request.body).cases) {
         const { status, body } = await accept(input, request.actor, request.stamp).catch(error => {
           // The rest would each wait for the database in vain.
           if (isDatabaseAway(error)) throw error
@@ -82,16 +95,19 @@ export const caseWriteRoutes: Routes = (app, context) => {
   )
 
   app.post(
-    '/cases/:id/return',
+    '/cases/hand-in',
     {
-      config: { access: 'review' },
+      config: { access: 'suspended' },
+      bodyLimit: BATCH_BODY_LIMIT,
+      validatorCompiler: checkedByAcceptor,
       schema: {
-        summary: 'Send a case back to its reporter, with a reason',
-        params: idParams,
-        body: caseReturnSchema,
-        response: { 200: caseRecordSchema },
+        summary: "Hand in a suspended account's unsent cases, for an official to verify",
+        body: handInOf(caseSubmissionSchema),
+        response: { 200: handInAnswerSchema },
       },
     },
-    request => returnCase(context, request, { ...request.body, ...request.params }),
+    async ({ body, actor, stamp }) => ({
+      taken: await takeHandIn({ actor, stamp }, parsed(uncheckedHandIn, body)),
+    }),
   )
 }

@@ -2,7 +2,7 @@ import { healthSchema } from '@mcr/domain'
 import { readInstallation } from '../db/installation'
 import type { Routes } from '../http/api'
 
-export const healthRoutes: Routes = (app, { db, now }) => {
+export const healthRoutes: Routes = (app, { db, now, settings }) => {
   app.get(
     '/health',
     {
@@ -16,7 +16,12 @@ export const healthRoutes: Routes = (app, { db, now }) => {
     },
     async () => {
       const { demoPasswordHash } = await readInstallation(db)
-      return { status: 'ok' as const, time: now().toISOString(), demo: demoPasswordHash !== null }
+      return {
+        status: 'ok' as const,
+        time: now().toISOString(),
+        demo: demoPasswordHash !== null,
+        helpPhone: settings.HELP_PHONE ?? null,
+      }
     },
   )
 }

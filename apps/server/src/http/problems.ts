@@ -27,12 +27,26 @@ export const problems = {
   wrongCredentials: () => problem(401, 'wrong_credentials', WRONG_CREDENTIALS),
   notSignedIn: () => problem(401, 'not_signed_in', 'Sign in to continue'),
   tokenExpired: () => problem(401, 'token_expired', 'Your session has ended. Sign in again.'),
-  passwordReset: () =>
-    problem(401, PROBLEM_CODES.passwordReset, 'Your password was reset. Sign in with the new one.'),
+  passwordReset: (wasRestored = false) =>
+    problem(
+      401,
+      PROBLEM_CODES.passwordReset,
+      wasRestored
+        ? 'Your password has changed. The server was restored from a backup, so try your earlier one too.'
+        : 'Your password was changed. Sign in with the new one.',
+    ),
+  serverRestored: () =>
+    problem(
+      401,
+      PROBLEM_CODES.serverRestored,
+      'The server was restored from a backup. Sign in again.',
+    ),
   accountSuspended: () =>
     problem(403, PROBLEM_CODES.accountSuspended, 'This account is suspended.'),
   accountPending: () =>
     problem(403, PROBLEM_CODES.accountPending, 'This account is still waiting for approval.'),
+  accountRejected: (reason: string) =>
+    problem(403, PROBLEM_CODES.accountRejected, `This account was rejected: ${reason}`),
   forbidden: (message = ROLE_DOES_NOT_ALLOW) => problem(403, 'forbidden', message),
   notLinked: (facilityName: string) =>
     problem(
@@ -40,17 +54,35 @@ export const problems = {
       PROBLEM_CODES.notLinked,
       `You are not linked to ${facilityName}. Request a link, then retry.`,
     ),
+  caseReassigned: () =>
+    problem(403, PROBLEM_CODES.caseReassigned, 'Someone else has this case now.'),
+  changeProposed: () =>
+    problem(
+      403,
+      PROBLEM_CODES.changeProposed,
+      'Someone else has this case now. Your change was kept for an official to accept or decline.',
+    ),
   /** For what does not exist and for what is outside the caller's view alike. */
   notFound: (what: string) => problem(404, 'not_found', `No such ${what}`),
-  caseExists: (held: CaseRecord) =>
+  caseExists: (current: CaseRecord) =>
     new ApiProblem(409, {
       code: PROBLEM_CODES.caseExists,
       message: 'The server holds a different version of this case.',
-      reference: held.reference,
-      case: held,
+      reference: current.reference,
+      case: current,
     }),
-  staleVersion: () =>
-    problem(409, 'stale_version', 'This case has changed since you opened it. Look at it again.'),
+  staleVersion: (current: CaseRecord) =>
+    new ApiProblem(409, {
+      code: PROBLEM_CODES.staleVersion,
+      message: 'This case has changed since you opened it. Look at it again.',
+      case: current,
+    }),
+  reassignFirst: (reporterName: string) =>
+    problem(
+      409,
+      PROBLEM_CODES.reassignFirst,
+      `${reporterName} can no longer receive this case. Reassign it first.`,
+    ),
   /** For something already done, such as deciding a request twice. */
   conflict: (message: string) => problem(409, 'conflict', message),
   tooLarge: (message: string) => problem(413, 'too_large', message),
@@ -71,6 +103,9 @@ export const problems = {
     ),
   tooManyRequests: (seconds: number) =>
     problem(429, 'too_many_requests', `Too many requests. Try again in ${seconds} s.`, seconds),
+  /** `message` says what is at its limit, and when to try again. */
+  tryLater: (message: string, seconds: number) =>
+    problem(429, 'too_many_requests', message, seconds),
   internal: () => problem(500, 'internal', 'Something went wrong on the server.'),
   unavailable: () =>
     problem(503, 'unavailable', 'The server cannot reach its database. Try again shortly.', 5),

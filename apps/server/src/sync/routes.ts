@@ -1,13 +1,14 @@
 import { FROM_THE_START, syncStateSchema } from '@mcr/domain'
-import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { and, or, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
-import { caseInView } from '../access/rules'
+import { caseInView, ownCase } from '../access/rules'
+import { reassignedFrom } from '../cases/changes'
 import { cases, patients } from '../db/schema'
 import { digest } from '../digest'
 import type { Routes } from '../http/api'
 import { isRecentAtHome } from '../patients/recent'
 import { referenceTagOf } from '../reference/routes'
-import { changedBetween, changedSinceField, eraOf, syncPointNow } from './syncPoint'
+import { basisOf, changedBetween, changedSinceField, syncPointNow } from './syncPoint'
 
 const anyRow = (table: typeof cases | typeof patients, where: SQL | undefined): SQL =>
   sql`exists (select from ${table} where ${where})`
@@ -34,13 +35,14 @@ export const syncRoutes: Routes = (app, { db, now, settings }) => {
         cases: boolean
         patients: boolean
       }>(sql`select
-        ${anyRow(cases, and(newCases, eq(cases.createdBy, actor.id), caseInView(actor)))} as cases,
+        ${anyRow(cases, and(newCases, or(and(ownCase(actor), caseInView(actor)), reassignedFrom(actor))))} as cases,
         ${anyRow(patients, and(newPatients, isRecentAtHome(actor, now())))} as patients`)
       const [found] = rows
       const { account, role, referenceData } = actor
       return {
         time: now().toISOString(),
-        userTag: digest([account, role, referenceData.tag, eraOf(point)]),
+        era: app.era(),
+        userTag: digest([account, role, referenceData.tag, basisOf(point)]),
         referenceTag: referenceTagOf(referenceData, settings),
         // With no usable point, the phone needs a download to get one.
         casesChanged: !newCases || Boolean(found?.cases),

@@ -1,6 +1,7 @@
 export * from './accounts'
 export * from './audit'
 export * from './cases'
+export * from './handoffs'
 export * from './installation'
 export * from './patients'
 export * from './reference'
