@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
+import { referenceSchema, userSchema } from '@mcr/domain'
 import { describe, expect, it } from 'vitest'
 import { aesCryptography } from './aesCryptography'
 import { START, ward, type Phone } from './ward'
@@ -37,7 +38,12 @@ async function thaw() {
 async function expectWhole(phone: Phone, cases) {
   for (const { id, version, reference, status, form, conflict, events } of cases) {
     const found = await phone.find(id)
-    expect(found).toMatchObject({ version, reference, form, conflict })
+    expect(found).toMatchObject({
+      version,
+      reference,
+      form,
+      conflict: conflict && { form: conflict },
+    })
     expect(found.status).toBe(status === 'submitting' ? 'queued' : status)
     expect(found.events.length).toBeGreaterThanOrEqual(events)
     expect(Object.keys(found.form).sort()).toEqual(Object.keys(phone.form()).sort())
@@ -61,6 +67,15 @@ describe('a phone that 0.2.1 left', () => {
     expect(phone.holds().reference.conditions).toMatchObject(conditions)
     expect(phone.holds().reference.facilities).toHaveLength(facilityCount)
     expect(phone.workspace().searchPatients('obrien')).toMatchObject([{ surname: 'O’Brien' }])
+  })
+
+  it('gives its user, facilities and conditions the keys that were added since', async () => {
+    const { phone } = await thaw()
+    await phone.unlock()
+    const { user, reference } = phone.holds()
+    expect(user).toEqual(userSchema.parse(nurse.user))
+    expect(reference).toEqual(referenceSchema.parse(reference))
+    expect([...user.facilities, ...reference.facilities].every(({ active }) => active)).toBe(true)
   })
 
   it('sends what each user had queued, and nothing else', async () => {

@@ -1,10 +1,11 @@
 import { once } from 'node:events'
-import { createServer, type RequestListener } from 'node:http'
+import { createServer, type RequestListener, type ServerResponse } from 'node:http'
 import { userSchema } from '@mcr/domain'
-import axios from 'axios'
+import axios, { AxiosError, isCancel } from 'axios'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
-import { ApiError, ConnectionError, createHttpTransport } from '../src'
-import { STAND_IN_PASSWORD } from '../src/testing'
+import { z } from 'zod'
+import { ApiError, ConnectionError, createApi, createHttpTransport } from '../src'
+import { fakeClock, STAND_IN_PASSWORD } from '../src/testing'
 import { times } from './samples'
 import { ward } from './ward'
 
@@ -63,24 +64,52 @@ describe('the transport', () => {
     })
   })
 
-  it('gives a hang as unanswered, and waits longer for a larger upload', async () => {
-    const http = await clientOf(() => undefined)
-    const timeouts = []
-    http.interceptors.request.use(request => {
-      timeouts.push(request.timeout)
-      return { ...request, timeout: 20 }
-    })
-    const transport = createHttpTransport(http)
+  it('gives a hang as unanswered, ends it, and waits longer for a larger upload', async () => {
+    let open = 0
+    const http = await clientOf((_, response) => void (open++, response.on('close', () => open--)))
+    const clock = fakeClock()
+    const transport = createHttpTransport(http, clock)
     const large = times(50, () => ({
       ...submission,
       notes: times(20, () => crypto.randomUUID()).join(),
     }))
-    for (const send of [
-      () => transport.sendCase('', submission),
-      () => transport.sendBatch('', large),
-    ])
-      await expect(send()).rejects.toMatchObject({ fault: 'unanswered' })
-    expect(timeouts[1]).toBeGreaterThan(2 * timeouts[0])
+    const waits = []
+    for (const cases of [[submission], large]) {
+      const sending = transport.sendBatch('', cases)
+      await vi.waitFor(() => expect(open).toBe(1))
+      waits.push(clock.untilNextCall())
+      clock.advance(clock.untilNextCall())
+      await expect(sending).rejects.toThrow('The server is not answering')
+      await vi.waitFor(() => expect(open).toBe(0))
+    }
+    expect(waits[1]).toBeGreaterThan(2 * waits[0])
+  })
+
+  it("tells Android's timeout from a broken link, though both are ERR_NETWORK", async () => {
+    // In the background Android runs no timer of the app's.
+    const clock = { ...fakeClock(), after: () => () => {} }
+    const failingAfter = (share: number) =>
+      axios.create({
+        async adapter(request) {
+          clock.advance(request.timeout * share)
+          throw new AxiosError('Network Error', AxiosError.ERR_NETWORK)
+        },
+      })
+    for (const [share, fault] of [
+      [1, 'unanswered'],
+      [0.1, 'lost'],
+    ] as const) {
+      const sending = createHttpTransport(failingAfter(share), clock).sendCase('', submission)
+      await expect(sending).rejects.toMatchObject({ fault })
+    }
+  })
+
+  it('gives a hand-in a minute at most', async () => {
+    const clock = fakeClock()
+    const transport = createHttpTransport(await clientOf(() => undefined), clock)
+    const handingIn = transport.handIn('', { cases: [submission], leftBehind: 0 })
+    clock.advance(60_000)
+    await expect(handingIn).rejects.toThrow(ConnectionError)
   })
 
   it.each([413, 502])(
@@ -135,19 +164,70 @@ describe('a newer server', () => {
   })
 })
 
-describe("the app's own calls", () => {
-  it('learn of a suspension even when they asked for a file', async () => {
+describe("a screen's call", () => {
+  const file = { url: '/file', responseType: 'arraybuffer' } as const
+  const bytes = z.instanceof(Uint8Array)
+
+  it('keeps choices that it does not know, drops such keys, and still fills in defaults', async () => {
+    const choice = z.enum(['a', 'b'])
+    const schema = z.object({
+      one: choice,
+      many: z.array(choice),
+      counts: z.record(choice, z.number()),
+      added: z.boolean().default(true),
+    })
+    const body = { one: 'c', many: ['a', 'c'], counts: { a: 1, b: 2, c: 3 }, extra: 1 }
+    expect(await createApi(await answering(200, body))(schema, {})).toEqual({
+      one: 'c',
+      many: ['a', 'c'],
+      counts: { a: 1, b: 2 },
+      added: true,
+    })
+  })
+
+  it('gives nothing for a 304', async () => {
+    const call = createApi(await answering(304, ''))
+    expect(await call(userSchema.optional(), {})).toBeUndefined()
+  })
+
+  it('learns of a suspension even when it asked for a file', async () => {
     const { phone } = await ward()
-    const http = await answering(403, { code: 'account_suspended', message: 'Suspended' })
-    const file = () => http.get('/forms/1/file', { adapter: 'fetch', responseType: 'arraybuffer' })
-    await expect(phone.workspace().withToken(file)).rejects.toThrow(ApiError)
+    const call = createApi(
+      await answering(403, { code: 'account_suspended', message: 'Suspended' }),
+    )
+    await expect(phone.workspace().withToken(() => call(bytes, file))).rejects.toThrow(ApiError)
     expect(phone.wiped).toHaveLength(1)
   })
 
-  it('take a body of the wrong shape as no connection', async () => {
-    const { phone } = await ward()
-    const call = phone.workspace().withToken(async () => userSchema.parse('<html>'))
-    await expect(call).rejects.toThrow('No connection')
+  it('does not take a login page for the file', async () => {
+    const call = createApi(await answering(200, '<html>', { 'content-type': 'text/html' }))
+    await expect(call(bytes, file)).rejects.toThrow('No connection')
+  })
+
+  it('waits for a file as long as it keeps arriving, and tells how far it is', async () => {
+    let arriving: ServerResponse
+    const http = await clientOf((_, response) => {
+      arriving = response.writeHead(200, { 'content-length': 3 })
+      arriving.write('a')
+    })
+    const clock = fakeClock()
+    const progress = []
+    const downloading = createApi(http, clock)(bytes, {
+      ...file,
+      onDownloadProgress({ loaded, total }) {
+        progress.push(loaded / total)
+        clock.advance(20_000)
+        if (loaded < total) arriving.write('a')
+      },
+    })
+    expect(await downloading).toHaveLength(3)
+    expect(progress.slice(0, 2)).toEqual([1 / 3, 2 / 3])
+  })
+
+  it('can be cancelled, which is no fault of the connection', async () => {
+    const leaving = new AbortController()
+    const call = createApi(await clientOf(() => leaving.abort()))
+    await expect(call(bytes, { ...file, signal: leaving.signal })).rejects.toSatisfy(isCancel)
   })
 })
 

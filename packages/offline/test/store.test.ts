@@ -1,7 +1,8 @@
 import { describe, expect, it, vi } from 'vitest'
-import { StorageError } from '../src'
+import { StorageError, withSpareCopy } from '../src'
+import { memorySpare } from '../src/testing'
 import { sampleFacility, samplePatient, times } from './samples'
-import { ward, type Phone } from './ward'
+import { holdAnswers, ward, type Phone } from './ward'
 
 const MEGABYTE = 1_000_000
 
@@ -139,6 +140,161 @@ describe('a full phone', () => {
     expect(phone.holds().reference.facilities).toHaveLength(9302)
     expect(keysOf(phone, 'cache.patients.')).toHaveLength(128)
     for (const value of phone.storage.values.values()) expect(value.length).toBeLessThan(200_000)
+  })
+})
+
+describe('long lists of facilities', () => {
+  const country = ({ reference, accounts }) => {
+    reference.facilities.push(...times(1500, sampleFacility))
+    for (const name of ['doctor', 'official']) accounts[name].facilities = reference.facilities
+  }
+
+  it('give way to a Submit, even the links of users who signed out or are locked', async () => {
+    const { phone, server } = await ward(country)
+    await phone.signIn('doctor')
+    await phone.device.signOut()
+    await phone.signIn('official')
+    await phone.unlock()
+    phone.storage.limits.total = 40_000
+    await phone.queue(3)
+
+    await phone.restart('official')
+    expect(phone.holds().user.facilities).toEqual(server.reference.facilities.slice(0, 2).reverse())
+    await phone.notify()
+    phone.storage.limits.total = Infinity
+    await phone.connect()
+    expect(server.cases.size).toBe(4)
+    expect(phone.holds().user.facilities).toHaveLength(1502)
+  })
+
+  it("of earlier users give way to the present user's", async () => {
+    const { phone } = await ward(country)
+    await phone.signIn('doctor')
+    await phone.device.signOut()
+    fill(phone)
+    phone.storage.limits.total += 10_000
+    await phone.signIn('official')
+    await phone.disconnect()
+    await phone.restart('official')
+    expect(phone.holds().user.facilities).toHaveLength(1502)
+    expect(phone.holds().reference.facilities).toHaveLength(1502)
+  })
+
+  it('hold up neither a first sign-in nor its first case', async () => {
+    const { addPhone, server } = await ward(country)
+    const phone = await addPhone(null)
+    server.fetchConditions = async () => ({ ...server.reference, facilities: [] })
+    const release = holdAnswers(server, 'fetchReference')
+    await phone.signIn()
+    expect(phone.shows().gate).toBeNull()
+    expect(phone.holds().reference).toMatchObject({ ownFacilitiesOnly: true, facilities: [{}] })
+    expect(server.cases.has(await phone.notify())).toBe(true)
+    await release()
+    expect(phone.holds().reference).toEqual(server.reference)
+  })
+
+  it('do not hold up an unlock', async () => {
+    const { phone, server } = await ward(country)
+    const { getItem } = phone.storage
+    phone.storage.getItem = key =>
+      key.includes('facilities') ? new Promise(() => {}) : getItem(key)
+    await phone.disconnect()
+    await phone.restart()
+    expect(phone.shows().gate).toBeNull()
+    expect(phone.holds().reference.conditions).toEqual(server.reference.conditions)
+  })
+})
+
+describe("a full Android phone's keychain", () => {
+  /** Changes reach only memory, and only a removal says so. Gives a function that loses them. */
+  function fillKeychain({ secrets }: Phone) {
+    const [onDisk, { remove }] = [[...secrets.values], secrets]
+    secrets.remove = name => remove(name).then(() => Promise.reject(new Error('Could not delete')))
+    return () => {
+      secrets.remove = remove
+      secrets.values.clear()
+      for (const [name, value] of onDisk) secrets.values.set(name, value)
+    }
+  }
+
+  it('lets her sign out for good, and in again', async () => {
+    const { phone } = await ward()
+    const reboot = fillKeychain(phone)
+    await phone.device.signOut()
+    expect(phone.shows()).toMatchObject({ gate: 'signIn', workspace: null, notice: null })
+    reboot()
+    await phone.start()
+    expect(phone.shows().accounts).toEqual([])
+    await phone.signIn()
+    await phone.restart()
+    expect(phone.shows().gate).toBeNull()
+  })
+
+  it('signs her out, and admits that it may not last, when storage is full too', async () => {
+    const { phone } = await ward()
+    fillKeychain(phone)
+    phone.storage.limits.total = 0
+    await phone.device.signOut()
+    expect(phone.shows()).toMatchObject({
+      workspace: null,
+      notice: expect.stringMatching(/too full/),
+    })
+  })
+
+  it('has no record written under a key that it did not keep', async () => {
+    const { phone } = await ward()
+    const before = [...phone.storage.values.keys()]
+    const reboot = fillKeychain(phone)
+    for (let tries = 0; tries < 2; tries++)
+      await expect(phone.signIn('doctor')).rejects.toThrow('Free some space')
+    expect([...phone.storage.values.keys()]).toEqual(before)
+    reboot()
+    await phone.signIn('doctor')
+    expect(phone.holds().user.username).toBe('doctor')
+  })
+})
+
+describe('a database that the system deleted', () => {
+  async function lose(prepare?: (phone: Phone) => Promise<unknown>) {
+    const scene = await ward()
+    const { phone } = scene
+    const spare = memorySpare()
+    const start = () => phone.start({ storage: withSpareCopy(phone.storage, spare) })
+    const [fromBeforeTheSpare] = await phone.queue(1)
+    await start()
+    await phone.unlock()
+    await prepare?.(phone)
+    phone.storage.values.clear()
+    await start()
+    return { ...scene, spare, fromBeforeTheSpare }
+  }
+
+  it('takes no unsent case with it, and the phone still unlocks offline', async () => {
+    const { phone, server, fromBeforeTheSpare } = await lose(async phone => {
+      await phone.edit(await phone.draft(), { notes: 'Her last words' })
+      await phone.workspace().deleteDraft(await phone.draft())
+    })
+    await phone.unlock()
+    expect(phone.holds().open).toMatchObject([
+      { status: 'queued' },
+      { status: 'draft', form: { notes: 'Her last words' } },
+    ])
+    await phone.connect()
+    expect([...server.cases.keys()]).toEqual([fromBeforeTheSpare])
+  })
+
+  it('has its submitted cases fetched again, and none sent again', async () => {
+    const { phone } = await lose(phone => phone.connect())
+    await phone.unlock()
+    await phone.workspace().loadNotified()
+    expect(phone.holds()).toMatchObject({ open: [], notified: [{ version: 1 }] })
+  })
+
+  it('leaves no spare copy behind a wipe', async () => {
+    const { phone, server, spare } = await lose()
+    server.suspend('nurse')
+    await phone.connect()
+    expect(await spare.keys()).toEqual(['mcr.format'])
   })
 })
 

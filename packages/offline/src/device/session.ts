@@ -14,16 +14,26 @@ export interface Session {
   signedInAt: number
   expiresAt: number
   lastUsedAt: number
-  /** Null once the password is known to have been reset. */
+  /** Null once the password is known to have changed. */
   verifier: Verifier | null
+  /** The server's words about that change, which a restore of its database may have made. */
+  passwordAdvice?: string
   wrongGuesses: number
   lastGuessAt: number
+  /** Set once the server has answered this token with 401. */
+  refused?: 'ended' | 'restored'
+  /** When the latest case that an official was notified of joined her list. */
+  announcedUpTo?: string
 }
 
 const OFFLINE_UNLOCK = 7 * DAY
 const FREE_GUESSES = 5
 const FIRST_GUESS_WAIT = 30 * SECOND
 const LONGEST_GUESS_WAIT = 60 * MINUTE
+
+const CASES_KEPT = 'Your cases are still on this phone.'
+const UNLOCK_ENDED = `Offline unlock has ended. Sign in with a connection. ${CASES_KEPT}`
+const PASSWORD_CHANGED = 'Your password was changed. Sign in with the new one.'
 
 export const issuedAt = ({ accessToken }: SignInAnswer): number =>
   jwtDecode<TokenClaims>(accessToken).iat * SECOND
@@ -41,11 +51,15 @@ export const sessionOf = (answer: SignInAnswer, verifier: Verifier): Session => 
 
 export const unlockEndsAt = (session: Session): number => session.signedInAt + OFFLINE_UNLOCK
 
-export const canUnlock = (session: Session | null, now: number): session is Session =>
-  session?.verifier != null && now < unlockEndsAt(session)
+export function whyNoUnlock(session: Session, now: number): string | null {
+  if (!session.verifier) return `${session.passwordAdvice ?? PASSWORD_CHANGED} ${CASES_KEPT}`
+  return now < unlockEndsAt(session) ? null : UNLOCK_ENDED
+}
 
-export const hasLiveToken = (session: Session | null, now: number): boolean =>
-  session?.verifier != null && now < session.expiresAt
+export const canUnlock = (session: Session, now: number): boolean => !whyNoUnlock(session, now)
+
+export const hasUsableToken = (session: Session | null, now: number): boolean =>
+  session?.verifier != null && !session.refused && now < session.expiresAt
 
 /** How long until the password may be tried again. It doubles with each wrong guess. */
 export function guessWait({ wrongGuesses, lastGuessAt }: Session, now: number): number {

@@ -1,12 +1,13 @@
 import type { User } from '@mcr/domain'
-import { hasLocalWork, type StoredCase } from '../cases/storedCase'
+import { inCreationOrder, hasLocalWork, type StoredCase } from '../cases/storedCase'
 import { ShownError } from '../errors'
 import { STORE_FORMAT } from '../store/format'
-import { FORMAT_KEY, RECORDS, slotIn } from '../store/layout'
+import { FORMAT_KEY, keyOf, RECORDS, slotIn } from '../store/layout'
 import { eraseSlot, openVault, type Vault } from '../store/vault'
 import { succeeds } from '../mutex'
 import type { DeviceOptions } from './types'
 import type { Keychain } from './keychain'
+import type { Session } from './session'
 
 /** One account's place in storage and in the keychain. */
 export interface Slot {
@@ -28,15 +29,22 @@ export interface Slots {
    * touching nothing, on a newer format.
    */
   find(known: string[]): Promise<FoundSlots>
+  /** Rejects unless the new key is kept for good, so that no record is written under a lost one. */
   create(user: User): Promise<Slot>
   vaultOf(slot: Slot): Promise<Vault>
-  countUnsent(slot: Slot): Promise<number>
+  sessionOf(slot: Slot): Promise<Session | null>
+  startSession(slot: Slot, session: Session): Promise<void>
+  /** Rejects when the session may come back after a restart. */
+  endSession(slot: Slot): Promise<void>
+  unsentCases(slot: Slot): Promise<StoredCase[]>
   wipe(slot: Slot): Promise<void>
 }
 
 /** The list of slots must fit one keychain value. */
 const MAX_ACCOUNTS = 100
 const SLOT_ID_LENGTH = 12
+const KEY_NOT_KEPT =
+  'This phone could not store the key that protects your cases. Free some space, then sign in again.'
 
 export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
   const { storage, cryptography, onWipe } = options
@@ -65,20 +73,19 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
       throw new ShownError(
         'A newer version of this app stored the cases on this phone. Update the app to reach them.',
       )
-    // iOS keeps the keychain through an uninstall, and nobody may come back in with it.
-    if (!format && !holdsRecords) {
-      for (const id of await listed()) await forget(id)
-      await Promise.all([keychain.time.remove(), keychain.notice.remove(), keychain.demo.remove()])
-    }
+    // iOS keeps the keychain through an uninstall.
+    const { time, wipes, demo, helpPhone } = keychain
+    if (!format && !holdsRecords)
+      for (const secret of [time, wipes, demo, helpPhone]) await succeeds(secret.remove())
     if (format !== STORE_FORMAT) await succeeds(storage.setItem(FORMAT_KEY, String(STORE_FORMAT)))
   }
 
   /** A keychain that failed for a while leaves one user with two slots. The newer takes all. */
   async function merge(older: Slot, newer: Slot): Promise<void> {
     const [from, to] = await Promise.all([vaultOf(older), vaultOf(newer)])
-    const held = await to.readAll<StoredCase>(RECORDS.openCase)
+    const rivals = await to.readAll<StoredCase>(RECORDS.openCase)
     for (const [name, stored] of await from.readAll<StoredCase>(RECORDS.openCase)) {
-      const rival = held.get(name)
+      const rival = rivals.get(name)
       if (rival && hasLocalWork(rival) && JSON.stringify(rival) !== JSON.stringify(stored)) continue
       if (hasLocalWork(stored)) await to.write(name, stored)
       await from.remove([name])
@@ -101,7 +108,10 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
         const owner = await keychain.owner(id).read()
         if (!owner) keyLost ||= stored.includes(id)
         else if (!owner.key) await succeeds(erase(id, owner.userId))
-        else if (!known.includes(owner.userId)) {
+        else if (known.includes(owner.userId)) continue
+        // A key with no records outlived an uninstall, and nobody may come back in with it.
+        else if (!stored.includes(id)) await succeeds(forget(id))
+        else {
           const slot = { ...owner, id, key: owner.key }
           const newer = slotByUser.get(slot.userId)
           if (newer) await succeeds(merge(slot, newer))
@@ -117,18 +127,38 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
         throw new ShownError(`This phone holds ${MAX_ACCOUNTS} accounts and can take no more.`)
       const id = newId().slice(-SLOT_ID_LENGTH)
       const owner = { userId, username, key: await cryptography.newKey() }
-      await keychain.slots.write([...others, id])
-      await keychain.owner(id).write(owner)
+      try {
+        await keychain.slots.write([...others, id])
+        await keychain.owner(id).writeDurably(owner)
+      } catch {
+        await succeeds(keychain.slots.write(others))
+        throw new ShownError(KEY_NOT_KEPT)
+      }
       return { ...owner, id }
     },
 
-    async countUnsent(slot) {
+    sessionOf: async ({ id }) =>
+      (await storage.getItem(keyOf(id, RECORDS.signedOut))) ? null : keychain.session(id).read(),
+
+    async startSession({ id }, session) {
+      await keychain.session(id).write(session)
+      await succeeds(storage.multiRemove([keyOf(id, RECORDS.signedOut)]))
+    },
+
+    // A full phone's keychain cannot remove, but storage can make room for a note that overrules it.
+    endSession: slot =>
+      keychain
+        .session(slot.id)
+        .remove()
+        .catch(async () => (await vaultOf(slot)).write(RECORDS.signedOut, true)),
+
+    async unsentCases(slot) {
       const records = await (await vaultOf(slot)).readAll<StoredCase>(RECORDS.openCase)
-      return [...records.values()].filter(hasLocalWork).length
+      return [...records.values()].filter(hasLocalWork).sort(inCreationOrder)
     },
 
     async wipe({ id, userId, username }) {
-      await keychain.owner(id).write({ userId, username, key: null })
+      await succeeds(keychain.owner(id).write({ userId, username, key: null }))
       await erase(id, userId)
     },
   }

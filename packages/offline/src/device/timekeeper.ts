@@ -1,12 +1,28 @@
+import { dayOf, type Day } from '@mcr/domain'
+import { oneRunAtATime, succeeds } from '../mutex'
 import type { Clock } from '../ports'
 import { MINUTE } from '../time'
-import { oneRunAtATime, succeeds } from '../mutex'
 import type { Keychain } from './keychain'
-import { beliefFromServer, FIRST_BELIEF, observe, type TimeBelief } from './trustedTime'
+import {
+  beliefFromServer,
+  FIRST_BELIEF,
+  isDayInDoubt,
+  observe,
+  withDay,
+  type TimeBelief,
+} from './trustedTime'
 
 export interface Timekeeper {
+  /** The best estimate of the real time. */
   now(): number
+  /** The latest that it may be. Sessions end by this, so that no user can lengthen one. */
+  latest(): number
+  /** `now()` less `latest()`. */
+  correction(): number
   isSuspect(): boolean
+  /** The days that today may be, the likeliest first. Empty when there is no doubt. */
+  possibleDays(): Day[]
+  confirmDay(day: Day): void
   /** Passes an answer on, and sets the time by it unless it was long on its way. */
   learnFrom<Answer>(asking: Promise<Answer>, timeIn: (answer: Answer) => number): Promise<Answer>
   load(): Promise<void>
@@ -15,6 +31,9 @@ export interface Timekeeper {
   /** Stores how late it has been, so that a clock set back while the app is closed is noticed. */
   save(): Promise<unknown>
 }
+
+/** A clock that shows a day before this release was reset, as by a flat battery. */
+const EARLIEST_DAY = '2026-01-01'
 
 export const timeIn = ({ time }: { time: string }): number => Date.parse(time)
 
@@ -37,19 +56,33 @@ export function createTimekeeper(
     if (corrected) void save().then(onCorrection)
   }
 
-  function now(): number {
+  function current(): TimeBelief {
     const uptime = clock.uptime()
     believe(observe(belief, clock.now(), uptime - observedAt))
     observedAt = uptime
-    return Math.round(belief.seen)
+    return belief
+  }
+
+  function now(): number {
+    const { seen, correction } = current()
+    return Math.round(seen + correction)
   }
 
   return {
     now,
+    latest: () => Math.round(current().seen),
+    correction: () => Math.round(current().correction),
+    isSuspect: () => current().suspect,
 
-    isSuspect() {
-      now()
-      return belief.suspect
+    possibleDays() {
+      if (!isDayInDoubt(current())) return []
+      const [phoneDay, ourDay] = [dayOf(clock.now()), dayOf(now())]
+      return phoneDay === ourDay || phoneDay < EARLIEST_DAY ? [ourDay] : [phoneDay, ourDay]
+    },
+
+    confirmDay(day) {
+      belief = withDay(current(), day)
+      void save()
     },
 
     async learnFrom(asking, timeIn) {
@@ -64,19 +97,19 @@ export function createTimekeeper(
     },
 
     async load() {
-      belief = (await keychain.time.read()) ?? FIRST_BELIEF
+      belief = { ...FIRST_BELIEF, ...(await keychain.time.read()) }
       observedAt = clock.uptime()
       loaded = true
     },
 
     async unload() {
-      now()
+      current()
       await save()
       loaded = false
     },
 
     save() {
-      now()
+      current()
       return save()
     },
   }

@@ -13,6 +13,9 @@ export const RECORDS = {
   casesSyncPoint: 'sync',
   openCase: 'case.',
   damaged: 'damaged.',
+  /** Present while every try at sending is known to have been stored. */
+  triesStored: 'tries',
+  /** Overrules a session that the keychain could not remove. */
   signedOut: 'signedOut',
 } as const
 

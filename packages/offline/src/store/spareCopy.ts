@@ -36,7 +36,9 @@ export function withSpareCopy(main: KeyValueStorage, spare: SpareStorage): KeyVa
 
     async getAllKeys() {
       await (copying ??= succeeds(copyMissing()))
-      const [keys, spareKeys] = await Promise.all([main.getAllKeys(), spare.keys()])
+      const keys = await main.getAllKeys()
+      // With no keys at all the phone would pass for a new one, so then the spare must answer.
+      const spareKeys = await (keys.length ? spare.keys().catch(() => []) : spare.keys())
       return [...new Set([...keys, ...spareKeys])]
     },
 

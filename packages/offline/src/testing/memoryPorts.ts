@@ -1,4 +1,4 @@
-import type { KeyValueStorage, SecretStore } from '../ports'
+import type { KeyValueStorage, SecretStore, SpareStorage } from '../ports'
 
 export interface MemoryStorage extends KeyValueStorage {
   values: Map<string, string>
@@ -45,6 +45,16 @@ export function memorySecrets(): MemorySecrets {
         throw new Error(`A keychain would refuse ${name}`)
       values.set(name, value)
     },
+  }
+}
+
+export function memorySpare(): SpareStorage {
+  const values = new Map<string, string>()
+  return {
+    keys: async () => [...values.keys()],
+    read: async key => values.get(key) ?? null,
+    write: async (key, value) => void values.set(key, value),
+    remove: async key => void values.delete(key),
   }
 }
 

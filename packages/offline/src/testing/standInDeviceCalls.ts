@@ -56,7 +56,8 @@ export function standInDeviceCalls(standIn: () => StandIn): StandInDeviceCalls {
       )
       const latest = waiting.at(-1)?.submittedAt ?? null
       const deaths = waiting.filter(({ outcome }) => outcome === 'died').length
-      return { count: waiting.length, deaths, latest, tag: `${waiting.length} ${latest}` }
+      const tag = `${waiting.length} ${latest}`
+      return { count: waiting.length, deaths, latest, tag, casesTag: String(cases.size) }
     },
 
     async handIn(token, handIn) {

@@ -1,5 +1,6 @@
 import {
   attentionStateSchema,
+  handInAnswerSchema,
   referenceSchema,
   signInAnswerSchema,
   type AttentionState,
@@ -9,7 +10,6 @@ import {
   type Reference,
   type SignInAnswer,
 } from '@mcr/domain'
-import { z } from 'zod'
 import { MINUTE } from '../time'
 import { gzipped, type CallApi } from './api'
 
@@ -40,7 +40,7 @@ export const deviceCalls = (call: CallApi): DeviceCalls => ({
     call(referenceSchema, { url: '/reference', params: { facilities: false }, token }),
   fetchAttention: token => call(attentionStateSchema, { url: '/attention', token }),
   handIn: (token, handIn) =>
-    call(z.object({ taken: z.number() }), {
+    call(handInAnswerSchema, {
       ...gzipped('/cases/hand-in', token, handIn),
       timeout: MINUTE,
     }),

@@ -133,27 +133,3 @@ export function openReferenceStore({ vault, state, server }: WorkspaceParts): Re
     },
   }
 }
-
-export async function readReference(
-  vault: Vault,
-  user: User,
-): Promise<Tagged<Reference> | undefined> {
-  const stored = await vault.read<Tagged<object>>(RECORDS.conditions)
-  const list = await readLongList(vault, CACHES.facilities, facilitySchema)
-  const facilities = list?.items ?? user.facilities
-  return (
-    stored && {
-      tag: list?.head === stored.tag ? stored.tag : null,
-      value: readAnswer(referenceSchema, { ...stored.value, facilities }),
-    }
-  )
-}
-
-export async function writeReference(
-  vault: Vault,
-  { tag, value }: Tagged<Reference>,
-): Promise<void> {
-  const { facilities, ...rest } = value
-  await vault.write(RECORDS.conditions, { tag, value: rest })
-  await writeLongList(vault, CACHES.facilities, { head: tag, items: facilities })
-}
