@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { WorkspaceStack } from '@/components/features/navigation/WorkspaceStack'
 import { GateOverWork } from '@/components/features/session/GateOverWork'
+import { OutOfSight } from '@/components/ui/OutOfSight'
 import { HiddenContext } from '@/components/ui/Overlay'
 import { useDeviceState } from '@/hooks/useDevice'
 
@@ -12,17 +13,14 @@ export default function AppLayout(): ReactElement | null {
   if (!workspace) return null
   return (
     <>
-      <View style={gate ? styles.hidden : styles.shown}>
+      <OutOfSight keepsViews hidden={gate !== null} style={styles.screens}>
         <HiddenContext value={gate !== null}>
           <WorkspaceStack workspace={workspace} />
         </HiddenContext>
-      </View>
+      </OutOfSight>
       {gate && <GateOverWork gate={gate} />}
     </>
   )
 }
 
-const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
-})
+const styles = StyleSheet.create({ screens: { flex: 1 } })
