@@ -7,14 +7,14 @@ import { TabRefusal } from '@/components/features/navigation/TabRefusal'
 import { KeyboardWatch } from '@/components/ui/keyboard'
 import { useRunningDevice } from '@/hooks/useRunningDevice'
 import { useTypefaces } from '@/hooks/useTypefaces'
-import { keepOffline } from '@/lib/keepOffline'
 import { hideFromAppSwitcher } from '@/services/platform/screenPrivacy'
+import { startWebApp } from '@/services/platform/webApp'
 import { useTabClaim } from '@/stores/tabClaim'
 
 export { CrashPage as ErrorBoundary } from '@/components/features/navigation/CrashPage'
 
 void SplashScreen.preventAutoHideAsync()
-keepOffline()
+startWebApp()
 
 export default function RootLayout(): ReactElement {
   const typefacesReady = useTypefaces()

@@ -24,13 +24,6 @@
       #root {
         display: flex;
       }
-      [data-tap]:not([aria-disabled]) {
-        cursor: pointer;
-        touch-action: manipulation;
-      }
-      [data-tap]:not([aria-disabled]):active {
-        opacity: 0.7;
-      }
     </style>
   </head>
   <body>

@@ -13,10 +13,12 @@ async function askOnce(): Promise<void> {
   await askToNotify()
 }
 
-/** Asks with the phone's first Submit: before that, no case can fail or come back. */
+/** Asks an official at once, and anyone else at the first Submit, when a case can first fail. */
 export function useNotificationPermission(workspace: Workspace): void {
-  const useful = useStore(workspace.state, state =>
-    state.open.some(item => isInOutbox(item.status)),
+  const useful = useStore(
+    workspace.state,
+    ({ user, open }) =>
+      user.permissions.includes('review') || open.some(item => isInOutbox(item.status)),
   )
   useEffect(() => {
     if (useful) askOnce().catch(console.warn)

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { device } from '@/lib/device'
 import { hasScreenLock, passScreenLock } from '@/services/platform/screenLock'
 import { handedOver } from '@/stores/handOver'
-import { useAttempt } from './useAttempt'
+import { messageOf } from '@/utils/messageOf'
 import { useDeviceState } from './useDevice'
 
 interface ScreenLock {
@@ -16,12 +16,14 @@ interface ScreenLock {
 export function useScreenLock(userId: string): ScreenLock {
   const passwordOnly = useDeviceState(state => state.passwordOnly)
   const [present, setPresent] = useState<boolean>()
-  const { attempt, error } = useAttempt()
+  const [error, setError] = useState<string | null>(null)
 
-  const ask = (): void =>
-    void attempt(async () => {
-      if (await passScreenLock()) await device.unlockWithScreenLock(userId)
-    })
+  function ask(): void {
+    setError(null)
+    passScreenLock()
+      .then(passed => (passed ? device.unlockWithScreenLock(userId) : undefined))
+      .catch((failure: unknown) => setError(messageOf(failure)))
+  }
 
   const onAnswer = useEffectEvent((answer: boolean) => {
     setPresent(answer)

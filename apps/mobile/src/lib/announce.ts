@@ -13,13 +13,17 @@ const WORDING: Record<Announcement['kind'], (count: number) => { title: string; 
     title: `${countOf(count, 'case')} returned to you`,
     body: 'An official asks for a correction.',
   }),
+  attention: count => ({
+    title: `${countOf(count, 'case')} ${count === 1 ? 'needs' : 'need'} attention`,
+    body: 'Open the app to see what is new.',
+  }),
   signInToSend: count => ({
     title: signInToSend(count),
     body: 'Your session has ended. Your cases are safe on this phone.',
   }),
 }
 
-export function announce({ kind, count }: Announcement): void {
+export function announce({ kind, count }: Announcement): Promise<void> {
   // Home and the Outbox say the same, so a notification that cannot be shown loses nothing.
-  notify({ id: kind, ...WORDING[kind](count) }).catch(console.warn)
+  return notify({ id: kind, ...WORDING[kind](count) }).catch(console.warn)
 }

@@ -3,6 +3,11 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 export const hasScreenLock = async (): Promise<boolean> =>
   (await getEnrolledLevelAsync()) !== SecurityLevel.NONE
 
-/** Asks for biometrics or the passcode. False when the user cancels or fails. */
-export const passScreenLock = async (): Promise<boolean> =>
-  (await authenticateAsync({ promptMessage: 'Unlock Case Reporting' })).success
+const CANCELLED: string[] = ['user_cancel', 'system_cancel', 'app_cancel']
+
+/** Asks for biometrics or the passcode. False when the question is closed unanswered. */
+export async function passScreenLock(): Promise<boolean> {
+  const result = await authenticateAsync({ promptMessage: 'Unlock Case Reporting' })
+  if (result.success || CANCELLED.includes(result.error)) return result.success
+  throw new Error('The phone did not accept that. Try again, or use your password.')
+}

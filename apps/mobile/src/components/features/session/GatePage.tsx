@@ -9,6 +9,7 @@ import { radius, space } from '@/constants/theme'
 import { useDeviceState } from '@/hooks/useDevice'
 import { ClockNotice } from './ClockNotice'
 import { DemoNotice } from './DemoNotice'
+import { UpdateNotice } from './UpdateNotice'
 
 interface Props extends PropsWithChildren {
   title: string
@@ -33,6 +34,7 @@ export function GatePage({ title, advice, children }: Props): ReactElement {
         {notice && <Notice tone="warning" icon="information-circle-outline" message={notice} />}
         <ClockNotice />
         {children}
+        <UpdateNotice />
         <DemoNotice />
       </PageScroll>
     </Page>

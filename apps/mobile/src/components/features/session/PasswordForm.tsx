@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
-import { useAttempt } from '@/hooks/useAttempt'
+import { useServerForm } from '@/hooks/useServerForm'
 
 interface Props {
   /** The button's label. */
@@ -14,45 +14,49 @@ interface Props {
   /** For Unlock, where the account has been chosen. */
   usernameHidden?: boolean
   onSubmit: (credentials: Credentials) => Promise<void>
+  onForgot: (username: string) => void
 }
 
-export function PasswordForm({ action, username, usernameHidden, onSubmit }: Props): ReactElement {
-  const { attempt, busy, error } = useAttempt()
-  const { control, handleSubmit, setFocus } = useForm<Credentials>({
+export function PasswordForm(props: Props): ReactElement {
+  const { action, username, usernameHidden, onSubmit, onForgot } = props
+  const form = useForm<Credentials>({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { username, password: '' },
   })
-  const submit = (): void => {
-    if (!busy) void handleSubmit(credentials => attempt(() => onSubmit(credentials)))()
-  }
+  const { submit, busy, failure } = useServerForm(form, onSubmit)
 
   return (
     <>
       {!usernameHidden && (
         <BoundEntry
-          control={control}
+          control={form.control}
           name="username"
           label="Username"
           autoCapitalize="none"
           autoComplete="username"
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          onSubmitEditing={() => form.setFocus('password')}
         />
       )}
       <BoundEntry
         secret
-        control={control}
+        control={form.control}
         name="password"
         label="Password"
         autoCapitalize="none"
         autoComplete="current-password"
         autoFocus={username !== ''}
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={busy ? undefined : submit}
       />
-      <ErrorNotice message={error} />
+      <ErrorNotice message={failure} />
       <ActionButton label={action} busy={busy} onPress={submit} />
+      <ActionButton
+        look="link"
+        label="Forgot password?"
+        onPress={() => onForgot(form.getValues('username'))}
+      />
     </>
   )
 }

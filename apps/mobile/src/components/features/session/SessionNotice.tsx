@@ -20,9 +20,9 @@ export function SessionNotice(): ReactElement | null {
   const endsAt = useWorkspaceState(state => state.unlockEndsAt)
   const daysLeft = useTimeLeft(endsAt, DAY_MS)
 
-  const heldUp = needsSignIn && waiting > 0
+  const casesWait = needsSignIn && waiting > 0
   const ending = daysLeft <= WARNING_DAYS
-  if (!heldUp && !ending && !(needsSignIn && online)) return null
+  if (!casesWait && !ending && !(needsSignIn && online)) return null
 
   const ends = daysLeft ? `ends ${momentInWords(endsAt, today)}` : 'has ended'
   const message = ending
@@ -30,7 +30,11 @@ export function SessionNotice(): ReactElement | null {
     : online
       ? 'Your session has ended. Your work is safe on this phone.'
       : 'Your session has ended. Keep capturing, and sign in when you have a connection.'
-  const title = heldUp ? signInToSend(waiting) : ending ? 'Sign in soon' : 'Sign in to get updates'
+  const title = casesWait
+    ? signInToSend(waiting)
+    : ending
+      ? 'Sign in soon'
+      : 'Sign in to get updates'
   return (
     <Notice
       tone="warning"

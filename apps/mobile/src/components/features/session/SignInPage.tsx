@@ -1,4 +1,3 @@
-import type { DeviceState } from '@mcr/offline'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { ActionButton } from '@/components/ui/ActionButton'
@@ -6,29 +5,22 @@ import { Panel } from '@/components/ui/Panel'
 import { space } from '@/constants/theme'
 import { useDeviceState } from '@/hooks/useDevice'
 import { device } from '@/lib/device'
+import { ForgotPasswordPage } from './ForgotPasswordPage'
 import { GatePage } from './GatePage'
 import { PasswordForm } from './PasswordForm'
-
-/** The username of whoever must sign in again to carry on, so that it takes only the password. */
-function returningUser({ workspace, accounts }: DeviceState): string {
-  const work = workspace?.state.getState()
-  if (work) return work.needsSignIn || accounts.length === 1 ? work.user.username : ''
-  const [only, another] = accounts
-  return only && !another && !only.canUnlock ? only.username : ''
-}
-
-const hasWayBack = ({ workspace, accounts, notice }: DeviceState): boolean =>
-  accounts.some(account => account.canUnlock) || (workspace !== null && notice === null)
 
 export function SignInPage(): ReactElement {
   // Signing in changes the device before this page goes, and the page must not shift meanwhile.
   const [opened] = useState(() => device.state.getState())
-  const username = returningUser(opened)
   // A suspension can wipe the account while this page shows, and then its work is not safe.
   const returning = useDeviceState(({ accounts }) =>
-    accounts.some(account => account.username === username),
+    accounts.some(({ username }) => username === opened.returningUser),
   )
-  const wayBack = useDeviceState(hasWayBack) && hasWayBack(opened)
+  const wayBack = useDeviceState(state => state.canDismissSignIn) && opened.canDismissSignIn
+  const [resetting, setResetting] = useState<string>()
+
+  if (resetting !== undefined)
+    return <ForgotPasswordPage username={resetting} onBack={() => setResetting(undefined)} />
   return (
     <GatePage
       title={returning ? 'Sign in again' : 'Medical Case Reporting'}
@@ -41,14 +33,15 @@ export function SignInPage(): ReactElement {
       <Panel style={styles.form}>
         <PasswordForm
           action="Sign in"
-          username={username}
+          username={opened.returningUser ?? ''}
           onSubmit={given => device.signIn(given)}
+          onForgot={setResetting}
         />
       </Panel>
       {wayBack && (
         <ActionButton
           look="link"
-          label={opened.workspace ? 'Not now' : 'Use an account on this phone'}
+          label={opened.workspace && returning ? 'Not now' : 'Use an account on this phone'}
           onPress={() => device.dismissSignIn()}
         />
       )}
