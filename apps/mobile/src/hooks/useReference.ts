@@ -1,21 +1,20 @@
-import {
-  onceEach,
-  type CheckContext,
-  type Condition,
-  type Facility,
-  type Reference,
-  type Role,
-} from '@mcr/domain'
+import { onceEach, type CheckContext, type Condition, type Facility, type Role } from '@mcr/domain'
+import type { LocalReference } from '@mcr/offline'
 import { useDeviceState, useToday } from './useDevice'
 import { useWorkspaceState } from './useWorkspace'
 
-export interface ReferenceLookUps extends Reference {
+export interface ReferenceLookUps extends LocalReference {
   conditionById: (id: string) => Condition | undefined
   facilityById: (id: string) => Facility | undefined
   roleById: (id: string) => Role | undefined
 }
 
-const NOT_HERE_YET: Reference = { conditions: [], facilities: [], roles: [], notifyPhone: null }
+const NOT_HERE_YET: LocalReference = {
+  conditions: [],
+  facilities: [],
+  roles: [],
+  notifyPhone: null,
+}
 
 function byId<Item extends { id: string }>(items: Item[]): (id: string) => Item | undefined {
   const index = new Map(items.map(item => [item.id, item]))
@@ -23,7 +22,7 @@ function byId<Item extends { id: string }>(items: Item[]): (id: string) => Item 
 }
 
 // Every row of a list asks, and there are thousands of facilities: index each download once.
-const lookUpsOf = onceEach((reference: Reference): ReferenceLookUps => ({
+const lookUpsOf = onceEach((reference: LocalReference): ReferenceLookUps => ({
   ...reference,
   conditionById: byId(reference.conditions),
   facilityById: byId(reference.facilities),
