@@ -25,28 +25,28 @@ export const listForms = (db: Db, where?: SQL): Promise<NotificationForm[]> =>
     .orderBy(category, title)
 
 /** Phones keep a form by its version, so a changed file must bring a new one. */
-function versionOf(upload: FormUpload, key: string, held: NotificationForm | undefined): string {
-  if (held?.fileKey === key) return upload.version ?? held.version
+function versionOf(upload: FormUpload, key: string, stored: NotificationForm | undefined): string {
+  if (stored?.fileKey === key) return upload.version ?? stored.version
   if (upload.version === undefined) {
-    const number = Number(held?.version ?? 0)
+    const number = Number(stored?.version ?? 0)
     if (Number.isSafeInteger(number)) return String(number + 1)
-  } else if (upload.version !== held?.version) return upload.version
+  } else if (upload.version !== stored?.version) return upload.version
   throw new OperatorError(
-    `"${upload.title}" is at version ${held?.version}, and this file differs. Give a new --version.`,
+    `"${upload.title}" is at version ${stored?.version}, and this file differs. Give a new --version.`,
   )
 }
 
 /** Adds a form, or replaces the one with the same title. */
 export async function storeForm(db: Db, upload: FormUpload): Promise<Omit<NotificationForm, 'id'>> {
-  const [held] = await listForms(db, titled(upload.title))
+  const [stored] = await listForms(db, titled(upload.title))
   const key = createHash('sha256').update(upload.file).digest('hex')
   const form = {
     title: upload.title,
-    category: upload.category ?? held?.category ?? DEFAULT_CATEGORY,
-    version: versionOf(upload, key, held),
+    category: upload.category ?? stored?.category ?? DEFAULT_CATEGORY,
+    version: versionOf(upload, key, stored),
     fileKey: key,
   }
   const row = { ...form, file: upload.file }
-  await (held ? db.update(forms).set(row).where(eq(id, held.id)) : db.insert(forms).values(row))
+  await (stored ? db.update(forms).set(row).where(eq(id, stored.id)) : db.insert(forms).values(row))
   return form
 }

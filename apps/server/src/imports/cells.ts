@@ -25,12 +25,12 @@ export function readYesOrNo(label: string, written: string | undefined): boolean
 export const saysNothing = (written: string): boolean =>
   ['', 'na', 'none', 'null', 'unknown'].includes(foldCompact(written))
 
-/** A blank cell clears the value, and a file with no such column keeps what is held. */
+/** A blank cell clears the value, and a file with no such column keeps what is stored. */
 export function optionalCell<Value>(
   written: string | undefined,
-  held: Value | null | undefined,
+  stored: Value | null | undefined,
   read: (written: string) => Value,
 ): Value | null {
-  if (written === undefined) return held ?? null
+  if (written === undefined) return stored ?? null
   return saysNothing(written) ? null : read(written)
 }

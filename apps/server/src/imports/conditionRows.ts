@@ -7,7 +7,7 @@ import {
   type Category,
   type Condition,
 } from '@mcr/domain'
-import { checked } from '../admin/checked'
+import { checked } from '../checked'
 import { OperatorError } from '../OperatorError'
 import { optionalCell, readCode, readYesOrNo, saysNothing } from './cells'
 import { planImport, type ImportPlan } from './plan'

@@ -8,9 +8,9 @@ import {
   type District,
   type Facility,
 } from '@mcr/domain'
-import { checked } from '../admin/checked'
-import { groupBy } from '../admin/collections'
-import { findDistrict } from '../admin/lookups'
+import { checked } from '../checked'
+import { groupBy } from '../collections'
+import { findDistrict } from '../reference/lookups'
 import { OperatorError } from '../OperatorError'
 import { optionalCell, readCode, readYesOrNo, saysNothing } from './cells'
 import { matchProvince } from './places'

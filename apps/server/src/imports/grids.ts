@@ -1,7 +1,7 @@
 import { extname } from 'node:path'
 import { CsvError, parse, type Options } from 'csv-parse/sync'
 import { OperatorError } from '../OperatorError'
-import { readWithinLimit } from '../admin/readWithinLimit'
+import { readWithinLimit } from '../readWithinLimit'
 
 const MAX_FILE_MB = 50
 const SEPARATORS = [',', ';', '\t', '|']

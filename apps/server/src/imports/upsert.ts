@@ -1,12 +1,12 @@
 import { getTableColumns, sql } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
-import { inBatches } from '../admin/collections'
+import { inBatches } from '../collections'
 import type { Db } from '../db/connection'
 import type { conditions, facilities } from '../db/schema'
 import type { ImportPlan } from './plan'
 
 /**
- * Writes what a plan adds and changes. An item that is already held carries its id.
+ * Writes what a plan adds and changes. An item that is already stored carries its id.
  * Rows travel as one JSON value, since building a parameter for each cell took most of the time.
  */
 export async function applyPlan(

@@ -3,7 +3,7 @@ import type { Host } from '../host'
 import { lazyActions } from '../lazyAction'
 
 export function addHandoffCommands(program: Command, host: Host): void {
-  const handoffActions = lazyActions(host, () => import('../../admin/handoff'))
+  const handoffActions = lazyActions(host, () => import('../actions/handoff'))
 
   const handoff = program.command('handoff').description('passing cases on to the national system')
   handoff

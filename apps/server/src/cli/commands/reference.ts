@@ -11,8 +11,8 @@ Optional: code, requires specimen, active, ICD-10, synonyms (parted by |).
 A condition is known by its code, or else by its name. \`mcr conditions list\` writes this format.`
 
 export function addReferenceCommands(program: Command, host: Host): void {
-  const lists = lazyActions(host, () => import('../../admin/referenceLists'))
-  const formActions = lazyActions(host, () => import('../../admin/forms'))
+  const lists = lazyActions(host, () => import('../actions/referenceLists'))
+  const formActions = lazyActions(host, () => import('../actions/forms'))
 
   const facilities = program.command('facilities').description('the health facilities')
   importCommand(facilities, 'add and update facilities from a list', FACILITY_HELP).action(

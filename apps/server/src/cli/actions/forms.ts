@@ -1,12 +1,12 @@
 import { basename } from 'node:path'
 import { requiredTextField, TEXT_LIMITS } from '@mcr/domain'
-import { print, printColumns } from '../cli/terminal'
-import { forms } from '../db/schema'
-import { listForms, storeForm, titled } from '../forms/store'
-import { OperatorError } from '../OperatorError'
-import { checked } from './checked'
-import { readWithinLimit } from './readWithinLimit'
-import { auditedChange, type Admin } from './session'
+import { print, printColumns } from '../terminal'
+import { forms } from '../../db/schema'
+import { listForms, storeForm, titled } from '../../forms/store'
+import { OperatorError } from '../../OperatorError'
+import { checked } from '../../checked'
+import { readWithinLimit } from '../../readWithinLimit'
+import { auditedChange, type Admin } from '../../admin/session'
 
 const MAX_FORM_MB = 20
 /** How far from each end of the file PDF readers look for its marks. */

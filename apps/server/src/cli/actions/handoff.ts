@@ -1,7 +1,7 @@
 import { countOf, wallClock } from '@mcr/domain'
-import { print } from '../cli/terminal'
-import { readBacklog, resend, retryNow } from '../handoff/backlog'
-import { auditedChange, type Admin } from './session'
+import { print } from '../terminal'
+import { readBacklog, resend, retryNow } from '../../handoff/backlog'
+import { auditedChange, type Admin } from '../../admin/session'
 
 export async function showBacklog({ db, settings, stdout }: Admin): Promise<void> {
   const { passedOn, waiting, oldestWaiting, failures, unconfirmed } = await readBacklog(db)

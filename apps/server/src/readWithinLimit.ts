@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises'
-import { OperatorError } from '../OperatorError'
+import { OperatorError } from './OperatorError'
 
 /** Reads a file that an administrator named. */
 export async function readWithinLimit(path: string, maxMegabytes: number): Promise<Buffer> {

@@ -1,12 +1,12 @@
 import { basename } from 'node:path'
-import { conditions, facilities } from '../db/schema'
-import { writeCsv } from '../exports/csv'
-import { CONDITION_LAYOUT, planConditions } from '../imports/conditionRows'
-import { FACILITY_LAYOUT, planFacilities } from '../imports/facilityRows'
-import { countsOf, runImport, type ImportOptions } from '../imports/report'
-import { readTable } from '../imports/table'
-import { applyPlan } from '../imports/upsert'
-import { auditedChange, type Admin } from './session'
+import { conditions, facilities } from '../../db/schema'
+import { writeCsv } from '../../exports/csv'
+import { CONDITION_LAYOUT, planConditions } from '../../imports/conditionRows'
+import { FACILITY_LAYOUT, planFacilities } from '../../imports/facilityRows'
+import { countsOf, runImport, type ImportOptions } from '../../imports/report'
+import { readTable } from '../../imports/table'
+import { applyPlan } from '../../imports/upsert'
+import { auditedChange, type Admin } from '../../admin/session'
 
 export async function importFacilities(
   { db, stdout }: Admin,
