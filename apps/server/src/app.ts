@@ -16,7 +16,7 @@ import { exportRoutes } from './exports/routes'
 import { formRoutes } from './forms/routes'
 import { healthRoutes } from './health/routes'
 import type { Api, Routes } from './http/api'
-import { limitBodies, MAX_BODY_BYTES } from './http/bodyLimits'
+import { limitBodies, USUAL_BODY_LIMIT } from './http/bodyLimits'
 import { answerWithProblem } from './http/errorHandler'
 import { sendApiHeaders } from './http/headers'
 import { logging, type LogOptions } from './http/logging'
@@ -64,7 +64,7 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
   const { signingSecret } = await readInstallation(db)
   const app: Api = Fastify({
     ...logging(log),
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: USUAL_BODY_LIMIT,
     requestTimeout: UPLOAD_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY,
     // Fastify's own 503 has a body that a phone would take for a stranger's.
@@ -93,7 +93,7 @@ export async function buildApp(context: Context, log: LogOptions, webRoot = WEB_
     threshold: 512,
     // Up to a page of cases, compressing at once is quicker than setting up a stream.
     syncThreshold: 128 * 1024,
-    requestEncodings: ['gzip', 'identity'],
+    globalDecompression: false,
   })
 
   await describeRoutes(app)

@@ -2,11 +2,10 @@ import type { FieldErrors } from '@mcr/domain'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 import { isDatabaseAway } from '../db/outage'
-import { MAX_BODY_BYTES } from './bodyLimits'
 import { ApiProblem, problems } from './problems'
 
 /** What the caller is told of an error. Anything unforeseen is a 500 that says nothing of it. */
-function problemOf(error: unknown): ApiProblem {
+function problemOf(error: unknown, { routeOptions }: FastifyRequest): ApiProblem {
   if (error instanceof ApiProblem) return error
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields: FieldErrors = {}
@@ -18,7 +17,7 @@ function problemOf(error: unknown): ApiProblem {
   const { statusCode = 500 } = error as FastifyError
   if (statusCode === 404) return problems.notFound('address')
   if (statusCode === 413)
-    return problems.tooLarge(`A request may hold at most ${MAX_BODY_BYTES / 1024 / 1024} MB.`)
+    return problems.tooLarge(`This request may hold at most ${routeOptions.bodyLimit / 1024} KB.`)
   if (statusCode === 415) return problems.unsupportedType()
   if (statusCode < 500) return problems.malformed('The address or the JSON body is malformed.')
   return problems.internal()
@@ -26,7 +25,7 @@ function problemOf(error: unknown): ApiProblem {
 
 /** Logs the error if it is ours and not the caller's. */
 export function reportProblem(error: unknown, request: FastifyRequest): ApiProblem {
-  const problem = problemOf(error)
+  const problem = problemOf(error, request)
   if (problem.status >= 500) request.log.error({ err: error }, problem.body.code)
   return problem
 }

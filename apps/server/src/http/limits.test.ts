@@ -1,7 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { useTestServer, type Answer, type TestUser } from '../test/harness'
-import { MAX_BODY_BYTES } from './bodyLimits'
+import { CASE_BODY_LIMIT } from './bodyLimits'
 
 const server = useTestServer({ env: { RATE_LIMIT: '100' } })
 let nurse: TestUser
@@ -18,14 +18,14 @@ describe('a body', () => {
   it.each(GZIP_STYLES)('may be gzipped, and is measured after inflating: %o', async headers => {
     const send = (text: string) => nurse.post('/cases', gzipSync(text), headers)
     expect((await send(JSON.stringify(server.newCase()))).status).toBe(201)
-    expect(verdict(await send(`"${'a'.repeat(MAX_BODY_BYTES)}"`))).toBe('413 too_large')
+    expect(verdict(await send(`"${'a'.repeat(CASE_BODY_LIMIT)}"`))).toBe('413 too_large')
     expect(verdict(await nurse.post('/cases', Buffer.from('not gzip'), headers))).toBe(
       '400 malformed',
     )
   })
 
   it.each([
-    ['is too large', `"${'a'.repeat(MAX_BODY_BYTES)}"`, JSON_TYPE, '413 too_large'],
+    ['is too large', `"${'a'.repeat(CASE_BODY_LIMIT)}"`, JSON_TYPE, '413 too_large'],
     ['is nested too deeply', '['.repeat(100_000) + ']'.repeat(100_000), JSON_TYPE, '400 malformed'],
     ['is cut short', '{"id":', JSON_TYPE, '400 malformed'],
     ['poisons the prototype', '{"__proto__":{"version":1}}', JSON_TYPE, '400 malformed'],
@@ -39,6 +39,41 @@ describe('a body', () => {
     ['is empty', '', JSON_TYPE, '422 invalid'],
   ])('is refused when it %s', async (_, payload, headers, expected) => {
     expect(verdict(await nurse.post('/cases', payload, headers))).toBe(expected)
+  })
+
+  it.each([
+    ['/auth/login', 4],
+    ['/requests', 64],
+    ['/cases', 512],
+    ['/cases/batch', 2048],
+  ])('for %s may hold %i KB, plain or gzipped', async (url, kilobytes) => {
+    const longest = `"${'a'.repeat(kilobytes * 1024 - 2)}"`
+    expect((await nurse.post(url, longest, JSON_TYPE)).status).toBe(422)
+    const refusal = { code: 'too_large', message: `This request may hold at most ${kilobytes} KB.` }
+    expect((await nurse.post(url, `${longest} `, JSON_TYPE)).body).toEqual(refusal)
+    expect((await nurse.post(url, gzipSync(`${longest} `), GZIP_STYLES[1])).body).toEqual(refusal)
+  })
+
+  it('is refused for its number of values, but not for brackets and commas in its text', async () => {
+    for (const cases of [Array(690_000).fill({}), Array(50).fill(Array(3000).fill(0))])
+      expect(verdict(await nurse.post('/cases/batch', { cases }))).toBe('413 too_large')
+    const notes = `\\"${'[{,'.repeat(1000)}\\`
+    expect((await nurse.post('/cases', server.newCase({ notes }))).status).toBe(201)
+  })
+
+  it('may be a full batch with the longest histories', async () => {
+    const event = () => ({
+      id: crypto.randomUUID(),
+      fromStatus: 'submitting',
+      toStatus: 'queued',
+      at: new Date(),
+      note: 'The server did not answer in time.',
+    })
+    const cases = Array.from({ length: 50 }, () =>
+      server.newCase({ notes: 'é'.repeat(4000), events: Array.from({ length: 100 }, event) }),
+    )
+    const { body } = await nurse.post('/cases/batch', { cases })
+    expect(body.results.map(({ status }) => status)).toEqual(cases.map(() => 201))
   })
 
   it('is refused by field when its text is too long or cannot be stored', async () => {
@@ -86,6 +121,14 @@ it('compresses long answers, and marks answers as not to be cached, sniffed or f
       'x-content-type-options': 'nosniff',
       'content-security-policy': "default-src 'none';frame-ancestors 'none'",
     })
+})
+
+it('gives the reference data without its facilities, for a quick first sign-in', async () => {
+  const whole = (await nurse.get('/reference')).body
+  expect((await nurse.get('/reference?facilities=false')).body).toEqual({
+    ...whole,
+    facilities: [],
+  })
 })
 
 it('limits the rate of each user, and of strangers by address, without touching colleagues', async () => {
