@@ -69,3 +69,11 @@ FROM (VALUES
 	('C-DIFFICILE', 'watery diarrhoea|abdominal pain|fever|nausea')
 ) AS "usual" ("code", "symptoms")
 WHERE "conditions"."code" = "usual"."code";
+--> statement-breakpoint
+-- Categories that differ only in letter case were listed apart.
+UPDATE "forms" SET "category" = (
+	SELECT min("other"."category" COLLATE "C") FROM "forms" AS "other"
+	WHERE lower("other"."category") = lower("forms"."category"));
+--> statement-breakpoint
+-- Uncompressed, so that a piece of a file can be read without all that comes before it.
+ALTER TABLE "forms" ALTER COLUMN "file" SET STORAGE EXTERNAL;

@@ -1,13 +1,14 @@
 import { notificationFormSchema, pageSchema } from '@mcr/domain'
-import { eq } from 'drizzle-orm'
 import { z } from 'zod'
-import { forms } from '../db/schema'
 import type { Routes } from '../http/api'
 import { idParams } from '../http/paging'
 import { problems } from '../http/problems'
+import { formDownloader } from './download'
 import { listForms } from './store'
 
 export const formRoutes: Routes = (app, { db }) => {
+  const download = formDownloader(db)
+
   app.get(
     '/forms',
     {
@@ -35,12 +36,9 @@ export const formRoutes: Routes = (app, { db }) => {
       },
     },
     async ({ params }, reply) => {
-      const [form] = await db
-        .select({ file: forms.file })
-        .from(forms)
-        .where(eq(forms.id, params.id))
+      const form = await download(params.id)
       if (!form) throw problems.notFound('form')
-      return reply.type('application/pdf').send(form.file)
+      return reply.type('application/pdf').header('content-length', form.bytes).send(form.stream)
     },
   )
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import type { NotificationForm } from '@mcr/domain'
+import { foldCompact, type NotificationForm } from '@mcr/domain'
 import { eq, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { forms } from '../db/schema'
@@ -36,13 +36,19 @@ function versionOf(upload: FormUpload, key: string, stored: NotificationForm | u
   )
 }
 
+/** A category that another form has keeps its spelling, so that they are listed together. */
+function categoryOf(typed: string, others: NotificationForm[]): string {
+  return others.find(form => foldCompact(form.category) === foldCompact(typed))?.category ?? typed
+}
+
 /** Adds a form, or replaces the one with the same title. */
 export async function storeForm(db: Db, upload: FormUpload): Promise<Omit<NotificationForm, 'id'>> {
   const [stored] = await listForms(db, titled(upload.title))
+  const others = (await listForms(db)).filter(form => form.id !== stored?.id)
   const key = createHash('sha256').update(upload.file).digest('hex')
   const form = {
     title: upload.title,
-    category: upload.category ?? stored?.category ?? DEFAULT_CATEGORY,
+    category: categoryOf(upload.category ?? stored?.category ?? DEFAULT_CATEGORY, others),
     version: versionOf(upload, key, stored),
     fileKey: key,
   }
