@@ -1,4 +1,6 @@
 import { and, count, desc, eq, isNotNull, isNull, min, sql, type SQL } from 'drizzle-orm'
+import { auditedChange } from '../audit/auditedChange'
+import type { Stamp } from '../audit/trail'
 import type { Db } from '../db/connection'
 import { cases } from '../db/schema'
 import { handoffs } from '../db/schema/handoffs'
@@ -61,8 +63,11 @@ async function makeDue(db: Db, where: SQL | undefined): Promise<number> {
 }
 
 /** Ends every wait for another try, and says how many there were. */
-export const retryNow = (db: Db): Promise<number> => makeDue(db, HAS_FAILED)
+export const retryNow = (db: Db, stamp: Stamp): Promise<number> =>
+  auditedChange(db, { ...stamp, action: 'handoff.retried' }, tx => makeDue(tx, HAS_FAILED))
 
 /** Queues again the cases that are unconfirmed, or `all` that were passed on. Says how many. */
-export const resend = (db: Db, { all = false }: { all?: boolean }): Promise<number> =>
-  makeDue(db, sql`passed_on_at is not null and (unconfirmed or ${all}) and ${IS_LATEST_CHANGE}`)
+export const resend = (db: Db, { all = false }: { all?: boolean }, stamp: Stamp): Promise<number> =>
+  auditedChange(db, { ...stamp, action: 'handoff.resent', detail: { all } }, tx =>
+    makeDue(tx, sql`passed_on_at is not null and (unconfirmed or ${all}) and ${IS_LATEST_CHANGE}`),
+  )

@@ -14,8 +14,8 @@ const YES = ['yes', 'y', 'true', '1', 'ja']
 const NO = ['no', 'n', 'false', '0', 'nee']
 
 /** A blank cell says neither. */
-export function readYesOrNo(label: string, written: string | undefined): boolean | undefined {
-  if (!written) return undefined
+export function readYesOrNo(label: string, written = ''): boolean | undefined {
+  if (saysNothing(written)) return undefined
   const word = written.toLowerCase()
   if (YES.includes(word) || NO.includes(word)) return YES.includes(word)
   throw new OperatorError(`${label} must be yes or no, not "${written}"`)

@@ -70,25 +70,25 @@ export function planConditions(
     const code = optionalCell(values.code, null, readCode) ?? namesakeCode ?? derivedCode(name)
     if (namesakeCode && namesakeCode !== code)
       throw new OperatorError(`This name already has the code ${namesakeCode}, not ${code}`)
-    const held = byCode.get(code)
+    const stored = byCode.get(code)
     const laboratoryOnly = category === 'category3' || category === 'category4'
     const item = {
-      ...held,
+      ...stored,
       code,
       name,
       category,
       requiresSpecimen:
         readYesOrNo('Requires specimen', values.requiresSpecimen) ??
-        held?.requiresSpecimen ??
+        stored?.requiresSpecimen ??
         laboratoryOnly,
-      active: readYesOrNo('Active', values.active) ?? held?.active ?? true,
-      icd10: optionalCell(values.icd10, held?.icd10, icd => checked('ICD-10', icd10Rule, icd)),
+      active: readYesOrNo('Active', values.active) ?? stored?.active ?? true,
+      icd10: optionalCell(values.icd10, stored?.icd10, icd => checked('ICD-10', icd10Rule, icd)),
       synonyms:
-        optionalCell(values.synonyms, held?.synonyms, list => readList('Synonyms', list)) ?? [],
+        optionalCell(values.synonyms, stored?.synonyms, list => readList('Synonyms', list)) ?? [],
       symptoms:
-        optionalCell(values.symptoms, held?.symptoms, list => readList('Symptoms', list)) ?? [],
+        optionalCell(values.symptoms, stored?.symptoms, list => readList('Symptoms', list)) ?? [],
     }
     codeOfName.set(foldCompact(name), code)
-    return { item, held, key: code }
+    return { item, stored, key: code }
   })
 }

@@ -2,14 +2,15 @@ import { extname } from 'node:path'
 import { CsvError, parse, type Options } from 'csv-parse/sync'
 import { OperatorError } from '../OperatorError'
 import { readWithinLimit } from '../readWithinLimit'
+import { MAX_FILE_MB, requireWithinLimit } from './limits'
 
-const MAX_FILE_MB = 50
 const SEPARATORS = [',', ';', '\t', '|']
 const UNREADABLE_FORMATS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf']
 const LINE_BREAK = /\r\n|\r|\n/g
 
 /** How far down a file its column names may be, below titles and notes. */
 const HEADER_SEARCH_ROWS = 50
+const HEADER_SEARCH_BYTES = 200_000
 
 export interface GridRow {
   /** The line of a text file on which the row starts, or its number in a worksheet. */
@@ -21,7 +22,8 @@ export interface GridRow {
 export interface Grid {
   sheet?: string
   topRows: string[][]
-  readRows: () => GridRow[]
+  /** The rows below this one of `topRows`, less the empty ones. */
+  rowsBelow: (headerIndex: number) => GridRow[]
 }
 
 export async function readGrids(path: string): Promise<Grid[]> {
@@ -30,21 +32,32 @@ export async function readGrids(path: string): Promise<Grid[]> {
     throw new OperatorError(`${extension} files cannot be read. Save the list as .xlsx or CSV.`)
   const bytes = await readWithinLimit(path, MAX_FILE_MB)
   if (extension === '.xlsx' || extension === '.xlsm') return worksheetGrids(bytes)
+  requireModestLines(bytes)
   return SEPARATORS.map(delimiter => textGrid(bytes, delimiter))
 }
 
+/** Counting is a hundred times quicker than parsing. */
+function requireModestLines(bytes: Buffer): void {
+  const lineEnd = bytes.includes('\n') ? '\n' : '\r'
+  for (let lines = 1, start = 0; start < bytes.length - 1; lines++) {
+    const next = bytes.indexOf(lineEnd, start) + 1 || bytes.length
+    requireWithinLimit('lines', lines)
+    requireWithinLimit('bytes on one line', next - start)
+    start = next
+  }
+}
+
 async function worksheetGrids(bytes: Buffer): Promise<Grid[]> {
-  const { default: readWorkbook } = await import('read-excel-file/node')
-  // Numbers stay as written, so a long code loses no digits.
-  const sheets = await readWorkbook(bytes, { parseNumber: written => written }).catch(() => {
-    throw new OperatorError('The file is not a readable workbook. Save it again as .xlsx or CSV.')
-  })
-  return sheets.map(({ sheet, data }) => {
+  const { readWorkbook } = await import('./workbook')
+  return (await readWorkbook(bytes)).map(({ sheet, data }) => {
     const rows = data.map(cells => cells.map(cell => String(cell ?? '')))
     return {
       sheet,
       topRows: rows.slice(0, HEADER_SEARCH_ROWS),
-      readRows: () => rows.map((cells, index) => ({ line: index + 1, cells })),
+      rowsBelow: headerIndex =>
+        rows.flatMap((cells, index) =>
+          index > headerIndex && cells.some(Boolean) ? { line: index + 1, cells } : [],
+        ),
     }
   })
 }
@@ -59,15 +72,21 @@ function textGrid(bytes: Buffer, delimiter: string): Grid {
     relax_column_count: true,
   }
   return {
-    topRows: parse(bytes, { ...options, to: HEADER_SEARCH_ROWS, skip_records_with_error: true }),
-    readRows: () => numberedRows(bytes, options),
+    topRows: parse(bytes.subarray(0, HEADER_SEARCH_BYTES), {
+      ...options,
+      to: HEADER_SEARCH_ROWS,
+      skip_records_with_error: true,
+    }),
+    rowsBelow: headerIndex => numberedRows(bytes, options, headerIndex),
   }
 }
 
 /** Counts lines itself, since csv-parse counts a Windows line end inside a cell as two. */
-function numberedRows(bytes: Buffer, options: Options): GridRow[] {
+function numberedRows(bytes: Buffer, options: Options, headerIndex: number): GridRow[] {
   const rows: GridRow[] = []
+  let index = 0
   let line = 1
+  let cellCount = 0
   const unclosedQuote = (): OperatorError =>
     new OperatorError(`Line ${line} opens a quotation mark (") and does not close it.`)
 
@@ -76,7 +95,10 @@ function numberedRows(bytes: Buffer, options: Options): GridRow[] {
     const cells = parsed.map(cell => cell.replace(/^"(.*)"[ \t]+$/s, '$1'))
     // A quote left open runs on to the next one, and would swallow the rows between.
     if (cells.some(cell => cell.startsWith('"') && cell.match(LINE_BREAK))) throw unclosedQuote()
-    rows.push({ line, cells })
+    if (index++ > headerIndex && cells.some(Boolean)) {
+      requireWithinLimit('rows', rows.push({ line, cells }))
+      requireWithinLimit('cells', (cellCount += cells.length))
+    }
     line += 1 + (cells.join(' ').match(LINE_BREAK)?.length ?? 0)
     return null
   }

@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import writeWorkbook from 'write-excel-file/node'
@@ -18,7 +19,8 @@ const ROWS = [
 const VALUES = ROWS.map(([name, district, code]) => ({ name, district, code }))
 const PLAIN = stringify([HEADER, ...ROWS])
 
-const read = async (content, name?, sheet?) => readTable(await fileOf(content, name), LAYOUT, sheet)
+const read = async (content, name?, sheet?) =>
+  readTable(await fileOf(content, name), LAYOUT, { sheet })
 const valuesOf = async (content, name?, sheet?) =>
   (await read(content, name, sheet)).rows.map(({ values, fault }) => fault ?? values)
 const workbookOf = (sheets: Record<string, any[][]>) =>
@@ -106,7 +108,66 @@ it.each([
   await expect(read(content, name)).rejects.toThrow(cause)
 })
 
+it.each([
+  ['20 MB', () => Buffer.alloc(49 * 1024 * 1024, 'A,Ugu\n')],
+  ['100,000 rows', () => `name,district\n${'A,Ugu\n'.repeat(100_100)}`],
+  ['1,048,576 lines', () => `name,district\n${'A,Ugu\n'.repeat(2_000_000)}`],
+  ['100,000 bytes on one line', () => `name,district${','.repeat(10_000_000)}`],
+])('refuses a text file past %s', async (limit, content) => {
+  await expect(read(content())).rejects.toThrow(`limit of ${limit}`)
+})
+
+describe('--column', () => {
+  const readWith = async (...column) =>
+    (
+      await readTable(await fileOf('Site,Name,District,Code\nUmoya,Dr Naidoo,Ugu,7'), LAYOUT, {
+        column,
+      })
+    ).rows[0]!.values
+
+  it('reads a heading in place of the usual one, or ignores a column', async () => {
+    expect(await readWith('Facility name=site')).toEqual({
+      name: 'Umoya',
+      district: 'Ugu',
+      code: '7',
+    })
+    expect(await readWith('name = Site', 'code=')).toEqual({ name: 'Umoya', district: 'Ugu' })
+    expect(await readWith('district=Code')).toEqual({ name: 'Dr Naidoo', district: '7' })
+  })
+
+  it.each([
+    ['Site', /The columns are "facility name", "district", "code"/],
+    ['Owner=Site', /must be a column of this import/],
+    ['Code=Number', /no "Number" column/],
+    ['District=', /"District" is needed/],
+  ])('refuses %s', async (mapping, cause) => {
+    await expect(readWith(mapping)).rejects.toThrow(cause)
+  })
+})
+
 describe('a workbook', () => {
+  async function withRow(xml: string) {
+    const parts = unzipSync(await workbookOf({ List: [HEADER, ...ROWS] }))
+    const sheet = 'xl/worksheets/sheet1.xml'
+    parts[sheet] = strToU8(strFromU8(parts[sheet]!).replace('</sheetData>', `${xml}</sheetData>`))
+    return Buffer.from(zipSync(parts, { level: 1 }))
+  }
+
+  it('is refused for a stray cell far from the list, but not for one that is only formatted', async () => {
+    const stray = await withRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')
+    await expect(read(stray, 'a.xlsx')).rejects.toThrow(
+      /2,000,000 cells.*column XFD and row 1048576/,
+    )
+    const formatted = await withRow('<row r="9999"><c r="XFD9999" s="0"/></row>')
+    expect(await valuesOf(formatted, 'a.xlsx')).toEqual(VALUES)
+  })
+
+  it('is refused when it would unpack to too much', async () => {
+    await expect(read(await withRow(' '.repeat(51 * 1024 * 1024)), 'a.xlsx')).rejects.toThrow(
+      '50 MB once unpacked',
+    )
+  })
+
   it('is read from the sheet that has the list, with rows numbered as they show', async () => {
     const list = [
       [null],

@@ -1,11 +1,18 @@
-import { foldCompact } from '@mcr/domain'
+import { cleanText, foldCompact } from '@mcr/domain'
 import { OperatorError } from '../OperatorError'
 import { readGrids, type Grid, type GridRow } from './grids'
+import { requireWithinLimit } from './limits'
 
 export interface TableLayout<Field extends string> {
   /** The column names that each field goes by, best first. Case and punctuation do not count. */
   headings: Record<Field, string[]>
   required: NoInfer<Field>[]
+}
+
+export interface TableOptions {
+  sheet?: string
+  /** Such as "Facility name=Vaccination site". With nothing after the =, the column is ignored. */
+  column?: string[]
 }
 
 export interface TableRow<Field extends string> {
@@ -33,23 +40,49 @@ interface Header<Field extends string> {
 export async function readTable<Field extends string>(
   path: string,
   layout: TableLayout<Field>,
-  sheet?: string,
+  { sheet, column = [] }: TableOptions = {},
 ): Promise<Table<Field>> {
   const grids = gridsNamed(await readGrids(path), sheet)
-  const header = chooseHeader(grids, layout)
+  const header = chooseHeader(grids, column.reduce(withMapping, layout))
   const rows = header.grid
-    .readRows()
-    .slice(header.rowIndex + 1)
+    .rowsBelow(header.rowIndex)
     .filter(({ cells }) => cells.some(tidy) && !repeatsHeader(cells, header))
     .map(row => tableRow(row, header))
   if (!rows.length) throw new OperatorError('The file has column names but no rows below them.')
+  requireWithinLimit('rows', rows.length)
   return { rows, notes: notesOn(header) }
+}
+
+/** The heading that `mapping` names must then be in the file, and serves no other field. */
+function withMapping<Field extends string>(
+  layout: TableLayout<Field>,
+  mapping: string,
+): TableLayout<Field> {
+  const [, ours = '', theirs = ''] = /^(.*?)=(.*)$/s.exec(mapping) ?? []
+  const fields = Object.keys(layout.headings) as Field[]
+  const isLike = (heading: string) => (other: string) => headingKey(heading) === headingKey(other)
+  const mapped = fields.find(field => [field, ...layout.headings[field]].some(isLike(ours)))
+  if (!mapped)
+    throw new OperatorError(
+      `--column "${mapping}" must be a column of this import, then =, then the file's heading. ` +
+        `The columns are ${quoted(fields.map(field => layout.headings[field][0] ?? field))}.`,
+    )
+  const headings = { ...layout.headings }
+  for (const field of fields)
+    headings[field] = headings[field].filter(known => !isLike(theirs)(known))
+  if (headingKey(theirs))
+    return {
+      headings: { ...headings, [mapped]: [tidy(theirs)] },
+      required: [...new Set([...layout.required, mapped])],
+    }
+  if (layout.required.includes(mapped))
+    throw new OperatorError(`The column "${ours}" is needed. Put the file's heading after the =.`)
+  return { ...layout, headings: { ...headings, [mapped]: [] } }
 }
 
 /** Also drops the apostrophe with which an export keeps a cell from being run as a formula. */
 const tidy = (cell = ''): string =>
-  cell
-    .replace(/[\u00ad\u200b\ufeff]/g, '')
+  cleanText(cell)
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^'(?=[=+@-])/, '')
@@ -101,9 +134,12 @@ function chooseHeader<Field extends string>(
   const [best] = candidates
 
   if (!best || missingFrom(best).length) {
-    const missing = missingFrom(best).map(field => `no "${layout.headings[field][0]}" column`)
+    const missing = missingFrom(best).map(field => layout.headings[field][0] ?? field)
     const found = best ? ` Its columns are ${quoted(best.cells.filter(tidy))}.` : ''
-    throw new OperatorError(`The file has ${missing.join(' and ')}.${found}`)
+    throw new OperatorError(
+      `The file has ${missing.map(heading => `no "${heading}" column`).join(' and ')}.${found} ` +
+        `To read it from another heading, add --column "${missingFrom(best)[0]}=<heading>".`,
+    )
   }
   const sheets = new Set(candidates.filter(h => !missingFrom(h).length).map(h => h.grid.sheet))
   if (sheets.size > 1)

@@ -1,7 +1,7 @@
 import { countOf, wallClock } from '@mcr/domain'
-import { print } from '../terminal'
 import { readBacklog, resend, retryNow } from '../../handoff/backlog'
-import { auditedChange, type Admin } from '../../admin/session'
+import type { Admin } from '../session'
+import { print } from '../terminal'
 
 export async function showBacklog({ db, settings, stdout }: Admin): Promise<void> {
   const { passedOn, waiting, oldestWaiting, failures, unconfirmed } = await readBacklog(db)
@@ -25,15 +25,15 @@ export async function showBacklog({ db, settings, stdout }: Admin): Promise<void
     )
 }
 
-export async function retryBacklog({ db, stdout }: Admin): Promise<void> {
-  const woken = await auditedChange(db, 'handoff.retried', {}, retryNow)
+export async function retryBacklog({ db, stamp, stdout }: Admin): Promise<void> {
+  const woken = await retryNow(db, stamp)
   print(stdout, `${countOf(woken, 'version')} will be tried again now, by the running server.`)
 }
 
 export async function resendCases(
-  { db, stdout }: Admin,
+  { db, stamp, stdout }: Admin,
   { all }: { all?: boolean },
 ): Promise<void> {
-  const queued = await auditedChange(db, 'handoff.resent', { all }, tx => resend(tx, { all }))
+  const queued = await resend(db, { all }, stamp)
   print(stdout, `${countOf(queued, 'case')} will be sent again, by the running server.`)
 }

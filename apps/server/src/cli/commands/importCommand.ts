@@ -9,4 +9,9 @@ export const importCommand = (group: Command, description: string, columnsHelp: 
     .option('--dry-run', 'say what would happen, and change nothing')
     .option('--strict', 'change nothing, and exit with 1, if any row is refused')
     .option('--sheet <name>', 'the worksheet to read, when several hold such a list')
+    .option(
+      '--column <ours=yours>',
+      'read a column from another heading, such as "Facility name=Site"; may be repeated',
+      (mapping: string, earlier: string[] = []) => [...earlier, mapping],
+    )
     .addHelpText('after', `\n${columnsHelp}`)

@@ -3,11 +3,13 @@ import type { Host } from '../host'
 import { lazyActions } from '../lazyAction'
 import { importCommand } from './importCommand'
 
-const FACILITY_HELP = `Columns: name, district. Optional: code, province, type, notify phone.
+const FACILITY_HELP = `Columns: name, district.
+Optional: code, province, sub-district, type, registration number, contact number, notify phone.
+"no" under active, or "Closed" under status, closes a facility; "yes" or "Open" reopens it.
 A facility is known by its code, or else by its name and district. None is ever removed.`
 
 const CONDITION_HELP = `Columns: name, category (1 to 4).
-Optional: code, requires specimen, active, ICD-10, synonyms (parted by |).
+Optional: code, requires specimen, active, ICD-10, synonyms, symptoms (both parted by |).
 A condition is known by its code, or else by its name. \`mcr conditions list\` writes this format.`
 
 export function addReferenceCommands(program: Command, host: Host): void {
@@ -16,7 +18,7 @@ export function addReferenceCommands(program: Command, host: Host): void {
 
   const facilities = program.command('facilities').description('the health facilities')
   importCommand(facilities, 'add and update facilities from a list', FACILITY_HELP).action(
-    lists(m => m.importFacilities),
+    lists(m => m.importFacilityList),
   )
   facilities
     .command('list')
@@ -26,7 +28,7 @@ export function addReferenceCommands(program: Command, host: Host): void {
   const conditions = program.command('conditions').description('the notifiable conditions')
   importCommand(conditions, 'add and update conditions from a list', CONDITION_HELP)
     .option('--replace', 'also retire every condition that the file lacks; implies --strict')
-    .action(lists(m => m.importConditions))
+    .action(lists(m => m.importConditionList))
   conditions
     .command('list')
     .description('write the conditions as CSV')
