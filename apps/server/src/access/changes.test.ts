@@ -58,6 +58,22 @@ it.each([
   })
 })
 
+it("takes colleagues' cases from infection control at once, and gives them at the next sign-in", async () => {
+  const path = await someonesCase()
+  const [former, coming] = [
+    await server.asNew('infection-control', ['DEMO-CLINIC']),
+    await server.asNew('facility-approver', ['DEMO-CLINIC']),
+  ]
+  expect((await former.get(path)).status).toBe(200)
+  await giveRole(former, 'facility-approver')
+  await giveRole(coming, 'infection-control')
+  for (const user of [former, coming]) {
+    expect((await user.get(path)).status).toBe(404)
+    expect((await me(user)).permissions).toEqual(['report'])
+  }
+  expect((await (await server.as(coming.user.username)).get(path)).status).toBe(200)
+})
+
 it("hides even one's own cases and patients once the link is removed", async () => {
   const user = await server.asNew('nurse', ['DEMO-CLINIC'])
   const sent = server.newCase()

@@ -21,3 +21,14 @@ export const areasWithin = (area: string): string[] => [
   ...(area === WHOLE_COUNTRY ? PROVINCES : []),
   ...districtsIn(area),
 ]
+
+/** The fewest names for these districts: a province stands for all of its own. */
+export function areasCovering(districts: string[]): string[] {
+  const left = new Set(districts)
+  return areasWithin(WHOLE_COUNTRY).filter(area => {
+    const inside = districtsIn(area)
+    const whole = inside.every(district => left.has(district))
+    if (whole) for (const district of inside) left.delete(district)
+    return whole
+  })
+}

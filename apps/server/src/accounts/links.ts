@@ -1,12 +1,17 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { districtLinks, facilities, links } from '../db/schema'
+import { areasCovering } from './areas'
 
 /** Facilities one by one, and whole districts. A link to a district stands. */
 export interface Places {
   facilityIds?: string[]
   districts?: string[]
 }
+
+/** For a row of `users`: the areas to which it has a standing link. */
+export const STANDING_AREAS = sql`array(select district from ${districtLinks}
+  where user_id = users.id)`.mapWith(areasCovering)
 
 /** An import and a new standing link, made at the same moment, would otherwise miss each other. */
 const waitForOtherLinkChanges = (tx: Db): Promise<unknown> =>

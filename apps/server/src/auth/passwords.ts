@@ -9,8 +9,12 @@ const GROUP_LENGTH = 4
 /** Argon2id with the library's defaults: 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> => hash(password)
 
-export const passwordMatches = (passwordHash: string, password: string): Promise<boolean> =>
-  verify(passwordHash, password)
+/** With no hash it does the same work, so timing does not tell whether an account exists. */
+export const passwordMatches = (
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> =>
+  passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
 
 /** Sixty bits, written like `k7mq-2xfd-9hwa`. */
 export function newPassword(source: Buffer = randomBytes(GROUPS * GROUP_LENGTH)): string {

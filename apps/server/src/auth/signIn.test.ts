@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 import { buildApp } from '../app'
 import { PASSWORD, useTestServer } from '../test/harness'
+import { inPasswordQueue, MOST_WAITING, MOST_WAITING_FROM_ONE } from './passwordQueue'
 
 const FROZEN = Date.now()
 const server = useTestServer({ now: () => FROZEN })
@@ -123,5 +124,37 @@ describe('guessing', () => {
       })
     for (let n = 0; n < 5; n++) await direct(n)
     expect((await direct(5)).statusCode).toBe(429)
+  })
+})
+
+describe('a rush of sign-ins', () => {
+  /** Fills the queue with work that ends when the function that it gives is called. */
+  function crowd(count: number, from: (n: number) => string) {
+    let finish!: () => void
+    const finished = new Promise<void>(resolve => (finish = resolve))
+    for (let n = 0; n < count; n++) void inPasswordQueue({ ip: from(n) } as any, () => finished)
+    return finish
+  }
+
+  it('holds up no case, and is turned away once the queue is full', async () => {
+    const nurse = await server.as('nurse')
+    const finish = crowd(MOST_WAITING + 1, n => `198.51.100.${n % 200}`)
+    const late = [signIn('doctor', PASSWORD), signIn('doctor', PASSWORD)]
+    expect(await Promise.race(late)).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': '10' },
+    })
+    expect((await nurse.post('/cases', server.newCase())).status).toBe(201)
+    finish()
+    await Promise.all(late)
+  })
+
+  it('from one address leaves a place in the queue for everyone else', async () => {
+    const finish = crowd(MOST_WAITING_FROM_ONE, () => HOSPITAL)
+    const elsewhere = signIn('doctor', PASSWORD, '192.0.2.2')
+    expect((await signIn('doctor', PASSWORD)).status).toBe(429)
+    finish()
+    expect((await elsewhere).status).toBe(200)
+    expect((await signIn('doctor', PASSWORD)).status).toBe(200)
   })
 })

@@ -1,10 +1,12 @@
 import { and, eq, lt, or, sql, sum } from 'drizzle-orm'
+import type { Context } from '../context'
 import type { Db } from '../db/connection'
 import { signInFailures } from '../db/schema'
+import { digest } from '../digest'
 import { problems } from '../http/problems'
 
 /** Guesses are counted for each pair, so nobody's failures make anybody else wait. */
-export interface Guesser {
+interface Guesser {
   usernameDigest: string
   source: string
 }
@@ -34,18 +36,13 @@ async function secondsToWait(db: Db, guesser: Guesser, now: Date): Promise<numbe
   return Math.ceil(wait - (now.getTime() - pair.lastAt.getTime()) / 1000)
 }
 
-export async function refuseIfWaiting(db: Db, guesser: Guesser, now: Date): Promise<void> {
+async function refuseIfWaiting(db: Db, guesser: Guesser, now: Date): Promise<void> {
   const seconds = await secondsToWait(db, guesser, now)
   if (seconds > 0) throw problems.tooManyAttempts(seconds)
 }
 
 /** Takes one pair's guesses in turn, so that a burst learns no more than a slow run would. */
-export async function settleGuess(
-  db: Db,
-  guesser: Guesser,
-  right: boolean,
-  now: Date,
-): Promise<void> {
+async function settleGuess(db: Db, guesser: Guesser, right: boolean, now: Date): Promise<void> {
   await db.delete(signInFailures).where(lt(lastAt, new Date(now.getTime() - MEMORY_MS)))
   await db.transaction(async tx => {
     await tx.execute(
@@ -62,4 +59,21 @@ export async function settleGuess(
           set: { failures: sql`${failures} + 1`, lastAt: now },
         })
   })
+}
+
+/** Gives what `check` finds, which is nothing for a wrong guess. Too many of those get a 429. */
+export async function throttledGuess<Found>(
+  { db, now }: Context,
+  guesser: Guesser,
+  check: () => Promise<Found>,
+): Promise<Found> {
+  await refuseIfWaiting(db, guesser, now())
+  const found = await check()
+  await settleGuess(db, guesser, Boolean(found), now())
+  return found
+}
+
+/** Whoever forgot her password has guessed at it, and must not wait to use the new one. */
+export async function forgetGuesses(db: Db, username: string): Promise<void> {
+  await db.delete(signInFailures).where(eq(usernameDigest, digest(username)))
 }

@@ -4,7 +4,7 @@ import type { Db } from '../db/connection'
 import { seedConditions } from '../imports/conditions'
 import { readSettings, type Settings } from '../settings'
 import type { Host } from './host'
-import { print, type Terminal } from './terminal'
+import { harmlessOutput, print, type Terminal } from './terminal'
 
 /** What an administrator's command works with. */
 export interface Admin extends Terminal {
@@ -28,10 +28,12 @@ export async function asAdmin(host: Host, work: (admin: Admin) => Promise<void>)
     userId: null,
     address: 'command line',
   }
+  const stdout = harmlessOutput(host.stdout)
   try {
     await seedConditions(db)
-    await work({ ...host, db, settings, stamp })
+    await work({ ...host, stdout, db, settings, stamp })
   } finally {
+    await new Promise(written => stdout.end(written))
     await close()
   }
 }

@@ -5,15 +5,35 @@ import { OperatorError } from '../OperatorError'
 
 export interface Terminal {
   stdin: Readable & { isTTY?: boolean }
-  stdout: Writable
+  stdout: Writable & { isTTY?: boolean }
   stderr: Writable
 }
 
-// What a user typed, such as a justification, must not steer the administrator's terminal.
-const harmless = (line: string): string => line.replace(/\p{Cc}/gu, ' ')
+/**
+ * What a user typed must not steer the administrator's terminal, or turn its text round. Tabs and
+ * line ends stay.
+ */
+const harmless = (text: string): string =>
+  text.replace(/(?!\t|\r?\n)[\p{Cc}\p{Bidi_Control}]/gu, ' ')
 
+/**
+ * Makes all text that is written to `output` harmless, also when it is a pipe or a file, since
+ * `head` and `cat` pass those on to a terminal. Bytes, such as a workbook's, go through as they are.
+ */
+export function harmlessOutput(output: Terminal['stdout']): Terminal['stdout'] {
+  const filter = new Writable({
+    decodeStrings: false,
+    write: (chunk: string | Buffer, _encoding, done) =>
+      output.write(typeof chunk === 'string' ? harmless(chunk) : chunk, done),
+  })
+  // `output` reports its own failure.
+  filter.on('error', () => {})
+  return Object.assign(filter, { isTTY: output.isTTY })
+}
+
+/** Each argument makes exactly one line. */
 export function print(stream: Writable, ...lines: string[]): void {
-  stream.write(lines.map(line => `${harmless(line)}\n`).join(''))
+  stream.write(lines.map(line => `${harmless(line).replace(/\s/g, ' ')}\n`).join(''))
 }
 
 /** Prints rows in aligned columns under their headings. */

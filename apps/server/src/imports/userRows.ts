@@ -1,6 +1,8 @@
-import type { Finder } from '../admin/lookups'
-import { readDetails, readFullName, readUsername, type NewAccount } from '../admin/newAccount'
+import { withLeadingZero } from '@mcr/domain'
+import { readDetails, readFullName, readUsername } from '../accounts/details'
+import type { NewAccount } from '../accounts/newAccount'
 import { OperatorError } from '../OperatorError'
+import type { Finder } from '../reference/lookups'
 import { optionalCell, readYesOrNo } from './cells'
 import { planImport, type ImportPlan } from './plan'
 import type { Table, TableLayout } from './table'
@@ -16,6 +18,7 @@ const headings = {
   email: ['email', 'email address'],
   phone: ['phone', 'phone number', 'cell', 'cell number', 'cellphone', 'mobile', 'telephone'],
   jobTitle: ['job title', 'designation', 'position'],
+  practiceNumber: ['practice number', 'practice no', 'hpcsa number', 'sanc number'],
   status: ['status'],
   active: ['active'],
 }
@@ -29,7 +32,7 @@ export const USER_LAYOUT: TableLayout<Field> = {
 export interface UserListContext {
   findRole: Finder
   findFacility: Finder
-  heldUsernames: Set<string>
+  existingUsernames: Set<string>
   allPending: boolean
 }
 
@@ -49,7 +52,7 @@ function readStatus(status = '', active?: string): NewAccount['status'] {
 
 /** An account that exists counts as unchanged: an old list must not undo later decisions. */
 export function planUsers(table: Table<Field>, context: UserListContext): ImportPlan<NewAccount> {
-  const { findRole, findFacility, heldUsernames, allPending } = context
+  const { findRole, findFacility, existingUsernames, allPending } = context
   const unlessBlank = (cell?: string): string => optionalCell(cell, null, String) ?? ''
 
   return planImport(table, 'username', values => {
@@ -58,8 +61,9 @@ export function planUsers(table: Table<Field>, context: UserListContext): Import
     const item: NewAccount = {
       ...readDetails({
         email: unlessBlank(values.email),
-        phone: unlessBlank(values.phone),
+        phone: withLeadingZero(unlessBlank(values.phone)),
         jobTitle: values.jobTitle,
+        practiceNumber: unlessBlank(values.practiceNumber),
       }),
       username,
       fullName: readFullName(fullNameOf(values.name, values.firstName, values.surname)),
@@ -71,6 +75,6 @@ export function planUsers(table: Table<Field>, context: UserListContext): Import
         .map(key => findFacility(key).id),
       status: allPending ? 'pending' : status,
     }
-    return { item, key: username, held: heldUsernames.has(username) ? item : undefined }
+    return { item, key: username, held: existingUsernames.has(username) ? item : undefined }
   })
 }

@@ -1,4 +1,5 @@
 import { foldCompact, listSearcher, PROVINCES, type District } from '@mcr/domain'
+import { not } from 'drizzle-orm'
 import { groupBy } from '../collections'
 import type { Db } from '../db/connection'
 import { conditions, facilities, roles } from '../db/schema'
@@ -49,6 +50,21 @@ export async function finderOf(db: Db, kind: keyof typeof LISTS): Promise<Finder
         `"${typed}" could be ${matches.map(row => row.code).join(' or ')}. Give the code`,
       )
     return match
+  }
+}
+
+/** Finds a facility for a new link, which a closed one does not take. */
+export async function openFacilityFinder(db: Db): Promise<Finder> {
+  const find = await finderOf(db, 'facility')
+  const closed = await db
+    .select({ id: facilities.id })
+    .from(facilities)
+    .where(not(facilities.active))
+  const closedIds = new Set(closed.map(({ id }) => id))
+  return typed => {
+    const facility = find(typed)
+    if (closedIds.has(facility.id)) throw new OperatorError(`${facility.name} is closed`)
+    return facility
   }
 }
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { commandLineOf } from '../cli/test/commandLine'
-import { auditEntries } from '../db/schema'
+import { auditEntries, facilities } from '../db/schema'
 import { PASSWORD, useTestServer } from '../test/harness'
 
 const server = useTestServer()
@@ -81,6 +81,42 @@ describe('asking', () => {
       expect([status, Object.keys(body.fields)]).toEqual([422, [field]])
   })
 
+  it.each([
+    ['role', 'clinician', 'infection-control', 'roleId'],
+    ['facility', 'DEMO-FAR', 'DEMO-HOSP', 'activeFacilityId'],
+  ])('replaces an older request for a %s with a newer one', async (type, first, second, field) => {
+    const [nurse, national] = [
+      await newNurse(),
+      await server.asNew('national-approver', ['DEMO-FAR']),
+    ]
+    const [older, newer] = [await ask(nurse, type, first), await ask(nurse, type, second)]
+    expect((await nurse.get('/requests')).body.items).toEqual([newer.body])
+    expect((await approve(national, newer)).status).toBe(200)
+    expect((await approve(national, older)).body.message).toContain('replaced by a newer one')
+    expect((await server.as(nurse.user.username)).user[field]).toBe(
+      newer.body.targetRoleId ?? newer.body.targetFacilityId,
+    )
+  })
+
+  it('can be withdrawn, by its requester alone, and her phones learn of both steps', async () => {
+    const [nurse, approver] = [await newNurse(), await server.as('approver')]
+    const state = async () => [
+      (await nurse.get('/sync')).body.userTag,
+      (await nurse.get('/me')).body.requestedRoleId,
+    ]
+    const [tagBefore] = await state()
+    const request = await ask(nurse, 'role', 'clinician')
+    const [tagAsked, asked] = await state()
+    const path = `/requests/${request.body.id}/withdraw`
+    expect((await approver.post(path)).status).toBe(403)
+    expect((await nurse.post(path)).body.status).toBe('withdrawn')
+    const [tagAfter, after] = await state()
+    expect([asked, after]).toEqual([server.roleId('clinician'), null])
+    expect(new Set([tagBefore, tagAsked, tagAfter]).size).toBe(3)
+    expect(await idsToDecide(approver)).not.toContain(request.body.id)
+    expect((await approve(approver, request)).status).toBe(409)
+  })
+
   it('takes no role along with a link', async () => {
     const { body } = await (
       await newNurse()
@@ -132,11 +168,48 @@ describe('approving', () => {
     expect((await signIn('lerato')).status).toBe(200)
   })
 
-  it('does not lift a suspension', async () => {
-    const request = await addPending('barred')
+  it('shows everywhere that a new account or a role would act', async () => {
+    const national = await server.asNew('national-approver', ['DEMO-FAR'])
+    const placesOf = async ({ body }) => (await national.get(`/requests/${body.id}`)).body.appliesTo
+    const idsOf = (...codes: string[]) => codes.map(server.facilityId)
+    const account = await addPending('busy')
+    await mcr('users link busy DEMO-HOSP --province NC')
+    expect(await placesOf(account)).toEqual({
+      facilityIds: idsOf('DEMO-CLINIC', 'DEMO-HOSP'),
+      areas: ['Northern Cape'],
+    })
+    expect((await mcr('requests list')).out).toMatch(/busy .*Northern Cape, Umoya .*, Lesedi /)
+    const role = await ask(
+      await server.asNew('nurse', ['DEMO-HOSP', 'DEMO-FAR']),
+      'role',
+      'clinician',
+    )
+    expect(await placesOf(role)).toEqual({ facilityIds: idsOf('DEMO-HOSP', 'DEMO-FAR'), areas: [] })
+  })
+
+  it('is neither offered nor possible while the requester is suspended', async () => {
+    const [request, approver] = [await addPending('barred'), await server.as('approver')]
     await mcr('users suspend barred --yes')
-    await approve(await server.as('approver'), request)
+    expect(await idsToDecide(approver)).not.toContain(request.body.id)
+    expect((await mcr('requests list')).out).not.toContain('barred')
+    expect((await approve(approver, request)).status).toBe(409)
     expect((await signIn('barred')).body.code).toBe('account_suspended')
+  })
+
+  it('gives no link to a facility that has closed', async () => {
+    const [early, late] = [await newNurse(), await newNurse()]
+    const request = await ask(early, 'link', 'DEMO-HOSP')
+    const setOpen = (active: boolean) =>
+      server.db.update(facilities).set({ active }).where(eq(facilities.code, 'DEMO-HOSP'))
+    await setOpen(false)
+    const answers = [
+      await approve(await server.as('approver'), request),
+      await ask(late, 'facility', 'DEMO-HOSP'),
+    ]
+    const command = await mcr(`users link ${late.user.username} DEMO-HOSP`)
+    await setOpen(true)
+    expect(answers.map(({ status }) => status)).toEqual([409, 422])
+    expect(command.err).toContain('Lesedi Hospital is closed')
   })
 
   it('is not skipped by suspending and reinstating a new user', async () => {
@@ -158,6 +231,20 @@ it('rejecting needs a reason, which the requester sees', async () => {
   })
   expect(await linkedCodes(nurse)).toEqual(['DEMO-CLINIC'])
   expect((await ask(nurse, 'link', 'DEMO-HOSP')).status).toBe(201)
+})
+
+it('a rejected new user is told so, with the reason, and so is the administrator', async () => {
+  const { body } = await addPending('refused')
+  await (
+    await server.as('approver')
+  ).post(`/requests/${body.id}/reject`, { reason: 'Not on our staff' })
+  expect((await signIn('refused')).body).toEqual({
+    code: 'account_rejected',
+    message: expect.stringContaining('Not on our staff'),
+  })
+  expect((await mcr('users list')).out).toMatch(/^refused .* rejected .*Not on our staff$/m)
+  await mcr('users reinstate refused')
+  expect((await signIn('refused')).status).toBe(200)
 })
 
 it('two approvers acting at once make one decision', async () => {
@@ -206,6 +293,26 @@ describe('an approver cannot decide', () => {
     expect((await approve(approver, linked)).status).toBe(404)
   })
 
+  it('a role that would also act at a facility out of scope', async () => {
+    const manager = await server.asNew('facility-approver', ['DEMO-CLINIC'])
+    const nurse = await server.asNew('nurse', ['DEMO-CLINIC', 'DEMO-HOSP'])
+    const request = await ask(nurse, 'role', 'facility-approver')
+    expect((await approve(manager, request)).status).toBe(404)
+    expect((await approve(await server.as('approver'), request)).status).toBe(200)
+  })
+
+  it('infection control, or a link for it, without being an official', async () => {
+    const manager = await server.asNew('facility-approver', ['DEMO-CLINIC', 'DEMO-HOSP'])
+    const ipc = await server.asNew('infection-control', ['DEMO-CLINIC'])
+    for (const request of [
+      await ask(await newNurse(), 'role', 'infection-control'),
+      await ask(ipc, 'link', 'DEMO-HOSP'),
+    ]) {
+      expect((await approve(manager, request)).status).toBe(403)
+      expect((await approve(await server.as('approver'), request)).status).toBe(200)
+    }
+  })
+
   it('beyond their linked facilities when their scope is a facility', async () => {
     const manager = await server.asNew('facility-approver', ['DEMO-CLINIC'])
     const nurse = await newNurse()
@@ -228,7 +335,7 @@ it('the list filters by type and facility, and pages newest first', async () => 
   const made = []
   for (const role of ['infection-control', 'district-official', 'province-official']) {
     server.advance(1000)
-    made.unshift((await ask(nurse, 'role', role)).body.id)
+    made.unshift((await ask(await newNurse('DEMO-FAR'), 'role', role)).body.id)
   }
   await ask(nurse, 'link', 'DEMO-HOSP')
   const filter = `&type=role&facilityId=${server.facilityId('DEMO-FAR')}&limit=2`

@@ -10,7 +10,7 @@ import {
   uuidField,
   type AccessRequest,
 } from '@mcr/domain'
-import { and, eq, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { FastifyRequest } from 'fastify'
 import { z } from 'zod'
 import type { Actor } from '../access/actor'
@@ -20,8 +20,8 @@ import type { Routes } from '../http/api'
 import { cursorField, idParams, limitField, pageOf } from '../http/paging'
 import { problems } from '../http/problems'
 import { makeRequest } from './ask'
-import { decideRequest, type Decision } from './decide'
-import { countRequests, findRequest, findRequests } from './queries'
+import { closeRequest, type Outcome } from './close'
+import { AWAITS_DECISION, countRequests, findRequest, findRequests } from './queries'
 
 const listQuery = z.object({
   view: choiceField(['mine', 'toDecide']).optional(),
@@ -34,12 +34,10 @@ const listQuery = z.object({
 
 function listed(actor: Actor, query: z.output<typeof listQuery>): SQL | undefined {
   const { view, status, type, facilityId } = query
+  const toDecide = and(requestToDecide(actor), or(ne(requests.status, 'pending'), AWAITS_DECISION))
   return and(
-    or(
-      view === 'toDecide' ? undefined : ownRequest(actor),
-      view === 'mine' ? undefined : requestToDecide(actor),
-    ),
-    status && eq(requests.status, status),
+    or(view === 'toDecide' ? undefined : ownRequest(actor), view === 'mine' ? undefined : toDecide),
+    status ? eq(requests.status, status) : ne(requests.status, 'withdrawn'),
     type && eq(requests.type, type),
     facilityId === undefined
       ? undefined
@@ -56,20 +54,24 @@ export const requestRoutes: Routes = (app, { db }) => {
     return request
   }
 
-  async function decide(
+  /** Only its requester withdraws a request, and only someone else decides it. */
+  async function close(
     { actor, stamp }: FastifyRequest,
     id: string,
-    decision: Decision,
+    outcome: Outcome,
   ): Promise<AccessRequest> {
     const request = await visibleRequest(actor, id)
-    if (!(await findRequest(db, id, requestToDecide(actor))))
+    const own = request.requesterId === actor.id
+    if (outcome.status === 'withdrawn') {
+      if (!own) throw problems.forbidden('You can withdraw only your own request.')
+    } else if (!(await findRequest(db, id, requestToDecide(actor))))
       throw problems.forbidden(
-        request.requesterId === actor.id
+        own
           ? 'You cannot decide your own request.'
-          : 'You cannot decide on a role of wider scope than your own.',
+          : 'You cannot decide for a role that sees more than your own.',
       )
-    if (!(await decideRequest(db, request, decision, stamp)))
-      throw problems.conflict('This request has already been decided.')
+    const refusal = await closeRequest(db, request, outcome, stamp)
+    if (refusal) throw problems.conflict(refusal)
     return visibleRequest(actor, id)
   }
 
@@ -111,7 +113,8 @@ export const requestRoutes: Routes = (app, { db }) => {
     {
       config: { access: 'signedIn' },
       schema: {
-        summary: 'Ask for a role, a link to a facility or a new home facility',
+        summary:
+          'Ask for a role, a link to a facility or to one’s whole area, or a new home facility',
         body: newRequestSchema,
         response: { 201: accessRequestSchema },
       },
@@ -126,7 +129,7 @@ export const requestRoutes: Routes = (app, { db }) => {
       config: { access: 'approve' },
       schema: { summary: 'Approve a request', params: idParams, response },
     },
-    request => decide(request, request.params.id, { status: 'approved' }),
+    request => close(request, request.params.id, { status: 'approved' }),
   )
 
   app.post(
@@ -135,6 +138,15 @@ export const requestRoutes: Routes = (app, { db }) => {
       config: { access: 'approve' },
       schema: { summary: 'Reject a request', params: idParams, body: rejectionSchema, response },
     },
-    request => decide(request, request.params.id, { status: 'rejected', ...request.body }),
+    request => close(request, request.params.id, { status: 'rejected', ...request.body }),
+  )
+
+  app.post(
+    '/requests/:id/withdraw',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: "Withdraw one's own pending request", params: idParams, response },
+    },
+    request => close(request, request.params.id, { status: 'withdrawn' }),
   )
 }

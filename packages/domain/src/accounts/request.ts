@@ -11,16 +11,22 @@ export const newRequestSchema = z
     type: choiceField(['facility', 'role', 'link']),
     targetFacilityId: uuidField().nullish(),
     targetRoleId: uuidField().nullish(),
+    /** With `link`, an official asks for a standing link to all of her area. */
+    wholeArea: z.boolean('Must be true or false').optional(),
     justification: requiredTextField(TEXT_LIMITS.longText, 'Say why you need this'),
   })
   .refine(({ type, targetRoleId }) => type !== 'role' || targetRoleId, {
     path: ['targetRoleId'],
     error: 'Choose the role',
   })
-  .refine(({ type, targetFacilityId }) => type === 'role' || targetFacilityId, {
-    path: ['targetFacilityId'],
-    error: 'Choose the facility',
-  })
+  .refine(
+    ({ type, targetFacilityId, wholeArea }) =>
+      type === 'role' || targetFacilityId || (type === 'link' && wholeArea),
+    {
+      path: ['targetFacilityId'],
+      error: 'Choose the facility',
+    },
+  )
 
 export const rejectionSchema = z.object({
   reason: requiredTextField(TEXT_LIMITS.longText, 'Give a reason'),
@@ -36,11 +42,16 @@ export const accessRequestSchema = z.object({
     email: z.string(),
     phone: z.string(),
     jobTitle: z.string(),
+    practiceNumber: z.string(),
     roleId: z.guid(),
     activeFacilityId: z.guid(),
   }),
   targetRoleId: z.guid().nullable(),
   targetFacilityId: z.guid().nullable(),
+  /** A district, a province or the country, for a link to the whole of it. */
+  targetArea: z.string().nullable(),
+  /** Everywhere that approval would let the requester act. */
+  appliesTo: z.object({ facilityIds: z.array(z.guid()), areas: z.array(z.string()) }),
   justification: z.string(),
   status: z.enum(REQUEST_STATUSES),
   createdAt: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { phoneField } from '../identity/phoneNumber'
 import { TEXT_LIMITS } from '../limits'
-import { textField } from '../inputs'
+import { emailField, textField } from '../inputs'
 import { facilitySchema } from '../reference/referenceData'
 import { roleSchema, type Role } from './role'
 
@@ -65,16 +65,9 @@ export const signInAnswerSchema = z.object({
   user: userSchema,
 })
 
-/** Any alphabet will do, but no part between dots may be empty, and the domain needs a dot. */
-const EMAIL =
-  /^[^\s@".,;:<>()]+(\.[^\s@".,;:<>()]+)*@([\p{L}\p{N}]([\p{L}\p{N}-]*[\p{L}\p{N}])?\.)+\p{L}{2,}$/u
-
 export const profileSchema = z.object({
   phone: phoneField(),
-  email: textField(TEXT_LIMITS.email).refine(
-    value => !value || EMAIL.test(value),
-    'Check the e-mail address',
-  ),
+  email: emailField(),
   jobTitle: textField(TEXT_LIMITS.shortText),
   practiceNumber: textField(TEXT_LIMITS.identifier),
 })

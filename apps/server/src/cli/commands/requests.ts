@@ -5,12 +5,12 @@ import { lazyActions } from '../lazyAction'
 const ID = ['<id>', 'from `mcr requests list`'] as const
 
 export function addRequestCommands(program: Command, host: Host): void {
-  const action = lazyActions(host, () => import('../../admin/requests'))
+  const action = lazyActions(host, () => import('../actions/requests'))
   const requests = program.command('requests').description('decide requests that no approver can')
   requests
     .command('list')
     .description('list pending requests, newest first')
-    .option('--all', 'decided ones too')
+    .option('--all', 'decided and withdrawn ones too, and those of suspended users')
     .action(action(m => m.listRequests))
   requests
     .command('approve')

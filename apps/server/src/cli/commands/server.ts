@@ -6,13 +6,15 @@ const SETTINGS_HELP = `
 Settings:
   PORT, HOST          where to listen (3000, 127.0.0.1)
   NOTIFY_PHONE        who to phone about an urgent case, where a facility has no number
+  HELP_PHONE          who to phone about a forgotten password
   SURVEILLANCE_URL    the FHIR R4 server that accepted cases are passed on to
   SURVEILLANCE_TOKEN  its Bearer token`
 
 const DEMO_HELP = `${SETTINGS_HELP}
   DATA_DIR            the embedded database's folder (.data)
   DATABASE_URL        an empty PostgreSQL database, to use instead
-  DEMO_PASSWORD       the password of every demo account (random)`
+  DEMO_PASSWORD       the password of every demo account (random)
+  DEMO_HISTORY        off leaves out the year of invented cases (on)`
 
 const SERVE_HELP = `${SETTINGS_HELP}
   DATABASE_URL        a PostgreSQL database, version 15 or later (required)

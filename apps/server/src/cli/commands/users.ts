@@ -13,31 +13,30 @@ const PASSWORD = [
 ] as const
 
 const IMPORT_HELP = `Columns: username, full name (or first name and surname), role, facility.
-Optional: other facilities (parted by | or ;), email, phone, job title, status (active or pending).
-An account that exists is left as it is. The new passwords go to standard output as CSV, once.
+Optional: other facilities (parted by | or ;), email, phone, job title, practice number,
+status (active or pending). An account that exists is left as it is.
 
-Example: mcr users import staff.xlsx > passwords.csv`
+Example: mcr users import staff.xlsx --passwords passwords.csv`
 
 const withContactOptions = (command: Command): Command =>
   command
     .option('--email <address>', 'e-mail address')
     .option('--phone <number>', 'where an official can reach them about a case')
     .option('--job-title <title>', 'job title')
+    .option('--practice-number <number>', 'HPCSA or SANC number, shown on each notification')
 
 export function addUserCommands(program: Command, host: Host): void {
   const users = program.command('users').description('issue and manage accounts')
-  const accounts = lazyActions(host, () => import('../../admin/accounts'))
-  const access = lazyActions(host, () => import('../../admin/accountAccess'))
-  const links = lazyActions(host, () => import('../../admin/links'))
-  const imports = lazyActions(host, () => import('../../admin/importUsers'))
+  const accounts = lazyActions(host, () => import('../actions/users'))
+  const imports = lazyActions(host, () => import('../actions/importUsers'))
   const forUser = (name: string, description: string): Command =>
     users.command(name).description(description).argument('<username>')
   const linkCommand = (name: string, description: string): Command =>
     forUser(name, description)
       .argument('[facilities...]', 'codes or names')
-      .option('--district <name>', 'every facility now in this district')
-      .option('--province <name>', 'every facility now in this province')
-      .option('--all', 'every facility')
+      .option('--district <name>', 'every facility in this district, now and later')
+      .option('--province <name>', 'every facility in this province, now and later')
+      .option('--all', 'every facility, now and later')
 
   withContactOptions(
     forUser('add', 'issue an account and print its password')
@@ -49,6 +48,7 @@ export function addUserCommands(program: Command, host: Host): void {
     .option(...PASSWORD)
     .action(accounts(m => m.addUser))
   importCommand(users, 'issue an account for each row of a list', IMPORT_HELP)
+    .option('--passwords <file>', 'add the new passwords to this CSV, not to standard output')
     .option(...PENDING)
     .action(imports(m => m.importUsers))
   users
@@ -62,15 +62,15 @@ export function addUserCommands(program: Command, host: Host): void {
       .option(...ROLE)
       .option(...HOME),
   ).action(accounts(m => m.setUser))
-  linkCommand('link', 'link an account to facilities').action(links(m => m.linkUser))
-  linkCommand('unlink', 'remove links, with effect at once').action(links(m => m.unlinkUser))
-  forUser('suspend', 'shut an account and wipe its data, unsent cases too, from its phones')
+  linkCommand('link', 'link an account to facilities').action(accounts(m => m.linkUser))
+  linkCommand('unlink', 'remove links, with effect at once').action(accounts(m => m.unlinkUser))
+  forUser('suspend', 'shut an account and wipe its data from its phones')
     .option('-y, --yes', 'do not ask first')
-    .action(access(m => m.suspendUser))
-  forUser('reinstate', 'end a suspension').action(access(m => m.reinstateUser))
+    .action(accounts(m => m.suspendUser))
+  forUser('reinstate', 'end a suspension').action(accounts(m => m.reinstateUser))
   forUser('password', 'reset a password. This ends every session and keeps unsent cases')
     .option(...PASSWORD)
-    .action(access(m => m.resetPassword))
+    .action(accounts(m => m.resetPassword))
 
   program
     .command('roles')

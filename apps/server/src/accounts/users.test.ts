@@ -1,5 +1,7 @@
+import { readFile, stat } from 'node:fs/promises'
+import { join } from 'node:path'
 import { describe, expect, it } from 'vitest'
-import { commandLineOf, csvRows, fileOf } from '../cli/test/commandLine'
+import { commandLineOf, csvRows, fileOf, scratchFolder } from '../cli/test/commandLine'
 import { useTestServer } from '../test/harness'
 
 const server = useTestServer()
@@ -21,11 +23,14 @@ describe('users add', () => {
     const added = await mcr([
       ...['users', 'add', ' Zanele.M ', '--name', 'Zanele Mthembu', '--role', 'Infection control'],
       ...['--facility', 'lesedi hospital', '--phone', '082 555 0199', '--job-title', 'Sister'],
+      ...['--practice-number', 'SANC 01234567'],
     ])
     expect((await server.as('zanele.m', passwordIn(added))).user).toMatchObject({
       fullName: 'Zanele Mthembu',
       phone: '082 555 0199',
       jobTitle: 'Sister',
+      practiceNumber: 'SANC 01234567',
+      passwordIssued: true,
       roleId: server.roleId('infection-control'),
       facilities: [{ code: 'DEMO-HOSP' }],
     })
@@ -55,6 +60,8 @@ describe('users add', () => {
     [`sam ${ADD} --facility NOWHERE`, 'No facility has'],
     [`sam ${ADD} --facility lesedi`, 'Did you mean Lesedi Hospital (DEMO-HOSP)?'],
     [`sam ${ADD} --phone 12`, 'Phone:'],
+    [`sam ${ADD} --phone 073111222`, 'Phone:'],
+    [`sam ${ADD} --email a@b..co`, 'E-mail:'],
     [`sam ${ADD} --email sam`, 'E-mail:'],
     [`sam ${ADD} --email sam@clinic`, 'E-mail:'],
     [`sam ${ADD} --password-stdin`, 'at least 8 characters'],
@@ -128,7 +135,7 @@ describe('users suspend', () => {
     const nurse = await newNurse()
     const { code, err } = await mcr(`users suspend ${nurse.name}`, { input })
     expect(code).toBe(1)
-    expect(err).toMatch(/unsent cases are then lost[^]*mcr users password/)
+    expect(err).toMatch(/hand in its Outbox[^]*Drafts are lost[^]*mcr users password/)
     expect((await nurse.get('/me')).status).toBe(200)
   })
 
@@ -197,5 +204,46 @@ describe('users import', () => {
 
     expect(csvRows((await mcr(['users', 'import', file])).out)).toEqual([])
     await server.as('palesa', palesa!.password)
+  })
+
+  const listOf = (...rows: string[]) =>
+    fileOf(['username,name,role,facility,phone,practice no', ...rows].join('\n'))
+
+  it('keeps the earlier passwords when it is run again after a row was mended', async () => {
+    const passwords = join(await scratchFolder(), 'passwords.csv')
+    for (const role of ['wizard', 'nurse', 'nurse']) {
+      const list = await listOf('first,A B,nurse,DEMO-HOSP,,', `mended,C D,${role},DEMO-HOSP,,`)
+      expect(await mcr(['users', 'import', list, '--passwords', passwords])).toMatchObject({
+        code: 0,
+        out: '',
+      })
+    }
+    const issued = csvRows(await readFile(passwords, 'utf8'))
+    expect(issued.map(row => row.username)).toEqual(['first', 'mended'])
+    for (const { username, password } of issued) await server.as(username!, password)
+    expect((await stat(passwords)).mode & 0o777).toBe(0o600)
+  })
+
+  it('makes no account when the passwords cannot be kept, and spoils no other file', async () => {
+    const list = await listOf('unkept,A B,nurse,DEMO-HOSP,,')
+    const before = await readFile(list, 'utf8')
+    for (const passwords of [list, join(await scratchFolder(), 'no', 'such.csv')])
+      expect(await mcr(['users', 'import', list, '--passwords', passwords])).toMatchObject(
+        refusal(passwords),
+      )
+    expect(await readFile(list, 'utf8')).toBe(before)
+    expect((await mcr('users list')).out).not.toContain('unkept')
+  })
+
+  it('reads a practice number, and puts back the zero that a spreadsheet took from a phone', async () => {
+    const { out } = await mcr([
+      'users',
+      'import',
+      await listOf('zero,A B,nurse,DEMO-HOSP,120000002,MP 0123456'),
+    ])
+    expect((await server.as('zero', csvRows(out)[0]!.password)).user).toMatchObject({
+      phone: '0120000002',
+      practiceNumber: 'MP 0123456',
+    })
   })
 })

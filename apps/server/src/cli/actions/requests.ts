@@ -1,23 +1,24 @@
-import { dayOf, rejectionSchema, uuidField } from '@mcr/domain'
-import { eq } from 'drizzle-orm'
-import { print, printColumns } from '../cli/terminal'
-import { facilities, requests, roles } from '../db/schema'
-import { OperatorError } from '../OperatorError'
-import { decideRequest, type Decision } from '../requests/decide'
-import { findRequest, findRequests } from '../requests/queries'
-import { checked } from './checked'
-import { commandStamp, type Admin } from './session'
+import { dayOf, rejectionSchema, uuidField, type AccessRequest } from '@mcr/domain'
+import { checked } from '../../checked'
+import { facilities, roles } from '../../db/schema'
+import { OperatorError } from '../../OperatorError'
+import { closeRequest, type Outcome } from '../../requests/close'
+import { AWAITS_DECISION, findRequest, findRequests } from '../../requests/queries'
+import type { Admin } from '../session'
+import { print, printColumns } from '../terminal'
 
 export async function listRequests(
   { db, stdout }: Admin,
   { all }: { all?: boolean },
 ): Promise<void> {
-  const found = await findRequests(db, all ? undefined : eq(requests.status, 'pending'))
+  const found = await findRequests(db, all ? undefined : AWAITS_DECISION)
   if (!found.length) return print(stdout, all ? 'No requests.' : 'No pending requests.')
   const targets = [...(await db.select().from(roles)), ...(await db.select().from(facilities))]
   const labels = new Map<string | null, string>(
     targets.map(({ id, name, code }) => [id, `${name} (${code})`]),
   )
+  const placesOf = ({ appliesTo }: AccessRequest): string =>
+    [...appliesTo.areas, ...appliesTo.facilityIds.map(id => labels.get(id))].join(', ')
   printColumns(
     stdout,
     ['ID', 'MADE', 'STATUS', 'USER', 'TYPE', 'FOR', 'JUSTIFICATION'],
@@ -27,22 +28,20 @@ export async function listRequests(
       request.status,
       request.requester.username,
       request.type,
-      [request.targetRoleId, request.targetFacilityId]
-        .flatMap(id => labels.get(id) ?? [])
-        .join(' at '),
+      [labels.get(request.targetRoleId), placesOf(request)].filter(Boolean).join(' at '),
       request.justification,
     ]),
   )
 }
 
-async function decide({ db, stdout }: Admin, id: string, decision: Decision): Promise<void> {
+async function decide({ db, stamp, stdout }: Admin, id: string, outcome: Outcome): Promise<void> {
   const request = await findRequest(db, checked('The id', uuidField(), id))
   if (!request) throw new OperatorError(`There is no request ${id}. See \`mcr requests list\``)
-  if (!(await decideRequest(db, request, decision, commandStamp())))
-    throw new OperatorError('This request has already been decided.')
+  const refusal = await closeRequest(db, request, outcome, stamp)
+  if (refusal) throw new OperatorError(refusal)
   print(
     stdout,
-    `The ${request.type} request of ${request.requester.username} is ${decision.status}.`,
+    `The ${request.type} request of ${request.requester.username} is ${outcome.status}.`,
   )
 }
 

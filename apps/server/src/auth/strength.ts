@@ -1,0 +1,11 @@
+import { ZxcvbnFactory } from '@zxcvbn-ts/core'
+import { adjacencyGraphs, dictionary } from '@zxcvbn-ts/language-common'
+
+const FEWEST_GUESSES = 1e6
+
+// Judging runs on the thread that accepts cases, and its time grows quickly with length.
+const zxcvbn = new ZxcvbnFactory({ dictionary, graphs: adjacencyGraphs, maxLength: 32 })
+
+/** Common passwords, keyboard runs, dates and the user's own names, and small changes to them. */
+export const isEasyToGuess = (password: string, ownNames: string[]): boolean =>
+  zxcvbn.check(password, ownNames).guesses < FEWEST_GUESSES

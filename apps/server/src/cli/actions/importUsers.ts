@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs'
+import { appendFile, readFile } from 'node:fs/promises'
+import { pipeline } from 'node:stream/promises'
+import {
+  applyUserImport,
+  planUserImport,
+  type IssuedPassword,
+  type UserImportOptions,
+} from '../../imports/importUsers'
+import { runImport } from '../../imports/report'
+import { OperatorError } from '../../OperatorError'
+import type { Admin } from '../session'
+
+const HEADINGS = 'username,password'
+
+/** Neither a username nor a generated password can hold anything that CSV would have to quote. */
+const linesOf = (issued: IssuedPassword[]): string =>
+  issued.map(({ username, password }) => `${username},${password}\n`).join('')
+
+/** Only ever adds, so running an import again loses none of the first run's passwords. */
+async function addToPasswordFile(path: string, issued: IssuedPassword[]): Promise<void> {
+  const before = existsSync(path) ? await readFile(path, 'utf8') : ''
+  if (before && !before.trimStart().startsWith(HEADINGS))
+    throw new OperatorError(
+      `${path} is not a list of passwords. Name a new file. Nothing was changed.`,
+    )
+  const opening = before.endsWith('\n') ? '' : `${before ? '' : HEADINGS}\n`
+  await appendFile(path, opening + linesOf(issued), { mode: 0o600, flush: true })
+}
+
+export async function importUsers(
+  { db, stamp, stdout, stderr }: Admin,
+  file: string,
+  { passwords, ...options }: UserImportOptions & { passwords?: string },
+): Promise<void> {
+  const plan = await planUserImport(db, file, options)
+  const keepPasswords = (issued: IssuedPassword[]): Promise<void> =>
+    passwords === undefined
+      ? pipeline([`${HEADINGS}\n${linesOf(issued)}`], stdout, { end: false })
+      : addToPasswordFile(passwords, issued)
+  await runImport(stderr, plan, options, () =>
+    applyUserImport(db, { file, plan, keepPasswords }, stamp),
+  )
+}
