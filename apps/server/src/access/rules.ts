@@ -33,7 +33,7 @@ export const facilityInScope = (actor: Actor, facilityId: SQLWrapper): SQL =>
   actor.role.scope === 'facility' ? linkedTo(actor.id, facilityId) : inArea(actor, facilityId)
 
 /** A case is its reporter's, until it is reassigned. */
-export const ownCase = (actor: Actor): SQL => eq(cases.createdBy, actor.id)
+export const ownCase = (actor: Actor): SQL => eq(cases.assigneeId, actor.id)
 
 /**
  * The cases that the actor answers for, and that her figures count: everyone's at the facilities

@@ -25,17 +25,23 @@ describe('changing a password', () => {
     await server.as(username, NEXT)
   })
 
-  it.each(['x7#kq', 'password', '12345678', 'P@ssw0rd1', 'qwertyuiop', 'Dlamini1', PASSWORD])(
-    'refuses %s beside its field, and leaves her signed in',
-    async next => {
-      const nurse = await server.as('nurse')
-      expect(refusedFields(await nurse.post('/me/password', { current: PASSWORD, next }))).toEqual([
-        422,
-        ['next'],
-      ])
-      expect((await nurse.get('/me')).status).toBe(200)
-    },
-  )
+  it.each([
+    'x7#kq',
+    'password',
+    '12345678',
+    'P@ssw0rd1',
+    'qwertyuiop',
+    'Welcome@123',
+    'Dlamini1',
+    PASSWORD,
+  ])('refuses %s beside its field, and leaves her signed in', async next => {
+    const nurse = await server.as('nurse')
+    expect(refusedFields(await nurse.post('/me/password', { current: PASSWORD, next }))).toEqual([
+      422,
+      ['next'],
+    ])
+    expect((await nurse.get('/me')).status).toBe(200)
+  })
 
   it('slows down someone who guesses at the current one on an unlocked phone', async () => {
     const nurse = await newNurse()

@@ -55,6 +55,10 @@ export function planUsers(table: Table<Field>, context: UserListContext): Import
   const { findRole, findFacility, existingUsernames, allPending } = context
   const unlessBlank = (cell?: string): string => optionalCell(cell, null, String) ?? ''
 
+  const { name, firstName, surname } = table.rows[0]?.values ?? {}
+  if ((name ?? firstName ?? surname) === undefined)
+    throw new OperatorError('The file has no "full name" column, nor "first name" and "surname".')
+
   return planImport(table, 'username', values => {
     const username = readUsername(values.username ?? '')
     const status = readStatus(values.status, values.active)

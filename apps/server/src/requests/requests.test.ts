@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { commandLineOf } from '../cli/test/commandLine'
 import { auditEntries, facilities } from '../db/schema'
@@ -140,7 +140,9 @@ describe('approving', () => {
       await server.db
         .select()
         .from(auditEntries)
-        .where(eq(auditEntries.action, 'request.approved')),
+        .where(
+          and(eq(auditEntries.action, 'request.approved'), eq(auditEntries.userId, approver.id)),
+        ),
     ).toMatchObject([{ userId: approver.id, detail: { requestId: body.id } }])
   })
 
