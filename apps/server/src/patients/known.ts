@@ -1,4 +1,4 @@
-import type { KnownPatient } from '@mcr/domain'
+import { wholePatient, type KnownPatient } from '@mcr/domain'
 import { patients } from '../db/schema'
 
 export const KNOWN_PATIENT_COLUMNS = {
@@ -10,7 +10,7 @@ export const KNOWN_PATIENT_COLUMNS = {
 type Row = Pick<typeof patients.$inferSelect, keyof typeof KNOWN_PATIENT_COLUMNS>
 
 export const knownPatientOf = ({ details, facilityId, updatedAt }: Row): KnownPatient => ({
-  ...details,
+  ...wholePatient(details),
   facilityId,
   updatedAt: updatedAt.toISOString(),
 })

@@ -28,14 +28,14 @@ export interface Matches {
 /** Each query by facility first reads their whole index, so one long one beats several. */
 const MANY_MATCHES = { byFacility: 1500, byRow: 100 }
 /** More than a page, since someone notified at two facilities has two rows. */
-const ROWS = 30
+export const ROWS = 30
 
 const PERIODS = sql`generate_series(
   (select ${periodOf(max(patients.updatedAt))} from ${patients}),
   (select ${periodOf(min(patients.updatedAt))} from ${patients}), -${PERIOD_LENGTH})`
 
 // The planner cannot see into a subquery's value, and so expects few rows of it.
-const matching = (query: string): SQL => sql`${patients.terms} @@ (select ${query}::tsquery)`
+export const matching = (query: string): SQL => sql`${patients.terms} @@ (select ${query}::tsquery)`
 
 const placeAmong = (tiers: string[]): SQL<number> =>
   sql`case ${sql.join(

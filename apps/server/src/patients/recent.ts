@@ -24,10 +24,16 @@ export async function recentPatients(
 ): Promise<PatientChanges> {
   const syncPoint = await syncPointNow(db, actor)
   const rows = await db
-    .select(KNOWN_PATIENT_COLUMNS)
+    .select({ ...KNOWN_PATIENT_COLUMNS, id: patients.id, removed: patients.removed })
     .from(patients)
     .where(and(isRecentAtHome(actor, now()), changedBetween(patients.changedIn, since, syncPoint)))
     .orderBy(desc(patients.updatedAt))
     .limit(MOST_RECENT_PATIENTS)
-  return { items: rows.map(knownPatientOf), nextCursor: null, syncPoint }
+  const removed = rows.filter(row => row.removed).map(({ id }) => id)
+  return {
+    items: rows.filter(row => !row.removed).map(knownPatientOf),
+    nextCursor: null,
+    syncPoint,
+    ...(removed.length > 0 && { removed }),
+  }
 }

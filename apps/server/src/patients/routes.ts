@@ -1,8 +1,7 @@
 import {
   FROM_THE_START,
-  knownPatientSchema,
-  pageSchema,
   patientChangesSchema,
+  patientsFoundSchema,
   TEXT_LIMITS,
   textField,
 } from '@mcr/domain'
@@ -22,19 +21,19 @@ export const patientRoutes: Routes = (app, context) => {
       config: { access: 'report' },
       schema: {
         summary:
-          'The best matches for a name, an ID, passport or folder number, or a date of birth',
+          'The best matches for a name, an ID, passport or folder number, or a date or year of birth',
         querystring: z.object({ q: textField(TEXT_LIMITS.search).default('') }),
-        response: { 200: pageSchema(knownPatientSchema) },
+        response: { 200: patientsFoundSchema },
       },
     },
     async ({ actor, query, stamp }) => {
-      const items = await searchPatients(context, actor, query.q)
+      const found = await searchPatients(context, actor, query.q)
       await recordAudit(db, {
         ...stamp,
         action: 'patient.search',
-        patientIds: items.map(({ id }) => id),
+        patientIds: found.items.map(({ id }) => id),
       })
-      return { items, nextCursor: null }
+      return found
     },
   )
 

@@ -1,28 +1,23 @@
 import {
+  bestPatients,
   dayOf,
   PATIENT_RESULTS,
-  patientKeysOf,
-  patientScore,
   readPatientQuery,
+  withFoldersOf,
   type KnownPatient,
-  type PatientQuery,
+  type PatientsFound,
 } from '@mcr/domain'
+import { and, inArray } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
+import { facilityInView, rowByRow } from '../access/rules'
 import type { Context } from '../context'
-import { matchesInView, type Matches } from './matches'
+import type { Db } from '../db/connection'
+import { patients } from '../db/schema'
+import { KNOWN_PATIENT_COLUMNS, knownPatientOf } from './known'
+import { matchesInView, ROWS, type Matches } from './matches'
 import { findNearSurnames } from './nearSurnames'
 import { anyOf } from './terms'
 import { broadestQuery, tiersOf } from './tiers'
-
-/** The best, newest first among equals, each once. */
-const bestOf = (candidates: KnownPatient[], readings: PatientQuery[]): KnownPatient[] =>
-  candidates
-    .map(patient => ({ patient, score: patientScore(readings, patientKeysOf(patient)) }))
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score || b.patient.updatedAt.localeCompare(a.patient.updatedAt))
-    .map(({ patient }) => patient)
-    .filter(({ id }, place, ranked) => ranked.findIndex(other => other.id === id) === place)
-    .slice(0, PATIENT_RESULTS)
 
 /** Enough of those who match `query` to hold the best. Each of them is in one of `tiers`. */
 async function candidatesOf(
@@ -39,8 +34,29 @@ async function candidatesOf(
   // With no one better in the sample, the last tier is all but sure to be needed.
   if (firstTier === lastTier) return (await Promise.all([readBetter(), readLast()])).flat()
   const better = await readBetter()
-  const fillsPage = new Set(better.map(({ id }) => id)).size >= PATIENT_RESULTS
+  const fillsPage = new Set(better.map(({ id }) => id)).size > PATIENT_RESULTS
   return fillsPage ? better : [...better, ...(await readLast())]
+}
+
+/** A patient's rows at other facilities need not match what was typed, so they are read by id. */
+async function withAllFolders(
+  db: Db,
+  actor: Actor,
+  found: KnownPatient[],
+): Promise<KnownPatient[]> {
+  if (!found.length) return []
+  const ids = found.map(({ id }) => id)
+  const rows = await db
+    .select(KNOWN_PATIENT_COLUMNS)
+    .from(patients)
+    .where(and(inArray(patients.id, ids), rowByRow(facilityInView(actor, patients.facilityId))))
+  const records = rows.map(knownPatientOf)
+  return found.map(patient =>
+    withFoldersOf(
+      patient,
+      records.filter(({ id }) => id === patient.id),
+    ),
+  )
 }
 
 /** SQL narrows and the domain ranks, so a phone and the server agree on the same patients. */
@@ -48,9 +64,9 @@ export async function searchPatients(
   { db, now }: Context,
   actor: Actor,
   typed: string,
-): Promise<KnownPatient[]> {
+): Promise<PatientsFound> {
   const readings = readPatientQuery(typed, dayOf(now()))
-  if (!readings.length) return []
+  if (!readings.length) return { items: [], nextCursor: null, more: false }
   const [matches, near] = await Promise.all([
     matchesInView(db, actor),
     findNearSurnames(
@@ -61,5 +77,12 @@ export async function searchPatients(
   const broadest = broadestQuery(readings, near)
   // Every match reaches the last tier.
   const tiers = [...tiersOf(readings, near).slice(0, -1), broadest]
-  return bestOf(await candidatesOf(matches, tiers, broadest), readings)
+  const candidates = await candidatesOf(matches, tiers, broadest)
+  candidates.sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))
+  const best = bestPatients(candidates, readings, PATIENT_RESULTS + 1)
+  return {
+    items: await withAllFolders(db, actor, best.slice(0, PATIENT_RESULTS)),
+    nextCursor: null,
+    more: best.length > PATIENT_RESULTS || candidates.length >= ROWS,
+  }
 }

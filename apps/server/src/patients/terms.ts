@@ -1,4 +1,4 @@
-import { patientKeysOf, type Patient } from '@mcr/domain'
+import { patientKeysOf, wholePatient, type Patient } from '@mcr/domain'
 
 /**
  * A patient's search keys are indexed as lexemes, each led by a letter for its kind. Folded text
@@ -6,6 +6,8 @@ import { patientKeysOf, type Patient } from '@mcr/domain'
  */
 const KIND = { surname: 's', firstName: 'f', nameStart: 'p', number: 'n', birth: 'b' } as const
 type Kind = keyof typeof KIND
+
+export const NUMBER_TERM = KIND.number
 
 /** So many names share their first letters that these starts get terms of their own. */
 const START_LENGTHS = [1, 2, 3]
@@ -41,3 +43,11 @@ export const anyNameStarts = (word: string): string =>
   START_LENGTHS.includes([...word].length)
     ? is('nameStart', word)
     : anyOf([starts('surname', word), starts('firstName', word)])
+
+/** Matches those who share a number or the date of birth. Null for a patient who has neither. */
+export function queryForPatient(patient: Partial<Patient>): string | null {
+  const { numbers, dateOfBirth } = patientKeysOf(wholePatient(patient))
+  const ways = numbers.map(number => is('number', number))
+  if (dateOfBirth) ways.push(is('birth', dateOfBirth))
+  return ways.length ? anyOf(ways) : null
+}

@@ -27,6 +27,10 @@ function waysOfNumber(number: string, dateOfBirth: string | null): Way[] {
   return [
     { query: is('number', number), score: scoreOf(part, { numbers: [number] }) },
     { query: is('birth', dateOfBirth ?? ''), score: scoreOf(part, { dateOfBirth }) },
+    {
+      query: starts('birth', number),
+      score: scoreOf({ number }, { dateOfBirth: `${number}-01-01` }),
+    },
     { query: starts('number', number), score: scoreOf(part, { numbers: [`${number}0`] }) },
   ]
 }

@@ -1,6 +1,7 @@
 import type { Day } from '../dates/calendar'
 import { readTypedDate, typedDateOf, type TypedDate } from '../dates/typedDate'
 import { readTypedAge, typedAgeOf } from '../identity/age'
+import type { Provenance } from '../identity/provenance'
 import type { FieldErrors } from '../inputs'
 import { MAX_AGE_YEARS } from '../limits'
 import { checkCase, type CheckContext, type PartialContent } from './checkCase'
@@ -31,6 +32,7 @@ export type FormPath = Exclude<FieldPath, 'patient.estimatedAgeDays'>
 /** A case exactly as typed, mistakes included, so that a draft never loses or changes a keystroke. */
 export interface CaseForm extends Omit<Typed, 'patient'> {
   patient: PatientForm
+  provenance?: Provenance
 }
 
 export interface ReviewedForm {

@@ -1,6 +1,8 @@
+import { z } from 'zod'
+import { duplicateNoticeSchema } from '../api/answers'
 import { daysBetween } from '../dates/calendar'
 import { isSamePatient, type PatientAt } from '../identity/samePatient'
-import { orElse, uuidField } from '../inputs'
+import { orElse, pageSchema, uuidField } from '../inputs'
 import { caseInputSchema, patientInputSchema, type CaseContent } from './content'
 
 export const DUPLICATE_WINDOW_DAYS = 30
@@ -25,6 +27,13 @@ export const duplicateProbeSchema = caseInputSchema
         sex: orElse(patientInputSchema.shape.sex, 'unknown'),
       }),
   })
+
+/** Likely duplicates, and the patient's death where another case that the user may see has it. */
+export const earlierCasesSchema = pageSchema(duplicateNoticeSchema).extend({
+  death: z.object({ dateOfDeath: z.string(), reference: z.string().nullable() }).optional(),
+})
+
+export type EarlierCases = Omit<z.infer<typeof earlierCasesSchema>, 'nextCursor'>
 
 export const isLikelyDuplicate = (first: DuplicateProbe, second: DuplicateProbe): boolean =>
   first.conditionId === second.conditionId &&

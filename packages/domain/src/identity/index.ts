@@ -1,5 +1,6 @@
 export * from './age'
 export * from './idNumber'
 export * from './phoneNumber'
+export * from './provenance'
 export * from './samePatient'
 export * from './samePerson'

@@ -1,4 +1,3 @@
 export * from './fold'
 export * from './listSearch'
-export * from './patientIndex'
 export * from './patientSearch'

@@ -1,7 +1,8 @@
 import type { Day } from '../dates/calendar'
 import { readTypedDate } from '../dates/typedDate'
 import type { Patient } from '../cases/content'
-import { NAME_NOT_KNOWN } from '../cases/patient'
+import { NAME_NOT_KNOWN, onePerPerson, type KnownPatient } from '../cases/patient'
+import { onceEach } from '../onceEach'
 import { foldCompact, foldWords, nameTokens, withinOneTypo } from './fold'
 
 /** A shorter word is one typo away from too many surnames. */
@@ -13,12 +14,12 @@ export const MIN_NUMBER_PREFIX = 4
 export interface PatientKeys {
   surnames: string[]
   firstNames: string[]
-  /** The ID or passport number and the folder number. */
+  /** The ID or passport number, and the folder, HPRS and hospital numbers. */
   numbers: string[]
   dateOfBirth: Day | null
 }
 
-/** One reading of the search box. Every word must match, and the number or the date if given. */
+/** One reading of the search box. Every word must match, and the digits as a number, date or year. */
 export interface PatientQuery {
   words: string[]
   number: string | null
@@ -29,17 +30,17 @@ const UNIDENTIFIED = foldCompact(NAME_NOT_KNOWN)
 
 export const isUnidentified = (surname: string): boolean => foldCompact(surname) === UNIDENTIFIED
 
-export function patientKeysOf(patient: Patient): PatientKeys {
+export const patientKeysOf = onceEach((patient: Patient): PatientKeys => {
   const named = !isUnidentified(patient.surname)
   return {
     surnames: named ? nameTokens(patient.surname) : [],
     firstNames: named ? nameTokens(patient.firstName) : [],
-    numbers: [patient.idNumber, patient.folderNumber]
+    numbers: [patient.idNumber, patient.folderNumber, patient.hprsNumber, patient.hospitalNumber]
       .map(n => foldCompact(n ?? ''))
       .filter(Boolean),
     dateOfBirth: patient.dateOfBirth,
   }
-}
+})
 
 /** The readings of what was typed: none for blank text, and more than one where digits are in it. */
 export function readPatientQuery(typed: string, today: Day): PatientQuery[] {
@@ -59,7 +60,18 @@ export function readPatientQuery(typed: string, today: Day): PatientQuery[] {
   return foldCompact(names) ? [whole, reading(names, parts.slice(from, to).join(' '))] : [whole]
 }
 
-const SCORE = { number: 20, birth: 10, numberStart: 6, surname: 5, firstName: 4, start: 3, typo: 1 }
+const YEAR = /^(19|20)\d\d$/
+
+const SCORE = {
+  number: 20,
+  birth: 10,
+  birthYear: 8,
+  numberStart: 6,
+  surname: 5,
+  firstName: 4,
+  start: 3,
+  typo: 1,
+}
 
 // Plain loops: this runs for thousands of patients at each key.
 function wordScore(word: string, { surnames, firstNames }: PatientKeys): number {
@@ -81,6 +93,7 @@ function numberScore({ number, dateOfBirth }: PatientQuery, keys: PatientKeys): 
   if (!number) return 0
   if (keys.numbers.includes(number)) return SCORE.number
   if (dateOfBirth && dateOfBirth === keys.dateOfBirth) return SCORE.birth
+  if (keys.dateOfBirth?.startsWith(number) && YEAR.test(number)) return SCORE.birthYear
   const starts = number.length >= MIN_NUMBER_PREFIX && keys.numbers.some(n => n.startsWith(number))
   return starts ? SCORE.numberStart : 0
 }
@@ -97,9 +110,27 @@ function readingScore(query: PatientQuery, keys: PatientKeys): number {
   return total
 }
 
-/** How well a patient fits; 0 is not at all. Phone and server both rank by this. */
+/** How well a patient fits; 0 is not at all. */
 export function patientScore(readings: PatientQuery[], keys: PatientKeys): number {
   let best = 0
   for (const reading of readings) best = Math.max(best, readingScore(reading, keys))
   return best
+}
+
+// Few people have more records than this, and comparing each with each takes time.
+const RECORDS_PER_PERSON = 3
+
+/** Those who fit best, each once; among equals, in the order given. Phone and server rank by this. */
+export function bestPatients(
+  records: KnownPatient[],
+  readings: PatientQuery[],
+  most: number,
+): KnownPatient[] {
+  const scored: { record: KnownPatient; score: number }[] = []
+  for (const record of records) {
+    const score = patientScore(readings, patientKeysOf(record))
+    if (score) scored.push({ record, score })
+  }
+  const best = scored.sort((a, b) => b.score - a.score).slice(0, most * RECORDS_PER_PERSON)
+  return onePerPerson(best.map(({ record }) => record)).slice(0, most)
 }

@@ -1,26 +1,52 @@
 import {
+  bestPatients,
   dayOf,
+  foldCompact,
   FROM_THE_START,
+  isInOutbox,
+  isLikelyDuplicate,
+  isSamePatient,
   onceEach,
+  onePerPerson,
+  PATIENT_RESULTS,
   patientSchema,
+  readPatientQuery,
+  reviewForm,
+  withFoldersOf,
   type CaseForm,
+  type DuplicateProbe,
+  type EarlierCases,
   type KnownPatient,
 } from '@mcr/domain'
-import { readForm } from '../cases/forms'
-import type { StoredCase } from '../cases/storedCase'
-import { CACHES } from '../store/layout'
 import { openBucketCache } from '../store/bucketCache'
-import { instantOf } from '../time'
+import { CACHES } from '../store/layout'
+import { instantOf, latestFirst } from '../time'
+import type { LocalCase } from '../types'
 import type { WorkspaceParts } from './host'
-import { createPatientFinder } from './patientFinder'
+
+export interface PatientActions {
+  /** Reads the patient cache, after which searches answer from memory. */
+  loadPatients(): Promise<void>
+  /** Best first; blank text gives the most recent patients. Includes those of unsent cases. */
+  searchPatients(typed: string, most?: number): KnownPatient[]
+  rememberPatients(patients: KnownPatient[]): Promise<void>
+  /** For patients whom the server no longer has. */
+  forgetPatients(ids: string[]): Promise<void>
+  /** The suburbs and villages of a facility's patients, the most used first. */
+  localitiesAt(facilityId: string): string[]
+  /** What the user's cases, other than the one with this id, say of the probe's patient. */
+  earlierCases(id: string, probe: DuplicateProbe): Promise<EarlierCases>
+}
 
 export interface PatientCache {
+  actions: PatientActions
   load(): Promise<void>
   search(typed: string): KnownPatient[]
   remember(patients: KnownPatient[]): Promise<void>
-  rememberFrom(cases: StoredCase[]): Promise<void>
+  rememberFrom(sent: LocalCase[]): Promise<void>
   syncPoint(): Promise<string>
-  takeChanges(patients: KnownPatient[], syncPoint: string): Promise<void>
+  /** Takes the home facility's feed. `removed` are the patients whom it no longer has. */
+  takeChanges(patients: KnownPatient[], syncPoint: string, removed?: string[]): Promise<void>
   clear(): Promise<void>
 }
 
@@ -30,11 +56,7 @@ interface MetPatient {
   metAt: string
 }
 
-/** A draft that has not passed the Patient step would only find its own half-typed name. */
-const hasPatient = ({ status, step }: StoredCase): boolean =>
-  status !== 'draft' || step === 'clinical' || step === 'review'
-
-export function openPatientCache({ vault, cases, host }: WorkspaceParts): PatientCache {
+export function openPatientCache({ vault, cases, host, state }: WorkspaceParts): PatientCache {
   const cache = openBucketCache<MetPatient>({
     vault,
     name: CACHES.patients,
@@ -42,56 +64,135 @@ export function openPatientCache({ vault, cases, host }: WorkspaceParts): Patien
   })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
   let point: string | undefined
-  let loadedAll = false
-  const finder = createPatientFinder(() => cache.loaded().map(({ patient }) => patient))
+  /** The cached patients by id, newest first. Dropped whenever the cache changes. */
+  let sorted: Map<string, KnownPatient> | undefined
 
-  const patientIn = onceEach((form: CaseForm) => readForm(form, host.now()).fields.patient)
+  const today = (): string => dayOf(host.now())
+  const changing = <Result>(work: Promise<Result>): Promise<Result> =>
+    work.finally(() => (sorted = undefined))
 
-  const patientsOf = onceEach((stored: StoredCase): KnownPatient[] => {
-    const { data } = patientSchema.safeParse(patientIn(stored.form))
-    const updatedAt = stored.submittedAt ?? stored.createdAt
-    return data ? [{ ...data, facilityId: stored.form.facilityId, updatedAt }] : []
+  const notified = (): Map<string, KnownPatient> =>
+    (sorted ??= new Map(
+      cache
+        .loaded()
+        .sort((a, b) => latestFirst(a.patient.updatedAt, b.patient.updatedAt))
+        .map(({ id, patient }) => [id, patient]),
+    ))
+
+  const fieldsOf = onceEach(
+    (form: CaseForm) => reviewForm(form, { today: today(), conditionById: () => undefined }).fields,
+  )
+
+  const patientOf = onceEach(({ form, submittedAt, createdAt }: LocalCase): KnownPatient[] => {
+    const { patient, diagnosisDate: estimatedOn } = fieldsOf(form)
+    const { data } = patientSchema.safeParse(patient)
+    const updatedAt = submittedAt ?? createdAt
+    return data ? [{ ...data, facilityId: form.facilityId, updatedAt, estimatedOn }] : []
   })
 
-  async function put(patients: KnownPatient[]): Promise<boolean> {
-    const metAt = instantOf(host.now())
-    const known = await Promise.all(patients.map(({ id }) => cache.find(id)))
-    const news = patients.filter(
-      (patient, at) => JSON.stringify(patient) !== JSON.stringify(known[at]?.patient),
-    )
-    finder.take(news)
-    return cache.put(news.map(patient => ({ id: patient.id, patient, metAt })))
+  /** Only what was submitted may stand in for a notified patient. A draft adds a new one at most. */
+  function speaksForPatient({ status, step, form }: LocalCase): boolean {
+    if (isInOutbox(status)) return true
+    const isNew = !form.provenance?.origin?.picked && !notified().has(form.patient.id)
+    // Before the Clinical step a draft would only find its own half-typed name.
+    return isNew && (step === 'clinical' || step === 'review')
   }
 
-  const remember = async (patients: KnownPatient[]): Promise<void> => void (await put(patients))
+  /** The patients of unsent cases, then the others, each newest first. */
+  function everyone(): KnownPatient[] {
+    const unsent = cases.open().filter(speaksForPatient).reverse().flatMap(patientOf)
+    const replaced = new Set(unsent.map(({ id }) => id))
+    return [...unsent, ...[...notified().values()].filter(({ id }) => !replaced.has(id))]
+  }
+
+  function withCachedFolders(patient: KnownPatient): KnownPatient {
+    const cached = notified().get(patient.id)
+    return cached && cached !== patient ? withFoldersOf(patient, [cached]) : patient
+  }
+
+  async function put(
+    patients: KnownPatient[],
+    replaces: (met: KnownPatient, cached: KnownPatient) => boolean,
+  ): Promise<boolean> {
+    const metAt = instantOf(host.now())
+    const found = await Promise.all(patients.map(({ id }) => cache.find(id)))
+    const news = patients.flatMap((met, place) => {
+      const cached = found[place]?.patient
+      const patient = cached
+        ? withFoldersOf(replaces(met, cached) ? met : cached, [cached, met])
+        : met
+      const isKnown = cached && JSON.stringify(patient) === JSON.stringify(cached)
+      return isKnown ? [] : [{ id: met.id, patient, metAt }]
+    })
+    return changing(cache.put(news))
+  }
+
+  const isNoOlder = (met: KnownPatient, cached: KnownPatient): boolean =>
+    met.updatedAt >= cached.updatedAt
+  // The server's word on a facility's record stands, whatever this phone's clock said.
+  const putServed = (patients: KnownPatient[]): Promise<boolean> =>
+    put(patients, (met, cached) => met.facilityId === cached.facilityId || isNoOlder(met, cached))
+
+  const actions: PatientActions = {
+    loadPatients: () => changing(cache.loadAll()),
+    rememberPatients: async patients => void (await putServed(patients)),
+    forgetPatients: async ids => void (await changing(cache.remove(ids))),
+
+    searchPatients(typed, most = PATIENT_RESULTS) {
+      const found = typed.trim()
+        ? bestPatients(everyone(), readPatientQuery(typed, today()), most)
+        : onePerPerson(everyone().slice(0, most))
+      return found.map(withCachedFolders)
+    },
+
+    localitiesAt(facilityId) {
+      const used = new Map<string, { name: string; count: number }>()
+      for (const { locality, facilityId: at } of everyone()) {
+        if (!locality || at !== facilityId) continue
+        const { name, count } = used.get(foldCompact(locality)) ?? { name: locality, count: 0 }
+        used.set(foldCompact(locality), { name, count: count + 1 })
+      }
+      return [...used.values()].sort((a, b) => b.count - a.count).map(({ name }) => name)
+    },
+
+    async earlierCases(id, probe) {
+      await cases.history.loadAll()
+      const earlier: EarlierCases = { items: [] }
+      for (const { id: otherId, form, reference } of cases.loaded()) {
+        const matters = form.conditionId === probe.conditionId || form.outcome === 'died'
+        if (otherId === id || form.withdrawalReason || !matters) continue
+        const { patient, diagnosisDate, dateOfDeath } = fieldsOf(form)
+        if (diagnosisDate && isLikelyDuplicate(probe, { ...form, patient, diagnosisDate }))
+          earlier.items.push({ diagnosisDate, reference })
+        if (dateOfDeath && isSamePatient(probe, { ...form, patient }))
+          earlier.death = { dateOfDeath, reference }
+      }
+      return earlier
+    },
+  }
 
   return {
-    remember,
-    rememberFrom: settled => remember(settled.flatMap(patientsOf)),
-
-    async load() {
-      await cache.loadAll()
-      if (!loadedAll) finder.reindex()
-      loadedAll = true
-    },
-
-    search(typed) {
-      const unsent = cases.open().filter(hasPatient).reverse().flatMap(patientsOf)
-      return finder.find(typed, dayOf(host.now()), unsent)
-    },
+    actions,
+    load: actions.loadPatients,
+    search: actions.searchPatients,
+    remember: actions.rememberPatients,
+    rememberFrom: async sent => void (await put(sent.flatMap(patientOf), isNoOlder)),
 
     syncPoint: async () => (point ??= (await cache.readMark()) ?? FROM_THE_START),
 
-    async takeChanges(patients, syncPoint) {
+    async takeChanges(patients, syncPoint, removed = []) {
       const unbroken = point === FROM_THE_START || (await cache.readMark()) !== undefined
-      if ((await put(patients)) && unbroken) await cache.writeMark(syncPoint)
+      const home = state.getState().user.activeFacilityId
+      const cached = await Promise.all(removed.map(cache.find))
+      const gone = removed.filter((_, place) => cached[place]?.patient.facilityId === home)
+      const stored = await Promise.all([putServed(patients), changing(cache.remove(gone))])
+      if (stored.every(Boolean) && unbroken) await cache.writeMark(syncPoint)
       point = syncPoint
     },
 
     async clear() {
-      await cache.clear()
+      await changing(cache.clear())
       point = undefined
-      finder.reindex()
     },
   }
 }
