@@ -27,4 +27,6 @@ FROM "case_versions", jsonb_to_record(content -> 'patient')
 WHERE case_versions.case_id = cases.id AND case_versions.version = cases.content_version;--> statement-breakpoint
 DROP FUNCTION pg_temp.fold_compact, pg_temp.fold_words;--> statement-breakpoint
 CREATE INDEX "cases_by_term" ON "cases" USING gin ("search_terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "cases_by_reference_end" ON "cases" USING btree ((reverse(replace("reference", '-', '')) COLLATE "C"));
+CREATE INDEX "cases_by_reference_end" ON "cases" USING btree ((reverse(replace("reference", '-', '')) COLLATE "C"));--> statement-breakpoint
+CREATE INDEX "cases_by_former_reference_end" ON "cases" USING btree ((reverse(replace("former_reference", '-', '')) COLLATE "C")) WHERE former_reference is not null;--> statement-breakpoint
+CREATE INDEX "cases_by_household" ON "cases" USING btree ("household_id") WHERE household_id is not null;

@@ -1,47 +1,111 @@
-import type { ServerCase, Page } from '@mcr/domain'
-import { and, desc, lt, max, sql, type SQL } from 'drizzle-orm'
+import { orderInFull, type CaseCounts, type CasePage, type CaseSort } from '@mcr/domain'
+import { and, count, desc, inArray, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
-import { fewFacilitiesInView } from '../access/fewFacilities'
-import { caseInView } from '../access/rules'
+import { caseInView, rowByRow } from '../access/rules'
 import type { Context } from '../context'
-import { cases, RUN_LENGTH, runOf } from '../db/schema'
+import type { Db } from '../db/connection'
+import { cases, conditions, facilities, RUN_LENGTH, runOf } from '../db/schema'
 import { readByStretch, STRETCH } from '../db/stretches'
 import { pageOf } from '../http/paging'
-import { diagnosedWithin, matching, type CaseQuery } from './query'
+import { problems } from '../http/problems'
+import { inOrderOfNeed } from './attentionList'
+import { casesSeenBy, diagnosedWithin } from './filter'
+import type { CaseQuery, Listed } from './query'
 import { readServerCases } from './records'
+
+/** What each order sorts by before the serial number, and the cursor's name for it. */
+const SORT_KEYS: Partial<Record<CaseSort, { column: SQLWrapper; field: 'day' | 'name' }>> = {
+  diagnosis: { column: cases.diagnosisDate, field: 'day' },
+  patient: { column: cases.sortName, field: 'name' },
+  condition: { column: conditions.name, field: 'name' },
+  facility: { column: facilities.name, field: 'name' },
+}
 
 /** Skips each run with no case of those days, where a plain query would pass every newer case. */
 function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: CaseQuery): SQL {
   const newest = sql`least((select ${max(cases.serial)} from ${cases}), ${cursor?.serial ?? null})`
   const runs = sql`generate_series(${runOf(newest)}, 0, -1)`
-  const inRun = sql`select id from ${cases}
+  const inRun = sql`select id, serial from ${cases}
     where exists (select from ${cases} where ${runOf(cases.serial)} = ${STRETCH} and ${days})
       and serial >= ${STRETCH} * ${RUN_LENGTH} and serial < (${STRETCH} + 1) * ${RUN_LENGTH}
       and ${where}
     order by serial desc`
-  return sql`${cases.id} = any(array(${readByStretch(runs, inRun, limit + 1)}))`
+  return readByStretch(runs, inRun, limit + 1)
 }
 
-/** Newest received first. */
+function sortedRows(matching: SQL, query: CaseQuery): SQL {
+  const { cursor, limit, q } = query
+  const { sort, order } = orderInFull(query)
+  const key = SORT_KEYS[sort]
+  const [direction, beyond] = order === 'asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`]
+  const pastCursor =
+    cursor &&
+    (key
+      ? sql`(${key.column}, ${cases.serial}) ${beyond} (${cursor[key.field]}, ${cursor.serial})`
+      : sql`${cases.serial} ${beyond} ${cursor.serial}`)
+  const where = and(matching, pastCursor)
+  const days = diagnosedWithin(query)
+  if (days && !key && !q && order === 'desc') return newestOfDays(days, where, query)
+
+  // Counting a search's matches also keeps PostgreSQL from walking every case in order to find them.
+  return sql`
+    select ${cases.id}, ${cases.serial}
+      ${key && sql`, ${key.column} as ${sql.identifier(key.field)}`}
+      ${q ? sql`, count(*) over ()::int as total` : undefined}
+    from ${cases}
+    left join ${conditions} on ${conditions.id} = ${cases.conditionId}
+    left join ${facilities} on ${facilities.id} = ${cases.facilityId}
+    where ${where}
+    order by ${key && sql`${key.column} ${direction},`} ${cases.serial} ${direction}
+    limit ${limit + 1}`
+}
+
+async function inSortedOrder(db: Db, matching: SQL, query: CaseQuery): Promise<Listed[]> {
+  const { rows } = await db.execute<{ row: Omit<Listed, 'place'> & Listed['place'] }>(
+    sql`select to_json(sorted) as row from (${sortedRows(matching, query)}) as sorted`,
+  )
+  return rows.map(({ row: { id, total, ...place } }) => ({ id, total, place }))
+}
+
 export async function listCases(
   context: Context,
   actor: Actor,
   query: CaseQuery,
-): Promise<Page<ServerCase>> {
-  const { cursor, limit } = query
-  const days = diagnosedWithin(query)
-  const few = actor.permissions.includes('oversee')
-    ? await fewFacilitiesInView(context.db, actor)
-    : null
-  const where = and(
-    caseInView(actor, few),
-    matching(actor, query),
-    cursor && lt(cases.serial, cursor.serial),
-  )
-  const rows = await readServerCases(context, {
-    where: days ? newestOfDays(days, where, query) : where,
-    orderBy: [desc(cases.serial)],
-    limit: limit + 1,
-  })
-  return pageOf(rows, limit, ({ serial }) => ({ serial }))
+): Promise<CasePage> {
+  const { db } = context
+  const byNeed = query.attention && !query.sort
+  const field = byNeed ? 'waiting' : query.sort && SORT_KEYS[query.sort]?.field
+  if (field && query.cursor && !(field in query.cursor))
+    throw problems.invalid({ cursor: 'Must be the nextCursor of a page in the same order' })
+
+  const matching = await casesSeenBy(db, actor, byNeed ? { ...query, attention: undefined } : query)
+  const listed = await (byNeed
+    ? inOrderOfNeed(db, actor, matching, query)
+    : inSortedOrder(db, matching, query))
+  const { items: chosen, nextCursor } = pageOf(listed, query.limit, ({ place }) => place)
+
+  const ids = chosen.map(({ id }) => id)
+  // The view is checked again, since a case may have moved to another facility meanwhile.
+  const where = and(inArray(cases.id, ids), rowByRow(sql`${caseInView(actor)}`))
+  const countAll = async (): Promise<number> =>
+    nextCursor ? (chosen[0]?.total ?? db.$count(cases, matching)) : ids.length
+  const [found, total] = await Promise.all([
+    ids.length ? readServerCases(context, actor, { where, limit: ids.length }) : [],
+    query.cursor ? undefined : countAll(),
+  ])
+  const items = found.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
+  return { items, nextCursor, total }
 }
+
+/** The commonest condition first. */
+export const countByCondition = (db: Db, matching: SQL): Promise<CaseCounts['items']> =>
+  db
+    .select({
+      conditionId: cases.conditionId,
+      cases: count(),
+      deaths: sql<number>`count(*) filter (where ${cases.countedDeath})::int`,
+    })
+    .from(cases)
+    .where(matching)
+    .groupBy(cases.conditionId)
+    .orderBy(desc(count()), cases.conditionId)

@@ -1,25 +1,26 @@
 import {
+  attentionStateSchema,
+  caseCountsSchema,
+  caseFilterSchema,
+  casePageSchema,
+  caseChangesSchema,
   caseRecordSchema,
   duplicateNoticeSchema,
   duplicateProbeSchema,
   pageSchema,
 } from '@mcr/domain'
 import { z } from 'zod'
-import { caseInView } from '../access/rules'
 import { recordAudit } from '../audit/trail'
 import type { Routes } from '../http/api'
 import { idParams } from '../http/paging'
-import { problems } from '../http/problems'
+import { readAttentionState } from './attentionList'
 import { listChanges } from './changes'
+import { showCase } from './decide'
 import { findDuplicates } from './duplicates'
-import { listCases } from './list'
+import { casesSeenBy } from './filter'
+import { countByCondition, listCases } from './list'
 import { caseQuerySchema } from './query'
-import { idsOf, readCaseRecord } from './records'
-
-/** `events` and `syncPoint` come with `changedSince` alone. */
-const casePageSchema = pageSchema(caseRecordSchema.partial({ events: true })).extend({
-  syncPoint: z.string().optional(),
-})
+import { idsOf } from './records'
 
 export const caseReadRoutes: Routes = (app, context) => {
   const { db } = context
@@ -29,18 +30,50 @@ export const caseReadRoutes: Routes = (app, context) => {
     {
       config: { access: 'report' },
       schema: {
-        summary: 'Cases in view, newest first, or those changed since a sync point',
+        summary: 'Cases in view, or those changed since a sync point',
         querystring: caseQuerySchema,
-        response: { 200: casePageSchema },
+        response: { 200: z.union([caseChangesSchema, casePageSchema]) },
       },
     },
     async ({ actor, query, stamp }) => {
       const page = query.changedSince
         ? await listChanges(context, actor, query, query.changedSince)
         : await listCases(context, actor, query)
-      await recordAudit(db, { ...stamp, action: 'case.list', ...idsOf(page.items) })
+      // A search that finds nothing still tells its user something.
+      if (page.items.length || query.q)
+        await recordAudit(db, { ...stamp, action: 'case.list', ...idsOf(page.items) })
       return page
     },
+  )
+
+  app.get(
+    '/cases/counts',
+    {
+      config: { access: 'report' },
+      schema: {
+        summary: 'How many of the cases in view match, by condition',
+        // This is not audited, so it cannot be asked about one patient.
+        querystring: caseFilterSchema
+          .omit({ q: true, patientId: true, householdId: true })
+          .strict(),
+        response: { 200: caseCountsSchema },
+      },
+    },
+    async ({ actor, query }) => ({
+      items: await countByCondition(db, await casesSeenBy(db, actor, query)),
+    }),
+  )
+
+  app.get(
+    '/attention',
+    {
+      config: { access: 'review' },
+      schema: {
+        summary: 'How many cases need attention. It names none, and is made to be polled',
+        response: { 200: attentionStateSchema },
+      },
+    },
+    ({ actor }) => readAttentionState(db, actor),
   )
 
   app.get(
@@ -53,12 +86,7 @@ export const caseReadRoutes: Routes = (app, context) => {
         response: { 200: caseRecordSchema },
       },
     },
-    async ({ actor, params, stamp }) => {
-      const record = await readCaseRecord(context, params.id, caseInView(actor))
-      if (!record) throw problems.notFound('case')
-      await recordAudit(db, { ...stamp, action: 'case.read', ...idsOf([record]) })
-      return record
-    },
+    request => showCase(context, request, request.params.id),
   )
 
   app.post(

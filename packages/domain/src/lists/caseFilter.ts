@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { SERVER_STATUSES } from '../api'
+import { CLASSIFICATIONS, SERVER_STATUSES } from '../api'
 import { OUTCOMES, SEXES } from '../cases'
 import { choiceField, dayField, textField, uuidField } from '../inputs'
 import { TEXT_LIMITS } from '../limits'
@@ -46,14 +46,7 @@ export const caseFilterSchema = z
     ),
 
     status: choiceField(SERVER_STATUSES),
-    classification: choiceField([
-      'suspected',
-      'probable',
-      'confirmed',
-      'notACase',
-      'duplicate',
-      'unverified',
-    ]),
+    classification: choiceField(CLASSIFICATIONS),
     withdrawn: flagField(),
     counted: flagField().describe("Counted in the viewer's figures, or left out of them"),
     death: flagField().describe('Counts as a death, which may be that of its duplicate'),

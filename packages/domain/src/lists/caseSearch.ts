@@ -1,7 +1,7 @@
 import { foldCompact, foldWords, nameTokens } from '../search/fold'
 
 /** Anything shorter begins too many names, or ends too many references, to find a case by. */
-export const MIN_SEARCH_PART = 3
+const MIN_SEARCH_PART = 3
 const SERIAL_DIGITS = 6
 /** Folding can multiply a name's length, and an index entry has a limit. */
 const LONGEST_TERM = 100
@@ -31,39 +31,42 @@ export function caseSearchTerms({ patient, specimenBarcode }: Searchable): strin
 export const sortNameOf = ({ surname, firstName }: Names): string =>
   clip(`${foldCompact(surname)} ${foldCompact(firstName)}`)
 
-/** What was typed into the box above the cases. Any one of these three ways finds a case. */
+/** What was typed into the box above the cases. Any one reading, or the reference, finds a case. */
 export interface CaseSearch {
-  /** All of it run together is a term, or if it is long enough begins one. */
-  whole: string
-  /** Each of these begins a term. Empty unless there are several, and one is long enough. */
-  words: string[]
+  /** The text run together, and word by word. Every word of a reading must match a term. */
+  readings: { words: string[]; wholeTerms: boolean }[]
   /** The digits of the reference, or of one from before a restore, end with this. */
   referenceEnd: string | null
 }
 
+export const isShortWord = (word: string): boolean => word.length < MIN_SEARCH_PART
+
 export function readCaseSearch(typed: string): CaseSearch {
-  const whole = clip(foldCompact(typed))
+  const together = clip(foldCompact(typed))
   // A hyphen parts a double name, but not a folder number such as F-101.
-  const words = typed
+  const apart = typed
     .split(/[\s,]+/)
     .flatMap(part => (/\d/.test(part) ? foldCompact(part) : foldWords(part)))
     .map(clip)
-  const usable = words.length > 1 && words.some(word => word.length >= MIN_SEARCH_PART)
-  const digits = whole.length < MIN_SEARCH_PART ? whole.padStart(SERIAL_DIGITS, '0') : whole
-  return { whole, words: usable ? words : [], referenceEnd: /^\d+$/.test(whole) ? digits : null }
+  const readings = together ? [[together], ...(apart.length > 1 ? [apart] : [])] : []
+  const digits = isShortWord(together) ? together.padStart(SERIAL_DIGITS, '0') : together
+  return {
+    readings: readings.map(words => ({ words, wholeTerms: words.every(isShortWord) })),
+    referenceEnd: /^\d+$/.test(together) ? digits : null,
+  }
 }
 
 /** How a phone searches its own cases. The server asks the same of its indexes. */
 export function fitsCaseSearch(
-  { whole, words, referenceEnd }: CaseSearch,
+  { readings, referenceEnd }: CaseSearch,
   content: Searchable,
   references: (string | null | undefined)[],
 ): boolean {
   const terms = caseSearchTerms(content)
-  const begins = (part: string): boolean => terms.some(term => term.startsWith(part))
   return (
-    (whole.length < MIN_SEARCH_PART ? terms.includes(whole) : begins(whole)) ||
-    (words.length > 0 && words.every(begins)) ||
+    readings.some(({ words, wholeTerms }) =>
+      words.every(word => terms.some(term => (wholeTerms ? term === word : term.startsWith(word)))),
+    ) ||
     (referenceEnd !== null && references.some(own => own?.replace('-', '').endsWith(referenceEnd)))
   )
 }

@@ -1,3 +1,3 @@
 export * from './caseFilter'
 export * from './caseSearch'
-export * from './counts'
+export * from './listAnswers'
