@@ -79,6 +79,6 @@ export function planUsers(table: Table<Field>, context: UserListContext): Import
         .map(key => findFacility(key).id),
       status: allPending ? 'pending' : status,
     }
-    return { item, key: username, held: existingUsernames.has(username) ? item : undefined }
+    return { item, key: username, stored: existingUsernames.has(username) ? item : undefined }
   })
 }

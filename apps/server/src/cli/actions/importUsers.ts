@@ -1,15 +1,11 @@
 import { existsSync } from 'node:fs'
 import { appendFile, readFile } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
-import {
-  applyUserImport,
-  planUserImport,
-  type IssuedPassword,
-  type UserImportOptions,
-} from '../../imports/importUsers'
-import { runImport } from '../../imports/report'
+import { importUsers, type IssuedPassword } from '../../imports/importUsers'
+import type { ImportOptions } from '../../imports/plan'
 import { OperatorError } from '../../OperatorError'
 import type { Admin } from '../session'
+import { printImport } from './printImport'
 
 const HEADINGS = 'username,password'
 
@@ -28,17 +24,14 @@ async function addToPasswordFile(path: string, issued: IssuedPassword[]): Promis
   await appendFile(path, opening + linesOf(issued), { mode: 0o600, flush: true })
 }
 
-export async function importUsers(
+export async function importUserList(
   { db, stamp, stdout, stderr }: Admin,
   file: string,
-  { passwords, ...options }: UserImportOptions & { passwords?: string },
+  { passwords, ...options }: ImportOptions & { pending?: boolean; passwords?: string },
 ): Promise<void> {
-  const plan = await planUserImport(db, file, options)
   const keepPasswords = (issued: IssuedPassword[]): Promise<void> =>
     passwords === undefined
       ? pipeline([`${HEADINGS}\n${linesOf(issued)}`], stdout, { end: false })
       : addToPasswordFile(passwords, issued)
-  await runImport(stderr, plan, options, () =>
-    applyUserImport(db, { file, plan, keepPasswords }, stamp),
-  )
+  printImport(stderr, await importUsers(db, file, { ...options, keepPasswords }, stamp))
 }

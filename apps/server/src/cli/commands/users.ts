@@ -50,7 +50,7 @@ export function addUserCommands(program: Command, host: Host): void {
   importCommand(users, 'issue an account for each row of a list', IMPORT_HELP)
     .option('--passwords <file>', 'add the new passwords to this CSV, not to standard output')
     .option(...PENDING)
-    .action(imports(m => m.importUsers))
+    .action(imports(m => m.importUserList))
   users
     .command('list')
     .description('list accounts')
