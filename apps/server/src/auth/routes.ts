@@ -8,7 +8,7 @@ import {
   type PasswordReset,
   type SignInAnswer,
 } from '@mcr/domain'
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import type { FastifyRequest } from 'fastify'
 import type { Account } from '../access/actor'
 import { requireActive } from '../access/guard'
@@ -79,6 +79,22 @@ export const authRoutes: Routes = (app, context) => {
     return startSession(app, context, changed)
   }
 
+  async function changePassword(
+    { actor: { account }, stamp }: FastifyRequest,
+    next: string,
+  ): Promise<SignInAnswer> {
+    const passwordHash = await hashChosenPassword(next, account)
+    const changed = await auditedChange(db, { ...stamp, action: 'password.changed' }, async tx => {
+      // A reset made while this waited its turn was meant to shut the caller out, so it stands.
+      const unchanged = and(eq(users.id, account.id), eq(users.passwordHash, account.passwordHash))
+      const [current] = await tx.select().from(users).where(unchanged).for('no key update')
+      if (!current) throw problems.passwordReset()
+      requireActive(current)
+      return storePassword(tx, current, { passwordHash, passwordIssued: false })
+    })
+    return startSession(app, context, changed)
+  }
+
   app.post(
     '/auth/login',
     {
@@ -112,17 +128,11 @@ export const authRoutes: Routes = (app, context) => {
       },
     },
     async request => {
-      const { actor, body, stamp } = request
+      const { body } = request
       await confirmPassword(context, request, body.current, 'current')
       if (body.next === body.current)
         throw problems.invalid({ next: 'Choose a password that differs from the current one' })
-      return inPasswordQueue(request, async () => {
-        const passwordHash = await hashChosenPassword(body.next, actor.account)
-        const changed = await auditedChange(db, { ...stamp, action: 'password.changed' }, tx =>
-          storePassword(tx, actor.account, { passwordHash, passwordIssued: false }),
-        )
-        return startSession(app, context, changed)
-      })
+      return inPasswordQueue(request, () => changePassword(request, body.next))
     },
   )
 }
