@@ -16,15 +16,18 @@ export const REQUEST_STATUS: Record<AccessRequest['status'], { label: string; to
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 }
 
-/** The role or the facility that is asked for; a new user asks for both. */
+/** The role or the place that is asked for; a new user asks for both. */
 export const targetOf = (request: AccessRequest, reference: ReferenceLookUps): string =>
   [
     request.targetRoleId && reference.roleById(request.targetRoleId)?.name,
     request.targetFacilityId && reference.facilityById(request.targetFacilityId)?.name,
+    request.targetArea && `All of ${request.targetArea}`,
   ]
     .filter(Boolean)
     .join(', ') || REQUEST_TYPE_LABELS[request.type]
 
-export const roleReach = ({ scope, canApprove }: Role): string =>
-  (scope === 'facility' ? 'Own cases' : `Linked facilities' cases (${scope})`) +
-  (canApprove ? ', and requests' : '')
+export function whatRoleSees({ scope, canOversee, canApprove }: Role): string {
+  const area = scope === 'district' || scope === 'province' ? ` in the ${scope}` : ''
+  const cases = canOversee ? `All cases at linked facilities${area}` : 'Own cases'
+  return canApprove ? `${cases}, and requests and staff` : cases
+}

@@ -4,15 +4,16 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
 import {
-  decideRequest,
+  closeRequest,
   fetchRequest,
   fetchRequests,
   type RequestFilter,
-  type RequestDecision,
+  type RequestOutcome,
 } from '@/services/api/requests'
 import { usePermission } from './usePermission'
 import { useServerAccess } from './useServerAccess'
@@ -54,13 +55,15 @@ export function useAccessRequest(id: string): UseQueryResult<AccessRequest> {
   })
 }
 
-export function useDecide(id: string): (verdict: RequestDecision) => Promise<AccessRequest> {
+export function useCloseRequest(
+  id: string,
+): UseMutationResult<AccessRequest, Error, RequestOutcome> {
   const workspace = useWorkspace()
   const cache = useQueryClient()
   return useMutation({
-    mutationFn: (verdict: RequestDecision) => decideRequest(workspace, id, verdict),
-    onSuccess: decided => cache.setQueryData(cacheKeys.request(id), decided),
-    // After a refusal too, since a colleague may have decided first.
+    mutationFn: outcome => closeRequest(workspace, id, outcome),
+    onSuccess: closed => cache.setQueryData(cacheKeys.request(id), closed),
+    // After a refusal too, since someone else may have acted first.
     onSettled: () => void cache.invalidateQueries({ queryKey: cacheKeys.requests }),
-  }).mutateAsync
+  })
 }

@@ -19,7 +19,7 @@ const detailsOf = ({ phone, email, jobTitle, practiceNumber }: Profile): Profile
   practiceNumber,
 })
 
-/** The user's phone, e-mail and job title, as they are being typed. */
+/** The user's own details, as they are being typed. */
 export function useDetailsForm(): DetailsForm {
   const user = useWorkspaceState(state => state.user)
   const save = useSaveOwnDetails()
@@ -31,10 +31,12 @@ export function useDetailsForm(): DetailsForm {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   })
   const { control } = form
-  const unsaved = Object.keys(useFormState({ control }).dirtyFields).length > 0
+  const edited = Object.keys(useFormState({ control }).dirtyFields)
   const sending = useServerForm(form, async details => {
-    form.reset(detailsOf(await save(details)), { keepDirtyValues: false })
+    // Sending the rest could undo what an administrator has changed meanwhile.
+    const changes = Object.entries(details).filter(([field]) => edited.includes(field))
+    form.reset(detailsOf(await save(Object.fromEntries(changes))), { keepDirtyValues: false })
     showSnackbar('Profile saved')
   })
-  return { ...sending, control, unsaved }
+  return { ...sending, control, unsaved: edited.length > 0 }
 }

@@ -5,11 +5,11 @@ import { saveOwnDetails } from '@/services/api/ownDetails'
 import { sendRequest } from '@/services/api/requests'
 import { useWorkspace } from './useWorkspace'
 
-export function useSaveOwnDetails(): (details: Profile) => Promise<User> {
+export function useSaveOwnDetails(): (changes: Partial<Profile>) => Promise<User> {
   const workspace = useWorkspace()
   return useMutation({
-    mutationFn: (details: Profile) => saveOwnDetails(workspace, details),
-    onSuccess: () => void workspace.refresh(),
+    mutationFn: (changes: Partial<Profile>) => saveOwnDetails(workspace, changes),
+    onSuccess: user => workspace.keepUser(user),
   }).mutateAsync
 }
 
@@ -18,6 +18,10 @@ export function useSendRequest(): (request: NewRequest) => Promise<AccessRequest
   const cache = useQueryClient()
   return useMutation({
     mutationFn: (request: NewRequest) => sendRequest(workspace, request),
+    // The stored user carries "Pending approval" through a restart with no connection.
+    onSuccess: ({ targetRoleId }) =>
+      targetRoleId &&
+      workspace.keepUser({ ...workspace.state.getState().user, requestedRoleId: targetRoleId }),
     // After a failure too: the request may have arrived and only its answer been lost.
     onSettled: () => void cache.invalidateQueries({ queryKey: cacheKeys.requests }),
   }).mutateAsync

@@ -25,7 +25,8 @@ export function useServerForm<Values extends FieldValues, Valid>(
   }
 
   return {
-    submit: () => void form.handleSubmit(valid => send(valid).catch(show))(),
+    // The keyboard's Enter can call this while the button is busy.
+    submit: () => void (isSubmitting || form.handleSubmit(valid => send(valid).catch(show))()),
     busy: isSubmitting,
     failure: errors.root?.message,
   }

@@ -10,15 +10,15 @@ export function facilitiesToAskFor(
   all: Facility[],
 ): Facility[] {
   const home = homeOf(user, all)
-  const held = new Set(type === 'link' ? user.facilities.map(({ id }) => id) : [home?.id])
-  const others = all.filter(({ id }) => !held.has(id))
+  const own = new Set(type === 'link' ? user.facilities.map(({ id }) => id) : [home?.id])
+  const others = all.filter(({ id, active }) => active && !own.has(id))
   return [
     ...others.filter(({ district }) => district === home?.district),
     ...others.filter(({ district }) => district !== home?.district),
   ]
 }
 
-/** The facilities whose requests this approver may be given. */
+/** The facilities in an approver's scope. */
 export function facilitiesInArea(user: User, all: Facility[]): Facility[] {
   const { scope } = user.role
   if (scope === 'facility') return user.facilities

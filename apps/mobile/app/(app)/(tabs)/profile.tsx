@@ -5,6 +5,7 @@ import { RefreshAction } from '@/components/features/connection/RefreshAction'
 import { ServerWait } from '@/components/features/connection/ServerWait'
 import { OwnDetails } from '@/components/features/profile/OwnDetails'
 import { OwnFacilities } from '@/components/features/profile/OwnFacilities'
+import { OwnPassword } from '@/components/features/profile/OwnPassword'
 import { OwnRequests } from '@/components/features/profile/OwnRequests'
 import { OwnRole } from '@/components/features/profile/OwnRole'
 import { SignOutActions } from '@/components/features/session/SignOutActions'
@@ -47,8 +48,9 @@ export default function ProfileScreen(): ReactElement {
           error={error}
           retry={retry}
         />
+        <OwnPassword />
         <OwnDetails {...details} />
-        <OwnRole requests={requests} />
+        <OwnRole />
         <OwnFacilities />
         {requests.length > 0 && (
           <OwnRequests requests={requests} showOlder={more ? loadMore : undefined} />

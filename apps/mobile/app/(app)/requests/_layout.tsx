@@ -2,7 +2,7 @@ import { Redirect, Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { usePermission } from '@/hooks/usePermission'
 
-export default function RequestsLayout(): ReactElement {
+export default function ApproverLayout(): ReactElement {
   const approves = usePermission('approve')
   return approves ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />
 }

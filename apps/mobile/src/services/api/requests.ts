@@ -18,7 +18,7 @@ export interface RequestFilter {
   facilityId?: string
 }
 
-export type RequestDecision = { verb: 'approve' } | { verb: 'reject'; reason: string }
+export type RequestOutcome = { verb: 'approve' | 'withdraw' } | { verb: 'reject'; reason: string }
 
 export const fetchRequests = (
   workspace: Workspace,
@@ -32,10 +32,10 @@ export const fetchRequest = (workspace: Workspace, id: string): Promise<AccessRe
 export const sendRequest = (workspace: Workspace, data: NewRequest): Promise<AccessRequest> =>
   callBackend(workspace, accessRequestSchema, { method: 'POST', url: '/requests', data })
 
-export const decideRequest = (
+export const closeRequest = (
   workspace: Workspace,
   id: string,
-  { verb, ...data }: RequestDecision,
+  { verb, ...data }: RequestOutcome,
 ): Promise<AccessRequest> =>
   callBackend(workspace, accessRequestSchema, {
     method: 'POST',

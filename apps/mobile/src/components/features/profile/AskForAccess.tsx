@@ -17,10 +17,13 @@ import { useServerForm } from '@/hooks/useServerForm'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { facilitiesToAskFor } from '@/utils/facilityChoices'
 
-const WORDING: Record<NewRequest['type'], { title: string; message: string }> = {
+type Wanted = NewRequest['type'] | 'area'
+
+const WORDING: Record<Wanted, { title: string; message: string }> = {
   role: {
     title: 'Request role change',
-    message: 'Once approved, the new role starts at your next sign-in.',
+    message:
+      'Once approved, the new role starts at your next sign-in. This replaces any role request that still waits.',
   },
   link: {
     title: 'Request facility link',
@@ -30,74 +33,97 @@ const WORDING: Record<NewRequest['type'], { title: string; message: string }> = 
     title: 'Request new home facility',
     message: 'New cases start at your home facility.',
   },
+  area: {
+    title: 'Request whole area',
+    message: 'Once approved, you see every facility in your area, also those that open later.',
+  },
 }
 
-/** A button and its dialog. Closing the dialog keeps what was typed. */
-export function AskForAccess({ type }: Pick<NewRequest, 'type'>): ReactElement {
-  const { roles, facilities, facilityById } = useReference()
+interface ModalProps {
+  wanted: Wanted
+  /** It stays rendered while closed, so that closing it loses no typing. */
+  open: boolean
+  onClose: () => void
+}
+
+export function RequestModal({ wanted, open, onClose }: ModalProps): ReactElement | null {
+  const { roles, facilities, facilityById, ownFacilitiesOnly } = useReference()
   const user = useWorkspaceState(state => state.user)
-  const access = useServerAccess()
   const send = useSendRequest()
-  const [open, setOpen] = useState(false)
   const form = useForm({
     resolver: zodResolver(newRequestSchema),
-    defaultValues: { type, targetRoleId: null, targetFacilityId: null, justification: '' },
+    defaultValues: {
+      type: wanted === 'area' ? 'link' : wanted,
+      wholeArea: wanted === 'area',
+      targetRoleId: null,
+      targetFacilityId: null,
+      justification: '',
+    },
   })
   const { submit, busy, failure } = useServerForm(form, async request => {
     await send(request)
-    setOpen(false)
+    onClose()
     form.reset()
     showSnackbar('Request sent')
   })
   const { control } = form
+  if (!open) return null
+  return (
+    <ConfirmModal
+      {...WORDING[wanted]}
+      confirmLabel="Send"
+      busy={busy}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      {wanted === 'role' && (
+        <BoundPicker
+          control={control}
+          name="targetRoleId"
+          label="Role"
+          options={[
+            { value: null, label: 'Choose' },
+            ...roles
+              .filter(role => role.id !== user.roleId)
+              .map(role => ({ value: role.id, label: role.name })),
+          ]}
+        />
+      )}
+      {(wanted === 'link' || wanted === 'facility') && (
+        <BoundChooser
+          control={control}
+          name="targetFacilityId"
+          label="Facility"
+          title="Facility"
+          hint={ownFacilitiesOnly ? 'The list of facilities is not on this phone yet.' : undefined}
+          {...facilityList(facilitiesToAskFor(wanted, user, facilities))}
+          describe={id => ({ text: facilityById(id)?.name })}
+        />
+      )}
+      <BoundEntry
+        control={control}
+        name="justification"
+        label="Justification"
+        multiline
+        autoCorrect
+      />
+      <ErrorNotice message={failure} />
+    </ConfirmModal>
+  )
+}
+
+export function AskForAccess({ wanted }: { wanted: Wanted }): ReactElement {
+  const access = useServerAccess()
+  const [open, setOpen] = useState(false)
   return (
     <>
       <ActionButton
         look="quiet"
-        label={WORDING[type].title}
+        label={WORDING[wanted].title}
         disabled={access !== 'open'}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <ConfirmModal
-          {...WORDING[type]}
-          confirmLabel="Send"
-          busy={busy}
-          onConfirm={submit}
-          onCancel={() => setOpen(false)}
-        >
-          {type === 'role' ? (
-            <BoundPicker
-              control={control}
-              name="targetRoleId"
-              label="Role"
-              options={[
-                { value: null, label: 'Choose' },
-                ...roles
-                  .filter(role => role.id !== user.roleId)
-                  .map(role => ({ value: role.id, label: role.name })),
-              ]}
-            />
-          ) : (
-            <BoundChooser
-              control={control}
-              name="targetFacilityId"
-              label="Facility"
-              title="Facility"
-              {...facilityList(facilitiesToAskFor(type, user, facilities))}
-              describe={id => ({ text: facilityById(id)?.name })}
-            />
-          )}
-          <BoundEntry
-            control={control}
-            name="justification"
-            label="Justification"
-            multiline
-            autoCorrect
-          />
-          <ErrorNotice message={failure} />
-        </ConfirmModal>
-      )}
+      <RequestModal wanted={wanted} open={open} onClose={() => setOpen(false)} />
     </>
   )
 }

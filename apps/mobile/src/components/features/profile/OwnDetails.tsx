@@ -23,6 +23,13 @@ export function OwnDetails({ control, unsaved, submit, busy, failure }: DetailsF
       />
       <BoundEntry {...entry} name="email" label="E-mail" inputMode="email" autoCapitalize="none" />
       <BoundEntry {...entry} name="jobTitle" label="Job title" />
+      <BoundEntry
+        {...entry}
+        name="practiceNumber"
+        label="Practice number"
+        hint="Your HPCSA or SANC number. It goes on each case that you notify."
+        autoCapitalize="characters"
+      />
       <ErrorNotice message={failure && `Not saved: ${failure}`} />
       <ActionButton
         label="Save"

@@ -1,24 +1,22 @@
-import type { AccessRequest } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { Fact } from '@/components/ui/Fact'
 import { Notice } from '@/components/ui/Notice'
 import { Panel } from '@/components/ui/Panel'
-import { roleReach } from '@/constants/requestWords'
+import { whatRoleSees } from '@/constants/requestWords'
 import { useReference } from '@/hooks/useReference'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { device } from '@/lib/device'
 import { AskForAccess } from './AskForAccess'
 
-export function OwnRole({ requests }: { requests: AccessRequest[] }): ReactElement {
-  const { role, nextRoleId } = useWorkspaceState(state => state.user)
+export function OwnRole(): ReactElement {
+  const { role, nextRoleId, requestedRoleId } = useWorkspaceState(state => state.user)
   const { roleById } = useReference()
-  const asked = requests.find(({ type, status }) => type === 'role' && status === 'pending')
-  const comingId = nextRoleId ?? asked?.targetRoleId
+  const comingId = nextRoleId ?? requestedRoleId
   const coming = (comingId && roleById(comingId)?.name) ?? 'Your new role'
   return (
     <Panel title="Role">
       <Fact label="Current role" value={role.name} />
-      <Fact label="You see" value={roleReach(role)} />
+      <Fact label="You see" value={whatRoleSees(role)} />
       {comingId && (
         <Notice
           tone="warning"
@@ -34,7 +32,7 @@ export function OwnRole({ requests }: { requests: AccessRequest[] }): ReactEleme
           }
         />
       )}
-      <AskForAccess type="role" />
+      <AskForAccess wanted="role" />
     </Panel>
   )
 }

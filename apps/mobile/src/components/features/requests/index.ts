@@ -1,0 +1,3 @@
+// Only approvers load these.
+export { ApprovalsScreen } from './ApprovalsScreen'
+export { RequestScreen } from './RequestScreen'
