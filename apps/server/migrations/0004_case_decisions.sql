@@ -123,6 +123,12 @@ SELECT "id", "facility_id", "accepted_at", "raised".* FROM "recent", LATERAL (
 	ORDER BY "diagnosis_date" DESC LIMIT 10)
 ) AS "raised";
 --> statement-breakpoint
+-- This shows only while the case's reporter can no longer receive it.
+INSERT INTO "attention_items" ("case_id", "facility_id", "since", "reason")
+SELECT "case_id", "facility_id", "at", 'stranded' FROM "cases"
+JOIN "case_events" ON "case_id" = "cases"."id" AND "case_events"."version" = "cases"."version"
+WHERE "status" = 'returned';
+--> statement-breakpoint
 CREATE UNIQUE INDEX "attention_by_case" ON "attention_items" USING btree ("case_id","other_case_id");--> statement-breakpoint
 CREATE INDEX "attention_by_other_case" ON "attention_items" USING btree ("other_case_id") WHERE other_case_id is not null;--> statement-breakpoint
 CREATE INDEX "attention_open" ON "attention_items" USING btree ("facility_id","up_to") WHERE up_to > 0;

@@ -77,7 +77,7 @@ export function guardRoutes(app: Api, context: Context): void {
       return { at: now(), userId: this.actor?.id ?? null, address }
     },
   })
-  app.addHook('onReady', checkForRestore)
+  app.addHook('onReady', async () => void (await checkForRestore()))
   app.addHook('onRequest', async request => {
     const { access } = request.routeOptions.config
     if (request.is404) return

@@ -46,8 +46,8 @@ export async function readStoredCases(db: Db, ids: string[]): Promise<StoredCase
       duplicateIds: sql<string[]>`to_json(array(
         select id from ${cases} as duplicate where duplicate.duplicate_of = cases.id))`,
       hasNeededAttention: sql<boolean>`exists (select from ${attentionItems} where case_id = cases.id)`,
-      returnedAt: sql`(select at from ${caseEvents}
-        where case_id = cases.id and version = cases.version and kind = 'returned')`.mapWith(
+      returnedAt: sql`(select max(at) from ${caseEvents}
+        where case_id = cases.id and kind = 'returned' and cases.status = 'returned')`.mapWith(
         caseEvents.at,
       ),
       lastEvent: sql<StoredCase['lastEvent']>`(

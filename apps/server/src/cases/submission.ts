@@ -48,7 +48,9 @@ export async function readSubmission(db: Db, body: unknown, by: ChangedBy): Prom
   const receipt = envelope.receipt
     ? readReceipt((await readInstallation(db)).signingSecret, bearer, envelope.receipt)
     : undefined
-  return { ...envelope, ...by, body, content, errors, receipt }
+  // What the server once accepted comes back whatever the rules are now, if it can be stored at all.
+  const isExcused = receipt && envelope.resend && !errors.facilityId && !errors.conditionId
+  return { ...envelope, ...by, body, content, errors: isExcused ? {} : errors, receipt }
 }
 
 /** Fills in from `previous` the fields that the sender's record format lacks. */

@@ -62,7 +62,10 @@ export const caseChangesSchema = changesSchema(caseRecordSchema).extend({
   /** On the last page: the cases that were the user's, and have been reassigned. */
   gone: z.array(z.guid()),
 })
-export const patientChangesSchema = changesSchema(knownPatientSchema)
+export const patientChangesSchema = changesSchema(knownPatientSchema).extend({
+  /** Patients whom the home facility no longer has. */
+  removed: z.array(z.guid()).optional(),
+})
 
 /** One small answer that tells a phone which of its four downloads are out of date. */
 export const syncStateSchema = z.object({

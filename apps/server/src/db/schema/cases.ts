@@ -119,6 +119,12 @@ export const cases = pgTable(
     index('cases_by_kept_case')
       .on(row.duplicateOf)
       .where(sql`duplicate_of is not null`),
+    index('cases_by_former_reference_end')
+      .on(sql`reverse(replace(${row.formerReference}, '-', '')) collate "C"`)
+      .where(sql`former_reference is not null`),
+    index('cases_by_household')
+      .on(row.householdId)
+      .where(sql`household_id is not null`),
     index('cases_by_term').using('gin', row.searchTerms).with({ gin_pending_list_limit: 256 }),
     index('cases_by_reference_end').on(
       sql`reverse(replace(${row.reference}, '-', '')) collate "C"`,
