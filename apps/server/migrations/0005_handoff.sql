@@ -20,6 +20,8 @@ INSERT INTO "handoffs" ("case_id", "version", "queued_at", "due_at", "passed_on_
 SELECT "case_id", "version", "received_at", least("received_at", now()), "passed_on_at", "passed_on_at" IS NOT NULL
 FROM "case_versions" ORDER BY "case_id", "version";
 --> statement-breakpoint
+ALTER TABLE "case_versions" DROP COLUMN "passed_on_at";
+--> statement-breakpoint
 CREATE INDEX "handoffs_waiting" ON "handoffs" USING btree ("refused","tries","due_at" DESC NULLS FIRST)
 WHERE "passed_on_at" IS NULL;
 --> statement-breakpoint

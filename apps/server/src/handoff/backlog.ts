@@ -2,9 +2,8 @@ import { and, count, desc, eq, isNotNull, isNull, min, sql, type SQL } from 'dri
 import { auditedChange } from '../audit/auditedChange'
 import type { Stamp } from '../audit/trail'
 import type { Db } from '../db/connection'
-import { cases } from '../db/schema'
-import { handoffs } from '../db/schema/handoffs'
-import { IS_LATEST_CHANGE } from './queue'
+import { cases, handoffs } from '../db/schema'
+import { IS_LATEST_CHANGE, IS_UNVERIFIED } from './queue'
 
 export interface FailureGroup {
   cause: string | null
@@ -16,8 +15,9 @@ export interface FailureGroup {
 
 export interface Backlog {
   passedOn: number
-  /** Refused changes included. */
+  /** Refused changes and unverified cases included. */
   waiting: number
+  unverified: number
   oldestWaiting: Date | null
   failures: FailureGroup[]
   /** Cases that 0.2.1 marked as passed on, and that have not been sent since. */
@@ -48,6 +48,7 @@ export async function readBacklog(db: Db): Promise<Backlog> {
     passedOn: await db.$count(handoffs, isNotNull(handoffs.passedOnAt)),
     waiting: waiting?.changes ?? 0,
     oldestWaiting: waiting?.oldest ?? null,
+    unverified: await db.$count(handoffs, and(IS_WAITING, IS_UNVERIFIED)),
     failures,
     unconfirmed: await db.$count(handoffs, sql`unconfirmed and ${IS_LATEST_CHANGE}`),
   }

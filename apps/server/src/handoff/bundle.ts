@@ -1,12 +1,8 @@
 import type { Bundle, BundleEntry, Provenance, Resource } from '@medplum/fhirtypes'
+import { conditionResource } from './conditionResource'
 import { listOf, ownSystem, referenceTo } from './fhir'
 import type { Notification } from './notification'
-import {
-  conditionResource,
-  organizationResource,
-  patientResource,
-  practitionerResource,
-} from './resources'
+import { organizationResource, patientResource, practitionerResource } from './resources'
 
 const CHANGE_SYSTEM = ownSystem('change')
 

@@ -6,6 +6,8 @@ export const ownSystem = (name: string): string => `urn:medical-case-reporting:$
 /** R4 wants an extension named by a URL. This domain is reserved, so no one else can come to own it. */
 const EXTENSION_BASE = 'https://medical-case-reporting.example/fhir/StructureDefinition/'
 
+export const hl7System = (name: string): string => `http://terminology.hl7.org/CodeSystem/${name}`
+
 export const identifier = (system: string, value: string | null): Identifier[] =>
   text(value) ? [{ system: ownSystem(system), value: text(value) }] : []
 
@@ -27,6 +29,15 @@ export const referenceTo = (resourceType: string, id: string): Pick<Reference, '
 /** Typed text as a FHIR string, which may be neither empty nor hold control characters. */
 export const text = (typed: string | null): string | undefined =>
   typed?.replace(/(?![\t\n\r])\p{Cc}|[^\S \t\n\r]/gu, ' ').trim() || undefined
+
+/** An element built round typed text, left out when there is none. */
+export function whenTyped<Element>(
+  typed: string | null,
+  build: (text: string) => Element,
+): Element | undefined {
+  const value = text(typed)
+  return value === undefined ? undefined : build(value)
+}
 
 /** FHIR allows no empty list. */
 export const listOf = <Item>(

@@ -1,11 +1,17 @@
 import { sql } from 'drizzle-orm'
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest'
 import { commandLineOf } from '../cli/test/commandLine'
-import { handoffs } from '../db/schema/handoffs'
+import { handoffs } from '../db/schema'
 import { startTestServer, useTestServer } from '../test/harness'
 import { claimHandoffs } from './queue'
 import { startHandoff } from './startHandoff'
-import { conditionIn, startReceiver, validationFaults, versionIn } from './test/fhirReceiver'
+import {
+  conditionIn,
+  extensionOf,
+  startReceiver,
+  validationFaults,
+  versionIn,
+} from './test/fhirReceiver'
 
 // The server only needs to know that there is a receiver. Each test starts workers for its own.
 const server = useTestServer({ env: { SURVEILLANCE_URL: 'http://127.0.0.1/set-by-each-test' } })
@@ -262,4 +268,77 @@ it('resends the latest version of what 0.2.1 marked, or of every case', async ()
   await mcr('handoff resend --all')
   await workUntil(receiver)
   expect(await receiver.held('Condition')).toHaveLength(2)
+})
+
+async function verdictAt(receiver, id) {
+  await workUntil(receiver)
+  expect(receiver.requests.flatMap(({ bundle }) => validationFaults(bundle))).toEqual([])
+  const condition = (await receiver.held('Condition')).find(resource => resource.id === id)
+  return {
+    version: extensionOf(condition, 'case-version').valueInteger,
+    status: condition.verificationStatus.coding[0].code,
+    classification: extensionOf(condition, 'classification').valueCode,
+    reason: extensionOf(condition, 'classification-reason')?.valueString,
+    duplicateOf: extensionOf(condition, 'duplicate-of')?.valueIdentifier.value,
+  }
+}
+
+it('passes on each decision and its lapse, though a decision raises no version', async () => {
+  const [receiver, official] = [await startReceiver(), await server.as('official')]
+  const [{ id, amend }, kept] = await notifyMany(2)
+  const after = async decision => {
+    await official.post(`/cases/${id}/classify`, { version: 1, ...decision })
+    return verdictAt(receiver, id)
+  }
+  expect(await verdictAt(receiver, id)).toEqual({
+    version: 1,
+    status: 'provisional',
+    classification: 'suspected',
+  })
+  expect(await after({ classification: 'confirmed' })).toMatchObject({
+    version: 1,
+    status: 'confirmed',
+  })
+  expect(await after({ classification: 'duplicate', duplicateOf: kept.id })).toMatchObject({
+    status: 'entered-in-error',
+    duplicateOf: kept.reference,
+  })
+  expect(await after({ classification: 'notACase', reason: 'Heat rash' })).toEqual({
+    version: 1,
+    status: 'refuted',
+    classification: 'notACase',
+    reason: 'Heat rash',
+  })
+  await amend({ specimenTaken: true, labResult: 'positive' })
+  expect(await verdictAt(receiver, id)).toEqual({
+    version: 2,
+    status: 'confirmed',
+    classification: 'confirmed',
+  })
+})
+
+it('tells the receiver of a withdrawal, and of its undoing', async () => {
+  const receiver = await startReceiver()
+  const { id, amend } = await notify({ format: 2 })
+  await workUntil(receiver)
+  await amend({ withdrawalReason: 'Wrong patient' })
+  expect(await verdictAt(receiver, id)).toMatchObject({ status: 'entered-in-error' })
+  await amend({ withdrawalReason: null })
+  expect(await verdictAt(receiver, id)).toMatchObject({ status: 'provisional' })
+})
+
+it('passes on a case that was handed in only once an official has classified it', async () => {
+  const receiver = await startReceiver()
+  const leaver = await server.asNew('nurse', ['DEMO-CLINIC'])
+  await mcr(['users', 'suspend', leaver.user.username, '--yes'])
+  const handedIn = server.newCase()
+  await leaver.post('/cases/hand-in', { cases: [handedIn], leftBehind: 0 })
+  const other = await notify()
+  await workUntil(receiver, 'Passed on: 1')
+  expect(receiver.requests.map(({ bundle }) => conditionIn(bundle).id)).toEqual([other.id])
+  await statusSays('Unverified, and waiting for an official: 1')
+
+  const official = await server.as('official')
+  await official.post(`/cases/${handedIn.id}/classify`, { version: 1, classification: 'probable' })
+  expect(await verdictAt(receiver, handedIn.id)).toMatchObject({ classification: 'probable' })
 })

@@ -2,7 +2,7 @@ import type { HandoffState } from '@mcr/domain'
 import { and, eq, isNull, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { touchCase } from '../cases/touchCase'
 import type { Db } from '../db/connection'
-import { handoffs, type Handoff } from '../db/schema/handoffs'
+import { cases, handoffs, type Handoff } from '../db/schema'
 import type { Settings } from '../settings'
 import type { HandoffFailure } from './receiver'
 
@@ -32,7 +32,10 @@ export function handoffStateOf(caseId: SQLWrapper, settings: Settings): SQL<Hand
     order by latest.position desc limit 1), ${waiting})`
 }
 
-/** A condition on `handoffs`. */
+/** A case that a suspended account handed in waits until an official has classified it. */
+export const IS_UNVERIFIED = sql`(
+  select classification = 'unverified' from ${cases} where cases.id = handoffs.case_id)`
+
 export const IS_LATEST_CHANGE = sql`not exists (
   select from ${handoffs} as later
   where later.case_id = handoffs.case_id and later.position > handoffs.position)`
@@ -58,6 +61,7 @@ export const claimHandoffs = (db: Db, limit: number): Promise<Handoff[]> =>
           select case_id, position from ${handoffs}
           where passed_on_at is null and due_at <= now()
             and (claimed_until is null or claimed_until <= now()) and ${IS_NEXT_OF_ITS_CASE}
+            and not ${IS_UNVERIFIED}
           order by refused, tries, due_at desc limit ${limit} for update skip locked)
         select * from due)`,
     )

@@ -1,10 +1,18 @@
-import { NAME_NOT_KNOWN, type CaseContent } from '@mcr/domain'
+import { NAME_NOT_KNOWN } from '@mcr/domain'
 import type * as fhir from '@medplum/fhirtypes'
-import { concept, extension, identifier, listOf, ownSystem, referenceTo, text } from './fhir'
+import { identifier, listOf, text, whenTyped } from './fhir'
+import { fieldExtensions } from './fieldExtensions'
 import type { Notification } from './notification'
 
-const contact = (system: 'phone' | 'email', typed: string | null): fhir.ContactPoint | false =>
-  Boolean(text(typed)) && { system, value: text(typed) }
+const ID_SYSTEMS = {
+  nationalId: 'sa-id',
+  passport: 'passport',
+  other: 'other-id',
+  none: 'other-id',
+}
+
+const contact = (system: 'phone' | 'email', typed: string | null): fhir.ContactPoint | undefined =>
+  whenTyped(typed, value => ({ system, value }))
 
 /** Has the case's id, so that a later case never rewrites the patient of an earlier one. */
 export function patientResource({ caseId, content, facility }: Notification): fhir.Patient {
@@ -15,12 +23,18 @@ export function patientResource({ caseId, content, facility }: Notification): fh
     resourceType: 'Patient',
     id: caseId,
     extension: listOf(
-      ...extension('estimated-age-years', { valueInteger: patient.estimatedAgeYears ?? undefined }),
+      ...fieldExtensions(content, 'Patient'),
+      whenTyped(patient.citizenship, text => ({
+        url: 'http://hl7.org/fhir/StructureDefinition/patient-citizenship',
+        extension: [{ url: 'code', valueCodeableConcept: { text } }],
+      })),
     ),
     identifier: [
       ...identifier('patient', patient.id),
-      ...identifier(patient.idType === 'passport' ? 'passport' : 'sa-id', patient.idNumber),
+      ...identifier(ID_SYSTEMS[patient.idType], patient.idNumber),
       ...identifier(`folder:${facility.id}`, patient.folderNumber),
+      ...identifier(`hospital:${facility.id}`, patient.hospitalNumber),
+      ...identifier('hprs', patient.hprsNumber),
     ],
     name: [
       surname && surname !== NAME_NOT_KNOWN
@@ -33,9 +47,17 @@ export function patientResource({ caseId, content, facility }: Notification): fh
     deceasedBoolean: content.outcome === 'alive' ? false : undefined,
     telecom: listOf(contact('phone', patient.phone)),
     address: listOf(
-      (text(patient.address) || patient.district) && {
+      (text(patient.address) || text(patient.locality) || patient.district) && {
         text: text(patient.address),
+        city: text(patient.locality),
         district: text(patient.district),
+      },
+    ),
+    contact: listOf(
+      (text(patient.institution) || text(patient.institutionPhone)) && {
+        relationship: [{ text: 'Employer or school' }],
+        telecom: listOf(contact('phone', patient.institutionPhone)),
+        organization: whenTyped(patient.institution, display => ({ display })),
       },
     ),
   }
@@ -44,57 +66,26 @@ export function patientResource({ caseId, content, facility }: Notification): fh
 export const organizationResource = ({ facility }: Notification): fhir.Organization => ({
   resourceType: 'Organization',
   id: facility.id,
-  identifier: identifier('facility', facility.code),
+  identifier: [
+    ...identifier('facility', facility.code),
+    ...identifier('facility-registration', facility.registrationNumber),
+  ],
   name: text(facility.name),
-  address: [{ district: facility.district, state: facility.province, country: 'ZA' }],
+  telecom: listOf(contact('phone', facility.phone)),
+  address: [
+    {
+      city: text(facility.subDistrict),
+      district: facility.district,
+      state: facility.province,
+      country: 'ZA',
+    },
+  ],
 })
 
 export const practitionerResource = ({ notifier }: Notification): fhir.Practitioner => ({
   resourceType: 'Practitioner',
   id: notifier.id,
+  identifier: listOf(...identifier('practice-number', notifier.practiceNumber)),
   name: [{ text: text(notifier.fullName) }],
   telecom: listOf(contact('phone', notifier.phone), contact('email', notifier.email)),
 })
-
-/** The specimen is part of the Condition, so that a correction can take it away again. */
-const specimenExtension = (content: CaseContent): fhir.Extension[] => [
-  ...extension('specimen-taken', { valueBoolean: content.specimenTaken ?? undefined }),
-  ...extension('specimen-type', { valueString: text(content.specimenType) }),
-  ...extension('specimen-date', { valueDate: content.specimenDate ?? undefined }),
-  ...extension('specimen-barcode', { valueString: text(content.specimenBarcode) }),
-]
-
-export function conditionResource(notification: Notification): fhir.Condition {
-  const { caseId, content, condition } = notification
-  const verification = content.diagnosisMethod === 'laboratory' ? 'confirmed' : 'provisional'
-  const notes = text(content.notes)
-  return {
-    resourceType: 'Condition',
-    id: caseId,
-    extension: [
-      ...extension('case-version', { valueInteger: notification.version }),
-      ...extension('facility', { valueReference: referenceTo('Organization', content.facilityId) }),
-      ...extension('diagnosis-date', { valueDate: content.diagnosisDate }),
-      ...extension('diagnosis-method', { valueCode: content.diagnosisMethod }),
-      ...extension('outcome', { valueCode: content.outcome }),
-      ...specimenExtension(content),
-      ...extension('pregnant', { valueCode: content.pregnant ?? undefined }),
-      ...extension('vaccinated', { valueCode: content.vaccinated ?? undefined }),
-      ...extension('admission', { valueCode: content.admission ?? undefined }),
-      ...extension('travel-history', { valueString: text(content.travelHistory) }),
-    ],
-    identifier: identifier('reference', notification.reference),
-    clinicalStatus: concept('http://terminology.hl7.org/CodeSystem/condition-clinical', 'active'),
-    verificationStatus: concept(
-      'http://terminology.hl7.org/CodeSystem/condition-ver-status',
-      verification,
-    ),
-    category: [concept(ownSystem('category'), condition.category)],
-    code: concept(ownSystem('condition'), condition.code, text(condition.name)),
-    subject: referenceTo('Patient', caseId),
-    onsetDateTime: content.onsetDate ?? undefined,
-    recordedDate: notification.submittedAt.toISOString(),
-    recorder: referenceTo('Practitioner', notification.notifier.id),
-    note: listOf(notes && { text: notes }),
-  }
-}

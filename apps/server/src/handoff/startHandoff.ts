@@ -1,7 +1,7 @@
 import { EventEmitter, once, setMaxListeners } from 'node:events'
 import type { FastifyBaseLogger } from 'fastify'
 import type { Connection } from '../db/connection'
-import type { Handoff } from '../db/schema/handoffs'
+import type { Handoff } from '../db/schema'
 import { bundleFor } from './bundle'
 import { readNotification } from './notification'
 import { claimHandoffs, markFailed, markPassedOn } from './queue'

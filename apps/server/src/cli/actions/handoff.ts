@@ -4,7 +4,8 @@ import type { Admin } from '../session'
 import { print } from '../terminal'
 
 export async function showBacklog({ db, settings, stdout }: Admin): Promise<void> {
-  const { passedOn, waiting, oldestWaiting, failures, unconfirmed } = await readBacklog(db)
+  const { passedOn, waiting, oldestWaiting, failures, unverified, unconfirmed } =
+    await readBacklog(db)
   const since = oldestWaiting && wallClock(oldestWaiting).format('YYYY-MM-DD HH:mm')
   print(
     stdout,
@@ -18,6 +19,7 @@ export async function showBacklog({ db, settings, stdout }: Admin): Promise<void
         `${refused ? 'Refused' : 'Last try failed for'} ${changes}: ${cause}. See ${references.join(', ')}`,
     ),
   )
+  if (unverified) print(stdout, `Unverified, and waiting for an official: ${unverified}`)
   if (unconfirmed)
     print(
       stdout,
