@@ -5,18 +5,15 @@ import {
   casePageSchema,
   caseChangesSchema,
   caseRecordSchema,
-  duplicateNoticeSchema,
-  duplicateProbeSchema,
-  pageSchema,
 } from '@mcr/domain'
 import { z } from 'zod'
 import { recordAudit } from '../audit/trail'
 import type { Routes } from '../http/api'
 import { idParams } from '../http/paging'
+import { duplicateRoutes } from '../patients/duplicateRoutes'
 import { readAttentionState } from './attentionList'
 import { listChanges } from './changes'
 import { showCase } from './decide'
-import { findDuplicates } from './duplicates'
 import { casesSeenBy } from './filter'
 import { countByCondition, listCases } from './list'
 import { caseQuerySchema } from './query'
@@ -89,24 +86,5 @@ export const caseReadRoutes: Routes = (app, context) => {
     request => showCase(context, request, request.params.id),
   )
 
-  app.post(
-    '/cases/duplicates',
-    {
-      config: { access: 'report' },
-      schema: {
-        summary: 'The date and reference of likely duplicates at linked facilities',
-        body: duplicateProbeSchema,
-        response: { 200: pageSchema(duplicateNoticeSchema) },
-      },
-    },
-    async ({ actor, body, stamp }) => {
-      const items = await findDuplicates(db, actor, body)
-      await recordAudit(db, {
-        ...stamp,
-        action: 'case.checkDuplicates',
-        ...idsOf(items),
-      })
-      return { items, nextCursor: null }
-    },
-  )
+  duplicateRoutes(app, context)
 }
