@@ -42,6 +42,7 @@ function Cards<Item extends { id: string }>(props: Props<Item> & Place): ReactEl
       ListFooterComponent={<View style={styles.slot}>{below}</View>}
       maintainVisibleContentPosition={STAY_AT_THE_TOP}
       onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />
   )

@@ -35,7 +35,8 @@ interface ChoiceProps {
   /** The choice in words; undefined lets everything through. */
   chosen: string | undefined
   onPress: () => void
-  onClear: () => void
+  /** Left out where there must always be a choice. */
+  onClear?: () => void
 }
 
 /** A filter of a list that opens something to choose from. */
@@ -49,7 +50,8 @@ export function ChoiceChip({ name, chosen, onPress, onClear }: ChoiceProps): Rea
       active={active}
       onPress={onPress}
       end={
-        active && (
+        active &&
+        onClear && (
           <Tappable aria-label={`Clear ${name.toLowerCase()}`} onPress={onClear} style={styles.end}>
             <Icon name="close" size={16} color={tones.good.ink} />
           </Tappable>

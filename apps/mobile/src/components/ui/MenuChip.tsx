@@ -8,19 +8,20 @@ import { Sheet } from './Sheet'
 interface Props<Value> {
   name: string
   options: readonly Choice<Value>[]
-  value: Value
+  /** Left out for a menu that only adds something. */
+  value?: Value
   onChange: (value: Value) => void
 }
 
-/** A chip that always holds one of a few choices, such as Days or Weeks. */
+/** A chip that opens a few choices, such as Days or Weeks. */
 export function MenuChip<Value>({ name, options, value, onChange }: Props<Value>): ReactElement {
   const [open, setOpen] = useState(false)
-  const label = options.find(option => option.value === value)?.label ?? name
+  const label = options.find(option => option.value === value)?.label
   return (
     <>
       <Chip
-        label={label}
-        aria-label={`${name}: ${label}`}
+        label={label ?? name}
+        aria-label={label ? `${name}: ${label}` : name}
         icon="chevron-down"
         active={false}
         onPress={() => setOpen(true)}
