@@ -31,7 +31,8 @@ export function useServerPages<Answer extends Page<unknown>>(
   return {
     pages: data?.pages ?? [],
     more: !data || hasNextPage,
-    error: isFetching ? null : error,
+    // A list that tries again by itself keeps its warning meanwhile, so that its rows stay put.
+    error: isFetching && !query.isRefetching ? null : error,
     loadMore: () => void (enabled && hasNextPage && !isFetching && !error && fetchNextPage()),
     retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
   }

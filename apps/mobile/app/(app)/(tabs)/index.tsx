@@ -1,31 +1,80 @@
 import type { ReactElement } from 'react'
-import { UnfinishedCases } from '@/components/features/home/UnfinishedCases'
+import { StyleSheet, View } from 'react-native'
 import { CaseCounts } from '@/components/features/home/CaseCounts'
 import { Greeting } from '@/components/features/home/Greeting'
 import { Shortcuts } from '@/components/features/home/Shortcuts'
+import { UnfinishedCases } from '@/components/features/home/UnfinishedCases'
 import { UrgentNotice } from '@/components/features/home/UrgentNotice'
+import { onDemandPart, type CodeWait } from '@/components/features/navigation/onDemand'
+import { AccountNotices } from '@/components/features/profile/AccountNotices'
 import { DemoNotice } from '@/components/features/session/DemoNotice'
 import { DeviceWarnings } from '@/components/features/session/DeviceWarnings'
+import { HomeScreenOffer } from '@/components/features/session/HomeScreenOffer'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
 import { ActionButton } from '@/components/ui/ActionButton'
+import { Notice } from '@/components/ui/Notice'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
+import { size, space } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
+import { usePermission } from '@/hooks/usePermission'
 import { useStartCase } from '@/hooks/useStartCase'
+
+// A Home without this card would read as if nothing were waiting.
+const HomeAttention = onDemandPart(
+  async () => (await import('@/components/features/desk')).HomeAttention,
+  ({ failed, retry }: CodeWait) =>
+    failed && (
+      <Notice
+        tone="warning"
+        icon="cloud-offline-outline"
+        message="The cases that need attention could not be loaded."
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    ),
+)
+const RecentUrgent = onDemandPart(
+  async () => (await import('@/components/features/desk')).RecentUrgent,
+)
 
 export default function HomeScreen(): ReactElement {
   const { startBlank } = useStartCase()
+  const wide = useIsWide()
+  const reviews = usePermission('review')
+  const oversees = usePermission('oversee')
+  const twoColumns = wide && oversees
   return (
-    <Page inTabs head={<Greeting />}>
+    <Page inTabs fullWidth={twoColumns} head={<Greeting />}>
       <PageScroll>
         <UrgentNotice />
         <SessionNotice />
         <DeviceWarnings />
-        <CaseCounts />
-        <ActionButton label="New case" icon="add" onPress={startBlank} />
-        <Shortcuts />
-        <DemoNotice />
-        <UnfinishedCases />
+        <AccountNotices />
+        <View style={[styles.stack, twoColumns && styles.columns]}>
+          {oversees && (
+            <View style={[styles.stack, twoColumns && styles.first]}>
+              {reviews && <HomeAttention />}
+              {reviews && <RecentUrgent />}
+            </View>
+          )}
+          <View style={[styles.stack, twoColumns && styles.second]}>
+            <CaseCounts />
+            {/* The side navigation has it. */}
+            {!wide && <ActionButton label="New case" icon="add" onPress={startBlank} />}
+            <Shortcuts />
+            <HomeScreenOffer />
+            <DemoNotice />
+            <UnfinishedCases />
+          </View>
+        </View>
       </PageScroll>
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  columns: { flexDirection: 'row' },
+  first: { flex: 1 },
+  second: { flex: 1, maxWidth: size.column },
+})

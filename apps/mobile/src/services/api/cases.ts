@@ -1,29 +1,20 @@
 import {
   attentionStateSchema,
+  casePageSchema,
   caseRecordSchema,
-  serverCaseSchema,
-  pageSchema,
   type AttentionState,
   type CaseFilter,
+  type CaseOrder,
+  type CasePage,
   type CaseRecord,
-  type ServerCase,
-  type Page,
 } from '@mcr/domain'
 import type { Workspace } from '@mcr/offline'
 import { callBackend } from './backend'
 
-export const fetchCases = (
-  workspace: Workspace,
-  params: CaseFilter & { limit?: number; cursor?: string },
-): Promise<Page<ServerCase>> =>
-  callBackend(workspace, pageSchema(serverCaseSchema), { url: '/cases', params })
+export type CaseListParams = CaseFilter & CaseOrder & { limit?: number; cursor?: string }
 
-export const returnCase = (
-  workspace: Workspace,
-  id: string,
-  data: { reason: string; version: number },
-): Promise<CaseRecord> =>
-  callBackend(workspace, caseRecordSchema, { method: 'POST', url: `/cases/${id}/return`, data })
+export const fetchCases = (workspace: Workspace, params: CaseListParams): Promise<CasePage> =>
+  callBackend(workspace, casePageSchema, { url: '/cases', params })
 
 export const fetchCase = (workspace: Workspace, id: string): Promise<CaseRecord> =>
   callBackend(workspace, caseRecordSchema, { url: `/cases/${encodeURIComponent(id)}` })

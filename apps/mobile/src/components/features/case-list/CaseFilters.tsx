@@ -10,15 +10,22 @@ import { PlaceFilter } from './PlaceFilter'
 export interface CaseFiltersProps extends PropsWithChildren {
   filter: CaseFilter
   onChange: (filter: CaseFilter) => void
+  /** For a screen that always has a period. */
+  datesRequired?: boolean
 }
 
 /** Every filter in force shows as a chip, so that nothing narrows a list or a count unseen. */
-export function CaseFilters({ filter, onChange, children }: CaseFiltersProps): ReactElement {
+export function CaseFilters({
+  filter,
+  onChange,
+  datesRequired,
+  children,
+}: CaseFiltersProps): ReactElement {
   const { conditions, conditionById } = useReference()
   const change = (part: CaseFilter): void => onChange({ ...filter, ...part })
   return (
     <FilterChips>
-      <DateRangeFilter range={filter} onChange={change} />
+      <DateRangeFilter range={filter} onChange={change} required={datesRequired} />
       <SearchFilter<Condition>
         title="Condition"
         search={listSearcher(conditions, conditionTerms)}

@@ -14,6 +14,7 @@ type DayRange = Pick<CaseFilter, 'from' | 'to'>
 interface Props {
   range: DayRange
   onChange: (range: DayRange) => void
+  required?: boolean
 }
 
 function rangeSchema(today: Day): z.ZodType<DayRange, { from: string; to: string }> {
@@ -74,7 +75,7 @@ function RangeModal({ range, onChange, onClose }: Props & { onClose: () => void 
   )
 }
 
-export function DateRangeFilter({ range, onChange }: Props): ReactElement {
+export function DateRangeFilter({ range, onChange, required }: Props): ReactElement {
   const [open, setOpen] = useState(false)
   const today = useToday()
   return (
@@ -83,7 +84,7 @@ export function DateRangeFilter({ range, onChange }: Props): ReactElement {
         name="Dates"
         chosen={periodNameOf(range, today) ?? rangeInWords(range.from, range.to)}
         onPress={() => setOpen(true)}
-        onClear={() => onChange({ from: undefined, to: undefined })}
+        onClear={required ? undefined : () => onChange({ from: undefined, to: undefined })}
       />
       {open && <RangeModal range={range} onChange={onChange} onClose={() => setOpen(false)} />}
     </>

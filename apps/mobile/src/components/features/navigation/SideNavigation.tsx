@@ -2,6 +2,7 @@ import { Link, usePathname, useSegments, type Href } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { LastUpdated } from '@/components/features/case-list/LastUpdated'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { Initials } from '@/components/features/session/Initials'
 import { ActionButton } from '@/components/ui/ActionButton'
@@ -40,6 +41,7 @@ export function SideNavigation(): ReactElement {
         </View>
         <View style={styles.connection}>
           <ConnectionTag />
+          <LastUpdated />
         </View>
       </ScrollView>
     </View>
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
   },
   here: { backgroundColor: palette.accentTint },
   count: { paddingHorizontal: space.sm },
-  connection: { alignItems: 'flex-start' },
+  connection: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 })

@@ -1,0 +1,34 @@
+import { changesInWords, type ChangeInWords } from '@mcr/domain'
+import type { ReactElement } from 'react'
+import { reasonsOf } from '@/components/features/attention/reasons'
+import { Notice } from '@/components/ui/Notice'
+import { useReference } from '@/hooks/useReference'
+import { useCaseRecord } from './useDecision'
+
+/** Outcome: Alive → Died */
+export const changeLine = ({ label, from, to }: ChangeInWords): string =>
+  `${label}: ${from && `${from} → `}${to || 'removed'}`
+
+/** Why the case is in the official's list and, if it is back there, what has changed. */
+export function AttentionNotice({ id }: { id: string }): ReactElement | null {
+  const lookUps = useReference()
+  const record = useCaseRecord(id)
+  const reasons = record ? reasonsOf(record) : []
+  if (!record || !reasons[0]) return null
+  const why = reasons.map(({ label }) => label).join(' · ')
+  const lastSeen = record.events.map(({ kind }) => kind).lastIndexOf('acknowledged')
+  const since =
+    lastSeen < 0 ? [] : record.events.slice(lastSeen).filter(({ version }) => version !== null)
+  const changes = changesInWords(
+    since.flatMap(event => event.changes ?? []),
+    lookUps,
+  )
+  return (
+    <Notice
+      tone={reasons[0].tone}
+      icon="alert-circle-outline"
+      title={changes.length ? 'Changed since it was acknowledged' : 'Needs attention'}
+      message={changes.length ? changes.map(changeLine).join('\n') : why}
+    />
+  )
+}
