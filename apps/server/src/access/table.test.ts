@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest'
-import { facilities, forms, requests, roles } from '../db/schema'
+import { facilities, forms, links, requests, roles, users } from '../db/schema'
 import { PASSWORD, useTestServer, type Answer, type TestUser } from '../test/harness'
 import { operationsOf } from '../test/operations'
 
@@ -18,34 +18,31 @@ type Place = keyof typeof PLACES
 const EVERYWHERE = Object.keys(PLACES) as Place[]
 const LINKED = EVERYWHERE.filter(place => PLACES[place].linked)
 
-/** Written out, not derived, so that the test does not share a mistake with the rules. */
-const BY_SCOPE: Record<string, Record<'colleagues' | 'patients' | 'requests', Place[]>> = {
-  facility: { colleagues: [], patients: LINKED, requests: LINKED },
-  district: {
-    colleagues: ['home', 'linked'],
-    patients: ['home', 'linked'],
-    requests: ['home', 'linked', 'unlinked'],
-  },
-  province: {
-    colleagues: ['home', 'linked', 'otherDistrict'],
-    patients: ['home', 'linked', 'otherDistrict'],
-    requests: ['home', 'linked', 'unlinked', 'otherDistrict'],
-  },
-  national: { colleagues: LINKED, patients: LINKED, requests: EVERYWHERE },
+/** Where a user reads colleagues' cases, decides on them, finds patients and manages people. */
+type Reach = Record<'reads' | 'decides' | 'patients' | 'manages', Place[]>
+
+// Written out, not derived, so that the test does not share a mistake with the rules.
+const REPORTER: Reach = { reads: [], decides: [], patients: LINKED, manages: [] }
+const official = (at: Place[]): Reach => ({ reads: at, decides: at, patients: at, manages: [] })
+const DISTRICT = official(['home', 'linked'])
+const PROVINCE = official(['home', 'linked', 'otherDistrict'])
+const ROLES: Record<string, Reach> = {
+  nurse: REPORTER,
+  clinician: REPORTER,
+  'infection-control': { ...REPORTER, reads: LINKED },
+  'facility-approver': { ...REPORTER, manages: LINKED },
+  'district-official': DISTRICT,
+  'district-approver': { ...DISTRICT, manages: ['home', 'linked', 'unlinked'] },
+  'province-official': PROVINCE,
+  'province-approver': { ...PROVINCE, manages: ['home', 'linked', 'unlinked', 'otherDistrict'] },
+  'national-official': official(LINKED),
+  'national-approver': { ...official(LINKED), manages: EVERYWHERE },
 }
-const ROLES = [
-  'nurse',
-  'clinician',
-  'infection-control',
-  'facility-approver',
-  ...['district', 'province', 'national'].flatMap(scope => [
-    `${scope}-official`,
-    `${scope}-approver`,
-  ]),
-]
 
 const facilityIds = {} as Record<Place, string>
 const colleagues = {} as Record<Place, TestUser>
+/** An official who is linked to every place. */
+let overseer: TestUser
 const formId = crypto.randomUUID()
 
 beforeAll(async () => {
@@ -60,6 +57,7 @@ beforeAll(async () => {
     })
     colleagues[place] = await server.asNew('nurse', [facilityIds[place]])
   }
+  overseer = await server.asNew('national-official', Object.values(facilityIds))
   await server.db.insert(forms).values({
     id: formId,
     title: 'Form',
@@ -80,6 +78,15 @@ async function caseBy(author: TestUser, place: Place) {
   const sent = caseAt(place)
   expect((await author.post('/cases', sent)).status).toBe(201)
   return sent
+}
+
+/** The colleague edits a case that is no longer hers, which leaves a change to decide on. */
+async function proposalAt(place: Place) {
+  const sent = await caseBy(colleagues[place], place)
+  await overseer.post(`/cases/${sent.id}/reassign`, { userId: overseer.id })
+  await colleagues[place].post('/cases', { ...sent, version: 1, notes: 'Worse' })
+  const { proposals, version } = (await overseer.get(`/cases/${sent.id}`)).body
+  return { path: `/cases/${sent.id}/proposals/${proposals[0].id}`, version }
 }
 
 async function requestFrom(place: Place) {
@@ -104,10 +111,22 @@ function granted({ status, body }: Pick<Answer, 'status' | 'body'>, ...statuses:
 }
 const lists = ({ body }: Answer, id: string) => body.items.some((item: any) => item.id === id)
 
+async function isOnAnyPage(
+  user: TestUser,
+  path: string,
+  id: string,
+  cursor = '',
+): Promise<boolean> {
+  const answer = await user.get(path + cursor)
+  const next = answer.body.nextCursor
+  return lists(answer, id) || (next !== null && isOnAnyPage(user, path, id, `&cursor=${next}`))
+}
+
 interface Row {
+  /** Needs no token. */
   open?: true
   /** The places at which `attempt` must succeed. It must fail at the others. */
-  at: (scope: (typeof BY_SCOPE)[string], canApprove: boolean) => Place[]
+  at: (reach: Reach) => Place[]
   attempt: (user: TestUser, place: Place, theirs: any) => Promise<boolean>
 }
 
@@ -115,9 +134,58 @@ const anywhere = (attempt: (user: TestUser) => Promise<Answer>): Row => ({
   at: () => EVERYWHERE,
   attempt: async (user, place) => place !== 'home' || granted(await attempt(user)),
 })
+/** For a call that would end the session: it is let in as far as the check of `field`. */
+const asFarAs = (field: string, attempt: (user: TestUser) => Promise<Answer>): Row => ({
+  at: () => EVERYWHERE,
+  attempt: async (user, place) => place !== 'home' || field in (await attempt(user)).body.fields,
+})
 const onRequests = (attempt: (user: TestUser, id: string) => Promise<boolean>): Row => ({
-  at: (scope, canApprove) => (canApprove ? scope.requests : []),
+  at: reach => reach.manages,
   attempt: async (user, place) => attempt(user, await requestFrom(place)),
+})
+const onStaff = (attempt: (user: TestUser, id: string, place: Place) => Promise<Answer>): Row => ({
+  at: reach => reach.manages,
+  attempt: async (user, place) => {
+    const id = crypto.randomUUID()
+    await server.db
+      .insert(users)
+      .values({
+        id,
+        username: id,
+        fullName: 'Staff',
+        passwordHash: '',
+        status: 'active',
+        roleId: server.roleId('nurse'),
+        activeFacilityId: facilityIds[place],
+      })
+    await server.db.insert(links).values({ userId: id, facilityId: facilityIds[place] })
+    return granted(await attempt(user, id, place), 403, 404)
+  },
+})
+const decision = (
+  attempt: (user: TestUser, theirs: any, place: Place) => Promise<Answer>,
+): Row => ({
+  at: reach => reach.decides,
+  attempt: async (user, place, theirs) => granted(await attempt(user, theirs, place), 403, 404),
+})
+const undecided: Partial<Record<Place, Awaited<ReturnType<typeof proposalAt>>>> = {}
+const onProposal = (verb: string): Row =>
+  decision(async (user, _, place) => {
+    const { path, version } = (undecided[place] ??= await proposalAt(place))
+    const answer = await user.post(`${path}/${verb}`, { version })
+    if (answer.status === 200) undecided[place] = undefined
+    return answer
+  })
+/** A figure that must count a colleague's case only where the user may read it. */
+const figure = (
+  ask: (user: TestUser, facilityId: string) => Promise<Answer>,
+  counts: (answer: Answer, theirs: any) => boolean,
+): Row => ({
+  at: reach => reach.reads,
+  attempt: async (user, place, theirs) => {
+    const answer = await ask(user, facilityIds[place])
+    return granted(answer, 403) && counts(answer, theirs)
+  },
 })
 
 const TABLE: Record<string, Row> = {
@@ -129,6 +197,15 @@ const TABLE: Record<string, Row> = {
       user.post('/auth/login', { username: user.user.username, password: PASSWORD }),
     ),
   },
+  'POST /auth/reset': {
+    open: true,
+    ...asFarAs('code', user =>
+      user.post('/auth/reset', { username: user.user.username, code: '00000000', next: PASSWORD }),
+    ),
+  },
+  'POST /me/password': asFarAs('next', user =>
+    user.post('/me/password', { current: PASSWORD, next: PASSWORD }),
+  ),
   'GET /sync': anywhere(user => user.get('/sync')),
   'GET /me': anywhere(user => user.get('/me')),
   'PATCH /me': anywhere(user => user.patch('/me', { jobTitle: 'Sister' })),
@@ -143,7 +220,7 @@ const TABLE: Record<string, Row> = {
     }),
   ),
   'GET /patients': {
-    at: scope => scope.patients,
+    at: reach => reach.patients,
     attempt: async (user, _, { patient }) =>
       lists(await user.get(`/patients?q=${patient.folderNumber}`), patient.id),
   },
@@ -152,18 +229,31 @@ const TABLE: Record<string, Row> = {
     attempt: async (user, _, { patient }) => lists(await user.get('/patients/recent'), patient.id),
   },
   'GET /cases': {
-    at: scope => scope.colleagues,
+    at: reach => reach.reads,
     attempt: async (user, place, { id }) => {
       const queries = ['', `facilityId=${facilityIds[place]}`, 'changedSince=start']
       const seen = await Promise.all(
-        queries.map(async query => lists(await user.get(`/cases?limit=200&${query}`), id)),
+        queries.map(query => isOnAnyPage(user, `/cases?limit=200&${query}`, id)),
       )
       expect(new Set(seen).size).toBe(1)
       return seen[0]
     },
   },
+  'GET /cases/counts': figure(
+    (user, id) => user.get(`/cases/counts?facilityId=${id}`),
+    ({ body }) => body.items.length > 0,
+  ),
+  'GET /attention': {
+    at: reach => reach.decides,
+    attempt: async (user, place) => {
+      const before = await user.get('/attention')
+      if (!granted(before, 403)) return false
+      await caseBy(colleagues[place], place)
+      return (await user.get('/attention')).body.count > before.body.count
+    },
+  },
   'GET /cases/{id}': {
-    at: scope => scope.colleagues,
+    at: reach => reach.reads,
     attempt: async (user, _, { id }) => granted(await user.get(`/cases/${id}`), 404),
   },
   'POST /cases/duplicates': {
@@ -191,10 +281,33 @@ const TABLE: Record<string, Row> = {
     attempt: async (user, place) =>
       granted((await user.post('/cases/batch', { cases: [caseAt(place)] })).body.results[0], 403),
   },
-  'POST /cases/{id}/return': {
-    at: scope => scope.colleagues,
-    attempt: async (user, _, { id }) =>
-      granted(await user.post(`/cases/${id}/return`, { reason: 'x', version: 1 }), 403, 404),
+  'POST /cases/hand-in': {
+    at: () => [],
+    attempt: async (user, place) =>
+      granted(await user.post('/cases/hand-in', { cases: [caseAt(place)] }), 403),
+  },
+  'GET /cases/{id}/duplicates': decision((user, { id }) => user.get(`/cases/${id}/duplicates`)),
+  'GET /cases/{id}/assignees': decision((user, { id }) => user.get(`/cases/${id}/assignees`)),
+  'POST /cases/acknowledge': decision((user, { id }) =>
+    user.post('/cases/acknowledge', { cases: [{ id, version: 1 }] }),
+  ),
+  'POST /cases/{id}/classify': decision((user, { id }) =>
+    user.post(`/cases/${id}/classify`, { version: 1, classification: 'confirmed' }),
+  ),
+  'POST /cases/{id}/proposals/{proposalId}/accept': onProposal('accept'),
+  'POST /cases/{id}/proposals/{proposalId}/decline': onProposal('decline'),
+  'POST /cases/{id}/return': decision((user, { id }) =>
+    user.post(`/cases/${id}/return`, { reason: 'x', version: 1 }),
+  ),
+  'POST /cases/{id}/reassign': {
+    at: reach => reach.reads,
+    attempt: async (user, _, { id }) => {
+      const giveTo = async (userId: string) =>
+        granted(await user.post(`/cases/${id}/reassign`, { userId }), 403, 404)
+      const [toAnother, toHerself] = [await giveTo(overseer.id), await giveTo(user.id)]
+      expect(toAnother).toBe(toHerself && user.user.role.scope !== 'facility')
+      return toHerself
+    },
   },
   'GET /requests': onRequests(async (user, id) =>
     lists(await user.get('/requests?status=pending'), id),
@@ -208,6 +321,25 @@ const TABLE: Record<string, Row> = {
   'POST /requests/{id}/reject': onRequests(async (user, id) =>
     granted(await user.post(`/requests/${id}/reject`, { reason: 'x' }), 403, 404),
   ),
+  'POST /requests/{id}/withdraw': {
+    ...onRequests(async (user, id) =>
+      granted(await user.post(`/requests/${id}/withdraw`), 403, 404),
+    ),
+    at: () => [],
+  },
+  'GET /users': {
+    at: reach => reach.manages,
+    attempt: async (user, place) => {
+      const { id, username } = colleagues[place].user
+      const answer = await user.get(`/users?q=${username}`)
+      return granted(answer, 403) && lists(answer, id)
+    },
+  },
+  'GET /users/{id}': onStaff((user, id) => user.get(`/users/${id}`)),
+  'POST /users/{id}/reset-code': onStaff((user, id) => user.post(`/users/${id}/reset-code`)),
+  'POST /users/{id}/unlink': onStaff((user, id, place) =>
+    user.post(`/users/${id}/unlink`, { facilityId: facilityIds[place] }),
+  ),
 }
 
 it('covers every route of the OpenAPI document and every role', async () => {
@@ -215,25 +347,41 @@ it('covers every route of the OpenAPI document and every role', async () => {
     Object.keys(TABLE).sort(),
   )
   expect((await server.db.select().from(roles)).map(({ code }) => code).sort()).toEqual(
-    [...ROLES].sort(),
+    Object.keys(ROLES).sort(),
   )
 })
 
-it.each(ROLES)('lets a %s do exactly what the table says, at each kind of facility', async role => {
-  const user = await server.asNew(
-    role,
+it.each(Object.keys(ROLES))(
+  'lets a %s do exactly what the table says, at each kind of facility',
+  async role => {
+    const user = await server.asNew(
+      role,
+      LINKED.map(place => facilityIds[place]),
+    )
+    const theirs = {} as Record<Place, unknown>
+    for (const place of EVERYWHERE) theirs[place] = await caseBy(colleagues[place], place)
+
+    for (const [name, { at, attempt }] of Object.entries(TABLE)) {
+      const allowed: Place[] = []
+      for (const place of EVERYWHERE)
+        if (await attempt(user, place, theirs[place])) allowed.push(place)
+      expect.soft(allowed, name).toEqual(at(ROLES[role]!))
+    }
+  },
+)
+
+it("takes a suspended phone's Outbox for its linked facilities alone, and shows it nothing", async () => {
+  const nurse = await server.asNew(
+    'nurse',
     LINKED.map(place => facilityIds[place]),
   )
-  const { scope, canApprove } = user.user.role
-  const theirs = {} as Record<Place, unknown>
-  for (const place of EVERYWHERE) theirs[place] = await caseBy(colleagues[place], place)
-
-  for (const [name, { at, attempt }] of Object.entries(TABLE)) {
-    const allowed: Place[] = []
-    for (const place of EVERYWHERE)
-      if (await attempt(user, place, theirs[place])) allowed.push(place)
-    expect(allowed, name).toEqual(at(BY_SCOPE[scope]!, canApprove))
-  }
+  await server.setUser(nurse.user.username, { status: 'suspended' })
+  const cases = EVERYWHERE.map(caseAt)
+  expect((await nurse.post('/cases/hand-in', { cases })).body).toEqual({ taken: LINKED.length })
+  const stored = await Promise.all(cases.map(({ id }) => overseer.get(`/cases/${id}`)))
+  expect(EVERYWHERE.filter((_, n) => stored[n]!.body.classification === 'unverified')).toEqual(
+    LINKED,
+  )
 })
 
 describe('every route that needs a token', () => {
@@ -276,6 +424,12 @@ describe('every route that needs a token', () => {
       'account_suspended',
     ],
     [
+      'a token from before both a reset and a suspension',
+      changed({ status: 'suspended', passwordHash: 'another' }),
+      403,
+      'account_suspended',
+    ],
+    [
       'a token from before a password reset',
       changed({ passwordHash: 'another' }),
       401,
@@ -287,16 +441,19 @@ describe('every route that needs a token', () => {
       401,
       'password_reset',
     ],
-  ])('refuses %s', async (_, makeToken, status, code) => {
+  ])('refuses %s', async (who, makeToken, status, code) => {
     const caller = server.withToken(await makeToken())
     for (const { name, method, path } of await operationsOf(server)) {
       if (TABLE[name]!.open) continue
       const answer = await caller.call(
         method,
-        path.replace('{id}', formId),
-        method === 'GET' ? undefined : {},
+        path.replace(/{\w+}/g, formId),
+        method === 'GET' ? undefined : { cases: [] },
       )
-      expect([answer.status, answer.body.code], name).toEqual([status, code])
+      const handsIn = name === 'POST /cases/hand-in' && who.startsWith('a suspended user')
+      expect([answer.status, answer.body.code], name).toEqual(
+        handsIn ? [200, undefined] : [status, code],
+      )
     }
   })
 })
