@@ -11,18 +11,26 @@ interface FaceProps {
   label: string
   /** The choice in words; empty until one is made. */
   text: string | undefined
+  /** Said beside the label until a choice is made. */
+  optional?: boolean
   /** Sits before the chevron, such as a tag. */
   end?: ReactNode
 }
 
 /** Only for the eye: the control that lies over it speaks for it. */
-export function ChooserFace({ id, label, text, end }: FaceProps & { id?: string }): ReactElement {
+export function ChooserFace({
+  id,
+  label,
+  text,
+  optional,
+  end,
+}: FaceProps & { id?: string }): ReactElement {
   return (
     <View id={id} aria-hidden style={styles.face}>
       <View style={styles.wrapping}>
         <View style={styles.words}>
           <Typography kind={text ? 'meta' : 'input'} muted>
-            {label}
+            {optional && !text ? `${label} (optional)` : label}
           </Typography>
           {Boolean(text) && <Typography kind="input">{text}</Typography>}
         </View>
