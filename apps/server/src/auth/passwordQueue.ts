@@ -10,11 +10,13 @@ import { networkOf } from '../http/rateLimit'
  */
 const queue = pLimit(availableParallelism() < 4 ? 1 : 2)
 
-/** The last in line is answered well before a phone gives up. */
 export const MOST_WAITING = 500
 /** One flooding address leaves room for everyone else. */
 export const MOST_WAITING_FROM_ONE = 200
-const RETRY_SECONDS = 10
+/** On a slow machine, the last in line is told to come back before her phone gives up. */
+const LONGEST_WAIT_MS = 10_000
+
+const tooBusy = (): Error => problems.tryLater('Many people are signing in. Try again in 10 s.', 10)
 
 const waitingFrom = new Map<string, number>()
 
@@ -25,14 +27,11 @@ export async function inPasswordQueue<Result>(
 ): Promise<Result> {
   const caller = request.claims?.sub ?? networkOf(request)
   const waiting = (): number => waitingFrom.get(caller) ?? 0
-  if (queue.pendingCount >= MOST_WAITING || waiting() >= MOST_WAITING_FROM_ONE)
-    throw problems.tryLater(
-      `Many people are signing in. Try again in ${RETRY_SECONDS} s.`,
-      RETRY_SECONDS,
-    )
+  if (queue.pendingCount >= MOST_WAITING || waiting() >= MOST_WAITING_FROM_ONE) throw tooBusy()
+  const deadline = performance.now() + LONGEST_WAIT_MS
   waitingFrom.set(caller, waiting() + 1)
   try {
-    return await queue(work)
+    return await queue(() => (performance.now() < deadline ? work() : Promise.reject(tooBusy())))
   } finally {
     if (waiting() > 1) waitingFrom.set(caller, waiting() - 1)
     else waitingFrom.delete(caller)

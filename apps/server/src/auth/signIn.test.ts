@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { buildApp } from '../app'
 import { PASSWORD, useTestServer } from '../test/harness'
 import { inPasswordQueue, MOST_WAITING, MOST_WAITING_FROM_ONE } from './passwordQueue'
@@ -147,6 +147,16 @@ describe('a rush of sign-ins', () => {
     expect((await nurse.post('/cases', server.newCase())).status).toBe(201)
     finish()
     await Promise.all(late)
+  })
+
+  it('tells whoever has waited ten seconds to come back', async () => {
+    const finish = crowd(2, () => HOSPITAL)
+    const waiting = inPasswordQueue({ ip: HOSPITAL } as any, async () => 'done')
+    const later = performance.now() + 10_000
+    const clock = vi.spyOn(performance, 'now').mockReturnValue(later)
+    onTestFinished(() => clock.mockRestore())
+    finish()
+    await expect(waiting).rejects.toMatchObject({ status: 429 })
   })
 
   it('from one address leaves a place in the queue for everyone else', async () => {
