@@ -1,0 +1,3 @@
+// Only approvers load these.
+export { StaffMemberScreen } from './StaffMemberScreen'
+export { StaffScreen } from './StaffScreen'
