@@ -51,16 +51,19 @@ export async function decide(
   { id, version, otherId }: Subject,
   decision: Decision,
 ): Promise<CaseRecord> {
-  const isStale = await context.db.transaction(async tx => {
+  const outcome = await context.db.transaction(async tx => {
     const found = await lockOverseen(tx, by.actor, otherId ? [id, otherId] : [id])
     const [before, other] = [id, otherId].map(wanted => found.find(one => one.id === wanted))
     if (!before) throw problems.notFound('case')
-    if (version !== undefined && version !== before.version) return true
+    if (version !== undefined && version !== before.version) return 'stale'
     const change = await decision(before, tx, other)
-    if (change) await saveChanges(tx, by, [{ ...change, before }])
-    return false
+    if (!change) return 'unchanged'
+    // The change's own audit entry covers this reading of the case.
+    await saveChanges(tx, by, [{ ...change, before }])
+    return readCaseRecord({ ...context, db: tx }, id, by.actor)
   })
+  if (typeof outcome === 'object') return outcome
   const record = await showCase(context, by, id)
-  if (isStale) throw problems.staleVersion(record)
+  if (outcome === 'stale') throw problems.staleVersion(record)
   return record
 }

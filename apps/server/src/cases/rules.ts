@@ -54,6 +54,7 @@ export function attentionAfter(
       unverified: event.kind === 'handedIn',
       resubmitted: before?.status === 'returned' && status === 'submitted' && !isWithdrawn(content),
       proposedChange: event.kind === 'changeProposed',
+      decisionLapsed: event.kind === 'lapsed',
       // It shows in a list only if, and while, the reporter cannot receive the case.
       stranded: event.kind === 'returned',
       ...(isWatched && notableChanges(before.content, content)),

@@ -46,9 +46,10 @@ export async function saveChanges(tx: Db, by: ChangedBy, changes: Change[]): Pro
       ? []
       : before.duplicateIds),
   ])
-  if (lapsed.length) await write((await readStoredCases(tx, lapsed)).map(lapseOf))
+  const lapses = lapsed.length ? (await readStoredCases(tx, lapsed)).map(lapseOf) : []
+  if (lapses.length) await write(lapses)
 
-  const keptIds = changes.flatMap(({ before, after }) =>
+  const keptIds = [...changes, ...lapses].flatMap(({ before, after }) =>
     [before, after].flatMap(({ duplicateOf }) => duplicateOf ?? []),
   )
   // A death on a duplicate counts at the case that was kept.
