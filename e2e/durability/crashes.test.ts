@@ -82,9 +82,9 @@ it('loses and doubles no acknowledged case while servers are killed and PostgreS
   await follow()
   await Promise.all(servers.map(server => server.stop()))
 
-  const { executeSql, close } = await openPostgres(cluster.url, 2)
-  const { rows } = await executeSql(`select id, reference from cases`)
-  const counts = await executeSql(`select (select count(*) from case_versions)::int as versions,
+  const { db, close } = await openPostgres(cluster.url, 2)
+  const { rows } = await db.execute(`select id, reference from cases`)
+  const counts = await db.execute(`select (select count(*) from case_versions)::int as versions,
     (select count(*) from case_events)::int as events, (select count(*) from patients)::int as patients,
     (select count(*) from audit_entries where action = 'case.submit')::int as audits`)
   await close()

@@ -82,7 +82,10 @@ describe('the audit trail', () => {
     'delete from audit_entries',
     'truncate audit_entries',
   ])('is kept by the database from: %s', async statement => {
-    await expect(server.connection.executeSql(statement)).rejects.toThrow('append-only')
+    await expect(server.db.execute(statement)).rejects.toHaveProperty(
+      'cause.message',
+      'The audit trail is append-only',
+    )
   })
 })
 

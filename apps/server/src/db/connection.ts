@@ -12,8 +12,6 @@ export type Db = PgDatabase<RowsResult>
 
 export interface Connection {
   db: Db
-  /** For libraries that bring their own SQL. Without values, the text may hold many statements. */
-  executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>
   close(): Promise<void>
 }
 

@@ -39,9 +39,5 @@ export async function openPostgres(
 ): Promise<Connection> {
   await migrateAlone(url)
   const pool = openPool(url, connections, queryTimeoutMs)
-  return {
-    db: drizzle(pool, { casing: CASING }),
-    executeSql: (text, values) => pool.query(text, values),
-    close: () => pool.end(),
-  }
+  return { db: drizzle(pool, { casing: CASING }), close: () => pool.end() }
 }

@@ -9,6 +9,7 @@ import { conditions, facilities, links, roles, users } from '../db/schema'
 import { addDemoAccounts } from '../demo/accounts'
 import { seedConditions } from '../imports/conditions'
 import { readSettings, type Environment } from '../settings'
+import { backUp } from './backup'
 import { freshDatabase } from './database'
 
 export const PASSWORD = 'correct horse battery'
@@ -16,6 +17,8 @@ export const PASSWORD = 'correct horse battery'
 export interface ServerOptions {
   /** An empty database, in place of a fresh one. */
   connection?: Connection
+  /** The database has accounts and facilities of its own. */
+  filled?: boolean
   env?: Environment
   webRoot?: string
   /** Milliseconds, as `Date.now` gives them. `server.advance` adds to it. */
@@ -35,7 +38,7 @@ export async function startTestServer(options: ServerOptions = {}) {
   const { db } = connection
   const passwordHash = await hashPassword(PASSWORD)
   await seedConditions(db)
-  await addDemoAccounts(db, passwordHash)
+  if (!options.filled) await addDemoAccounts(db, passwordHash)
 
   let advancedBy = 0
   const logs: string[] = []
@@ -151,6 +154,7 @@ export async function startTestServer(options: ServerOptions = {}) {
       db
         .delete(links)
         .where(and(eq(links.userId, userId), eq(links.facilityId, facilityId!(code)))),
+    backUp: () => app.ready().then(() => backUp(db)),
     advance: (milliseconds: number) => void (advancedBy += milliseconds),
     /** Gives the address, on a free loopback port. */
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
