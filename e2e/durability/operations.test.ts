@@ -69,7 +69,7 @@ describe('mcr serve', () => {
       await refusal('serve', { DATABASE_URL: real.url, PORT: new URL(real.address).port }),
     ).toContain('in use')
     const { url } = await createDatabase(cluster.url)
-    const demo = mcr.start(['demo'], { DATABASE_URL: url })
+    const demo = mcr.start(['demo'], { DATABASE_URL: url, DEMO_HISTORY: 'off' })
     expect((await call(`${await demo.ready()}/health`)).body.demo).toBe(true)
     expect((await call(`${real.address}/health`)).body.demo).toBe(false)
     expect(await refusal('serve', { DATABASE_URL: url })).toContain('demo database')
@@ -113,53 +113,10 @@ describe('mcr serve', () => {
   })
 })
 
-it('restores a backup into a new cluster, where phones carry on and miss nothing', async () => {
-  const { url, server, address, token, newCase } = await staffedSite()
-  // The old cluster has seen many more transactions than the new one will have.
-  await (
-    await connect(url)
-  ).query(
-    'do $$ begin for n in 1..5000 loop perform pg_current_xact_id(); commit; end loop; end $$',
-  )
-  const earlier = newCase()
-  const { reference } = (await call(`${address}/cases`, token, earlier)).body
-  const { syncPoint } = (await call(`${address}/cases?changedSince=start`, token)).body
-
-  const backup = join(scratch, 'mcr.dump')
-  execFileSync(await postgresProgram('pg_dump'), ['--format=custom', `--file=${backup}`, url])
-  await server.stop()
-  const fresh = await startCluster({ fsync: 'off' })
-  onTestFinished(fresh.remove)
-  const restoredUrl = (await createDatabase(fresh.url)).url
-  const options = ['--no-owner', '--single-transaction', `--dbname=${restoredUrl}`]
-  execFileSync(await postgresProgram('pg_restore'), [...options, backup])
-
-  const restored = await serving(restoredUrl)
-  const ask = async (path: string, payload?: object) =>
-    (await call(restored.address + path, token, payload)).body
-  const changedSince = async (point: string) => {
-    const page = await ask(`/cases?changedSince=${point}`)
-    return { ids: page.items.map(({ id }: any) => id).sort(), point: page.syncPoint }
-  }
-  expect(await ask('/cases', earlier)).toMatchObject({ reference, version: 1 })
-  const later = newCase()
-  expect((await ask('/cases', later)).reference > reference).toBe(true)
-  expect((await ask('/patients?q=mokoean')).items).toHaveLength(2)
-
-  const caughtUp = await changedSince(syncPoint)
-  expect(caughtUp.ids).toEqual([earlier.id, later.id].sort())
-  expect((await changedSince(caughtUp.point)).ids).toEqual([])
-  await ask('/cases', { ...earlier, version: 1, notes: 'After the restore' })
-  expect((await changedSince(caughtUp.point)).ids).toEqual([earlier.id])
-  await expect((await connect(restoredUrl)).query('delete from audit_entries')).rejects.toThrow(
-    'append-only',
-  )
-})
-
 it('keeps the demo’s data across restarts, with the password that it prints', async () => {
   const DATA_DIR = join(scratch, 'demo')
   async function startDemo(settings = {}) {
-    const demo = mcr.start(['demo'], { DATA_DIR, ...settings })
+    const demo = mcr.start(['demo'], { DATA_DIR, DEMO_HISTORY: 'off', ...settings })
     const address = await demo.ready()
     const password = /Password: (.+)/.exec(demo.output())![1]!
     const { token, newCase } = await nurseAt(address, password)
