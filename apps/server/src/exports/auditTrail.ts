@@ -1,16 +1,18 @@
-import { addToDay, countOf, wallClock, type Day } from '@mcr/domain'
+import { addToDay, type Day } from '@mcr/domain'
 import { and, arrayOverlaps, eq, gt, gte, lt, or, type SQL } from 'drizzle-orm'
-import { findAccount } from '../admin/lookups'
-import { auditCommand, type Admin } from '../admin/session'
-import { print } from '../cli/terminal'
+import type { Writable } from 'node:stream'
+import { findAccount } from '../accounts/findAccount'
+import { recordAudit, type Stamp } from '../audit/trail'
 import type { Db } from '../db/connection'
 import { auditEntries, cases, users } from '../db/schema'
 import { OperatorError } from '../OperatorError'
-import { writeCsv, type Columns } from './csv'
+import { SOUTH_AFRICAN_OFFSET, writeCsv } from './csv'
 import { pagesOf } from './pages'
-import { readPeriod, type Period } from './period'
+import type { Columns } from './table'
 
-interface AuditOptions extends Period {
+export interface AuditOptions {
+  from?: Day
+  to?: Day
   case?: string
   user?: string
 }
@@ -24,7 +26,6 @@ type ListedEntry = { key: number; entry: typeof auditEntries.$inferSelect; usern
 
 /** Few, since one entry can name a thousand records. */
 const PAGE_ROWS = 100
-const SOUTH_AFRICAN_OFFSET = '+02:00'
 const startOf = (day: Day): Date => new Date(`${day}T00:00${SOUTH_AFRICAN_OFFSET}`)
 
 /** An answer to one patient must not list the others who were in the same search or export. */
@@ -32,7 +33,7 @@ function columnsAbout(subject: Subject | undefined): Columns<ListedEntry> {
   const shown = (ids: string[], only?: string): string =>
     ids.filter(id => !only || id === only).join(' ')
   return {
-    at: ({ entry }) => wallClock(entry.at).format('YYYY-MM-DDTHH:mm:ss') + SOUTH_AFRICAN_OFFSET,
+    at: ({ entry }) => entry.at,
     action: ({ entry }) => entry.action,
     username: ({ username }) => username,
     address: ({ entry }) => entry.address,
@@ -56,7 +57,7 @@ async function filterOf(
   options: AuditOptions,
   subject?: Subject,
 ): Promise<SQL | undefined> {
-  const { from, to } = readPeriod(options)
+  const { from, to } = options
   return and(
     subject &&
       or(
@@ -71,13 +72,16 @@ async function filterOf(
   )
 }
 
-export async function exportAudit(
-  { db, stdout, stderr }: Admin,
+/** Oldest first, as CSV. Gives the number of entries. */
+export async function writeAuditTrail(
+  db: Db,
   options: AuditOptions,
-): Promise<void> {
+  stamp: Stamp,
+  output: Writable,
+): Promise<number> {
   const subject = options.case === undefined ? undefined : await findSubject(db, options.case)
   const filter = await filterOf(db, options, subject)
-  await auditCommand(db, 'audit.exported', { ...options })
+  await recordAudit(db, { ...stamp, action: 'audit.exported', detail: { ...options } })
   const pages = pagesOf(PAGE_ROWS, (after, limit) =>
     db
       .select({ key: auditEntries.id, entry: auditEntries, username: users.username })
@@ -87,6 +91,5 @@ export async function exportAudit(
       .orderBy(auditEntries.id)
       .limit(limit),
   )
-  const count = await writeCsv(stdout, columnsAbout(subject), pages)
-  print(stderr, `Exported ${countOf(count, 'row')} of the audit trail.`)
+  return writeCsv(output, columnsAbout(subject), pages)
 }

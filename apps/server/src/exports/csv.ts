@@ -1,11 +1,9 @@
-import type { Writable } from 'node:stream'
+import { wallClock } from '@mcr/domain'
 import { pipeline } from 'node:stream/promises'
 import Papa from 'papaparse'
+import { yesOrNo, type Cell, type TableWriter } from './table'
 
-export type Cell = string | number | boolean | null
-
-/** How each column, by its name, is read from a row. */
-export type Columns<Row> = Record<string, (row: Row) => Cell>
+export const SOUTH_AFRICAN_OFFSET = '+02:00'
 
 const CSV_OPTIONS: Papa.UnparseConfig = {
   newline: '\n',
@@ -15,16 +13,15 @@ const CSV_OPTIONS: Papa.UnparseConfig = {
   quotes: cell => typeof cell === 'string' && /[;\t]/.test(cell),
 }
 
-const written = (cell: Cell): Cell => (typeof cell === 'boolean' ? (cell ? 'yes' : 'no') : cell)
+function written(cell: Cell): string | number | null {
+  if (typeof cell === 'boolean') return yesOrNo(cell)
+  if (cell instanceof Date) return wallClock(cell).toISOString().slice(0, 19) + SOUTH_AFRICAN_OFFSET
+  return cell !== null && typeof cell === 'object' ? cell.day : cell
+}
 
-const linesOf = (rows: Cell[][]): string => `${Papa.unparse(rows, CSV_OPTIONS)}\n`
+const linesOf = (rows: unknown[][]): string => `${Papa.unparse(rows, CSV_OPTIONS)}\n`
 
-/** Writes one page at a time, at the reader's pace, and resolves with the number of rows. */
-export async function writeCsv<Row>(
-  output: Writable,
-  columns: Columns<Row>,
-  pages: AsyncIterable<Row[]> | Row[][],
-): Promise<number> {
+export const writeCsv: TableWriter = async (output, columns, pages) => {
   const readers = Object.values(columns)
   let count = 0
   async function* chunks(): AsyncGenerator<string> {

@@ -1,4 +1,5 @@
 import { dayOf } from '@mcr/domain'
+import { sql } from 'drizzle-orm'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { commandLineOf, csvRows } from '../cli/test/commandLine'
 import { auditEntries } from '../db/schema'
@@ -120,6 +121,47 @@ describe('the line list', () => {
       { version: '2', outcome: 'died', date_of_death: '2025-01-02' },
     ])
   })
+
+  it('keeps the columns of 0.2.1 in their places', async () => {
+    const plain =
+      'reference,status,version,condition,condition_code,category,epi_year,epi_week,onset_date,' +
+      'diagnosis_date,received_date,province,district,facility,facility_code,sex,age_years,' +
+      'patient_district,diagnosis_method,specimen_taken,specimen_type,specimen_date,outcome,' +
+      'date_of_death,pregnant,vaccinated,admission,case_id'
+    const identifying =
+      'surname,first_name,id_type,id_number,date_of_birth,folder_number,phone,address,' +
+      'specimen_barcode,travel_history,notes,notified_by,notifier_phone'
+    expect((await mcr('cases export')).out).toMatch(new RegExp(`^${plain},classification,`))
+    expect((await mcr('cases export --identifiers')).out).toMatch(
+      new RegExp(`^${plain},${identifying},classification,`),
+    )
+  })
+
+  it('leaves a withdrawn case out, unless all are asked for', async () => {
+    const { sent, user, reference } = await notify('nurse', { diagnosisDate: '2022-05-05' })
+    await user.post('/cases', { ...sent, version: 1, format: 2, withdrawalReason: 'A mistake' })
+    const thatDay = 'cases export --from 2022-05-05 --to 2022-05-05'
+    expect(await exported(thatDay)).toEqual([])
+    expect(await exported(`${thatDay} --all`)).toMatchObject([{ reference, withdrawn: 'yes' }])
+  })
+
+  it('lets no typed text steer a terminal', async () => {
+    const { sent } = await notify('nurse', { diagnosisDate: '2022-06-06' })
+    const notes = JSON.stringify('\u001b[2Jgone\u202e\u009b')
+    await server.db.execute(sql`update case_versions
+      set content = jsonb_set(content, '{notes}', ${notes}::text::jsonb) where case_id = ${sent.id}`)
+    expect(
+      await exported('cases export --identifiers --from 2022-06-06 --to 2022-06-06'),
+    ).toMatchObject([{ notes: ' [2Jgone  ' }])
+  })
+
+  it('can be a workbook', async () => {
+    expect(await mcr('cases export --type xlsx --district Namakwa')).toEqual({
+      code: 0,
+      out: expect.stringMatching(/^PK.*xl\/worksheets\/sheet1\.xml/s),
+      err: 'Exported 1 case.\n',
+    })
+  })
 })
 
 describe('the audit export', () => {
@@ -130,7 +172,11 @@ describe('the audit export', () => {
     const { out } = await mcr(`audit export --case ${named.reference}`)
     expect(csvRows(out).slice(-2)).toMatchObject([
       { username: 'official', case_ids: named.sent.id },
-      { action: 'cases.exported', address: 'command line', detail: '{"identifiers":true}' },
+      {
+        action: 'cases.exported',
+        address: 'command line',
+        detail: '{"type":"csv","identifiers":true}',
+      },
     ])
     expect(out).not.toContain(hostile.sent.id)
   })
