@@ -56,7 +56,7 @@ describe('submitting', () => {
     const [id, form] = [crypto.randomUUID(), phone.form()]
     const fiveTimes = press => Promise.all(Array.from({ length: 5 }, press))
     await Promise.all([
-      fiveTimes(() => phone.workspace().saveEdit(id, form, 'review', 0)),
+      fiveTimes(() => phone.workspace().saveEdit(id, form, 'review')),
       fiveTimes(() => phone.workspace().submit(id)),
     ])
     await vi.waitFor(() => expect(phone.holds().open).toEqual([]))
@@ -189,9 +189,24 @@ describe('backing off', () => {
     for (let count = 0; count < 3; count++) await phone.notify()
     server.answerNext(...Array(10).fill('timeout'))
     await phone.does(phone.workspace().submitAll())
-    const lastError = 'The server did not answer in time'
+    const lastError = 'The server did not answer'
     const waiting = { status: 'queued', tries: 1, lastError, nextTryAt: now() + 30 * SECOND }
     expect(phone.holds().open).toMatchObject([waiting, waiting, waiting])
+  })
+
+  it('spends no try on taps or on a flapping signal, and then goes by itself', async () => {
+    const { phone, server, pass, now } = await ward()
+    server.answerNext(...Array(13).fill(500))
+    const id = await phone.notify()
+    for (let count = 0; count < 6; count++) {
+      await phone.does(phone.workspace().submitAll())
+      await phone.disconnect()
+      await phone.connect()
+    }
+    const waiting = { status: 'queued', tries: 1, nextTryAt: now() + 30 * SECOND }
+    expect(await phone.find(id)).toMatchObject(waiting)
+    await pass(30 * SECOND)
+    expect(server.cases.size).toBe(1)
   })
 
   it('does not hold up the cases behind a waiting one', async () => {
@@ -237,6 +252,22 @@ describe('batches', () => {
     await phone.connect()
     expect(sendBatch.mock.calls.map(([, cases]) => cases.length)).toEqual([50, 50, 20])
     expect([...progress].filter(Boolean)).toEqual([0, 50, 100].map(done => ({ done, total: 120 })))
+  })
+
+  it('count each case once, however long the sends hang', async () => {
+    const { phone, server, pass } = await ward()
+    await phone.queue(5)
+    const hang = () =>
+      new Promise<never>((_, reject) =>
+        phone.clock.after(16 * SECOND, () => reject(new ConnectionError('unanswered'))),
+      )
+    Object.assign(server, { sendCase: hang, sendBatch: hang })
+    const totals = new Set<number>()
+    phone.workspace().state.subscribe(({ progress }) => totals.add(progress?.total ?? 0))
+    await phone.connect()
+    for (let count = 0; count < 8; count++) await pass(16 * SECOND)
+    expect(Math.max(...totals)).toBe(5)
+    expect(phone.holds().open.map(({ tries }) => tries)).toEqual([1, 1, 1, 1, 1])
   })
 
   it('shrink on a link too slow for them, and cost no case a try', async () => {
@@ -326,6 +357,21 @@ describe('the connection', () => {
     expect(sendCase.mock.calls.length).toBeLessThan(20)
   })
 
+  it('that breaks on one case alone still carries the others', async () => {
+    const { phone, server, pass } = await ward()
+    const ids = await phone.queue(3)
+    for (const method of ['sendCase', 'sendBatch']) {
+      const send = server[method]
+      server[method] = (token, sent) =>
+        [sent].flat().some(({ id }) => id === ids[0])
+          ? Promise.reject(new ConnectionError('lost'))
+          : send(token, sent)
+    }
+    await phone.connect()
+    for (let second = 0; second < 120; second++) await pass(SECOND)
+    expect([...server.cases.keys()]).toEqual(ids.slice(1))
+  })
+
   it('keeps a case small however often it breaks', async () => {
     const { phone, server } = await ward()
     const sendCase = vi.spyOn(server, 'sendCase').mockRejectedValue(new ConnectionError('lost'))
@@ -337,6 +383,65 @@ describe('the connection', () => {
     sendCase.mockRestore()
     await phone.connect()
     expect(server.cases.size).toBe(1)
+  })
+})
+
+describe('the reason why a case is not sent', () => {
+  const databaseDown = new ApiError(503, { code: 'unavailable', message: 'Try later.' })
+
+  it.each([
+    ['is frozen, or its gateway says 502', new ConnectionError('unanswered')],
+    ['has lost its database', databaseDown],
+  ])('is that the server is not answering when it %s, and Retry works', async (_, error) => {
+    const { phone, server } = await ward()
+    const broken = ['health', 'sendCase'].map(call =>
+      vi.spyOn(server, call).mockRejectedValue(error),
+    )
+    const id = await phone.notify()
+    await phone.restart()
+    expect(await phone.whyNotSent(id)).toEqual({
+      code: 'notAnswering',
+      message: 'The server is not answering. The app keeps trying.',
+    })
+    expect((await phone.find(id)).tries).toBe(0)
+    for (const spy of broken) spy.mockRestore()
+    await phone.retry(id)
+    expect(await phone.whyNotSent(id)).toBeNull()
+  })
+
+  it('is the present cause, not an earlier one', async () => {
+    const { phone, server, pass } = await ward()
+    server.answerNext(429)
+    const id = await phone.notify()
+    const reason = async () => (await phone.whyNotSent(id)).message
+    expect(await reason()).toBe('The server is busy. Next try in 2:00.')
+
+    vi.spyOn(server, 'sendCase').mockRejectedValueOnce(new ConnectionError('lost'))
+    await pass(2 * MINUTE)
+    expect(await reason()).toMatch(
+      /^The server is not answering, or this network does not reach it/,
+    )
+
+    server.answerNext(500)
+    await pass(2 * SECOND)
+    expect(await reason()).toBe('The server had a fault. Try 2 of 5 in 0:30.')
+    await phone.disconnect()
+    expect(await reason()).toBe('Waiting for a connection.')
+    await pass(13 * HOUR)
+    await phone.connect()
+    expect(await reason()).toBe('Waiting for you to sign in.')
+  })
+
+  it('tells a refusal from tries that ran out, also after a restart', async () => {
+    const { phone, server, pass } = await ward()
+    server.answerNext(403, ...Array(MAX_TRIES).fill('timeout'))
+    const ids = [await phone.notify(), await phone.notify()]
+    for (let wait = 1; wait < MAX_TRIES; wait++) await pass(10 * MINUTE)
+    await phone.restart()
+    expect(await Promise.all(ids.map(phone.whyNotSent))).toEqual([
+      { code: 'refused', message: 'Your role does not allow this.' },
+      { code: 'gaveUp', message: 'The server did not answer. After 5 tries, it waits for Retry.' },
+    ])
   })
 })
 

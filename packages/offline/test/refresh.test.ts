@@ -44,10 +44,10 @@ describe('a refresh', () => {
     const { caseChanges } = server
     let cuts = 1
     server.caseChanges = async (token, since, cursor) => {
-      const { items, syncPoint } = await caseChanges(token, since, null)
-      if (!cursor) return { items: items.slice(0, 1), nextCursor: 'more', syncPoint }
+      const { items, ...rest } = await caseChanges(token, since, null)
+      if (!cursor) return { ...rest, items: items.slice(0, 1), nextCursor: 'more' }
       if (cuts--) throw new ConnectionError('lost')
-      return { items: items.slice(1), nextCursor: null, syncPoint }
+      return { ...rest, items: items.slice(1) }
     }
     await phone.refresh()
     expect(phone.statuses()).toEqual(['returned'])
@@ -151,7 +151,7 @@ describe('a link that is removed', () => {
       return phone.find(id)
     })
     expect(phone.holds().open).toEqual([])
-    await phone.workspace().saveEdit(made.id, { ...made.form, notes: 'corrected' }, 'review', 2)
+    await phone.workspace().saveEdit(made.id, { ...made.form, notes: 'corrected' }, 'review', made)
     expect(phone.holds().open).toMatchObject([{ status: 'returned', form: { notes: 'corrected' } }])
   })
 
@@ -184,7 +184,7 @@ describe('patient search', () => {
     await phone.workspace().rememberPatients([samplePatient({ surname: 'Zuma' })])
     await phone.disconnect()
     await phone.notify('Zungu')
-    await phone.workspace().saveEdit(crypto.randomUUID(), phone.form('Zu'), 'patient', 0)
+    await phone.workspace().saveEdit(crypto.randomUUID(), phone.form('Zu'), 'patient')
     await phone.restart()
     await phone.workspace().loadPatients()
     expect(surnamesFor(phone, 'zu')).toEqual(['Zungu', 'Zulu', 'Zuma'])
@@ -243,7 +243,7 @@ it('finds likely duplicates among sent and unsent cases, but not the case itself
   await phone.restart()
   const context = { today: '2027-01-06', conditionById: () => server.reference.conditions[0] }
   const { content } = reviewForm((await phone.find(id)).form, context)
-  expect(await phone.workspace().localDuplicates(id, content)).toEqual([
+  expect((await phone.workspace().earlierCases(id, content)).items).toEqual([
     { diagnosisDate: '2027-01-06', reference: null },
     { diagnosisDate: '2027-01-06', reference: server.cases.get(sent).reference },
   ])

@@ -1,19 +1,33 @@
+import { withEdits } from '@mcr/domain'
 import { describe, expect, it, vi } from 'vitest'
-import { MAX_TRIES } from '../src'
+import { ConnectionError, editsIn, MAX_TRIES } from '../src'
 import { MINUTE } from '../src/time'
 import { holdAnswers, ward } from './ward'
 
 const serversMoves = ({ events }) =>
   events.filter(({ version }) => version).map(({ toStatus, version }) => `${toStatus} ${version}`)
 
+const editsOn = ({ conflict, form }) => editsIn(conflict, form, '2027-01-06')
+
+async function reapplyAll(phone, id: string) {
+  const item = await phone.find(id)
+  await phone
+    .workspace()
+    .resolveConflict(id, withEdits(item.form, item.conflict.form, editsOn(item)))
+}
+
 /** The server has stored the case, but the phone heard nothing and has given up. */
 async function withEveryAnswerLost() {
   const scene = await ward()
+  const refreshes = vi
+    .spyOn(scene.server, 'syncState')
+    .mockRejectedValue(new ConnectionError('unanswered'))
+  const allowRefresh = () => refreshes.mockRestore()
   scene.server.answerNext(...Array(MAX_TRIES).fill('lostAnswer'))
   const id = await scene.phone.notify('Mokoena', { notes: 'first' })
   for (let wait = 1; wait < MAX_TRIES; wait++) await scene.pass(10 * MINUTE)
   expect(scene.phone.statuses()).toEqual(['failed'])
-  return { ...scene, id }
+  return { ...scene, id, allowRefresh, refresh: () => (allowRefresh(), scene.phone.refresh()) }
 }
 
 /** The nurse has a returned case on each of two phones. */
@@ -53,25 +67,48 @@ describe('a case whose answers were all lost', () => {
     expect(server.cases.get(id)).toMatchObject({ version: 3, notes: 'first' })
   })
 
-  it('is left as it is by a refresh', async () => {
-    const { phone, id } = await withEveryAnswerLost()
-    await phone.edit(id, { notes: 'second' })
-    await phone.refresh()
-    expect(await phone.find(id)).toMatchObject({ status: 'failed', form: { notes: 'second' } })
+  it('is submitted, with its reference, once a refresh finds it', async () => {
+    const { phone, server, id, refresh } = await withEveryAnswerLost()
+    await refresh()
+    const { reference } = server.cases.get(id)
+    expect(await phone.find(id)).toMatchObject({ status: 'submitted', reference, lastError: null })
+    expect(phone.holds().open).toEqual([])
   })
 
-  it('learns on Retry that it was returned meanwhile, and why', async () => {
-    const { phone, server, id } = await withEveryAnswerLost()
+  it('keeps an edit as an unsent update when a refresh finds it', async () => {
+    const { phone, id, refresh } = await withEveryAnswerLost()
+    await phone.edit(id, { notes: 'second' })
+    await refresh()
+    expect(await phone.find(id)).toMatchObject({
+      status: 'submitted',
+      edited: true,
+      base: { notes: 'first' },
+      form: { notes: 'second' },
+    })
+  })
+
+  it('does not go on top of a later version that says the same as its first send', async () => {
+    const { phone, server, id, addPhone, allowRefresh } = await withEveryAnswerLost()
+    server.returnCase(id, 'Is the note right?')
+    allowRefresh()
+    await (await addPhone()).submit(id)
+    await phone.edit(id, { notes: 'second' })
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ version: 3, notes: 'first' })
+    expect((await phone.find(id)).conflict.form.notes).toBe('second')
+  })
+
+  it('learns from a refresh that it was returned meanwhile, and why', async () => {
+    const { phone, server, id, refresh } = await withEveryAnswerLost()
     server.returnCase(id, 'Check the date')
-    await phone.refresh()
-    await phone.retry(id)
+    await refresh()
     const returned = await phone.find(id)
     expect(returned).toMatchObject({ status: 'returned', version: 2, conflict: null })
     expect(returned.events.at(-1).note).toBe('Check the date')
     expect(serversMoves(returned)).toEqual(['submitted 1', 'returned 2'])
   })
 
-  it('does not undo a return with its edit, but holds the edit', async () => {
+  it('does not undo a return with its edit, but keeps the edit', async () => {
     const { phone, server, id } = await withEveryAnswerLost()
     server.returnCase(id, 'Check the date')
     await phone.edit(id, { notes: 'second' })
@@ -80,7 +117,7 @@ describe('a case whose answers were all lost', () => {
     expect(await phone.find(id)).toMatchObject({
       status: 'returned',
       form: { notes: 'first' },
-      conflict: { notes: 'second' },
+      conflict: { form: { notes: 'second' } },
     })
   })
 })
@@ -92,6 +129,7 @@ describe('a returned case', () => {
     await phone.edit(id, { notes: 'corrected' })
     await phone.refresh()
     expect(phone.statuses()).toEqual(['returned'])
+    expect((await phone.whyNotSent(id)).code).toBe('edited')
     await phone.submit(id)
     expect(server.cases.get(id)).toMatchObject({ reference, version: 3, notes: 'corrected' })
     expect(serversMoves(await phone.find(id))).toEqual(['submitted 1', 'returned 2', 'submitted 3'])
@@ -117,12 +155,12 @@ describe('a returned case', () => {
 
   it('is not brought back by a slow refresh that predates its resubmission', async () => {
     const { phone, server, id } = await withReturnedCase()
-    const stale = { items: [structuredClone(server.cases.get(id))], nextCursor: null }
+    const release = holdAnswers(server, 'caseChanges')
+    server.reassign(id, 'nurse')
+    await phone.does(void phone.workspace().refresh())
     await phone.submit(id)
-    await phone.notify()
-    server.returnCase(await phone.notify(), 'Another')
-    vi.spyOn(server, 'caseChanges').mockResolvedValueOnce({ ...stale, syncPoint: '0' })
-    await phone.refresh()
+    vi.spyOn(server, 'syncState').mockRejectedValue(new ConnectionError('unanswered'))
+    await release()
     expect(await phone.find(id)).toMatchObject({ status: 'submitted', version: 3 })
   })
 
@@ -138,7 +176,8 @@ describe('a returned case', () => {
 
   it('follows a resubmission from another phone when it was only looked at', async () => {
     const { phone, other, id, resubmitElsewhere } = await withReturnedCase()
-    await phone.workspace().saveEdit(id, (await phone.find(id)).form, 'patient', 2)
+    const opened = await phone.find(id)
+    await phone.workspace().saveEdit(id, opened.form, 'patient', opened)
     await resubmitElsewhere('theirs')
     await phone.refresh()
     const followed = await phone.find(id)
@@ -152,23 +191,28 @@ describe('a returned case', () => {
 })
 
 describe('an edit that loses to the server', () => {
-  const LOST = { status: 'submitted', form: { notes: 'theirs' }, conflict: { notes: 'mine' } }
+  const LOST = {
+    status: 'submitted',
+    form: { notes: 'theirs' },
+    conflict: { form: { notes: 'mine' } },
+  }
 
   async function withConflict() {
     const scene = await withReturnedCase()
+    const opened = await scene.phone.find(scene.id)
     await scene.phone.edit(scene.id, { notes: 'mine' })
     await scene.resubmitElsewhere('theirs')
     await scene.phone.refresh()
-    return scene
+    return { ...scene, opened }
   }
 
-  it('is held when a refresh finds the change, also after a restart', async () => {
+  it('is kept when a refresh finds the change, also after a restart', async () => {
     const { phone } = await withConflict()
     await phone.restart()
     expect(phone.holds().open).toMatchObject([LOST])
   })
 
-  it('is held when a send finds the change', async () => {
+  it('is kept when a send finds the change', async () => {
     const { phone, server, id, resubmitElsewhere } = await withReturnedCase()
     await resubmitElsewhere('theirs')
     await phone.edit(id, { notes: 'mine' })
@@ -178,17 +222,23 @@ describe('an edit that loses to the server', () => {
   })
 
   it('keeps up with an editor that is still open on the older version', async () => {
-    const { phone, id } = await withConflict()
-    const { conflict } = await phone.find(id)
-    await phone.workspace().saveEdit(id, { ...conflict, notes: 'mine, longer' }, 'review', 2)
-    expect(await phone.find(id)).toMatchObject({ ...LOST, conflict: { notes: 'mine, longer' } })
+    const { phone, id, opened } = await withConflict()
+    await phone
+      .workspace()
+      .saveEdit(id, { ...opened.form, notes: 'mine, longer' }, 'review', opened)
+    expect(await phone.find(id)).toMatchObject({
+      ...LOST,
+      conflict: { form: { notes: 'mine, longer' } },
+    })
     await phone.workspace().resolveConflict(id, null)
     expect(phone.holds().open).toEqual([])
   })
 
-  it('becomes the next version when it is re-applied', async () => {
+  it('becomes the next version when it is re-applied and submitted', async () => {
     const { phone, server, id } = await withConflict()
-    await phone.does(phone.workspace().resolveConflict(id, (await phone.find(id)).conflict))
+    await reapplyAll(phone, id)
+    expect(server.cases.get(id).notes).toBe('theirs')
+    await phone.submit(id)
     expect(server.cases.get(id)).toMatchObject({ version: 4, notes: 'mine' })
     expect(phone.holds().open).toEqual([])
   })
@@ -198,7 +248,7 @@ describe('an edit that loses to the server', () => {
     server.returnCase(id, 'Again')
     await phone.refresh()
     await expect(phone.submit(id)).rejects.toThrow('changed on the server')
-    await phone.does(phone.workspace().resolveConflict(id, (await phone.find(id)).conflict))
+    await reapplyAll(phone, id)
     expect(await phone.find(id)).toMatchObject({ status: 'returned', form: { notes: 'mine' } })
   })
 
@@ -209,9 +259,44 @@ describe('an edit that loses to the server', () => {
     await phone.edit(id, { notes: 'mine again' })
     await resubmitElsewhere('theirs again')
     await phone.refresh()
-    expect((await phone.find(id)).conflict.notes).toBe('mine again')
-    await phone.workspace().resolveConflict(id, null)
-    expect((await phone.find(id)).conflict.notes).toBe('mine')
+    expect((await phone.find(id)).conflict.form.notes).toBe('mine again')
+    await Promise.all([1, 2].map(() => phone.workspace().resolveConflict(id, null)))
+    expect((await phone.find(id)).conflict.form.notes).toBe('mine')
+  })
+
+  it('offers only what she changed, so that re-applying it cannot undo a death', async () => {
+    const { phone, other, server, id } = await withReturnedCase()
+    await phone.edit(id, { notes: 'mine' })
+    await other.edit(id, { outcome: 'died', dateOfDeath: '6/1/2027' })
+    await other.submit(id)
+    await phone.refresh()
+    await phone.restart()
+    expect(editsOn(await phone.find(id))).toMatchObject([{ key: 'notes', clashes: false }])
+    expect((await phone.whyNotSent(id)).code).toBe('conflict')
+    await reapplyAll(phone, id)
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ notes: 'mine', outcome: 'died' })
+  })
+
+  it('moves a death and its date together', async () => {
+    const { phone, server } = await ward()
+    const id = await phone.notify()
+    await phone.disconnect()
+    await phone.amend(id, { outcome: 'died', dateOfDeath: '6/1/2027' })
+    server.returnCase(id, 'Check the date')
+    await phone.connect()
+    expect(editsOn(await phone.find(id))).toMatchObject([{ paths: ['outcome', 'dateOfDeath'] }])
+    await reapplyAll(phone, id)
+    await phone.submit(id)
+    expect(server.cases.get(id)).toMatchObject({ outcome: 'died', dateOfDeath: '2027-01-06' })
+  })
+
+  it('is no conflict when it had arrived, and another phone has built on it', async () => {
+    const { phone, id, addPhone, allowRefresh } = await withEveryAnswerLost()
+    allowRefresh()
+    await (await addPhone()).amend(id, { outcome: 'died', dateOfDeath: '6/1/2027' })
+    await phone.retry(id)
+    expect(await phone.find(id)).toMatchObject({ form: { outcome: 'died' }, conflict: null })
   })
 
   it('is no conflict when both say the same', async () => {
@@ -223,71 +308,39 @@ describe('an edit that loses to the server', () => {
   })
 })
 
-describe('a later death', () => {
-  it('is queued as the next version, once however often it is reported', async () => {
-    const { phone, server } = await ward()
-    const id = await phone.notify()
-    const report = () => phone.workspace().reportDeath(id, '2027-01-06')
-    await phone.does(Promise.all([report(), report()]))
-    const died = { version: 2, outcome: 'died', dateOfDeath: '2027-01-06' }
-    expect(server.cases.get(id)).toMatchObject(died)
-  })
-
-  it("is added to the server's copy of an own case that the phone lacks, and no other", async () => {
-    const { phone, server, addPhone } = await ward()
-    const [second, colleague] = [await addPhone(), await addPhone('doctor')]
-    const id = await phone.notify()
-    const copy = server.cases.get(id)!
-    expect(await second.find(id)).toBeUndefined()
-
-    await expect(colleague.workspace().reportDeath(id, '2027-01-06', copy)).rejects.toThrow(
-      'no longer on this phone',
-    )
-    await second.does(second.workspace().reportDeath(id, '2027-01-06', copy))
-    const died = { reference: copy.reference, version: 2, outcome: 'died' }
-    expect(server.cases.get(id)).toMatchObject(died)
-  })
-
-  it('is refused when its date does not fit the case', async () => {
-    const { phone } = await ward()
-    const id = await phone.notify('Mokoena', { onsetDate: '5/1/2027' })
-    await expect(phone.workspace().reportDeath(id, '2027-01-04')).rejects.toThrow(
-      'Date of death must be on or after the onset date',
-    )
-    expect(await phone.find(id)).toMatchObject({
-      status: 'submitted',
-      form: { outcome: 'unknown' },
-    })
-  })
-})
-
 describe('an autosave', () => {
   it('that trails Submit changes nothing', async () => {
     const { phone, server } = await ward()
-    const id = await phone.draft('Mokoena', { diagnosisDate: '6-1-27' })
+    const id = await phone.draft('Mokoena', {
+      diagnosisDate: '6-1-27',
+      notes: ' cough\r\n  and fever ',
+      icd10: 'b05',
+      patient: { ...phone.form().patient, idNumber: '900314 0123 08 9', phone: '082  555 0100' },
+    })
     const { form } = await phone.find(id)
     const release = holdAnswers(server, 'sendCase')
     await phone.submit(id)
-    await phone.workspace().saveEdit(id, form, 'review', 0)
+    await phone.workspace().saveEdit(id, form, 'review')
     await release()
-    await phone.workspace().saveEdit(id, form, 'review', 0)
+    await phone.workspace().saveEdit(id, form, 'review')
     expect(await phone.find(id)).toMatchObject({ status: 'submitted', conflict: null })
+    expect(phone.holds().open).toEqual([])
   })
 
-  it('that would change a queued case is refused', async () => {
-    const { phone } = await ward()
+  it('never changes what is queued', async () => {
+    const { phone, server } = await ward()
     const [id] = await phone.queue(1)
-    await expect(phone.edit(id, { notes: 'late' })).rejects.toThrow('waiting to be sent')
+    await phone.edit(id, { notes: 'late' })
+    await phone.connect()
+    expect(server.cases.get(id).notes).toBe('')
+    expect(await phone.find(id)).toMatchObject({ edited: true, form: { notes: 'late' } })
   })
 
   it('that trails a delete does not bring the draft back', async () => {
     const { phone } = await ward()
     const id = await phone.draft()
     const workspace = phone.workspace()
-    await Promise.all([
-      workspace.deleteDraft(id),
-      workspace.saveEdit(id, phone.form(), 'review', 0),
-    ])
+    await Promise.all([workspace.deleteDraft(id), workspace.saveEdit(id, phone.form(), 'review')])
     await phone.restart()
     expect(phone.holds().open).toEqual([])
   })
@@ -302,7 +355,7 @@ describe('an autosave', () => {
       )
     const [id, form] = [crypto.randomUUID(), phone.form()]
     for (const notes of ['c', 'co', 'cough'])
-      void phone.workspace().saveEdit(id, { ...form, notes }, 'review', 0)
+      void phone.workspace().saveEdit(id, { ...form, notes }, 'review')
     await phone.submit(id)
     await vi.waitFor(() => expect(server.cases.get(id)?.notes).toBe('cough'))
   })

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { CaseForm } from '@mcr/domain'
-import type { Device, DeviceOptions, Transport } from '../src'
+import { whyNotSent, type Amendment, type Device, type DeviceOptions, type Transport } from '../src'
 import { createStandIn, STAND_IN_PASSWORD, type StandIn } from '../src/testing'
 import { createTestPhone, idle, validForm } from './testPhone'
 
@@ -54,6 +54,12 @@ function phoneOn(server: StandIn, transport: Transport, realTime: () => number) 
     refresh: () => phone.does(phone.workspace().refresh()),
     retry: (id: string) => phone.does(phone.workspace().retry(id)),
     submit: (id: string) => phone.does(phone.workspace().submit(id)),
+    takeBack: (id: string) => phone.does(phone.workspace().takeBack(id)),
+    amend: (id: string, changes: Amendment) => phone.does(phone.workspace().amend(id, changes)),
+
+    async whyNotSent(id: string) {
+      return whyNotSent(await phone.find(id), { ...phone.holds(), now: phone.device.now() })
+    },
 
     form: (surname = 'Mokoena') =>
       validForm({
@@ -66,13 +72,13 @@ function phoneOn(server: StandIn, transport: Transport, realTime: () => number) 
 
     async draft(surname?: string, changes: Partial<CaseForm> = {}) {
       const id = randomUUID()
-      await phone.workspace().saveEdit(id, { ...phone.form(surname), ...changes }, 'review', 0)
+      await phone.workspace().saveEdit(id, { ...phone.form(surname), ...changes }, 'review')
       return id
     },
 
     async edit(id: string, changes: Partial<CaseForm>) {
-      const { form, version } = await phone.find(id)
-      await phone.workspace().saveEdit(id, { ...form, ...changes }, 'review', version)
+      const opened = await phone.find(id)
+      await phone.workspace().saveEdit(id, { ...opened.form, ...changes }, 'review', opened)
     },
 
     async notify(surname?: string, changes?: Partial<CaseForm>) {

@@ -12,13 +12,16 @@ export const SERVER_STATUSES = ['submitted', 'returned'] as const
 export type CaseStatus = (typeof CASE_STATUSES)[number]
 export type ServerStatus = (typeof SERVER_STATUSES)[number]
 
+// A case leaves the queue when it is taken back, or when a refresh finds that it had arrived.
+const OUT_OF_THE_QUEUE = ['draft', 'submitted', 'returned'] as const
+
 const NEXT_STATUSES: Record<CaseStatus, readonly CaseStatus[]> = {
   draft: ['queued', 'submitting'],
-  queued: ['submitting'],
+  queued: ['submitting', ...OUT_OF_THE_QUEUE],
   // Back to queued when the send got no verdict; returned when an official acted meanwhile.
   submitting: ['submitted', 'failed', 'queued', 'returned'],
-  failed: ['queued'],
-  // Queued again when the reporter reports a later death.
+  failed: ['queued', ...OUT_OF_THE_QUEUE],
+  // Queued again for its next version.
   submitted: ['returned', 'queued'],
   // Submitted when the reporter resubmitted from another phone.
   returned: ['queued', 'submitted'],

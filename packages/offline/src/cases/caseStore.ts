@@ -1,26 +1,26 @@
-import { CACHES, RECORDS } from '../store/layout'
-import { openBucketCache, type BucketCache } from '../store/bucketCache'
-import type { Vault } from '../store/vault'
 import { createMutex, succeeds } from '../mutex'
-import { inCreationOrder, isOpen, type StoredCase } from './storedCase'
+import { openBucketCache, type BucketCache } from '../store/bucketCache'
+import { CACHES, RECORDS } from '../store/layout'
+import type { Vault } from '../store/vault'
+import { isOpen, isUnsent, type LocalCase } from './localCase'
 
 /** Gives the case's next state: the same object for no change, or undefined to remove it. */
-export type Change = (stored: StoredCase | undefined, id: string) => StoredCase | undefined
+export type Change = (item: LocalCase | undefined, id: string) => LocalCase | undefined
 
 export interface Changed {
-  before: StoredCase | undefined
-  after: StoredCase | undefined
+  before: LocalCase | undefined
+  after: LocalCase | undefined
 }
 
 /** Changes to one case take turns, and each sees the result of the last. */
 export interface CaseStore {
   /** Submitted cases. An open case outranks its entry here. */
-  history: BucketCache<StoredCase>
+  history: BucketCache<LocalCase>
   /** In creation order. */
-  open(): StoredCase[]
-  find(id: string): Promise<StoredCase | undefined>
+  open(): LocalCase[]
+  find(id: string): Promise<LocalCase | undefined>
   /** The open cases and as much of the history as was loaded. */
-  loaded(): StoredCase[]
+  loaded(): LocalCase[]
   /** For the user's own work: nothing changes unless it was stored. */
   commit(id: string, change: Change): Promise<void>
   /**
@@ -28,6 +28,8 @@ export interface CaseStore {
    * full, so that the queue can still drain. False when something was not stored.
    */
   advance(ids: string[], change: Change): Promise<boolean>
+  /** Gives a test for whether a case has taken another version since this call. */
+  watchVersions(): (id: string) => boolean
   finished(): Promise<unknown>
 }
 
@@ -35,36 +37,38 @@ export async function openCaseStore(
   vault: Vault,
   onChange: (changes: Changed[]) => void,
 ): Promise<CaseStore> {
-  const history = openBucketCache<StoredCase>({
+  const history = openBucketCache<LocalCase>({
     vault,
     name: CACHES.history,
-    recency: stored => stored.submittedAt ?? '',
+    recency: item => item.submittedAt ?? '',
   })
-  const records = await vault.readAll<StoredCase>(RECORDS.openCase)
-  const open = new Map([...records.values()].map(stored => [stored.id, stored]))
+  const records = await vault.readAll<LocalCase>(RECORDS.openCase)
+  const open = new Map([...records.values()].map(item => [item.id, item]))
   const mutex = createMutex()
-  let inOrder = [...open.values()].sort(inCreationOrder)
+  const versionTakenAt = new Map<string, number>()
+  let versionsTaken = 0
+  let inOrder = [...open.values()].sort((first, second) => first.order - second.order)
 
-  const current = async (id: string): Promise<StoredCase | undefined> =>
+  const current = async (id: string): Promise<LocalCase | undefined> =>
     open.get(id) ?? history.find(id)
 
-  async function persist(id: string, after: StoredCase | undefined): Promise<void> {
+  async function persist(id: string, after: LocalCase | undefined): Promise<void> {
     if (after && isOpen(after)) return vault.write(RECORDS.openCase + id, after)
     // History first: a crash between the two leaves the open record, which settles again.
-    if (after) await history.put([after])
+    await (after ? history.put([after]) : history.remove([id]))
     if (open.has(id)) await vault.remove([RECORDS.openCase + id])
   }
 
   /** Keeps the order without sorting, since this runs on every autosave. */
-  function hold(id: string, stored: StoredCase | undefined): void {
+  function setOpen(id: string, item: LocalCase | undefined): void {
     const before = open.get(id)
     const next = [...inOrder]
     let place = before ? next.lastIndexOf(before) : next.length
     if (before) next.splice(place, 1)
-    if (stored) {
-      while ((next[place - 1]?.order ?? 0) > stored.order) place--
-      next.splice(place, 0, stored)
-      open.set(id, stored)
+    if (item) {
+      while ((next[place - 1]?.order ?? 0) > item.order) place--
+      next.splice(place, 0, item)
+      open.set(id, item)
     } else open.delete(id)
     inOrder = next
   }
@@ -76,10 +80,13 @@ export async function openCaseStore(
   ): Promise<Changed[]> =>
     mutex.take(id, async () => {
       const before = await current(id)
-      const after = change(before, id)
+      const changed = change(before, id)
+      const after = changed?.reassigned && !isUnsent(changed) ? undefined : changed
       if (after === before) return []
       await attempt(persist(id, after))
-      hold(id, after && isOpen(after) ? after : undefined)
+      setOpen(id, after && isOpen(after) ? after : undefined)
+      if (after?.version !== before?.version || after?.era !== before?.era)
+        versionTakenAt.set(id, ++versionsTaken)
       return [{ before, after }]
     })
 
@@ -101,6 +108,11 @@ export async function openCaseStore(
       }
       report((await Promise.all(ids.map(id => apply(id, change, attempt)))).flat())
       return allStored
+    },
+
+    watchVersions() {
+      const began = versionsTaken
+      return id => (versionTakenAt.get(id) ?? 0) > began
     },
 
     finished: mutex.finished,

@@ -1,63 +1,87 @@
-import { isEditable, isInOutbox, sameContent, type CaseContent, type CaseForm } from '@mcr/domain'
+import { isInOutbox, sameContent, type CaseContent, type CaseForm } from '@mcr/domain'
 import { ShownError } from '../errors'
 import { instantOf } from '../time'
-import type { EditorStep } from '../types'
-import { saySame, typedAlike } from './forms'
+import { keepAsConflict } from './conflicts'
+import { acknowledgedForm, saySame, uneditedForm, withForm } from './forms'
+import { isPhonesOwn, move, withEvent, type EventStamp } from './history'
 import {
   blankCase,
-  keepAsConflict,
-  move,
+  canTakeBack,
+  isOpen,
+  isWaiting,
   NOT_WAITING,
-  withEvent,
-  type EventStamp,
-  type StoredCase,
-} from './storedCase'
+  type EditorStep,
+  type LocalCase,
+} from './localCase'
 
 /** What the user does to a case. Each gives the same object back when there is nothing to store. */
 
-export interface Edit {
+export interface EditorState {
   form: CaseForm
   step: EditorStep
-  baseVersion: number
+  /** The case as the editor found it, unless it is a new one. */
+  opened?: LocalCase
 }
 
-export const WAITING_TO_SEND = 'This case is waiting to be sent, so it cannot be changed now.'
-
-export function firstEdit(id: string, order: number, edit: Edit, stamp: EventStamp): StoredCase {
-  const { form, step, baseVersion: version } = edit
+export function newDraft(
+  id: string,
+  order: number,
+  { form, step }: EditorState,
+  stamp: EventStamp,
+): LocalCase {
   const draft = { ...blankCase(id, form, instantOf(stamp.now)), order, step, edited: true }
-  if (!version) return withEvent(draft, null, stamp)
-  // A returned case that went with the caches while its editor was open.
-  return withEvent({ ...draft, status: 'returned', version }, 'submitted', stamp, { version })
+  return withEvent(draft, null, stamp)
 }
 
-export function applyEdit(stored: StoredCase, edit: Edit, now: number): StoredCase {
-  const { form, step, baseVersion } = edit
-  if (isEditable(stored.status) && baseVersion === stored.version) {
-    const changed = !typedAlike(form, stored.form)
-    if (!changed && step === stored.step) return stored
-    return { ...stored, form, step, edited: stored.edited || changed }
+export function applyEdit(item: LocalCase, editor: EditorState, now: number): LocalCase {
+  const { form, step, opened } = editor
+  const lineage = opened?.lineage ?? ''
+  if (lineage === item.lineage) {
+    if (step === item.step && JSON.stringify(form) === JSON.stringify(item.form)) return item
+    const saved = { ...withForm(item, form, now), step }
+    return isOpen(item) || isOpen(saved) ? saved : item
   }
-  // An autosave that trails Submit has nothing new in it.
-  if (saySame(form, stored.form, now)) return stored
-  if (isInOutbox(stored.status) && baseVersion === stored.version)
-    throw new ShownError(WAITING_TO_SEND)
-  return keepAsConflict(stored, { baseVersion, form })
+  if (opened && saySame(form, opened.form, now)) return item
+  const base = (opened && (acknowledgedForm(opened) ?? uneditedForm(opened))) ?? null
+  return keepAsConflict(item, { base, form, format: (opened ?? item).format, lineage }, now)
+}
+
+export function discardEdit(item: LocalCase, now: number): LocalCase {
+  if (!item.edited) return item
+  const unedited = uneditedForm(item)
+  if (!unedited)
+    throw new ShownError('This phone has no earlier version of the case to go back to.')
+  return { ...withForm(item, unedited, now), step: 'review' }
 }
 
 /** The send is recorded here, before it is made, so that sending itself needs no free space. */
 export function enqueue(
-  stored: StoredCase,
+  item: LocalCase,
   content: CaseContent,
-  status: 'queued' | 'submitting',
   stamp: EventStamp,
-): StoredCase {
-  const others = stored.sends.filter(send => !sameContent(send.content, content))
+  status: 'queued' | 'submitting' = 'queued',
+): LocalCase {
+  const twin = item.sends.find(send => !send.resend && sameContent(send.content, content))
+  const unsettled = item.sends.filter(send => send !== twin && (send.mayHaveArrived || send.resend))
   return {
-    ...move(stored, status, stamp),
+    ...(isWaiting(item) ? item : move(item, status, stamp)),
     ...NOT_WAITING,
     step: 'review',
     edited: false,
-    sends: [...others, { version: stored.version, content }],
+    base: acknowledgedForm(item),
+    sends: [...unsettled, twin ?? { content, mayHaveArrived: false }],
   }
+}
+
+/** Her changes stay as an edit. A withdrawal does not, since no step of the editor would show it. */
+export function takeBack(item: LocalCase, stamp: EventStamp): LocalCase {
+  if (!isInOutbox(item.status) && isPhonesOwn(item.events.at(-1))) return item
+  if (!canTakeBack(item))
+    throw new ShownError('This may have reached the server. Update or withdraw the case instead.')
+  const status = item.events.filter(({ version }) => version !== null).at(-1)?.toStatus
+  const moved = move(item, item.version ? (status ?? 'submitted') : 'draft', stamp, {
+    note: 'Taken back',
+  })
+  const form = { ...item.form, withdrawalReason: item.base?.withdrawalReason ?? '' }
+  return withForm({ ...moved, ...NOT_WAITING, sends: [], edited: true }, form, stamp.now)
 }

@@ -1,31 +1,89 @@
-import { MAX_EVENTS_PER_SEND, type CaseEvent } from '@mcr/domain'
+import { canMove, MAX_EVENTS_PER_SEND, type CaseEvent, type CaseStatus } from '@mcr/domain'
+import { instantOf } from '../time'
+import type { LocalCase } from './localCase'
 
-const isServers = (event: CaseEvent): boolean => event.version !== null
+/** Who changes a case, and when. Passing it in keeps the changes free of effects. */
+export interface EventStamp {
+  userId: string
+  now: number
+  newId(): string
+}
+
+interface MoveDetails {
+  note?: string
+  /** Set for a move that the server made, whose own event will replace this one. */
+  version?: number
+}
+
+/** A link that keeps breaking adds events without end, and one value must stay small. */
+const MAX_EVENTS = 200
+
+/** Every event from the server has a kind. */
+export const isPhonesOwn = (event: CaseEvent | undefined): boolean =>
+  event?.version === null && !event.kind
+
+export function withEvent(
+  item: LocalCase,
+  fromStatus: CaseStatus | null,
+  stamp: EventStamp,
+  { note = '', version }: MoveDetails = {},
+): LocalCase {
+  const earlier = [...item.events]
+  if (earlier.length >= MAX_EVENTS) {
+    const oldestTry = earlier.findIndex(
+      e => e.toStatus === 'submitting' && e.fromStatus === 'queued',
+    )
+    if (oldestTry >= 0)
+      earlier.splice(oldestTry, earlier[oldestTry + 1]?.toStatus === 'queued' ? 2 : 1)
+  }
+  const event = {
+    id: stamp.newId(),
+    caseId: item.id,
+    fromStatus,
+    toStatus: item.status,
+    at: instantOf(stamp.now),
+    byUserId: stamp.userId,
+    note,
+    version: version ?? null,
+  }
+  return { ...item, events: [...earlier, event] }
+}
+
+/** Writes the event too. A case that already has the status stays as it is. */
+export function move(
+  item: LocalCase,
+  status: CaseStatus,
+  stamp: EventStamp,
+  details?: MoveDetails,
+): LocalCase {
+  if (item.status === status) return item
+  if (!canMove(item.status, status))
+    throw new Error(`A case cannot go from ${item.status} to ${status}`)
+  return withEvent({ ...item, status }, item.status, stamp, details)
+}
 
 /**
- * One history from this phone's events and the server's. Clocks may be wrong, so times play no
- * part: each side keeps its own order, and the two meet at the server's versions.
+ * The server's history, with the moves that only this phone knows. Clocks may be wrong, so each of
+ * those is placed by the event that it followed, not by its time.
  */
 export function mergeEvents(local: CaseEvent[], remote: CaseEvent[]): CaseEvent[] {
-  const merged = [...local]
-  const known = new Set(local.map(({ id }) => id))
-  let fromOtherPhones: CaseEvent[] = []
-  for (const event of remote) {
-    const { id, version } = event
-    if (version === null) {
-      if (!known.has(id)) fromOtherPhones.push(event)
-      continue
-    }
-    const found = merged.findIndex(other => (other.version ?? 0) >= version)
-    const place = found < 0 ? merged.length : found
-    merged.splice(place, merged[place]?.version === version ? 1 : 0, ...fromOtherPhones, event)
-    fromOtherPhones = []
+  const merged = [...remote]
+  let place = 0
+  for (const event of local) {
+    const found = merged.findIndex(
+      ({ id, version }) => id === event.id || (version !== null && version === event.version),
+    )
+    if (found >= 0) place = Math.max(place, found + 1)
+    else if (isPhonesOwn(event)) merged.splice(place++, 0, event)
   }
   return merged
 }
 
-/** The phone's moves since the server last answered for this case. */
+/** The phone's moves since the server last made a version of this case. */
 export function unsentEvents(events: CaseEvent[]): CaseEvent[] {
-  const answered = events.map(isServers).lastIndexOf(true)
-  return events.slice(answered + 1).slice(-MAX_EVENTS_PER_SEND)
+  const answered = events.map(({ version }) => version !== null).lastIndexOf(true)
+  return events
+    .slice(answered + 1)
+    .filter(isPhonesOwn)
+    .slice(-MAX_EVENTS_PER_SEND)
 }

@@ -1,96 +1,134 @@
-import { caseFormOf, sameContent, type CaseReceipt, type CaseRecord } from '@mcr/domain'
-import { instantOf } from '../time'
-import { saySame } from './forms'
-import { mergeEvents } from './history'
 import {
-  blankCase,
-  keepAsConflict,
-  isUnsent,
-  move,
-  NOT_WAITING,
-  type EventStamp,
-  type StoredCase,
-} from './storedCase'
+  caseFormOf,
+  FIELDS,
+  givenAt,
+  isInOutbox,
+  mapFields,
+  RECORD_FORMAT,
+  valueAt,
+  type CaseForm,
+  type CaseRecord,
+} from '@mcr/domain'
+import { acknowledgedForm, knownAnswers, saySame } from './forms'
+import { mergeEvents, withEvent, type EventStamp } from './history'
+import { blankCase, hasChanges, type LocalCase, type Send, type ServerFacts } from './localCase'
+import { replaceForm, takeReceipt, withVersionOf } from './receipts'
+import { queueResend } from './restore'
 
-/** How a case on the phone meets what the server says of it. */
+/** How a case on the phone meets the server's copy of it. */
 
-const NOTHING_UNSENT = { ...NOT_WAITING, edited: false, sends: [], serverCopy: null }
+const factsOf = ({ patient, events, receipt, ...rest }: CaseRecord): ServerFacts =>
+  Object.fromEntries(Object.entries(rest).filter(([key]) => !(key in FIELDS))) as ServerFacts
 
-const newer = (copy: CaseRecord, other: CaseRecord | null): CaseRecord =>
-  other && other.version > copy.version ? other : copy
-
-const withFactsOf = (stored: StoredCase, copy: CaseRecord): StoredCase => ({
-  ...stored,
-  status: copy.status,
-  version: copy.version,
-  reference: copy.reference,
+const withFactsOf = (item: LocalCase, copy: CaseRecord): LocalCase => ({
+  ...withVersionOf(item, copy),
+  format: RECORD_FORMAT,
   handoff: copy.handoff,
   submittedAt: copy.submittedAt,
-  events: mergeEvents(stored.events, copy.events),
+  facts: factsOf(copy),
+  events: mergeEvents(item.events, copy.events),
+  serverCopy: null,
 })
 
-/** The server's copy wins. Local work that says something else is held for the user. */
-function yieldTo(stored: StoredCase, copy: CaseRecord, now: number): StoredCase {
-  const form = caseFormOf(copy)
-  const taken = { ...withFactsOf(stored, copy), ...NOTHING_UNSENT, form }
-  const loses = (stored.edited || stored.sends.length > 0) && !saySame(stored.form, form, now)
-  return loses ? keepAsConflict(taken, { baseVersion: stored.version, form: stored.form }) : taken
+export const fromCopy = (copy: CaseRecord): LocalCase => ({
+  ...withFactsOf(blankCase(copy.id, caseFormOf(copy), copy.createdAt), copy),
+  status: copy.status,
+  lineage: `${copy.era}/${copy.version}`,
+})
+
+/**
+ * What the server held at a version, worked back from its history. Fields that the phone's older
+ * format lacks are left empty, so that they make no difference.
+ */
+function formAt(copy: CaseRecord, version: number, item: LocalCase): CaseForm {
+  const known = knownAnswers(item)
+  const since = copy.events.flatMap(
+    event => ((event.version ?? 0) > version && event.changes) || [],
+  )
+  return caseFormOf(
+    mapFields(path => {
+      if (FIELDS[path].since > item.format && givenAt(known, path) === undefined) return undefined
+      const change = since.find(made => made.path === path)
+      return change ? change.from : valueAt(copy, path)
+    }),
+  )
 }
 
-/** What a refresh does with a copy. It never touches unsent work, but keeps the copy beside it. */
-export function takeCopy(
-  stored: StoredCase | undefined,
-  copy: CaseRecord,
-  now: number,
-): StoredCase {
-  if (!stored) return withFactsOf(blankCase(copy.id, caseFormOf(copy), copy.createdAt), copy)
-  if (copy.version < stored.version) return stored
-  if (isUnsent(stored)) return { ...stored, serverCopy: newer(copy, stored.serverCopy) }
-  return copy.version === stored.version ? withFactsOf(stored, copy) : yieldTo(stored, copy, now)
+const sendThatSays = (form: CaseForm, { sends }: LocalCase, now: number): Send | undefined =>
+  sends.filter(send => saySame(caseFormOf(send.content), form, now)).at(-1)
+
+const hasLaterReceipt = ({ acceptedAt }: LocalCase, copy: CaseRecord): boolean =>
+  acceptedAt !== null && acceptedAt > copy.acceptedAt
+
+const isOlder = (copy: CaseRecord, than: Pick<LocalCase, 'era' | 'version'>): boolean =>
+  copy.era === than.era ? copy.version < than.version : copy.era < than.era
+
+/** A restore that the server has not noticed shows as a case that went back in time. */
+const wasRestored = (item: LocalCase, copy: CaseRecord): boolean =>
+  item.version > 0 &&
+  (copy.era !== item.era ||
+    copy.version < item.version ||
+    hasLaterReceipt(item, copy) ||
+    (copy.version === item.version && copy.acceptedAt !== (item.acceptedAt ?? copy.acceptedAt)))
+
+/** The last content that the phone and the server share. What differs from it is the user's. */
+function sharedForm(item: LocalCase, copy: CaseRecord, now: number): CaseForm | null {
+  const next = formAt(copy, item.version + 1, item)
+  if (!item.version || sendThatSays(next, item, now)) return next
+  const [acknowledged, recorded] = [acknowledgedForm(item), formAt(copy, item.version, item)]
+  if (!wasRestored(item, copy)) return acknowledged ?? recorded
+  // Unless the server's history still has her version, any difference may be what it lost.
+  return acknowledged && saySame(acknowledged, recorded, now) ? acknowledged : null
 }
 
-export function takeReceipt(
-  stored: StoredCase,
-  receipt: CaseReceipt,
-  stamp: EventStamp,
-): StoredCase {
-  const { status, version, reference } = receipt
-  const sent = stored.sends.at(-1)
-  const settled = {
-    ...move(stored, status, stamp, { version }),
-    ...NOTHING_UNSENT,
-    form: sent ? caseFormOf(sent.content) : stored.form,
-    version,
-    reference,
-    handoff: null,
-    submittedAt: stored.submittedAt ?? instantOf(stamp.now),
-  }
-  return stored.serverCopy ? takeCopy(settled, stored.serverCopy, stamp.now) : settled
+/** The server's copy wins: what a 409 does, and a refresh that finds the case changed. */
+export function takeConflict(item: LocalCase, copy: CaseRecord, stamp: EventStamp): LocalCase {
+  const arrived = sendThatSays(formAt(copy, copy.version, item), item, stamp.now)
+  if (arrived) return takeCopy(takeReceipt(item, arrived, copy, stamp), copy, stamp)
+
+  const taken = { ...withFactsOf(item, copy), status: copy.status }
+  const lastStatus = taken.events.at(-1)?.toStatus ?? null
+  return replaceForm(
+    lastStatus === copy.status ? taken : withEvent(taken, lastStatus, stamp),
+    caseFormOf(copy),
+    { ...item, base: sharedForm(item, copy, stamp.now) },
+    stamp.now,
+  )
 }
 
 /**
- * What a 409 does. When the server holds nothing but an earlier send of this phone, whose answer
- * was lost, the later edit goes on top of it. Anyone else's change wins.
+ * What a refresh does with a copy. `isCurrent` says that it was read after the server last answered
+ * for this case, so that an older copy is a sign of a restore and not of a slow download.
  */
-export function takeConflict(
-  stored: StoredCase,
-  answered: CaseRecord,
+export function takeCopy(
+  stored: LocalCase,
+  copy: CaseRecord,
   stamp: EventStamp,
-): StoredCase {
-  const copy = newer(answered, stored.serverCopy)
-  const { status, version, reference } = copy
-  const latest = stored.sends.at(-1)
-  const isOwnSend =
-    status === 'submitted' &&
-    stored.sends.some(send => send.version + 1 === version && sameContent(send.content, copy))
-  if (!latest || !isOwnSend || sameContent(latest.content, copy))
-    return yieldTo(move(stored, status, stamp, { version }), copy, stamp.now)
+  isCurrent = false,
+): LocalCase {
+  if (isOlder(copy, stored) && !isCurrent) return stored
+  const restored = wasRestored(stored, copy)
+  const sameVersion = !restored && copy.version === stored.version
+  const comparable = (): CaseForm => formAt(copy, copy.version, stored)
+  const acknowledged = acknowledgedForm(stored) ?? (sameVersion ? comparable() : null)
+  const item = hasChanges(stored) ? { ...stored, base: acknowledged } : stored
+  const agreesWith = (form: CaseForm): boolean =>
+    acknowledged !== null && saySame(acknowledged, form, stamp.now)
 
-  const note = 'An earlier send had arrived. The later changes follow it.'
-  return {
-    ...move(stored, 'queued', stamp, { note }),
-    version,
-    reference,
-    sends: [{ version, content: latest.content }],
-  }
+  const unmoved = sameVersion || (restored && copy.status === item.status)
+  if (unmoved && agreesWith(caseFormOf(copy))) return withFactsOf(item, copy)
+  if (hasLaterReceipt(item, copy) && !agreesWith(comparable())) return queueResend(item, stamp)
+
+  // A send that is under way, or that the server may still take, is left to run its course.
+  const mayBeTaken = sameVersion || (restored && !sendThatSays(comparable(), item, stamp.now))
+  if (item.status === 'submitting' || (isInOutbox(item.status) && mayBeTaken))
+    return { ...item, serverCopy: copy }
+  return takeConflict(item, copy, stamp)
 }
+
+/** For when a send has ended, or was taken back. */
+export const takeWaitingCopy = (
+  item: LocalCase,
+  copy: CaseRecord | null,
+  stamp: EventStamp,
+): LocalCase => (copy ? takeCopy({ ...item, serverCopy: null }, copy, stamp) : item)

@@ -1,19 +1,19 @@
 import {
   caseExistsSchema,
   NO_CONNECTION,
+  PROBLEM_CODES,
   TEXT_LIMITS,
   type CaseReceipt,
   type CaseRecord,
   type CaseSubmission,
 } from '@mcr/domain'
-import { ApiError, ConnectionError } from '../errors'
+import { ApiError, ConnectionError, SERVER_NOT_ANSWERING } from '../errors'
 import { SECOND } from '../time'
 import { readAnswer } from '../transport/readAnswer'
 import type { ServerLink } from '../workspace/host'
 import { LONGEST_WAIT, type Outcome } from './outcomes'
 
-const NO_ANSWER = 'The server did not answer in time'
-const SIGN_IN_NEEDED = 'Sign-in needed'
+const NO_ANSWER = 'The server did not answer'
 const USUAL_RETRY_AFTER_SECONDS = 30
 
 /** Names the fields at fault too. It becomes an event's note, so it must fit one. */
@@ -24,20 +24,28 @@ const reasonOf = ({ message, fields }: ApiError): string =>
     .slice(0, TEXT_LIMITS.longText)
 
 function outcomeOfRefusal(error: ApiError): Outcome {
-  const reason = reasonOf(error)
-  if (error.status === 401) return { kind: 'interrupted', reason: SIGN_IN_NEEDED }
-  if (error.status >= 500) return { kind: 'faulted', reason }
-  if (error.status !== 429) return { kind: 'refused', reason, fields: error.fields }
+  const [{ status, problem }, reason] = [error, reasonOf(error)]
+  const proposed = problem.code === PROBLEM_CODES.changeProposed
+  if (proposed || problem.code === PROBLEM_CODES.caseReassigned)
+    return { kind: 'reassigned', proposed }
+  if (status === 401) return { kind: 'signedOut', reason: 'Sign-in needed' }
+  if (status >= 500) return { kind: 'faulted', reason }
+  if (status !== 429) return { kind: 'refused', reason, fields: error.fields }
   const seconds = Math.max(error.retryAfterSeconds ?? USUAL_RETRY_AFTER_SECONDS, 1)
   return { kind: 'throttled', reason, wait: Math.min(seconds * SECOND, LONGEST_WAIT) }
 }
 
-async function outcomeOfFailure(error: unknown, server: ServerLink): Promise<Outcome> {
-  if (error instanceof ApiError) return outcomeOfRefusal(error)
-  if (error instanceof ConnectionError && error.fault === 'lost') server.connection.reportLost()
-  else if (await server.connection.check()) return { kind: 'faulted', reason: NO_ANSWER }
-  return { kind: 'interrupted', reason: NO_CONNECTION }
+/** A fault counts against the case only while the server is otherwise well. */
+async function outcomeOfFault(error: unknown, { connection }: ServerLink): Promise<Outcome> {
+  if (error instanceof ConnectionError && error.fault === 'lost') connection.reportLost()
+  else if (await connection.check())
+    return { kind: 'faulted', reason: error instanceof ApiError ? reasonOf(error) : NO_ANSWER }
+  const reason = connection.reach() === 'notAnswering' ? SERVER_NOT_ANSWERING : NO_CONNECTION
+  return { kind: 'interrupted', reason }
 }
+
+const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status < 500
 
 async function copyBehind(conflict: ApiError, id: string, server: ServerLink): Promise<CaseRecord> {
   try {
@@ -57,7 +65,7 @@ async function outcomeOf(
   try {
     return { kind: 'conflict', copy: await copyBehind(answer, id, server) }
   } catch (error) {
-    return outcomeOfFailure(error, server)
+    return outcomeOfFault(error, server)
   }
 }
 
@@ -66,9 +74,9 @@ async function deliverOne(submission: CaseSubmission, server: ServerLink): Promi
     const receipt = await server.call((transport, token) => transport.sendCase(token, submission))
     return { kind: 'accepted', receipt }
   } catch (error) {
-    return error instanceof ApiError
+    return isRefusal(error)
       ? outcomeOf(error, submission.id, server)
-      : outcomeOfFailure(error, server)
+      : outcomeOfFault(error, server)
   }
 }
 
@@ -81,7 +89,7 @@ export async function deliver(cases: CaseSubmission[], server: ServerLink): Prom
       answers.map((answer, at) => outcomeOf(answer, cases[at]?.id ?? '', server)),
     )
   } catch (error) {
-    const outcome = await outcomeOfFailure(error, server)
+    const outcome = isRefusal(error) ? outcomeOfRefusal(error) : await outcomeOfFault(error, server)
     const blamesCase = outcome.kind === 'faulted' || outcome.kind === 'refused'
     return cases.map(() => (blamesCase ? { kind: 'batchFailed', reason: outcome.reason } : outcome))
   }

@@ -1,1 +1,2 @@
 export { MAX_TRIES } from './outcomes'
+export * from './whyNotSent'

@@ -4,6 +4,7 @@ import {
   ROLE_DOES_NOT_ALLOW,
   SESSION_SECONDS,
   WRONG_CREDENTIALS,
+  type CaseChanges,
   type CaseReceipt,
   type CaseRecord,
   type CaseSubmission,
@@ -36,6 +37,11 @@ export interface StandIn extends Transport, StandInDeviceCalls {
   /** Each answer serves one case. In a batch, a 401, a 429 or a timeout ends the whole request. */
   answerNext(...answers: ScriptedAnswer[]): void
   returnCase(id: string, reason: string): void
+  reassign(id: string, to: StandInUsername): void
+  /** Gives the call that restores the cases to how they are now. */
+  backUp(): () => void
+  /** Restores a backup that is up to date. */
+  restore(): void
   suspend(username: StandInUsername): void
   resetPassword(username: StandInUsername, password: string): void
 }
@@ -63,9 +69,9 @@ const tagOf = (value: unknown): string =>
 
 export function createStandIn(now: () => number = Date.now): StandIn {
   const { accounts, reference } = standInData()
-  const held = createStandInCases(reference, now)
+  const stored = createStandInCases(reference, now)
   const passwords = new Map<string, string>()
-  const issued = new Map<string, { user: User; password: string }>()
+  const issued = new Map<string, { user: User; password: string; era: number }>()
   const script: ScriptedAnswer[] = []
 
   const passwordOf = (user: User): string => passwords.get(user.id) ?? STAND_IN_PASSWORD
@@ -77,19 +83,25 @@ export function createStandIn(now: () => number = Date.now): StandIn {
   }
 
   function bearerOf(token: string): User {
-    const { user, password } = issued.get(token) ?? {}
+    const { user, password, era } = issued.get(token) ?? {}
     if (!user) throw SCRIPTED_FAILURES[401]()
     if (user.status === 'suspended') throw suspended()
     if (password !== passwordOf(user))
-      throw refusal(401, PROBLEM_CODES.passwordReset, 'Your password was reset.')
+      throw refusal(
+        401,
+        PROBLEM_CODES.passwordReset,
+        'Your password was changed. Sign in with the new one.',
+      )
+    if (era !== stored.era())
+      throw refusal(401, PROBLEM_CODES.serverRestored, 'The server was restored from a backup.')
     if (jwtDecode<TokenClaims>(token).exp * SECOND <= now()) throw SCRIPTED_FAILURES[401]()
     return user
   }
 
   function receive(user: User, submission: CaseSubmission): CaseReceipt {
     const scripted = script.shift() ?? 'ok'
-    if (scripted === 'ok') return held.accept(user, submission)
-    if (scripted === 409 || scripted === 'lostAnswer') held.accept(user, submission)
+    if (scripted === 'ok') return stored.accept(user, submission)
+    if (scripted === 409 || scripted === 'lostAnswer') stored.accept(user, submission)
     throw SCRIPTED_FAILURES[scripted]()
   }
 
@@ -103,10 +115,10 @@ export function createStandIn(now: () => number = Date.now): StandIn {
   }
 
   const ownCases = (user: User, since: string): CaseRecord[] =>
-    held.changedSince(since).filter(c => c.createdBy === user.id && isLinked(user, c.facilityId))
+    stored.changedSince(since).filter(c => c.assigneeId === user.id && isLinked(user, c.facilityId))
 
   const homePatients = (user: User, since: string): KnownPatient[] =>
-    held
+    stored
       .changedSince(since)
       .filter(({ facilityId }) => facilityId === user.activeFacilityId)
       .map(c => ({ ...c.patient, facilityId: c.facilityId, updatedAt: c.submittedAt }))
@@ -114,24 +126,36 @@ export function createStandIn(now: () => number = Date.now): StandIn {
   const changes = <Item>(items: Item[]) => ({
     items,
     nextCursor: null,
-    syncPoint: held.syncPoint(),
+    syncPoint: stored.syncPoint(),
+  })
+
+  const caseChanges = (user: User, since: string): CaseChanges => ({
+    ...changes(ownCases(user, since)),
+    whole: !stored.isUsable(since),
+    gone: stored
+      .changedSince(since)
+      .flatMap(record => (stored.wasOnceWith(user, record) ? record.id : [])),
   })
 
   const standIn: StandIn = {
     ...standInDeviceCalls(() => standIn),
     accounts,
     reference,
-    cases: held.cases,
+    cases: stored.cases,
     reachable: true,
     answerNext: (...answers) => void script.push(...answers),
-    returnCase: (id, reason) => held.returnCase(id, reason, accounts.official),
+    returnCase: (id, reason) => stored.returnCase(id, reason, accounts.official),
+    reassign: (id, to) => stored.reassign(id, accounts[to], accounts.official),
+    backUp: stored.backUp,
+    restore: () => stored.backUp()(),
     suspend: username => void (accounts[username].status = 'suspended'),
     resetPassword: (username, password) => void passwords.set(accounts[username].id, password),
 
-    health: () => answer(() => ({ status: 'ok', time: instantOf(now()), demo: true })),
+    health: () =>
+      answer(() => ({ status: 'ok', time: instantOf(now()), demo: true, helpPhone: null })),
     me: token => answer(() => bearerOf(token)),
     fetchReference: token => answer(() => bearerOf(token) && reference),
-    caseChanges: (token, since) => answer(() => changes(ownCases(bearerOf(token), since))),
+    caseChanges: (token, since) => answer(() => caseChanges(bearerOf(token), since)),
     patientChanges: (token, since) => answer(() => changes(homePatients(bearerOf(token), since))),
     sendCase: (token, submission) => answer(() => receive(bearerOf(token), submission)),
 
@@ -150,26 +174,28 @@ export function createStandIn(now: () => number = Date.now): StandIn {
         const claims = { sub: user.id, iat, exp: iat + SESSION_SECONDS }
         const payload = btoa(JSON.stringify({ ...claims, permissions: user.permissions }))
         const accessToken = `stand-in.${payload}.${randomId()}`
-        issued.set(accessToken, { user, password })
+        issued.set(accessToken, { user, password, era: stored.era() })
         return { accessToken, expiresIn: SESSION_SECONDS, user }
       }),
 
     syncState: (token, points) =>
       answer(() => {
         const user = bearerOf(token)
+        const { whole, items, gone } = caseChanges(user, points.cases)
         return {
           time: instantOf(now()),
+          era: stored.era(),
           userTag: tagOf(user),
           referenceTag: tagOf(reference),
-          casesChanged: ownCases(user, points.cases).length > 0,
+          casesChanged: whole || items.length + gone.length > 0,
           patientsChanged: homePatients(user, points.patients).length > 0,
         }
       }),
 
     fetchCase: (token, id) =>
       answer(() => {
-        const [user, record] = [bearerOf(token), held.cases.get(id)]
-        if (record?.createdBy === user.id && isLinked(user, record.facilityId)) return record
+        const [user, record] = [bearerOf(token), stored.cases.get(id)]
+        if (record?.assigneeId === user.id && isLinked(user, record.facilityId)) return record
         throw refusal(404, 'not_found', 'There is no such case.')
       }),
   }

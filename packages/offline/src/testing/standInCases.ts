@@ -1,10 +1,16 @@
 import {
   caseEnvelopeSchema,
+  changesBetween,
   checkCase,
+  classificationOf,
   dayOf,
-  FROM_THE_START,
+  nextContent,
   PROBLEM_CODES,
+  returnStands,
+  sameContent,
   verdictOn,
+  type CaseContent,
+  type CaseEnvelope,
   type CaseEvent,
   type CaseReceipt,
   type CaseRecord,
@@ -22,8 +28,14 @@ export interface StandInCases {
   cases: Map<string, CaseRecord>
   accept(user: User, submission: CaseSubmission): CaseReceipt
   returnCase(id: string, reason: string, official: User): void
-  changedSince(point: string): CaseRecord[]
+  reassign(id: string, to: User, official: User): void
+  wasOnceWith(user: User, record: CaseRecord): boolean
+  backUp(): () => void
+  era(): number
   syncPoint(): string
+  /** False for a point from before a restore, after which every case counts as changed. */
+  isUsable(point: string): boolean
+  changedSince(point: string): CaseRecord[]
 }
 
 export const isLinked = (user: User, facilityId: string): boolean =>
@@ -32,92 +44,193 @@ export const isLinked = (user: User, facilityId: string): boolean =>
 export const invalidCase = (fields: FieldErrors): ApiError =>
   new ApiError(422, { code: 'invalid', message: 'Check the case', fields })
 
-const receiptOf = ({ reference, version, status }: CaseRecord): CaseReceipt => ({
-  reference,
-  version,
-  status,
+const forbidden = (code: string, message: string): ApiError => new ApiError(403, { code, message })
+
+function receiptOf(record: CaseRecord): CaseReceipt {
+  const { reference, version, status, era, acceptedAt, receipt } = record
+  return { reference, version, status, era, acceptedAt, receipt: receipt ?? '' }
+}
+
+/** What a receipt vouches for. The stand-in's are not signed. */
+function promiseIn(receipt: string | null): Partial<CaseRecord> {
+  const [reference, submittedAt, acceptedAt] = receipt?.split(' ') ?? []
+  return receipt ? { reference, submittedAt, acceptedAt } : {}
+}
+
+const assigneeOf = ({ id, fullName, phone }: User) => ({
+  assigneeId: id,
+  assignee: { fullName, phone, reachable: true },
 })
+
+const wasOnceWith = (user: User, record: CaseRecord): boolean =>
+  record.assigneeId !== user.id && record.createdBy === user.id
 
 export function createStandInCases(reference: Reference, now: () => number): StandInCases {
   const cases = new Map<string, CaseRecord>()
   const changeLog: string[] = []
+  let [era, serial] = [0, 0]
 
-  function store(record: CaseRecord, by: User, note: string): void {
-    const { id: caseId, status, version } = record
+  function store(record: CaseRecord, by: User, details: Partial<CaseEvent>): CaseRecord {
+    const { id: caseId, status, version, reference, submittedAt, acceptedAt } = record
     const event: CaseEvent = {
       id: randomId(),
       caseId,
-      fromStatus: status === 'returned' ? 'submitted' : 'submitting',
+      fromStatus: 'submitting',
       toStatus: status,
       at: instantOf(now()),
       byUserId: by.id,
-      note,
+      byName: by.fullName,
+      note: '',
       version,
+      ...details,
     }
-    cases.set(caseId, { ...record, events: [...record.events, event] })
+    const receipt = [reference, submittedAt, acceptedAt].join(' ')
+    const stored = { ...record, receipt, events: [...record.events, event] }
+    cases.set(caseId, stored)
     changeLog.push(caseId)
+    return stored
   }
 
+  const versionZero = (user: User, sent: CaseEnvelope, content: CaseContent): CaseRecord => ({
+    ...content,
+    ...assigneeOf(user),
+    id: sent.id,
+    reference: `270106-${String(++serial).padStart(6, '0')}`,
+    formerReference: sent.receipt ? null : sent.reference,
+    version: 0,
+    status: 'submitted',
+    era,
+    receipt: null,
+    patientId: content.patient.id,
+    createdBy: user.id,
+    createdAt: sent.createdAt ?? instantOf(now()),
+    submittedAt: instantOf(now()),
+    notifier: { fullName: user.fullName, phone: user.phone, practiceNumber: user.practiceNumber },
+    classification: 'suspected',
+    counted: true,
+    handoff: 'off',
+    attention: null,
+    seen: null,
+    decision: null,
+    duplicateOf: null,
+    linkedCases: [],
+    proposals: [],
+    events: [],
+    ...promiseIn(sent.receipt),
+    acceptedAt: instantOf(0),
+  })
+
   function accept(user: User, submission: CaseSubmission): CaseReceipt {
-    const { id, version, createdAt, events } = caseEnvelopeSchema.parse(submission)
-    const { content, errors } = checkCase(submission, {
+    const sent = caseEnvelopeSchema.parse(submission)
+    const checked = checkCase(submission, {
       today: dayOf(now()),
       conditionById: wanted => reference.conditions.find(known => known.id === wanted),
     })
-    if (!content) throw invalidCase(errors)
-    const held = cases.get(id)
-    const verdict = verdictOn(
-      { authorId: user.id, version, content },
-      held && { authorId: held.createdBy, version: held.version, content: held },
-    )
-    if (verdict === 'foreign')
-      throw new ApiError(403, { code: 'forbidden', message: 'Someone else notified this case.' })
-    if (held && verdict === 'repeat') return receiptOf(held)
-    if (![content, held ?? content].every(({ facilityId }) => isLinked(user, facilityId))) {
-      const message = 'You are not linked to this facility. Request a link on your profile.'
-      throw new ApiError(403, { code: PROBLEM_CODES.notLinked, message })
+    if (!checked.content) throw invalidCase(checked.errors)
+    const stored = cases.get(sent.id)
+    const content = stored
+      ? nextContent(checked.content, sent.format, stored, submission)
+      : checked.content
+    const promisedAt = Date.parse(promiseIn(sent.receipt).acceptedAt ?? '') || undefined
+    const lastReturn = stored?.events.filter(({ kind }) => kind === 'returned').at(-1)
+    const table = [
+      { ...sent, authorId: user.id, content, acceptedAt: promisedAt },
+      stored && {
+        authorId: stored.assigneeId,
+        formerAuthorIds: [stored.createdBy],
+        version: stored.version,
+        content: stored,
+        acceptedAt: Date.parse(stored.acceptedAt),
+        returnedAt: stored.status === 'returned' ? Date.parse(lastReturn?.at ?? '') : undefined,
+      },
+      era,
+    ] as const
+
+    const verdict = verdictOn(...table)
+    if (verdict === 'foreign') throw forbidden('forbidden', 'Someone else notified this case.')
+    if (stored && verdict === 'repeat') return receiptOf(stored)
+    if (stored && verdict === 'propose') {
+      const code = sameContent(stored, content) ? 'caseReassigned' : 'changeProposed'
+      throw forbidden(PROBLEM_CODES[code], 'Someone else has this case now.')
     }
-    if (Object.keys(errors).length) throw invalidCase(errors)
-    if (held && verdict === 'conflict') {
+    const before = stored ?? versionZero(user, sent, content)
+    const wasLost = (promisedAt ?? 0) > Date.parse(before.acceptedAt)
+    if (!wasLost && ![content, before].every(({ facilityId }) => isLinked(user, facilityId)))
+      throw forbidden(
+        PROBLEM_CODES.notLinked,
+        'You are not linked to this facility. Request a link on your profile.',
+      )
+    if (Object.keys(checked.errors).length) throw invalidCase(checked.errors)
+    if (verdict === 'conflict') {
       const problem = { code: PROBLEM_CODES.caseExists, message: 'The case has changed.' }
-      throw new ApiError(409, Object.assign(problem, { reference: held.reference, case: held }))
+      throw new ApiError(409, Object.assign(problem, { reference: before.reference, case: before }))
     }
 
-    const earlier = held?.events ?? []
-    const moves = events
-      .filter(event => earlier.every(known => known.id !== event.id))
-      .map(event => ({ ...event, caseId: id, byUserId: user.id, version: null }))
+    const moves = sent.events
+      .filter(move => !/submitted|returned/.test(move.toStatus))
+      .filter(move => before.events.every(known => known.id !== move.id))
+      .map((move): CaseEvent => ({
+        ...move,
+        kind: 'moved',
+        caseId: sent.id,
+        byUserId: user.id,
+        version: null,
+      }))
+    const latest = Math.max(now(), Date.parse(before.acceptedAt) + 1, (promisedAt ?? 0) + 1)
     const record: CaseRecord = {
+      ...before,
       ...content,
-      id,
-      reference: held?.reference ?? `270106-${String(cases.size + 1).padStart(6, '0')}`,
-      version: (held?.version ?? 0) + 1,
-      status: 'submitted',
+      version: before.version + 1,
+      status: table[1] && returnStands(table[0], table[1], era) ? 'returned' : 'submitted',
+      acceptedAt: instantOf((sent.resend && promisedAt) || latest),
       patientId: content.patient.id,
-      createdBy: user.id,
-      createdAt: held?.createdAt ?? createdAt ?? instantOf(now()),
-      submittedAt: held?.submittedAt ?? instantOf(now()),
-      notifier: { fullName: user.fullName, phone: user.phone },
-      handoff: 'off',
-      events: [...earlier, ...moves],
+      classification: classificationOf(content),
+      counted: !content.withdrawalReason,
+      events: [...before.events, ...moves],
     }
-    store(record, user, '')
-    return receiptOf(record)
+    const kind = sent.resend ? 'restored' : stored ? 'updated' : 'notified'
+    return receiptOf(store(record, user, { kind, changes: changesBetween(before, content) }))
   }
+
+  function caseWith(id: string): CaseRecord {
+    const found = cases.get(id)
+    if (!found) throw new Error(`No case has the id ${id}`)
+    return found
+  }
+
+  const isUsable = (point: string): boolean => point.startsWith(`${era}-`)
 
   return {
     cases,
     accept,
-    syncPoint: () => String(changeLog.length),
+    wasOnceWith,
+    isUsable,
+    era: () => era,
+    syncPoint: () => `${era}-${changeLog.length}`,
 
-    returnCase(id, reason, official) {
-      const held = cases.get(id)
-      if (held?.status !== 'submitted') throw new Error(`No submitted case has the id ${id}`)
-      store({ ...held, status: 'returned', version: held.version + 1 }, official, reason)
+    returnCase(id, note, official) {
+      const before = caseWith(id)
+      if (before.status !== 'submitted') throw new Error(`The case ${id} is returned already`)
+      const returned = { ...before, status: 'returned', version: before.version + 1 } as const
+      store(returned, official, { kind: 'returned', fromStatus: 'submitted', note })
+    },
+
+    reassign(id, to, official) {
+      const record = { ...caseWith(id), ...assigneeOf(to) }
+      store(record, official, { kind: 'reassigned', fromStatus: record.status, version: null })
+    },
+
+    backUp() {
+      const backup = [...cases.values()]
+      return () => {
+        era = Math.max(now(), era + 1)
+        cases.clear()
+        for (const record of backup) cases.set(record.id, { ...record, era })
+      }
     },
 
     changedSince(point) {
-      const changed = new Set(changeLog.slice(point === FROM_THE_START ? 0 : Number(point)))
+      const changed = new Set(changeLog.slice(isUsable(point) ? Number(point.split('-')[1]) : 0))
       return [...cases.values()].filter(({ id }) => changed.has(id))
     },
   }

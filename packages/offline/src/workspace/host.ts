@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla'
 import type { CaseStore } from '../cases/caseStore'
-import type { EventStamp } from '../cases/storedCase'
+import type { EventStamp } from '../cases/history'
+import type { Connection } from '../device/connection'
 import type { Clock } from '../ports'
 import type { Vault } from '../store/vault'
 import type { Transport } from '../transport/transport'
@@ -10,12 +11,7 @@ import type { MetadataStore } from './metadata'
 
 /** The server, as one account reaches it. */
 export interface ServerLink {
-  connection: {
-    isOnline(): boolean
-    /** Asks `/health` now. */
-    check(): Promise<boolean>
-    reportLost(): void
-  }
+  connection: Pick<Connection, 'reach' | 'isOnline' | 'check' | 'reportLost'>
   /** Online, and with a token that is not known to be bad. */
   canSend(): boolean
   /** Makes a call with the token, and acts on what a refusal says about the account. */

@@ -1,6 +1,7 @@
 import { RECORDS } from '../store/layout'
 import type { Vault } from '../store/vault'
 import { oneRunAtATime, succeeds } from '../mutex'
+import type { ReassignedNotice } from '../types'
 
 /** Small facts that are good to keep and harmless to lose. */
 export interface Metadata {
@@ -10,6 +11,7 @@ export interface Metadata {
   recentConditionIds: string[]
   /** How many waiting cases the last "Sign in to send" told of. */
   remindedOf: number
+  reassigned: ReassignedNotice[]
 }
 
 export interface MetadataStore {
@@ -22,13 +24,14 @@ const NO_METADATA: Metadata = {
   lastOrder: 0,
   recentConditionIds: [],
   remindedOf: 0,
+  reassigned: [],
 }
 
 export async function openMetadata(
   vault: Vault,
   onChange: (metadata: Metadata) => void,
 ): Promise<MetadataStore> {
-  let metadata = (await vault.read<Metadata>(RECORDS.metadata)) ?? NO_METADATA
+  let metadata = { ...NO_METADATA, ...(await vault.read<Metadata>(RECORDS.metadata)) }
   const save = oneRunAtATime(() => succeeds(vault.write(RECORDS.metadata, metadata)))
   onChange(metadata)
   return {

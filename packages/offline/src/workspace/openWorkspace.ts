@@ -1,17 +1,18 @@
-import { dayOf, type User } from '@mcr/domain'
+import type { User } from '@mcr/domain'
 import { createStore } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
 import { openCaseStore, type Changed } from '../cases/caseStore'
-import { duplicatesAmong } from '../cases/localDuplicates'
-import { hasLocalWork, type EventStamp } from '../cases/storedCase'
+import type { EventStamp } from '../cases/history'
+import { isUnsent, isWaiting } from '../cases/localCase'
 import { ShownError } from '../errors'
-import { isWaiting, requeue } from '../queue/outcomes'
-import { createSender } from '../queue/sender'
+import { createSender, recoverQueue } from '../queue/sender'
 import { RECORDS } from '../store/layout'
 import type { Vault } from '../store/vault'
 import { latestFirst } from '../time'
 import { succeeds } from '../mutex'
 import type { Workspace, WorkspaceState } from '../types'
 import { createCaseActions } from './caseActions'
+import { createCaseFeed } from './caseFeed'
 import { readUser } from './referenceStore'
 import type { ServerLink, WorkspaceHost, WorkspaceParts } from './host'
 import { openMetadata } from './metadata'
@@ -56,6 +57,8 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     notified: null,
     notifiedIsWhole: false,
     recentConditionIds: [],
+    reassigned: [],
+    reach: server.connection.reach(),
     progress: null,
     refreshing: false,
     lastSentAt: null,
@@ -65,19 +68,20 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     accessEpoch: 0,
   }))
   const cases = await openCaseStore(vault, publishCases)
-  const metadata = await openMetadata(vault, ({ lastSentAt, recentConditionIds }) =>
-    state.setState({ lastSentAt, recentConditionIds }),
+  const metadata = await openMetadata(vault, ({ lastSentAt, recentConditionIds, reassigned }) =>
+    state.setState({ lastSentAt, recentConditionIds, reassigned }),
   )
   const stamp = (): EventStamp => ({ userId: user.id, now: host.now(), newId: host.newId })
   const parts: WorkspaceParts = { host, server, vault, state, cases, metadata, stamp }
   const patients = openPatientCache(parts)
-  const { refresh, takeUser, loadReference } = createRefresher({
-    parts,
-    patients,
-    userTag: storedUser?.tag ?? null,
-    onHistoryChange: async () => void (state.getState().notified && (await loadNotified())),
+  const feed = createCaseFeed(parts, async () => {
+    // What a restore lost has just been queued.
+    void sender.run()
+    if (state.getState().notified) await loadNotified()
   })
-  const sender = createSender(parts, () => void refresh())
+  const refresher = createRefresher({ parts, feed, patients, userTag: storedUser?.tag ?? null })
+  const { refresh, takeUser, loadReference } = refresher
+  const sender = createSender(parts, refresher)
 
   const notified = (): WorkspaceState['notified'] =>
     cases
@@ -115,34 +119,29 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
       if (moved.some(({ after }) => after?.status === kind))
         host.announce({ kind, count: open.filter(({ status }) => status === kind).length })
     const justSent = changes.flatMap(({ before, after }) =>
-      before?.status === 'submitting' && after && !hasLocalWork(after) ? [after] : [],
+      before?.status === 'submitting' && after && !isUnsent(after) ? [after] : [],
     )
     if (justSent.length) void succeeds(patients.rememberFrom(justSent))
     remindToSignIn()
   }
 
-  await cases.advance(
-    cases.open().map(({ id }) => id),
-    stored => stored && requeue(stored, 'The app closed while sending', stamp()),
-  )
+  await recoverQueue(parts)
   state.setState({ open: cases.open() })
 
   const workspace: Workspace = {
     ...createCaseActions(parts, sender),
+    ...patients.actions,
     state,
     withToken,
     cipher: vault.cipher,
     findCase: cases.find,
     loadNotified,
     keepUser: value => takeUser({ value, tag: null }),
-    loadPatients: patients.load,
-    searchPatients: patients.search,
-    rememberPatients: patients.remember,
 
-    async localDuplicates(id, probe) {
-      await cases.history.loadAll()
-      const others = cases.loaded().filter(stored => stored.id !== id)
-      return duplicatesAmong(others, probe, dayOf(host.now()))
+    async dismissReassigned(id) {
+      await metadata.update({
+        reassigned: metadata.read().reassigned.filter(told => told.id !== id),
+      })
     },
 
     async refresh() {
@@ -163,9 +162,8 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     },
 
     showSession(facts) {
-      const { needsSignIn, unlockEndsAt } = state.getState()
-      if (facts.needsSignIn !== needsSignIn || facts.unlockEndsAt !== unlockEndsAt)
-        state.setState(facts)
+      const next = { ...state.getState(), ...facts, reach: server.connection.reach() }
+      if (!shallow(state.getState(), next)) state.setState(next)
       remindToSignIn()
     },
 
