@@ -1,12 +1,31 @@
 import type { CaseStatus } from '@mcr/domain'
+import { isUnsent, type LocalCase } from '@mcr/offline'
 import type { IconName } from '@/components/ui/Icon'
 import type { Tone } from './theme'
 
-export const CASE_STATUS: Record<CaseStatus, { label: string; tone: Tone; icon: IconName }> = {
+interface CaseTag {
+  label: string
+  tone: Tone
+  icon: IconName
+}
+
+export const CASE_STATUS: Record<CaseStatus, CaseTag> = {
   draft: { label: 'Draft', tone: 'neutral', icon: 'create' },
   queued: { label: 'Queued', tone: 'warning', icon: 'time' },
   submitting: { label: 'Submitting', tone: 'info', icon: 'arrow-up-circle' },
   submitted: { label: 'Submitted', tone: 'good', icon: 'checkmark-circle' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },
   returned: { label: 'Returned', tone: 'attention', icon: 'arrow-undo-circle' },
+}
+
+const NOT_SENT: CaseTag = { label: 'Changes not sent', tone: 'warning', icon: 'create' }
+const WITHDRAWN: CaseTag = { label: 'Withdrawn', tone: 'neutral', icon: 'close-circle' }
+
+/** The status, unless that would hide unsent changes or a withdrawal. */
+export function caseTag(item: LocalCase): CaseTag {
+  const isSettled = item.status === 'submitted' || item.status === 'returned'
+  if (isSettled && isUnsent(item)) return NOT_SENT
+  return item.status === 'submitted' && item.form.withdrawalReason
+    ? WITHDRAWN
+    : CASE_STATUS[item.status]
 }

@@ -1,5 +1,5 @@
 import { deadlineOf, readTypedDate, type CaseEvent, type CheckContext, type Day } from '@mcr/domain'
-import type { LocalCase } from '@mcr/offline'
+import { isUnsent, type LocalCase } from '@mcr/offline'
 
 /** Mokoena, Lerato */
 export const listedName = (patient: { surname: string; firstName: string }): string =>
@@ -24,9 +24,21 @@ export function firstDue(items: LocalCase[], context: CheckContext): LocalCase |
   return first
 }
 
-export const isUrgentAndUnsent = (item: LocalCase, context: CheckContext): boolean =>
-  !item.reference && context.conditionById(item.form.conditionId)?.category === 'category1'
+/** True for a notified case with an edit or a conflict, which goes only when the user sends it. */
+export const hasUnsentChanges = (item: LocalCase): boolean =>
+  (item.status === 'submitted' || item.status === 'returned') && isUnsent(item)
+
+/** True when the server has not had a category 1 case, or a death of category 1 or 2. */
+export function isUrgentAndUnsent(item: LocalCase, context: CheckContext): boolean {
+  const { form, base } = item.conflict ?? item
+  const category = context.conditionById(form.conditionId)?.category
+  if (!isUnsent(item) || form.withdrawalReason) return false
+  const isNew = !item.reference || (base !== null && base.conditionId !== form.conditionId)
+  const newDeath = form.outcome === 'died' && base?.outcome !== 'died'
+  return category === 'category1' ? isNew || newDeath : category === 'category2' && newDeath
+}
 
 /** What the official asked for when last returning the case. */
 export const returnReason = (events: CaseEvent[]): string | undefined =>
-  events.filter(event => event.toStatus === 'returned' && event.note).at(-1)?.note
+  events.filter(event => event.toStatus === 'returned' && event.version !== null).at(-1)?.note ||
+  undefined

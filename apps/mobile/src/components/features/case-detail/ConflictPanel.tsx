@@ -1,63 +1,73 @@
-import type { CaseForm } from '@mcr/domain'
-import type { LocalCase } from '@mcr/offline'
+import { withEdits, type CaseForm, type FieldPath } from '@mcr/domain'
+import { canEdit, editsIn, type Conflict, type LocalCase } from '@mcr/offline'
+import { useMutation } from '@tanstack/react-query'
+import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { showSnackbar } from '@/components/ui/showSnackbar'
-import { Panel } from '@/components/ui/Panel'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { Panel } from '@/components/ui/Panel'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { Typography } from '@/components/ui/Typography'
-import type { FieldName } from '@/constants/caseFields'
 import { space } from '@/constants/theme'
-import { useAttempt } from '@/hooks/useAttempt'
 import { useToday } from '@/hooks/useDevice'
 import { useWorkspace } from '@/hooks/useWorkspace'
-import { differences, reapplied } from '@/utils/conflicts'
 import { ConflictRow } from './ConflictRow'
 
-/** The server's copy beside the edits that lost to it, to re-apply field by field or discard. */
-export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseForm }): ReactElement {
-  const workspace = useWorkspace()
-  const fields = differences(item.form, edits, useToday())
-  // The server's value stands until the user picks their own: it may be a newer correction.
-  const [kept, setKept] = useState<FieldName[]>([])
-  const [discarding, setDiscarding] = useState(false)
-  const { attempt, busy, error } = useAttempt()
+/** The user's edits beside the server's copy. Those that she re-applies go to Review, unsent. */
+export function ConflictPanel({ item }: { item: LocalCase }): ReactElement | null {
+  const { conflict, lineage } = item
+  // Choices made against one copy say nothing about the next.
+  return (
+    conflict && <Choices key={`${lineage} ${conflict.lineage}`} item={item} conflict={conflict} />
+  )
+}
 
-  const resolve = (merged: CaseForm | null, outcome: string): Promise<void> =>
-    attempt(async () => {
+function Choices({ item, conflict }: { item: LocalCase; conflict: Conflict }): ReactElement {
+  const workspace = useWorkspace()
+  const router = useRouter()
+  const edits = editsIn(conflict, item.form, useToday())
+  const [choices, setChoices] = useState<Partial<Record<FieldPath, boolean>>>({})
+  // Where both sides changed a field, the server's value stands until she picks her own.
+  const chosen = edits.filter(({ key, clashes }) => choices[key] ?? !clashes)
+  const [discarding, setDiscarding] = useState(false)
+
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn(merged: CaseForm | null) {
       setDiscarding(false)
       await workspace.resolveConflict(item.id, merged)
-      showSnackbar(outcome)
-    })
-  const reapply = (): Promise<void> =>
-    resolve(
-      reapplied(item.form, edits, kept),
-      item.status === 'submitted' ? 'Edits re-applied' : 'Edits re-applied. Open Edit to submit.',
-    )
+      if (!merged) return showSnackbar('Edits discarded')
+      const resolved = await workspace.findCase(item.id)
+      if (resolved?.edited && canEdit(resolved)) router.navigate(`/record/${item.id}`)
+    },
+  })
 
   return (
     <Panel title="Changed on the server" style={styles.panel}>
       <Typography kind="detail" muted>
-        Your edits are not sent: this case changed while you were editing it. Tap each edit of yours
-        that should stand.
+        Your edits are not sent, since the server has another version of this case. Choose what
+        should stand. You will see the result before it is sent.
       </Typography>
-      {fields.map(field => (
+      {edits.map(edit => (
         <ConflictRow
-          key={field.name}
-          field={field}
-          keepsEdit={kept.includes(field.name)}
-          onChoose={keep =>
-            setKept([...kept.filter(name => name !== field.name), ...(keep ? [field.name] : [])])
-          }
+          key={edit.key}
+          edit={edit}
+          isChosen={chosen.includes(edit)}
+          onChoose={keep => setChoices({ ...choices, [edit.key]: keep })}
         />
       ))}
-      <ErrorNotice message={error} />
+      <ErrorNotice message={error?.message} />
       <ActionRow>
         <ActionButton grow look="quiet" label="Discard mine" onPress={() => setDiscarding(true)} />
-        <ActionButton grow label="Re-apply" disabled={!kept.length} busy={busy} onPress={reapply} />
+        <ActionButton
+          grow
+          label="Re-apply"
+          disabled={!chosen.length}
+          busy={isPending}
+          onPress={() => mutate(withEdits(item.form, conflict.form, chosen))}
+        />
       </ActionRow>
       {discarding && (
         <ConfirmModal
@@ -65,7 +75,7 @@ export function ConflictPanel({ item, edits }: { item: LocalCase; edits: CaseFor
           title="Discard your edits?"
           message="The case stays as the server has it."
           confirmLabel="Discard edits"
-          onConfirm={() => resolve(null, 'Edits discarded')}
+          onConfirm={() => mutate(null)}
           onCancel={() => setDiscarding(false)}
         />
       )}

@@ -1,33 +1,38 @@
+import { changesInWords, FIELDS, type Edit } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { radioKeys } from '@/components/ui/radioKeys'
 import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
-import { FIELD_LABELS, valueInWords } from '@/constants/caseFields'
 import { palette, radius, space } from '@/constants/theme'
 import { useReference } from '@/hooks/useReference'
-import type { Difference } from '@/utils/conflicts'
 
 interface Props {
-  field: Difference
-  keepsEdit: boolean
+  edit: Edit
+  isChosen: boolean
   onChoose: (keepsEdit: boolean) => void
 }
 
-export function ConflictRow({ field, keepsEdit, onChoose }: Props): ReactElement {
-  const reference = useReference()
-  const label = FIELD_LABELS[field.name]
-  const sides = [
-    { whose: 'On the server', value: field.server, isEdit: false },
-    { whose: 'Your edit', value: field.edited, isEdit: true },
-  ]
+const SIDES = [
+  { whose: 'On the server', side: 'from', isEdit: false },
+  { whose: 'Your edit', side: 'to', isEdit: true },
+] as const
+
+/** One edit, with every field that moves with it. */
+export function ConflictRow({ edit, isChosen, onChoose }: Props): ReactElement | null {
+  const changes = changesInWords(edit.changes, useReference())
+  const [first] = changes
+  // Such as a household's id, which means nothing to a reader.
+  if (!first) return null
+  const groupLabel = edit.key === 'patient.id' ? 'Patient' : FIELDS[edit.key].label
+  const label = changes.length > 1 ? groupLabel : first.label
   return (
     <View style={styles.field}>
       <Typography kind="label">{label}</Typography>
       <View role="radiogroup" aria-label={label} {...radioKeys} style={styles.sides}>
-        {sides.map(({ whose, value, isEdit }) => {
-          const chosen = isEdit === keepsEdit
+        {SIDES.map(({ whose, side, isEdit }) => {
+          const chosen = isEdit === isChosen
           return (
             <Tappable
               key={whose}
@@ -46,9 +51,12 @@ export function ConflictRow({ field, keepsEdit, onChoose }: Props): ReactElement
                   {whose}
                 </Typography>
               </View>
-              <Typography kind="detail">
-                {valueInWords(field.name, value, reference) || 'Empty'}
-              </Typography>
+              {changes.map(change => (
+                <Typography key={change.path} kind="detail">
+                  {change.label !== label && `${change.label}: `}
+                  {change[side] || 'Empty'}
+                </Typography>
+              ))}
             </Tappable>
           )
         })}

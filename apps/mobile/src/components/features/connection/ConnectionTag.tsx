@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
+import { SideNavigationContext } from '@/components/ui/Page'
 import { Tag } from '@/components/ui/Tag'
 import { useDeviceState } from '@/hooks/useDevice'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
@@ -9,8 +10,10 @@ const LOOKS = {
   offline: { label: 'Offline', tone: 'warning', icon: 'cloud-offline-outline' },
 } as const
 
-export function ConnectionTag(): ReactElement {
+export function ConnectionTag(): ReactElement | null {
   const online = useDeviceState(state => state.online)
   const busy = useWorkspaceState(state => state.progress !== null || state.refreshing)
+  // The side navigation shows it once for every screen.
+  if (use(SideNavigationContext) !== 'absent') return null
   return <Tag role="status" {...LOOKS[online ? (busy ? 'syncing' : 'online') : 'offline']} />
 }

@@ -1,8 +1,10 @@
 import { NO_CONNECTION } from '@mcr/domain'
+import { SERVER_NOT_ANSWERING } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { LoadingRows } from '@/components/ui/LoadingRows'
 import { Notice } from '@/components/ui/Notice'
 import { useServerAccess } from '@/hooks/useServerAccess'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { device } from '@/lib/device'
 
 interface Props {
@@ -17,13 +19,16 @@ interface Props {
 /** Stands where the server's answer is missing, and says what it takes to get it. */
 export function ServerWait({ purpose, waiting, error, retry }: Props): ReactElement | null {
   const access = useServerAccess()
+  const hasNetwork = useWorkspaceState(state => state.reach !== 'noNetwork')
+  const connecting = useWorkspaceState(state => state.reach === 'connecting')
+  if (connecting) return waiting ? <LoadingRows count={2} /> : null
   if (access === 'offline')
     return (
       <Notice
         tone="warning"
         icon="cloud-offline-outline"
-        title={NO_CONNECTION}
-        message={`Connect to ${purpose}.`}
+        title={hasNetwork ? SERVER_NOT_ANSWERING : NO_CONNECTION}
+        message={hasNetwork ? `You can ${purpose} once it does.` : `Connect to ${purpose}.`}
       />
     )
   if (access === 'signInFirst')

@@ -1,4 +1,5 @@
-import type { CaseStatus } from '@mcr/domain'
+import { countOf, deadlineInWords, isInOutbox } from '@mcr/domain'
+import { isUnsent, isWaiting, type LocalCase } from '@mcr/offline'
 import { useRouter, type Href } from 'expo-router'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -8,23 +9,43 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
 import { useOpenCases } from '@/hooks/useOpenCases'
-import { NextToGo } from './NextToGo'
+import { useCheckContext } from '@/hooks/useReference'
+import { useWhyNotSent } from '@/hooks/useWhyNotSent'
+import { deadlineOfUnsent, firstDue, hasUnsentChanges } from '@/utils/caseFacts'
 
-const COUNTS: { label: string; statuses: CaseStatus[]; route: Href; ink?: string }[] = [
-  { label: 'Drafts', statuses: ['draft'], route: '/cases?tab=captured' },
-  { label: 'Queued', statuses: ['queued', 'submitting'], route: '/outbox' },
-  { label: 'Failed', statuses: ['failed'], route: '/outbox', ink: palette.error },
+interface Count {
+  label: string
+  counts: (item: LocalCase) => boolean
+  route: Href
+  ink?: string
+}
+
+const COUNTS: Count[] = [
+  // Changes to a notified case are a draft of its next version.
+  {
+    label: 'Drafts',
+    counts: item => isUnsent(item) && !isInOutbox(item.status),
+    route: '/cases?tab=captured',
+  },
+  { label: 'Queued', counts: isWaiting, route: '/outbox' },
+  {
+    label: 'Failed',
+    counts: item => item.status === 'failed',
+    route: '/outbox',
+    ink: palette.error,
+  },
 ]
 
 export function CaseCounts(): ReactElement {
   const router = useRouter()
   const open = useOpenCases()
   const queued = open.filter(item => item.status === 'queued')
+  const changed = open.filter(hasUnsentChanges).length
   return (
     <Panel>
       <View style={styles.row}>
-        {COUNTS.map(({ label, statuses, route, ink }, place) => {
-          const count = open.filter(item => statuses.includes(item.status)).length
+        {COUNTS.map(({ label, counts, route, ink }, place) => {
+          const count = open.filter(counts).length
           return (
             <Tappable
               key={label}
@@ -42,9 +63,27 @@ export function CaseCounts(): ReactElement {
           )
         })}
       </View>
+      {changed > 0 && (
+        <Typography kind="meta" muted>
+          Your changes to {countOf(changed, 'notified case')} are not sent.
+        </Typography>
+      )}
       {queued[0] && <NextToGo head={queued[0]} queued={queued} />}
       <SendingLine uncounted />
     </Panel>
+  )
+}
+
+/** Why the case at the head of the queue has not gone, and the nearest deadline in the queue. */
+function NextToGo({ head, queued }: { head: LocalCase; queued: LocalCase[] }): ReactElement {
+  const context = useCheckContext()
+  const deadline = deadlineOfUnsent(firstDue(queued, context) ?? head, context)
+  return (
+    <Typography kind="meta" muted>
+      {useWhyNotSent(head)?.message}
+      {deadline &&
+        ` ${queued.length > 1 ? 'The first' : 'It'} is ${deadlineInWords(deadline, context.today)}.`}
+    </Typography>
   )
 }
 

@@ -4,16 +4,17 @@ import { CaseRow } from '@/components/features/cases/CaseRow'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { Typography } from '@/components/ui/Typography'
 import { useOpenCases } from '@/hooks/useOpenCases'
+import { hasUnsentChanges } from '@/utils/caseFacts'
 
 const SHOWN = 8
 
-/** Work that only the user can move on: conflicts and returned cases, then drafts, newest first. */
+/** Work that only the user can move on: returned cases and unsent changes, then drafts, newest first. */
 export function UnfinishedCases(): ReactElement | null {
   const router = useRouter()
   const open = useOpenCases()
   const unfinished = [
     ...open.filter(item => item.status === 'draft'),
-    ...open.filter(item => item.status === 'returned' || item.conflict),
+    ...open.filter(item => item.status === 'returned' || hasUnsentChanges(item)),
   ].reverse()
   if (!unfinished.length) return null
   return (

@@ -1,24 +1,20 @@
-import type { LocalCase } from '@mcr/offline'
+import { canEdit, type LocalCase } from '@mcr/offline'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { CaseRow } from '@/components/features/cases/CaseRow'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
-import { useDeviceState } from '@/hooks/useDevice'
 import { useSending } from '@/hooks/useOutbox'
-import { useWaitReason } from '@/hooks/useWaitReason'
 
 export function OutboxRow({ item }: { item: LocalCase }): ReactElement {
   const router = useRouter()
-  const online = useDeviceState(state => state.online)
-  const reason = useWaitReason(item)
-  const { retry } = useSending()
+  const { retry, canRetry } = useSending()
   const failed = item.status === 'failed'
   return (
-    <CaseRow item={item} remark={reason}>
-      {item.status !== 'submitting' && (
+    <CaseRow item={item}>
+      {(failed || item.status === 'queued') && (
         <ActionRow>
-          {failed && (
+          {failed && canEdit(item) && (
             <ActionButton
               grow
               look="quiet"
@@ -30,7 +26,7 @@ export function OutboxRow({ item }: { item: LocalCase }): ReactElement {
             grow
             look="quiet"
             label="Retry"
-            disabled={!failed && !online}
+            disabled={!canRetry(item)}
             onPress={() => retry(item.id)}
           />
         </ActionRow>

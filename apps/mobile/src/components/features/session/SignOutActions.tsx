@@ -1,14 +1,16 @@
-import { countOf } from '@mcr/domain'
+import { countOf, isInOutbox } from '@mcr/domain'
+import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
-import { useAttempt } from '@/hooks/useAttempt'
 import { useDeviceState } from '@/hooks/useDevice'
-import { useOutbox } from '@/hooks/useOutbox'
+import { useOpenCases } from '@/hooks/useOpenCases'
+import { useCheckContext } from '@/hooks/useReference'
 import { device } from '@/lib/device'
 import { handOver } from '@/stores/handOver'
+import { hasUnsentChanges, isUrgentAndUnsent } from '@/utils/caseFacts'
 
 const UNSENT_WARNING =
   'Unsent cases stay on this phone, hidden from other users, and are not sent until you sign in again.'
@@ -22,16 +24,27 @@ type Way = keyof typeof WAYS
 /** The two ways to leave. Each asks first when it would lose typing, hold up cases or lock out. */
 export function SignOutActions({ unsavedDetails }: { unsavedDetails: boolean }): ReactElement {
   const online = useDeviceState(state => state.online)
-  const unsent = useOutbox().length
+  const context = useCheckContext()
+  const open = useOpenCases()
+  const urgent = open.filter(item => isUrgentAndUnsent(item, context))
+  const unsent = open.filter(
+    item => isInOutbox(item.status) || hasUnsentChanges(item) || urgent.includes(item),
+  )
+  const unsubmitted = unsent.filter(item => !isInOutbox(item.status)).length
+  const unsentWarning = [
+    urgent.length > 0 && `${urgent.length} ${urgent.length === 1 ? 'is' : 'are'} urgent.`,
+    unsubmitted > 0 && `You still have to submit ${unsubmitted}.`,
+    UNSENT_WARNING,
+  ]
   const [asking, setAsking] = useState<Way | null>(null)
-  const { attempt, error } = useAttempt()
+  const { mutate, error } = useMutation({ mutationFn: (way: Way) => WAYS[way]() })
 
   const costsOf = (way: Way): { title: string; message: string }[] =>
     [
       way === 'Sign out' &&
-        unsent > 0 && {
-          title: `You have ${countOf(unsent, 'unsent case')}`,
-          message: UNSENT_WARNING,
+        unsent.length > 0 && {
+          title: `You have ${countOf(unsent.length, 'unsent case')}`,
+          message: unsentWarning.filter(Boolean).join(' '),
         },
       way === 'Sign out' && !online && { title: 'You are offline', message: OFFLINE_WARNING },
       unsavedDetails && { title: 'Leave without saving?', message: UNSAVED_WARNING },
@@ -39,12 +52,12 @@ export function SignOutActions({ unsavedDetails }: { unsavedDetails: boolean }):
 
   const leave = (way: Way): void => {
     setAsking(null)
-    void attempt(WAYS[way])
+    mutate(way)
   }
 
   return (
     <>
-      <ErrorNotice message={error} />
+      <ErrorNotice message={error?.message} />
       <ActionRow>
         {(['Switch user', 'Sign out'] as const).map(way => (
           <ActionButton
