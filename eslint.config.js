@@ -13,9 +13,9 @@ const OTHER_WORKSPACE_BY_PATH = [
 ]
 
 /** Imports run one way: mobile → offline → domain ← server. */
-const forbidImports = (files, group) => ({
+const forbidImports = (files, group, exempt = []) => ({
   files,
-  ignores: TESTS,
+  ignores: [...TESTS, ...exempt],
   rules: {
     'no-restricted-imports': [
       'error',
@@ -31,6 +31,7 @@ const forbidImports = (files, group) => ({
   },
 })
 
+const SERVER_FORBIDS = ['@mcr/mobile', '@mcr/offline', ...UI_RUNTIME]
 const MOBILE_FORBIDS = ['@mcr/server', 'node:*', '@react-navigation/*']
 
 export default defineConfig(
@@ -67,7 +68,13 @@ export default defineConfig(
     ['packages/offline/src/**'],
     ['@mcr/mobile', '@mcr/server', 'node:*', ...UI_RUNTIME],
   ),
-  forbidImports(['apps/server/src/**'], ['@mcr/mobile', '@mcr/offline', ...UI_RUNTIME]),
+  forbidImports(['apps/server/src/**'], SERVER_FORBIDS),
+  // Routes call the rules too, so only `cli` may know of a terminal.
+  forbidImports(
+    ['apps/server/src/**'],
+    [...SERVER_FORBIDS, '**/cli/**', 'commander', 'node:readline*', 'node:tty'],
+    ['apps/server/src/cli/**'],
+  ),
   forbidImports(['apps/mobile/{app,src}/**'], MOBILE_FORBIDS),
   forbidImports(
     ['apps/mobile/src/components/ui/**'],
