@@ -1,9 +1,10 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
 import { palette, size, space } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
 
 export interface TableCell {
   text: string
@@ -28,7 +29,7 @@ interface Props {
 }
 
 const MORE_ROWS = 100
-const NAME_WIDTH = 104
+const NAME_WIDTH = 96
 
 interface LineProps {
   row: TableRow
@@ -39,16 +40,20 @@ interface LineProps {
 function Line({ row, head, figureWidth }: LineProps): ReactElement {
   const { fontScale } = useWindowDimensions()
   const isHead = row === head
-  const group = (cells: TableCell[], each: number) => [
-    styles.group,
-    { flexBasis: cells.length * each * fontScale },
-  ]
+  const widthOf = (cells: TableCell[], each: number): number => cells.length * each * fontScale
+  const [names, figures] = useIsWide()
+    ? [{ flexBasis: widthOf(row.names, NAME_WIDTH) }, styles.growing]
+    : [styles.overFigures, styles.atEnd]
   return (
-    // Where a row is too narrow for both, its figures drop beneath its name.
     <View role="row" style={styles.row}>
-      <View style={group(row.names, NAME_WIDTH)}>
+      <View style={[styles.group, styles.growing, names]}>
         {row.names.map((cell, index) => (
-          <Cell key={index} role={isHead ? 'columnheader' : index ? 'cell' : 'rowheader'} {...cell}>
+          <Cell
+            key={index}
+            role={isHead ? 'columnheader' : index ? 'cell' : 'rowheader'}
+            style={row.names.length > 1 ? styles.equal : styles.fitting}
+            {...cell}
+          >
             <Typography
               kind={isHead ? 'label' : cell.strong ? 'emphasis' : 'detail'}
               muted={isHead}
@@ -58,13 +63,19 @@ function Line({ row, head, figureWidth }: LineProps): ReactElement {
           </Cell>
         ))}
       </View>
-      <View style={group(row.figures, figureWidth)}>
+      <View style={[styles.group, { flexBasis: widthOf(row.figures, figureWidth) }, figures]}>
         {row.figures.map((cell, index) => {
           // A phone's screen reader knows nothing of tables, so a figure says what it counts.
           const heading = head.figures[index]?.text.replace(/ [↑↓]/, '')
           const spoken = isHead ? undefined : `${row.names[0]?.text}, ${heading}: ${cell.text}`
           return (
-            <Cell key={index} role={isHead ? 'columnheader' : 'cell'} spoken={spoken} {...cell}>
+            <Cell
+              key={index}
+              role={isHead ? 'columnheader' : 'cell'}
+              spoken={spoken}
+              style={styles.equal}
+              {...cell}
+            >
               <Typography
                 kind={isHead ? 'label' : cell.strong ? 'emphasis' : 'detail'}
                 muted={isHead && !cell.strong}
@@ -83,17 +94,18 @@ function Line({ row, head, figureWidth }: LineProps): ReactElement {
 interface CellProps extends PropsWithChildren, TableCell {
   role: 'columnheader' | 'rowheader' | 'cell'
   spoken?: string
+  style: ViewStyle
 }
 
-function Cell({ role, spoken, onPress, children }: CellProps): ReactElement {
+function Cell({ role, spoken, style, onPress, children }: CellProps): ReactElement {
   if (!onPress)
     return (
-      <View accessible role={role} aria-label={spoken} style={[styles.cell, styles.face]}>
+      <View accessible role={role} aria-label={spoken} style={[style, styles.face]}>
         {children}
       </View>
     )
   return (
-    <View role={role} style={styles.cell}>
+    <View role={role} style={style}>
       <Tappable aria-label={spoken} onPress={onPress} style={styles.face}>
         {children}
       </Tappable>
@@ -102,7 +114,7 @@ function Cell({ role, spoken, onPress, children }: CellProps): ReactElement {
 }
 
 export function CountTable(props: Props): ReactElement {
-  const { label, head, rows, firstRows = 12, figureWidth = 52 } = props
+  const { label, head, rows, firstRows = 12, figureWidth = 54 } = props
   const [shown, setShown] = useState(firstRows)
   const hidden = rows.length - shown
   return (
@@ -127,8 +139,13 @@ const styles = StyleSheet.create({
   // The gaps between the rows are the rules.
   table: { gap: 1, backgroundColor: palette.line },
   row: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: palette.card },
-  group: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
-  cell: { flex: 1 },
+  group: { flexShrink: 1, flexDirection: 'row' },
+  growing: { flexGrow: 1 },
+  // On a phone, a long name takes a line of its own, and the figures keep their columns beneath it.
+  overFigures: { alignSelf: 'flex-start', marginBottom: -space.md },
+  atEnd: { marginLeft: 'auto' },
+  equal: { flex: 1 },
+  fitting: { flexGrow: 1, flexShrink: 1 },
   face: {
     flexGrow: 1,
     minHeight: size.denseTarget,

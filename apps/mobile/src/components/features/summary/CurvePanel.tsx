@@ -106,7 +106,7 @@ export function CurvePanel({ query, summary, onChange }: PartProps): ReactElemen
         <>
           <EpidemicCurve
             summary={summary}
-            height={isWide ? 216 : 180}
+            height={isWide ? 236 : 180}
             picked={picked}
             onHover={pick}
             // A finger cannot hover, so its first tap shows the figures and its second the cases.

@@ -19,7 +19,7 @@ interface Props {
 const LABEL = { fontFamily: fonts.regular, fontSize: 11, fill: palette.secondary }
 const LINE_HEIGHT = 14
 const DIGIT_WIDTH = 7
-const DATE_WIDTH = 60
+const DATE_WIDTH = 56
 const GAP = 8
 
 export const curveTitle = ({ per, dateOf }: Props['summary']): string =>
@@ -57,14 +57,13 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
   const seam = Math.min(1, x.step() / 6)
   const arriving = curve.find(bar => bar.arriving)
 
-  function stackOf(bar: Bar): ReactElement[] {
-    let below = 0
-    return COUNTED_CLASSIFICATIONS.filter(kind => bar[kind]).map(kind => {
-      const [base, top] = [y(below), y((below += bar[kind]))]
-      const box = { x: leftOf(bar), y: top, width: x.step() - seam, height: base - top }
+  const stackOf = (bar: Bar): ReactElement[] =>
+    COUNTED_CLASSIFICATIONS.filter(kind => bar[kind]).map((kind, index, kinds) => {
+      const below = kinds.slice(0, index).reduce((sum, lower) => sum + bar[lower], 0)
+      const top = y(below + bar[kind])
+      const box = { x: leftOf(bar), y: top, width: x.step() - seam, height: y(below) - top }
       return <Rect key={bar.start + kind} {...box} fill={chartInks[kind]} />
     })
-  }
 
   function nameOf(bar: Bar): ReactElement[] {
     const middle = leftOf(bar) + x.step() / 2

@@ -92,7 +92,7 @@ export function Headlines({ query, summary }: PartProps): ReactElement {
           {
             label: 'Cases',
             value: figure(total),
-            note: leftOut ? `${figure(leftOut)} more left out: see why` : 'None left out',
+            note: leftOut ? `${figure(leftOut)} more left out: see\u00a0why` : 'None left out',
             onPress: () => openList(),
             onPressNote: leftOut ? () => setSheet('leftOut') : undefined,
           },

@@ -51,7 +51,7 @@ export function NumbersPage(props: Props): ReactElement {
       fullWidth={isWide}
       inTabs={isWide || inTabs}
       head={
-        <PageHead title={title} onBack={goBack}>
+        <PageHead title={title} onBack={isWide ? undefined : goBack}>
           {isWide && filters}
           {isWide && buttons}
           <RefreshAction {...refresh} />

@@ -31,7 +31,9 @@ export const barInWords = (start: Day, per: BarSpan): string =>
   )
 
 export const outOfContactInWords = (count: number): string =>
-  `${count ? figure(count) : 'None'} out of contact for ${OUT_OF_CONTACT_DAYS} days`
+  count
+    ? `${figure(count)} out of contact for ${OUT_OF_CONTACT_DAYS}\u00a0days`
+    : 'None out of contact'
 
 /** `when` names the signal's 7 days, such as "the last 7 days". */
 export function signalInWords(signal: Signal, when: string): { title: string; message: string } {

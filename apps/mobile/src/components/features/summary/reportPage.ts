@@ -1,4 +1,4 @@
-import { longDay, dayOf, wallClock } from '@mcr/domain'
+import { dayOf, epidemiologicalWeek, longDay, wallClock } from '@mcr/domain'
 import type { WeeklyReport, WeekRow } from '@mcr/domain/summary'
 import { palette, tones } from '@/constants/theme'
 import { a4Page, html, type Html } from '@/lib/print/html'
@@ -26,7 +26,7 @@ const STYLE = html`<style>
   .tiles {
     display: flex;
     gap: 6pt;
-    margin-top: 10pt;
+    margin: 10pt 1pt 0;
   }
   .tiles div {
     flex: 1;
@@ -54,7 +54,8 @@ const STYLE = html`<style>
   }
   th,
   td {
-    padding: 2.5pt 4pt;
+    min-width: 16pt;
+    padding: 1.5pt 4pt;
     text-align: right;
     white-space: nowrap;
   }
@@ -74,6 +75,12 @@ const STYLE = html`<style>
   }
   .week {
     border-left: 0.75pt solid ${palette.fieldEdge};
+  }
+  thead .over {
+    border: 0;
+  }
+  .over th {
+    text-align: center;
   }
   footer {
     margin-top: 10pt;
@@ -123,11 +130,16 @@ export const reportPage = (report: WeeklyReport, scope: string, countedAt: numbe
       <h2>Cases by condition</h2>
       <table>
         <thead>
+          <tr class="over">
+            <th></th>
+            <th colspan="${report.all.earlier.length + 1}">Earlier weeks</th>
+            <th colspan="3" class="week">${weekName(report.from)}</th>
+          </tr>
           <tr>
             <th>Condition</th>
-            ${earlierMondays(report).map(monday => html`<th>${weekName(monday)}</th>`)}
+            ${earlierMondays(report).map(monday => html`<th>${epidemiologicalWeek(monday).week}</th>`)}
             <th>Average</th>
-            <th class="week">${weekName(report.from)}</th>
+            <th class="week">Cases</th>
             <th>Deaths</th>
             <th>On time</th>
           </tr>

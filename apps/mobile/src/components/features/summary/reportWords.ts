@@ -28,7 +28,7 @@ export const headlinesOf = ({ all, facilities }: WeeklyReport): Headlines => ({
   cases: {
     label: 'Cases',
     value: figure(all.total),
-    note: `${averageOf(all.earlier)} a week in the ${all.earlier.length} before`,
+    note: `Earlier average: ${averageOf(all.earlier)}`,
   },
   deaths: {
     label: 'Deaths',
