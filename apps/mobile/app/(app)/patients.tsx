@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { PatientSearch } from '@/components/features/patients/PatientSearch'
@@ -6,8 +7,10 @@ import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll } from '@/components/ui/PageScroll'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useStartCase } from '@/hooks/useStartCase'
+import { casesHref } from '@/utils/caseFilter'
 
 export default function PatientsScreen(): ReactElement {
+  const router = useRouter()
   const goBack = useGoBack()
   const { startWithPatient } = useStartCase('replace')
   return (
@@ -19,7 +22,10 @@ export default function PatientsScreen(): ReactElement {
       }
     >
       <PageScroll>
-        <PatientSearch onPick={startWithPatient} />
+        <PatientSearch
+          onPick={startWithPatient}
+          onShowCases={({ id }) => router.push(casesHref({ patientId: id }))}
+        />
       </PageScroll>
     </Page>
   )

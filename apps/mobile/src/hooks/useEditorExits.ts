@@ -24,7 +24,7 @@ export function useEditorExits(): EditorExits {
   const [router, goBack, workspace] = [useRouter(), useGoBack(), useWorkspace()]
   const hidden = use(HiddenContext)
   const inFront = useIsFocused() && !hidden
-  const [exit, setExit] = useState(() => (editor.opening.rescued ? goBack : null))
+  const [exit, setExit] = useState(() => (editor.opening.unsaved === 'rescued' ? goBack : null))
   const leaving = useRef(false)
 
   const leave = (go: () => void): void => {

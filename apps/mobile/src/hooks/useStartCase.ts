@@ -1,22 +1,44 @@
-import { blankCaseForm, type CaseForm } from '@mcr/domain'
+import {
+  blankCaseForm,
+  dayOf,
+  withPatient,
+  type CaseForm,
+  type FormPath,
+  type PatientPick,
+  type User,
+} from '@mcr/domain'
 import { randomUUID } from 'expo-crypto'
 import { useFocusEffect, useRouter } from 'expo-router'
 import { useCallback, useRef } from 'react'
-import type { Opening } from '@/lib/editor/caseEditor'
-import type { PatientPick } from '@/lib/editor/patientRules'
+import { device } from '@/lib/device'
+import { firstFieldFor, type Opening } from '@/lib/editor/caseEditor'
 import { caseStart } from '@/stores/caseStart'
 import { useWorkspace } from './useWorkspace'
-
-type Likeness = Pick<CaseForm, 'facilityId' | 'conditionId'>
 
 interface StartCase {
   startBlank: () => void
   startWithPatient: (pick: PatientPick) => void
   /** For an outbreak: the same facility and condition, and nothing of the patient. */
-  startLike: (other: Likeness) => void
+  startSameCondition: (other: CaseForm) => void
+  /** Also the surname, address and phone, and a link to the other case. */
+  startSameHousehold: (otherId: string, other: CaseForm) => void
 }
 
-/** Opens the editor on a new case. Nothing is stored until something is entered. */
+interface Start {
+  like?: CaseForm
+  householdId?: string
+  pick?: PatientPick
+  focus?: FormPath
+}
+
+/** The wanted facility, else the home one, else the only one: each only while linked and open. */
+function facilityFor({ facilities, activeFacilityId }: User, wanted?: string): string {
+  const open = facilities.filter(({ active }) => active).map(({ id }) => id)
+  const only = open.length === 1 ? open[0] : undefined
+  return [wanted, activeFacilityId, only].find(id => id && open.includes(id)) ?? ''
+}
+
+/** Opens the editor on a new case. Nothing is stored until something is entered or picked. */
 export function useStartCase(navigation: 'push' | 'replace' = 'push'): StartCase {
   const router = useRouter()
   const workspace = useWorkspace()
@@ -28,30 +50,36 @@ export function useStartCase(navigation: 'push' | 'replace' = 'push'): StartCase
     }, []),
   )
 
-  const start = (like?: Likeness, pick?: PatientPick): void => {
+  const start = ({ like, householdId = '', pick, focus }: Start): void => {
     if (started.current) return
     started.current = true
     const { user, reference } = workspace.state.getState()
-    const linked = user.facilities.find(facility => facility.id === like?.facilityId)
-    const offered = reference?.conditions.find(
-      ({ id, active }) => active && id === like?.conditionId,
-    )
-    const blank = blankCaseForm(linked?.id ?? user.activeFacilityId, randomUUID())
+    const facilityId = facilityFor(user, like?.facilityId)
+    const condition = reference?.conditions.find(({ id }) => id === like?.conditionId)
+    const conditionId = condition?.active ? condition.id : ''
+    const blank = { ...blankCaseForm(facilityId, ''), conditionId, householdId }
+    const facilityIsPlain = facilityId === (like?.facilityId ?? user.activeFacilityId)
     const opening: Opening = {
       id: randomUUID(),
-      form: { ...blank, conditionId: offered?.id ?? '' },
-      step: linked || pick ? 'patient' : 'facility',
-      status: null,
-      version: 0,
-      fieldErrors: {},
-      pick,
+      form: withPatient(blank, pick ?? { typed: {} }, randomUUID(), dayOf(device.now())),
+      ...(facilityIsPlain && (like ?? pick) ? { step: 'patient', focus } : { step: 'facility' }),
+      unsaved: pick && !like ? 'picked' : undefined,
     }
     caseStart.setState({ workspace, opening }, true)
     router[navigation](`/record/${opening.id}`)
   }
   return {
-    startBlank: () => start(),
-    startWithPatient: pick => start(undefined, pick),
-    startLike: other => start(other),
+    startBlank: () => start({}),
+    startWithPatient: pick => start({ pick, focus: firstFieldFor(pick) }),
+    startSameCondition: like => start({ like }),
+    startSameHousehold(otherId, like) {
+      const { surname, address, locality, district, phone } = like.patient
+      start({
+        like,
+        householdId: like.householdId || otherId,
+        pick: { typed: { surname, address, locality, district, phone } },
+        focus: 'patient.firstName',
+      })
+    },
   }
 }

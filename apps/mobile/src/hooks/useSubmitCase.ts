@@ -1,39 +1,42 @@
+import { useMutation } from '@tanstack/react-query'
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 import { useRouter } from 'expo-router'
 import { useRef } from 'react'
-import { useAttempt } from './useAttempt'
 import { useEditor } from './useEditor'
 import { useWorkspace } from './useWorkspace'
 
 interface SubmitCase {
   submit: () => void
   busy: boolean
-  error: string | null
+  error: string | undefined
 }
 
 /** Stores the case, hands it to the queue and opens Case Detail: once, however often it is called. */
 export function useSubmitCase(): SubmitCase {
-  const { opening, save } = useEditor()
+  const { opening, form, save } = useEditor()
   const workspace = useWorkspace()
   const router = useRouter()
-  const { attempt, busy, error } = useAttempt()
   const pressed = useRef(false)
 
-  const send = async (): Promise<boolean> => {
-    if (!(await save())) return false
-    // An edit that lost to the server's copy is compared on Case Detail before anything is sent.
-    if (!(await workspace.findCase(opening.id))?.conflict) {
-      await workspace.submit(opening.id)
-      void notificationAsync(NotificationFeedbackType.Success)
-    }
-    router.dismissTo(`/case/${opening.id}`)
-    return true
-  }
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async (): Promise<boolean> => {
+      if (!(await form.trigger()) || !(await save())) return false
+      // An edit that lost to the server's copy is compared on Case Detail before anything is sent.
+      if (!(await workspace.findCase(opening.id))?.conflict) {
+        await workspace.submit(opening.id)
+        void notificationAsync(NotificationFeedbackType.Success)
+      }
+      router.dismissTo(`/case/${opening.id}`)
+      return true
+    },
+    onSettled: sent => {
+      pressed.current = Boolean(sent)
+    },
+  })
   const submit = (): void => {
     if (pressed.current) return
     pressed.current = true
-    let sent = false
-    void attempt(async () => (sent = await send())).then(() => (pressed.current = sent))
+    mutate()
   }
-  return { submit, busy, error }
+  return { submit, busy: isPending, error: error?.message }
 }

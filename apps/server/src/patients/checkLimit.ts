@@ -66,7 +66,10 @@ export async function countCheck(
       )
     if (new Set(others.map(check => check.conditionId)).size >= MOST_CONDITIONS) {
       const firstAt = Math.min(...others.map(check => check.at.getTime()))
-      throw problems.tooManyRequests(Math.ceil((firstAt + DAY_MS - at.getTime()) / 1000))
+      throw problems.tryLater(
+        `One patient can be checked for ${MOST_CONDITIONS} conditions in a day.`,
+        Math.ceil((firstAt + DAY_MS - at.getTime()) / 1000),
+      )
     }
     await transaction
       .insert(duplicateChecks)

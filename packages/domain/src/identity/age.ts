@@ -1,5 +1,6 @@
 import type { Patient } from '../cases/content'
-import { daysBetween, yearsBetween, type Day } from '../dates/calendar'
+import type { KnownPatient } from '../cases/patient'
+import { dayOf, daysBetween, yearsBetween, type Day } from '../dates/calendar'
 import { countOf } from '../dates/dateWords'
 import { MAX_AGE_DAYS } from '../limits'
 import { readSaId, type SaIdFacts } from './idNumber'
@@ -25,7 +26,7 @@ export function ageOn(day: Day, patient: Partial<Patient>): number | null {
   return born ? yearsBetween(born, day) : estimatedYears(patient)
 }
 
-const inYears = (years: number | null): EstimatedAge => ({
+const inYears = (years: number): EstimatedAge => ({
   estimatedAgeYears: years,
   estimatedAgeDays: null,
 })
@@ -61,10 +62,15 @@ export const typedAgeOf = (age: Partial<EstimatedAge>): string =>
     ? String(age.estimatedAgeYears ?? '')
     : daysInWords(age.estimatedAgeDays)
 
-/** What an estimate that was made on one day comes to on a later one. */
-export function estimateOn(day: Day, age: Partial<EstimatedAge>, madeOn: Day): EstimatedAge {
-  const { estimatedAgeYears: years = null, estimatedAgeDays: days = null } = age
-  const from = madeOn < day ? madeOn : day
-  if (days !== null) return inDays(days + daysBetween(from, day))
-  return inYears(years === null ? null : years + yearsBetween(from, day))
+/** A known patient, with an estimated age moved on by the time that has passed since it was made. */
+export function agedTo(day: Day, known: KnownPatient): KnownPatient {
+  const { estimatedAgeYears: years, estimatedAgeDays: days } = known
+  if (years == null && days == null) return known
+  const madeOn = known.estimatedOn ?? dayOf(known.updatedAt)
+  if (madeOn >= day) return known
+  const age =
+    days == null
+      ? inYears((years ?? 0) + yearsBetween(madeOn, day))
+      : inDays(days + daysBetween(madeOn, day))
+  return { ...known, ...age }
 }

@@ -6,10 +6,10 @@ import {
   type PatientForm,
 } from '../cases/caseForm'
 import { foldersOf, type KnownPatient } from '../cases/patient'
-import { dayOf, type Day } from '../dates/calendar'
+import type { Day } from '../dates/calendar'
 import { typedDateOf } from '../dates/typedDate'
 import { foldCompact, withinOneTypo } from '../search/fold'
-import { estimateOn } from './age'
+import { agedTo } from './age'
 import { readSaId } from './idNumber'
 import { differingMarks, type Mark, type PatientAt } from './samePatient'
 
@@ -115,8 +115,7 @@ export function withPatient(
   const { known } = pick
   const folders = foldersOf(known)
   const patient = patientFormOf({
-    ...known,
-    ...estimateOn(today, known, known.estimatedOn ?? dayOf(known.updatedAt)),
+    ...agedTo(today, known),
     folderNumber: folders[form.facilityId] ?? null,
   })
   const { fromId } = provenanceIn(
@@ -148,7 +147,7 @@ export function completedFrom(form: CaseForm, known: KnownPatient, today: Day): 
 /** Notes that a notified patient has the SA ID of details that are being typed afresh. */
 export function withIdHolder(form: CaseForm, known: KnownPatient, today: Day): CaseForm {
   const { origin, holder } = provenanceIn(form)
-  if (origin) return form
+  if (origin || holder?.patient.id === known.id) return form
   const ownId = holder?.ownId ?? form.patient.id
   return followHolder(
     changing(form, {}, { holder: { patient: patientFormOf(known), ownId } }),

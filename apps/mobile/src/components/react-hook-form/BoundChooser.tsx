@@ -1,12 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { ChooserBox } from '@/components/ui/ChooserBox'
 import { SearchSheet, type KeyedList } from '@/components/ui/SearchSheet'
-import type { Binding } from './useTypedField'
+import { useBoundField, type Binding } from './useBoundField'
 
 interface Props<Values extends FieldValues, Item> extends Binding<Values>, KeyedList<Item> {
   label: string
   hint?: string
+  optional?: boolean
   /** The choice in words, and what sits beside it. It need not be on offer any more. */
   describe: (key: string) => { text: string | undefined; end?: ReactNode }
 }
@@ -15,11 +16,8 @@ interface Props<Values extends FieldValues, Item> extends Binding<Values>, Keyed
 export function BoundChooser<Values extends FieldValues, Item>(
   props: Props<Values, Item>,
 ): ReactElement {
-  const { control, name, label, hint, describe, keyOf, faceOf, ...sheet } = props
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name })
+  const { label, hint, optional, describe, keyOf, faceOf, ...sheet } = props
+  const { ref, value, onChange, error } = useBoundField(props)
   const [open, setOpen] = useState(false)
   return (
     <>
@@ -27,7 +25,8 @@ export function BoundChooser<Values extends FieldValues, Item>(
         ref={ref}
         label={label}
         hint={hint}
-        error={fieldState.error?.message}
+        optional={optional}
+        error={error}
         {...describe(value)}
         onPress={() => setOpen(true)}
       />

@@ -9,12 +9,14 @@ import {
 import type { ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { Keyboard } from 'react-native'
+import { useDayQuestion } from '@/components/features/session/useDayQuestion'
 import { DayEntry } from '@/components/ui/DayEntry'
 import { Pill, PillRow } from '@/components/ui/Pill'
 import { useDeviceState, useToday } from '@/hooks/useDevice'
 import { isWholeDate } from '@/utils/isWholeDate'
 import type { OwnEntryProps } from './BoundEntry'
-import { useTypedField, type Binding } from './useTypedField'
+import type { Binding } from './useBoundField'
+import { useTypedField } from './useTypedField'
 
 interface Props<Values extends FieldValues> extends Binding<Values>, OwnEntryProps {
   kind?: DateKind
@@ -24,8 +26,9 @@ interface Props<Values extends FieldValues> extends Binding<Values>, OwnEntryPro
 
 /** A date held as typed, and echoed in words. Read it with the domain's `readTypedDate`. */
 export function BoundDay<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { control, name, kind = 'event', shortcuts, hint, ...entry } = props
-  const field = useTypedField({ control, name }, isWholeDate)
+  const { control, name, onAnswer, kind = 'event', shortcuts, hint, ...entry } = props
+  const field = useTypedField(props, isWholeDate)
+  const { withToday, dayQuestion } = useDayQuestion()
   const today = useToday()
   const clockSuspect = useDeviceState(state => state.clockSuspect)
   const { day } = readTypedDate(field.value, today, kind)
@@ -46,19 +49,18 @@ export function BoundDay<Values extends FieldValues>(props: Props<Values>): Reac
       />
       {shortcuts && (
         <PillRow>
-          {Object.entries({ Today: today, Yesterday: addToDay(today, -1) }).map(
-            ([label, named]) => (
-              <Pill
-                key={label}
-                label={label}
-                aria-label={shortcuts === true ? label : `${shortcuts} ${label.toLowerCase()}`}
-                chosen={day === named}
-                onPress={() => pick(named)}
-              />
-            ),
-          )}
+          {Object.entries({ Today: 0, Yesterday: -1 }).map(([label, daysAhead]) => (
+            <Pill
+              key={label}
+              label={label}
+              aria-label={shortcuts === true ? label : `${shortcuts} ${label.toLowerCase()}`}
+              chosen={day === addToDay(today, daysAhead)}
+              onPress={() => withToday(confirmed => pick(addToDay(confirmed, daysAhead)))}
+            />
+          ))}
         </PillRow>
       )}
+      {dayQuestion}
     </>
   )
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { EntryBox, type EntryBoxProps } from '@/components/ui/EntryBox'
-import { useTypedField, type Binding } from './useTypedField'
+import type { Binding } from './useBoundField'
+import { useTypedField } from './useTypedField'
 
 export type OwnEntryProps = Omit<
   EntryBoxProps,
@@ -14,6 +15,6 @@ interface Props<Values extends FieldValues> extends Binding<Values>, OwnEntryPro
 }
 
 export function BoundEntry<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { control, name, isWhole, ...entry } = props
-  return <EntryBox {...entry} {...useTypedField({ control, name }, isWhole)} />
+  const { control, name, onAnswer, isWhole, ...entry } = props
+  return <EntryBox {...entry} {...useTypedField(props, isWhole)} />
 }

@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react'
-import { useController, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import { ChoicePills, type ChoicePillsProps } from '@/components/ui/ChoicePills'
-import type { Binding } from './useTypedField'
+import { useBoundField, type Binding } from './useBoundField'
 
-type Props<Values extends FieldValues> = Binding<Values> &
-  Pick<ChoicePillsProps<unknown>, 'label' | 'hint' | 'options' | 'labelHidden'>
+interface Props<Values extends FieldValues>
+  extends
+    Binding<Values>,
+    Pick<ChoicePillsProps<unknown>, 'label' | 'hint' | 'optional' | 'options' | 'labelHidden'> {
+  /** A tap on the chosen pill takes the answer away. */
+  clearable?: boolean
+}
 
 export function BoundPills<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { control, name, ...pills } = props
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name })
+  const { ref, value, onChange, error } = useBoundField(props)
   return (
     <ChoicePills
-      {...pills}
+      {...props}
       ref={ref}
       value={value}
-      onChange={onChange}
-      error={fieldState.error?.message}
+      onChange={chosen => onChange(props.clearable && chosen === value ? null : chosen)}
+      error={error}
     />
   )
 }

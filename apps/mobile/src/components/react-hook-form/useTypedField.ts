@@ -1,12 +1,7 @@
 import { useEffect, useState } from 'react'
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
 import type { EntryBoxProps } from '@/components/ui/EntryBox'
-
-export interface Binding<Values extends FieldValues> {
-  // A resolver may give the form any output type, which is no concern of a field.
-  control: Control<Values, unknown, FieldValues>
-  name: FieldPath<Values>
-}
+import { useBoundField, type Binding } from './useBoundField'
 
 type Wiring = Pick<EntryBoxProps, 'ref' | 'value' | 'error' | 'onBlur'> & {
   onChangeText: (typed: string) => void
@@ -17,11 +12,10 @@ const AFTER_THE_TAP_MS = 200
 
 /** Binds a text field. Its error is held back while it is typed in, until `isWhole` says to judge. */
 export function useTypedField<Values extends FieldValues>(
-  { control, name }: Binding<Values>,
+  binding: Binding<Values>,
   isWhole?: (typed: string) => boolean,
 ): Wiring {
-  const { field, fieldState, formState } = useController({ control, name })
-  const { submitCount } = formState
+  const { submitCount, ...field } = useBoundField(binding)
   const [typing, setTyping] = useState<{ submitCount: number; left: boolean } | null>(null)
   useEffect(() => {
     if (!typing?.left) return
@@ -34,7 +28,7 @@ export function useTypedField<Values extends FieldValues>(
   return {
     ref: field.ref,
     value,
-    error: halfTyped ? undefined : fieldState.error?.message,
+    error: halfTyped ? undefined : field.error,
     onChangeText: typed => {
       setTyping({ submitCount, left: false })
       field.onChange(typed)

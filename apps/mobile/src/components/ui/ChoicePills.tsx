@@ -21,7 +21,7 @@ export interface ChoicePillsProps<Value> extends FieldProps {
   ref?: Ref<Focusable>
 }
 
-/** Two or three choices, as a radio group. */
+/** A few choices, as a radio group. */
 export function ChoicePills<Value>(props: ChoicePillsProps<Value>): ReactElement {
   const { label, hint, error, options, value, onChange, labelHidden, raised, ref } = props
   const noteId = useId()
@@ -31,7 +31,7 @@ export function ChoicePills<Value>(props: ChoicePillsProps<Value>): ReactElement
     <FieldFrame hint={hint} error={error} noteId={noteId}>
       {!labelHidden && (
         <Typography kind="label" muted>
-          {label}
+          {props.optional && value === null ? `${label} (optional)` : label}
         </Typography>
       )}
       <PillRow

@@ -10,8 +10,6 @@ export interface EntryBoxProps
   value: string
   /** A password, with a button that shows it. */
   secret?: boolean
-  /** Said beside the label while the box is empty. */
-  optional?: boolean
   /** Sits inside the box, at its end. */
   end?: ReactNode
   ref?: Ref<TextInput>

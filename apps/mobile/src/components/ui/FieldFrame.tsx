@@ -13,11 +13,13 @@ import { Typography } from './Typography'
 
 export interface FieldProps {
   label: string
+  /** Said beside the label while the field is empty. */
+  optional?: boolean
   hint?: string
   error?: string
 }
 
-interface Props extends PropsWithChildren, Omit<FieldProps, 'label'> {
+interface Props extends PropsWithChildren, Pick<FieldProps, 'hint' | 'error'> {
   /** What the control's `aria-describedby` points to. */
   noteId: string
 }

@@ -1,23 +1,34 @@
-import type { CaseForm, CaseStatus, CheckContext } from '@mcr/domain'
-import type { EditorStep, Workspace } from '@mcr/offline'
+import {
+  differingPaths,
+  FIELD_PATHS,
+  followEdit,
+  isBlankPatient,
+  withPatient,
+  type CaseForm,
+  type Day,
+  type FieldValue,
+  type FormPath,
+  type PatientPick,
+} from '@mcr/domain'
+import type { EditorStep, LocalCase, Workspace } from '@mcr/offline'
+import { randomUUID } from 'expo-crypto'
+import { createFormControl, set } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
-import { FIELD_NAMES, type FieldName } from '@/constants/caseFields'
 import { EDITOR_STEPS, placeOfStep, stepOfField } from '@/constants/editorSteps'
 import { createAutosave, type Autosave } from './autosave'
-import { createCaseDraft, type CaseDraft, type DraftSource } from './caseDraft'
-import { changedFields } from './changedFields'
-import { isBlankPatient, type PatientPick } from './patientRules'
 
 /** A case as the editor finds it. */
-export interface Opening extends DraftSource {
+export interface Opening {
   id: string
+  form: CaseForm
   step: EditorStep
-  /** Null for a case that is not stored yet. */
-  status: CaseStatus | null
-  version: number
-  /** The form holds typing that could not be stored when its screen was taken away. */
-  rescued?: boolean
+  /** The field to begin at. */
+  focus?: FormPath
+  /** Missing for a case that is not stored yet. */
+  stored?: LocalCase
+  /** `picked`: a patient was chosen for it. `rescued`: its last screen closed before it was saved. */
+  unsaved?: 'picked' | 'rescued'
 }
 
 export interface Place {
@@ -25,30 +36,40 @@ export interface Place {
   /** The Patient step shows search in place of the details. */
   searching: boolean
   /** The field to put the cursor in on arriving. */
-  focus: FieldName | null
+  focus: FormPath | undefined
   /** Came straight from picking a patient, whose details have not been seen. */
   justPicked: boolean
 }
 
 export interface CaseEditor {
   opening: Opening
-  draft: CaseDraft
+  /** The case as the server has it, where it does. */
+  notified: CaseForm | null
+  /** True for the reporter's own change to a case that was not returned or refused. */
+  isUpdate: boolean
+  form: ReturnType<typeof createFormControl<CaseForm>>
   autosave: Autosave
   place: StoreApi<Place>
+  /** Answers one field, with all that follows from it. */
+  answer: (path: FormPath, value: FieldValue) => void
+  change: (changed: (form: CaseForm, today: Day) => CaseForm) => void
+  choosePatient: (pick: PatientPick) => void
   goTo: (step: EditorStep, how?: Partial<Place>) => void
   goToField: (path: string) => void
   next: () => void
   /** False when there is nowhere further back, and the editor should close. */
   back: () => boolean
-  choosePatient: (pick: PatientPick) => void
   /** Stores the case now, even if all that it holds came with it. */
   save: () => Promise<boolean>
   /** What opens another editor just as this one stands. */
   rescue: () => Opening
 }
 
-const firstFieldFor = (pick: PatientPick | undefined): FieldName | null => {
-  if (!pick || 'known' in pick) return null
+export const formPathOf = (path: string | undefined): FormPath | undefined =>
+  FIELD_PATHS.filter(known => known !== 'patient.estimatedAgeDays').find(known => known === path)
+
+export function firstFieldFor(pick: PatientPick): FormPath | undefined {
+  if ('known' in pick) return undefined
   return pick.typed.idNumber ? 'patient.surname' : 'patient.idNumber'
 }
 
@@ -56,37 +77,44 @@ const firstFieldFor = (pick: PatientPick | undefined): FieldName | null => {
 export function createCaseEditor(
   opening: Opening,
   workspace: Workspace,
-  context: CheckContext,
+  today: () => Day,
 ): CaseEditor {
-  const { id, version } = opening
-  const draft = createCaseDraft(opening, context)
-  const values = (): CaseForm => draft.state.getState().values
+  const { id, stored } = opening
+  const form = createFormControl<CaseForm>({ defaultValues: opening.form })
 
-  const arriveAt = (step: EditorStep): Place => {
-    if (step === 'review') draft.demandAll()
-    const searching = step === 'patient' && isBlankPatient(values().patient)
-    return { step, searching, focus: null, justPicked: false }
+  // The form changes its values in place, so whoever keeps them needs a copy.
+  function values(): CaseForm {
+    const live = { ...opening.form, ...form.getValues() }
+    return { ...live, patient: { ...live.patient } }
   }
-  const place = createStore<Place>(() => ({
-    ...arriveAt(opening.step),
-    ...(opening.pick && { searching: false, focus: firstFieldFor(opening.pick) }),
-  }))
 
-  let edited = Boolean(opening.rescued)
-  const autosave = createAutosave(async () => {
-    edited ||= changedFields(opening.form, values()).length > 0
-    // Merely turning the pages of a copy that the server has replaced must not make a conflict.
-    if (!edited && opening.status && (await workspace.findCase(id))?.version !== version) return
-    await workspace.saveEdit(id, values(), place.getState().step, version)
-  }, opening.status !== null)
+  const arriveAt = (step: EditorStep, focus?: FormPath): Place => ({
+    step,
+    searching: step === 'patient' && !focus && isBlankPatient(values().patient),
+    focus,
+    justPicked: false,
+  })
+  const place = createStore<Place>(() => arriveAt(opening.step, opening.focus))
 
-  const begun = (): boolean =>
-    edited || autosave.state.getState().status !== 'untouched' || !isBlankPatient(values().patient)
+  const autosave = createAutosave(
+    () => workspace.saveEdit(id, values(), place.getState().step, stored),
+    Boolean(stored?.edited),
+  )
+  const begun = (): boolean => autosave.state.getState().status !== 'untouched'
+
+  const change: CaseEditor['change'] = changed => {
+    const before = values()
+    const after = changed(before, today())
+    if (after === before) return
+    form.setValues(after)
+    // A new id for a blank patient is nothing that the user entered, and must not begin a draft.
+    if (begun() || differingPaths(before, after).some(path => path !== 'patient.id'))
+      autosave.changed()
+  }
 
   function goTo(step: EditorStep, how?: Partial<Place>): void {
-    // The step stays mounted, so its field must be told that it has been left.
     Keyboard.dismiss()
-    place.setState({ ...arriveAt(step), ...how })
+    place.setState({ ...arriveAt(step, how?.focus), ...how })
     if (!begun()) return
     autosave.changed()
     // Encrypting waits until the step has been painted.
@@ -101,38 +129,38 @@ export function createCaseEditor(
 
   return {
     opening,
-    draft,
+    notified: stored?.version ? (stored.base ?? (stored.edited ? null : stored.form)) : null,
+    isUpdate: stored !== undefined && !['draft', 'failed', 'returned'].includes(stored.status),
+    form,
     autosave,
     place,
+    change,
     goTo,
-    save() {
-      if (begun() || values().conditionId !== '') autosave.changed()
-      return autosave.flush()
-    },
-    rescue: () => ({
-      ...opening,
-      form: values(),
-      step: place.getState().step,
-      pick: undefined,
-      rescued: true,
-    }),
-    goToField: path =>
-      goTo(stepOfField(path), {
-        searching: false,
-        focus: FIELD_NAMES.find(name => name === path) ?? null,
+    answer: (path, value) =>
+      change((before, day) => {
+        const edited = values()
+        set(edited, path, value)
+        return followEdit(before, edited, day)
       }),
+    choosePatient(pick) {
+      change((before, day) => withPatient(before, pick, randomUUID(), day))
+      if ('known' in pick) goTo('clinical', { justPicked: true })
+      else goTo('patient', { focus: firstFieldFor(pick) })
+    },
+    goToField: path => goTo(stepOfField(path), { searching: false, focus: formPathOf(path) }),
     next: () => void stepBy(1),
     back() {
       const { step, searching } = place.getState()
-      // Search lies behind empty details, and filled details lie behind a second search.
+      // Back leads from an empty patient form to search, and from a second search to the form.
       if (step !== 'patient' || searching === isBlankPatient(values().patient)) return stepBy(-1)
       goTo('patient')
       return true
     },
-    choosePatient(pick) {
-      draft.pickPatient(pick)
-      if ('known' in pick) goTo('clinical', { justPicked: true })
-      else goTo('patient', { searching: false, focus: firstFieldFor(pick) })
+    save() {
+      const { conditionId, patient } = values()
+      if (begun() || conditionId || !isBlankPatient(patient)) autosave.changed()
+      return autosave.flush()
     },
+    rescue: () => ({ id, stored, form: values(), step: place.getState().step, unsaved: 'rescued' }),
   }
 }

@@ -1,31 +1,23 @@
 import {
-  duplicateNoticeSchema,
-  knownPatientSchema,
-  pageSchema,
-  type DuplicateNotice,
+  earlierCasesSchema,
+  patientsFoundSchema,
   type DuplicateProbe,
-  type KnownPatient,
+  type EarlierCases,
+  type PatientsFound,
 } from '@mcr/domain'
 import type { Workspace } from '@mcr/offline'
 import { callBackend } from './backend'
 
-const patientPage = pageSchema(knownPatientSchema)
-const duplicatePage = pageSchema(duplicateNoticeSchema)
+export const fetchPatients = (workspace: Workspace, typed: string): Promise<PatientsFound> =>
+  callBackend(workspace, patientsFoundSchema, { url: '/patients', params: { q: typed } })
 
-export async function fetchPatients(workspace: Workspace, typed: string): Promise<KnownPatient[]> {
-  const page = await callBackend(workspace, patientPage, { url: '/patients', params: { q: typed } })
-  return page.items
-}
-
-export async function fetchDuplicates(
+export const fetchEarlierCases = (
   workspace: Workspace,
   id: string,
   probe: DuplicateProbe,
-): Promise<DuplicateNotice[]> {
-  const page = await callBackend(workspace, duplicatePage, {
+): Promise<EarlierCases> =>
+  callBackend(workspace, earlierCasesSchema, {
     method: 'post',
     url: '/cases/duplicates',
     data: { ...probe, id },
   })
-  return page.items
-}

@@ -5,25 +5,28 @@ import { Notice } from '@/components/ui/Notice'
 import { useEditor, usePlace } from '@/hooks/useEditor'
 import { useLocalCase } from '@/hooks/useLocalCase'
 import { returnReason } from '@/utils/caseFacts'
+import { IdentityQuestion } from './IdentityQuestion'
 
 /** What the user must know of this case while editing it. */
 export function CaseAlerts(): ReactElement {
-  const { status } = useEditor().opening
-  const hasDates = usePlace(place => place.step === 'clinical')
+  const { status = 'draft' } = useEditor().opening.stored ?? {}
+  const step = usePlace(place => place.step)
   return (
     <>
-      {(status === 'failed' || status === 'returned') && <WhyItCameBack />}
-      {hasDates && <ClockNotice />}
+      {status !== 'draft' && <ServerNews />}
+      {/* Not on the Patient step, where a half-typed name would raise it. */}
+      {(step === 'clinical' || step === 'review') && <IdentityQuestion />}
+      {step === 'clinical' && <ClockNotice />}
     </>
   )
 }
 
-function WhyItCameBack(): ReactElement | null {
+function ServerNews(): ReactElement | null {
   const { opening, autosave } = useEditor()
   const router = useRouter()
   const item = useLocalCase(opening.id)
   if (!item) return null
-  if (item.conflict || item.version !== opening.version)
+  if (item.conflict || item.lineage !== opening.stored?.lineage)
     return (
       <Notice
         tone="warning"
@@ -37,14 +40,17 @@ function WhyItCameBack(): ReactElement | null {
         }}
       />
     )
-  return item.status === 'failed' ? (
-    <Notice
-      tone="danger"
-      icon="alert-circle-outline"
-      title="This case was not accepted."
-      message={item.lastError ?? undefined}
-    />
-  ) : (
+  if (item.status === 'failed')
+    return (
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        title="This case was not accepted."
+        message={item.lastError ?? undefined}
+      />
+    )
+  if (item.status !== 'returned') return null
+  return (
     <Notice
       tone="attention"
       icon="return-down-back-outline"

@@ -6,53 +6,56 @@ import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useCheckContext } from '@/hooks/useReference'
 import { listedName } from '@/utils/caseFacts'
 import { patientInBrief } from '@/utils/patientWords'
-import { CaseDay, CaseEntry, CasePills, useShown } from './CaseFields'
+import { CaseField } from './CaseField'
+import { AdmissionPicker, Icd10Entry, SymptomsEntry } from './ClinicalControls'
 import { ConditionChooser } from './ConditionChooser'
 import { FieldPanel } from './FieldPanel'
-import { MoreDetails } from './MoreDetails'
+import { FoldedGroup, MoreDetails } from './MoreDetails'
 
 export function ClinicalStep(): ReactElement {
   const justPicked = usePlace(place => place.justPicked)
-  const conditionId = useDraft(({ values }) => values.conditionId)
-  const facilityId = useDraft(({ values }) => values.facilityId)
-  const [hasSpecimen, died] = [useShown('specimenType'), useShown('dateOfDeath')]
   return (
     <>
       {justPicked && <PickedPatient />}
       <FieldPanel>
         <ConditionChooser />
-        <PhoneNotice conditionId={conditionId} facilityId={facilityId} outcome="unknown" />
-        <CaseDay name="onsetDate" />
+        <CallBanner about="condition" />
+        <CaseField name="onsetDate" />
         <DiagnosisDay />
-        <CasePills name="diagnosisMethod" />
-        <CasePills name="specimenTaken" />
-        {hasSpecimen && (
-          <>
-            <CaseEntry
-              name="specimenType"
-              limit="shortText"
-              optional
-              placeholder="Blood, sputum, stool, CSF"
-            />
-            <CaseDay name="specimenDate" optional shortcuts="Taken" />
-            <CaseEntry
-              name="specimenBarcode"
-              limit="identifier"
-              optional
-              autoCapitalize="characters"
-            />
-          </>
-        )}
-        <CasePills name="outcome" />
-        {died && (
-          <>
-            <CaseDay name="dateOfDeath" shortcuts="Died" />
-            <PhoneNotice conditionId={conditionId} facilityId={facilityId} outcome="died" />
-          </>
-        )}
-        <CaseEntry name="notes" limit="longText" optional multiline />
+        <CaseField name="diagnosisMethod" />
+        <CaseField name="specimenTaken" />
+        <CaseField name="specimenType" placeholder="Blood, sputum, stool, CSF" />
+        <CaseField name="specimenDate" shortcuts="Taken" />
+        <CaseField name="specimenBarcode" autoCapitalize="characters" />
+        <CaseField name="labResult" />
+        <CaseField name="labResultDate" shortcuts="Result" />
+        <CaseField name="outcome" />
+        <CaseField name="dateOfDeath" shortcuts="Died" />
+        <CallBanner about="death" />
+        <CaseField name="notes" />
       </FieldPanel>
-      <MoreDetails />
+      <MoreDetails>
+        <FoldedGroup
+          title="Symptoms and treatment"
+          fields={['symptoms', 'treatment']}
+          controls={{ symptoms: <SymptomsEntry /> }}
+        />
+        <FoldedGroup title="Pregnancy" fields={['pregnant']} />
+        <FoldedGroup
+          title="Admission"
+          fields={['admission', 'transferredTo', 'ward']}
+          controls={{ admission: <AdmissionPicker /> }}
+        />
+        <FoldedGroup title="Vaccination and exposure" fields={['vaccinated', 'exposure']} />
+        <FoldedGroup
+          title="Travel in the last 60 days"
+          fields={['travelHistory', 'travelFrom', 'travelTo']}
+          controls={{
+            travelHistory: <CaseField name="travelHistory" placeholder="Places visited" />,
+          }}
+        />
+        <FoldedGroup title="ICD-10 code" fields={['icd10']} controls={{ icd10: <Icd10Entry /> }} />
+      </MoreDetails>
     </>
   )
 }
@@ -60,28 +63,33 @@ export function ClinicalStep(): ReactElement {
 /** Picking a patient leads straight here, so this shows who was picked. */
 function PickedPatient(): ReactElement {
   const { goTo } = useEditor()
-  const patient = useDraft(({ values }) => values.patient)
-  const name = listedName(patient)
-  const brief = useDraft(({ review }) => patientInBrief(review.fields.patient))
+  const { values, review } = useDraft()
   return (
     <Notice
       tone="good"
       icon="person-outline"
-      title={name}
-      message={brief}
+      title={listedName(values.patient)}
+      message={patientInBrief(review.fields.patient)}
       onPress={() => goTo('patient')}
     />
   )
 }
 
+/** Each reason to phone shows beneath the answer that gives it. */
+function CallBanner({ about }: { about: 'condition' | 'death' }): ReactElement | null {
+  const { values } = useDraft()
+  if (about === 'condition') return <PhoneNotice form={{ ...values, outcome: 'unknown' }} />
+  return values.outcome === 'died' ? <PhoneNotice form={values} /> : null
+}
+
 function DiagnosisDay(): ReactElement {
-  const notified = useEditor().opening.version > 0
+  const notified = Boolean(useEditor().opening.stored?.version)
   const { today, conditionById } = useCheckContext()
-  const deadline = useDraft(({ values, review }) => {
-    const category = conditionById(values.conditionId)?.category
-    const day = review.fields.diagnosisDate
-    return category && day && !notified ? deadlineOf(category, day) : null
-  })
-  const hint = deadline ? `report ${deadlineInWords(deadline, today)}` : undefined
-  return <CaseDay name="diagnosisDate" shortcuts hint={hint} />
+  const { conditionId = '', diagnosisDate } = useDraft().review.fields
+  const category = conditionById(conditionId)?.category
+  const hint =
+    category && diagnosisDate && !notified
+      ? `report ${deadlineInWords(deadlineOf(category, diagnosisDate), today)}`
+      : undefined
+  return <CaseField name="diagnosisDate" shortcuts hint={hint} />
 }

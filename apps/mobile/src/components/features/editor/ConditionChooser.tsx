@@ -1,11 +1,16 @@
-import { conditionTerms, foldCompact, listSearcher, type Condition } from '@mcr/domain'
+import {
+  conditionTerms,
+  foldCompact,
+  listSearcher,
+  valueInWords,
+  type Condition,
+} from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { BoundChooser } from '@/components/react-hook-form/BoundChooser'
 import { Tag } from '@/components/ui/Tag'
-import { valueInWords } from '@/constants/caseFields'
 import { useReference } from '@/hooks/useReference'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
-import { useCaseField } from './CaseFields'
+import { useCaseField } from './CaseField'
 
 function CategoryTag({ category }: Pick<Condition, 'category'>): ReactElement {
   return (

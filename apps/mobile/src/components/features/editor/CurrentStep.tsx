@@ -1,27 +1,24 @@
 import { useEffect, useRef, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { onceInSight } from '@/components/ui/OutOfSight'
 import { PageScroll, type PageScrollHandle } from '@/components/ui/PageScroll'
-import { KeepMounted } from '@/components/ui/KeepMounted'
-import { space } from '@/constants/theme'
-import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
+import { useEditor, usePlace } from '@/hooks/useEditor'
 import type { Place } from '@/lib/editor/caseEditor'
-import { isBlankPatient } from '@/lib/editor/patientRules'
 import { CaseAlerts } from './CaseAlerts'
+import { ChangesNotice } from './Changes'
 import { ClinicalStep } from './ClinicalStep'
 import { FacilityStep } from './FacilityStep'
 import { FindPatient } from './FindPatient'
 import { PatientStep } from './PatientStep'
 import { ReviewStep } from './ReviewStep'
 
-const STEPS = Object.entries({
+const VIEWS = {
   facility: <FacilityStep />,
+  search: <FindPatient />,
   patient: <PatientStep />,
   clinical: <ClinicalStep />,
   review: <ReviewStep />,
-})
+}
 
-const viewAt = ({ step, searching }: Place): string => (searching ? 'search' : step)
+const viewAt = ({ step, searching }: Place): keyof typeof VIEWS => (searching ? 'search' : step)
 
 export function CurrentStep(): ReactElement {
   const { place } = useEditor()
@@ -40,27 +37,15 @@ export function CurrentStep(): ReactElement {
 }
 
 function Steps(): ReactElement {
-  const { form } = useEditor().draft
-  const view = usePlace(viewAt)
-  const searchIsAhead = useDraft(({ atPause }) => isBlankPatient(atPause.values.patient))
-  const focus = usePlace(place => place.focus)
+  const { form } = useEditor()
+  const place = usePlace(whole => whole)
   useEffect(() => {
-    if (focus) onceInSight(() => form.setFocus(focus))
-  }, [form, focus])
+    if (place.focus) form.setFocus(place.focus)
+  }, [form, place])
   return (
     <>
-      {STEPS.map(([step, content]) => (
-        <KeepMounted key={step} shown={step === view} style={styles.step}>
-          {content}
-        </KeepMounted>
-      ))}
-      {(searchIsAhead || view === 'search') && (
-        <KeepMounted shown={view === 'search'}>
-          <FindPatient />
-        </KeepMounted>
-      )}
+      {VIEWS[viewAt(place)]}
+      {place.step !== 'review' && <ChangesNotice />}
     </>
   )
 }
-
-const styles = StyleSheet.create({ step: { gap: space.md } })

@@ -1,17 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useSubmitCase } from '@/hooks/useSubmitCase'
-
-// Submit takes the place of Next, and the second half of a double tap must not notify a case.
-const DOUBLE_TAP_MS = 350
+import { DiscardChanges, useChanges } from './Changes'
 
 /** The two buttons. A failure to save shows here, where it cannot be scrolled out of sight. */
 export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactElement {
-  const { autosave, next } = useEditor()
+  const { autosave, isUpdate, next } = useEditor()
   const reviewing = usePlace(place => place.step === 'review')
   const saveError = useStore(autosave.state, state => state.error)
   const { submit, busy, error } = useSubmitCase()
@@ -19,7 +17,17 @@ export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactE
     <>
       <ErrorNotice message={saveError ?? (reviewing ? error : null)} />
       <ActionRow>
-        <ActionButton grow look="quiet" label="Save draft" disabled={busy} onPress={onSaveDraft} />
+        {isUpdate ? (
+          <DiscardChanges disabled={busy} />
+        ) : (
+          <ActionButton
+            grow
+            look="quiet"
+            label="Save draft"
+            disabled={busy}
+            onPress={onSaveDraft}
+          />
+        )}
         {reviewing ? (
           <SubmitAction busy={busy} onPress={submit} />
         ) : (
@@ -31,19 +39,11 @@ export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactE
 }
 
 function SubmitAction(props: { busy: boolean; onPress: () => void }): ReactElement {
-  const valid = useDraft(({ review }) => review.content !== null)
-  const [armed, setArmed] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const { isUpdate, opening } = useEditor()
+  const valid = useDraft().review.content !== null
+  // While an earlier update is on its way, going back to the notified values is a change too.
+  const unchanged = useChanges()?.length === 0 && !opening.stored?.sends.length
   return (
-    <ActionButton
-      grow
-      label="Submit"
-      disabled={!valid}
-      style={!armed && { pointerEvents: 'none' }}
-      {...props}
-    />
+    <ActionButton grow label="Submit" disabled={!valid || (isUpdate && unchanged)} {...props} />
   )
 }

@@ -11,13 +11,17 @@ import { SaveMark } from './SaveMark'
 import { StepBar } from './StepBar'
 
 export function EditorPage(): ReactElement {
-  const { status } = useEditor().opening
+  const { opening, isUpdate } = useEditor()
+  const isNew = (opening.stored?.status ?? 'draft') === 'draft'
   const { back, saveDraft, doubt } = useEditorExits()
   return (
     <Page
       head={
         <>
-          <PageHead title={status && status !== 'draft' ? 'Edit case' : 'New case'} onBack={back}>
+          <PageHead
+            title={isNew ? 'New case' : isUpdate ? 'Update case' : 'Edit case'}
+            onBack={back}
+          >
             <SaveMark />
             <ConnectionTag />
           </PageHead>

@@ -1,70 +1,57 @@
-import {
-  DISTRICT_UNKNOWN,
-  DISTRICTS,
-  listSearcher,
-  NAME_NOT_KNOWN,
-  OUTSIDE_SOUTH_AFRICA,
-} from '@mcr/domain'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { BoundChooser } from '@/components/react-hook-form/BoundChooser'
 import { ActionButton } from '@/components/ui/ActionButton'
-import { Tappable } from '@/components/ui/Tappable'
-import { Typography } from '@/components/ui/Typography'
-import { palette, space } from '@/constants/theme'
-import { useDraft, useEditor } from '@/hooks/useEditor'
-import { CaseDay, CaseEntry, CasePills, useCaseField, useShown } from './CaseFields'
+import { useEditor } from '@/hooks/useEditor'
+import { CaseField } from './CaseField'
 import { FieldPanel } from './FieldPanel'
-import { IdNumberEntry } from './IdNumberEntry'
-
-const searchDistricts = listSearcher(
-  [...[DISTRICT_UNKNOWN, OUTSIDE_SOUTH_AFRICA].map(name => ({ name, province: '' })), ...DISTRICTS],
-  ({ name, province }) => [name, province],
-)
+import { IdNumberEntry, IdTypePills, OtherIdAction } from './IdControls'
+import { FoldedGroup, MoreDetails } from './MoreDetails'
+import { AgeEntry, DistrictChooser, LocalityEntry, NameNotKnown } from './PatientControls'
 
 export function PatientStep(): ReactElement {
   const { goTo } = useEditor()
-  const [hasId, needsAge] = [useShown('patient.idNumber'), useShown('patient.estimatedAgeYears')]
   return (
     <>
       <FieldPanel>
-        <CasePills name="patient.idType" labelHidden />
-        {hasId && <IdNumberEntry />}
-        <CaseEntry
-          name="patient.surname"
-          limit="name"
-          autoCapitalize="words"
-          end={<NameNotKnown />}
-        />
-        <CaseEntry name="patient.firstName" limit="name" autoCapitalize="words" />
-        <CaseDay name="patient.dateOfBirth" kind="birth" />
-        {needsAge && (
-          <CaseEntry
-            name="patient.estimatedAgeYears"
-            limit="identifier"
-            inputMode="numeric"
-            hint="In years, if the birth date is not known. 0 for a baby."
-          />
-        )}
-        <CasePills name="patient.sex" />
-        <CaseEntry name="patient.address" limit="address" multiline autoCapitalize="words" />
-        <CaseEntry
-          name="patient.folderNumber"
-          limit="identifier"
-          optional
-          autoCapitalize="characters"
-        />
-        <CaseEntry name="patient.phone" limit="phone" optional inputMode="tel" />
-        <BoundChooser
-          {...useCaseField('patient.district')}
-          title="Where does the patient live?"
-          placeholder="District or province"
-          search={searchDistricts}
-          keyOf={district => district.name}
-          faceOf={({ name, province }) => ({ title: name, detail: province })}
-          describe={name => ({ text: name })}
-        />
+        <IdTypePills />
+        <IdNumberEntry />
+        <CaseField name="patient.surname" autoCapitalize="words" end={<NameNotKnown />} />
+        <CaseField name="patient.firstName" autoCapitalize="words" />
+        <CaseField name="patient.dateOfBirth" kind="birth" />
+        <AgeEntry />
+        <CaseField name="patient.sex" />
+        <CaseField name="patient.address" autoCapitalize="words" />
+        <LocalityEntry />
+        <CaseField name="patient.folderNumber" autoCapitalize="characters" />
+        <CaseField name="patient.phone" />
+        <DistrictChooser />
       </FieldPanel>
+      <MoreDetails>
+        <FoldedGroup
+          title="Citizenship and other numbers"
+          fields={['patient.citizenship', 'patient.hprsNumber', 'patient.hospitalNumber']}
+          controls={{
+            'patient.citizenship': (
+              <>
+                <CaseField name="patient.citizenship" autoCapitalize="words" />
+                <OtherIdAction />
+              </>
+            ),
+          }}
+        />
+        <FoldedGroup
+          title="Employer or school"
+          fields={['patient.institution', 'patient.institutionPhone']}
+          controls={{
+            'patient.institution': (
+              <CaseField
+                name="patient.institution"
+                hint="Its name and address."
+                autoCapitalize="words"
+              />
+            ),
+          }}
+        />
+      </MoreDetails>
       <ActionButton
         look="link"
         icon="search-outline"
@@ -74,20 +61,3 @@ export function PatientStep(): ReactElement {
     </>
   )
 }
-
-function NameNotKnown(): ReactElement | null {
-  const { form } = useEditor().draft
-  if (useDraft(({ values }) => values.patient.surname !== '')) return null
-  return (
-    <Tappable
-      onPress={() => form.setValue('patient.surname', NAME_NOT_KNOWN)}
-      style={styles.unknown}
-    >
-      <Typography kind="label" color={palette.accent}>
-        {NAME_NOT_KNOWN}
-      </Typography>
-    </Tappable>
-  )
-}
-
-const styles = StyleSheet.create({ unknown: { maxWidth: '52%', paddingHorizontal: space.md } })

@@ -1,51 +1,46 @@
-import { countOf, isDeletable, type FieldErrors } from '@mcr/domain'
+import { countOf, FIELD_PATHS, labelOf, type FieldErrors, type IdType } from '@mcr/domain'
 import { useRouter } from 'expo-router'
-import { useDeferredValue, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { useShallow } from 'zustand/react/shallow'
 import { DeleteDraft } from '@/components/features/case-detail/DeleteDraft'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { Notice } from '@/components/ui/Notice'
-import { FIELD_LABELS, FIELD_NAMES, type FieldName } from '@/constants/caseFields'
-import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
-import { DuplicateWarning } from './DuplicateWarning'
+import { useDraft, useEditor } from '@/hooks/useEditor'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
+import { formPathOf } from '@/lib/editor/caseEditor'
+import { ChangesNotice } from './Changes'
+import { EarlierCases } from './EarlierCases'
+
+const placeOf = (path: string): number => FIELD_PATHS.findIndex(known => known === path)
+
+const mentions = (message: string, label: string): boolean =>
+  label
+    .toLowerCase()
+    .split(' ')
+    .some(word => word.length > 2 && message.toLowerCase().includes(word))
 
 /** In the form's order, each naming its field where the message does not. */
-function inPlainWords(messages: FieldErrors): { path: string; text: string }[] {
-  const place = (path: string): number => FIELD_NAMES.indexOf(path as FieldName)
+function inPlainWords(messages: FieldErrors, idType: IdType): { path: string; text: string }[] {
   return Object.entries(messages)
-    .sort(([first], [second]) => place(first) - place(second))
+    .sort(([first], [second]) => placeOf(first) - placeOf(second))
     .map(([path, message]) => {
-      const label: string | undefined = FIELD_LABELS[path as FieldName]
-      const said = message.toLowerCase()
-      const namesField =
-        !label ||
-        label
-          .toLowerCase()
-          .split(' ')
-          .some(word => word.length > 2 && said.includes(word))
+      const field = formPathOf(path)
+      const label = field && labelOf(field, idType)
       const sentence = message.replace(/\.?$/, '.')
-      return { path, text: namesField ? sentence : `${label}: ${sentence}` }
+      return { path, text: !label || mentions(message, label) ? sentence : `${label}: ${sentence}` }
     })
 }
 
 export function ReviewStep(): ReactElement {
   const { opening, autosave, goTo, goToField } = useEditor()
-  const shown = usePlace(place => place.step === 'review')
-  // Out of sight it catches up in the pauses, so that arriving here has little left to draw.
-  const { values, review, refusals } = useDraft(
-    useShallow(state => {
-      const { values, review, refusals } = shown ? state : state.atPause
-      return { values, review, refusals }
-    }),
-  )
-  const arrived = useDeferredValue(shown) && shown
+  const { values, review, refusals } = useDraft()
+  const user = useWorkspaceState(state => state.user)
   const router = useRouter()
   const untouched = useStore(autosave.state, state => state.status === 'untouched')
-  const deletable = !untouched && isDeletable(opening.status ?? 'draft')
+  const { status = 'draft', facts, submittedAt = null } = opening.stored ?? {}
   const errors = { ...refusals, ...review.errors }
-  const faults = inPlainWords(errors)
+  const faults = inPlainWords(errors, values.patient.idType)
   return (
     <>
       {faults.map(({ path, text }, place) => (
@@ -58,7 +53,8 @@ export function ReviewStep(): ReactElement {
           onPress={() => goToField(path)}
         />
       ))}
-      {inPlainWords(review.hints).map(({ path, text }) => (
+      <ChangesNotice listed />
+      {inPlainWords(review.hints, values.patient.idType).map(({ path, text }) => (
         <Notice
           key={path}
           tone="warning"
@@ -67,9 +63,14 @@ export function ReviewStep(): ReactElement {
           onPress={() => goToField(path)}
         />
       ))}
-      {arrived && <DuplicateWarning />}
-      <CaseSections form={values} errors={errors} onEdit={step => goTo(step)} />
-      {deletable && (
+      <EarlierCases />
+      <CaseSections
+        form={values}
+        notification={{ notifier: facts?.notifier ?? user, submittedAt }}
+        errors={errors}
+        onEdit={step => goTo(step)}
+      />
+      {status === 'draft' && !untouched && (
         <ActionRow>
           <DeleteDraft
             id={opening.id}

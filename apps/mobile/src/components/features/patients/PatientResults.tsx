@@ -8,23 +8,29 @@ import { EmptyMessage } from '@/components/ui/EmptyMessage'
 import { Typography } from '@/components/ui/Typography'
 import { space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
-import { usePatientSearch } from '@/hooks/usePatientSearch'
-import type { PatientPick } from '@/lib/editor/patientRules'
-import { PatientRows } from './PatientRows'
+import { usePatientSearch, type PatientResults as Results } from '@/hooks/usePatientSearch'
+import { PatientRows, type PatientChoices } from './PatientRows'
 
-interface Props {
+interface Props extends PatientChoices {
   typed: string
-  onPick: (pick: PatientPick) => void
 }
 
-export function PatientResults({ typed, onPick }: Props): ReactElement {
-  const { patients, source } = usePatientSearch(typed)
+function countInWords({ patients, more, source }: Results): string {
+  if (patients?.length)
+    return more ? `First ${patients.length} of more` : `${patients.length} found`
+  if (!patients || source === 'asking') return 'Still looking'
+  return source === 'phone' ? 'None found on this phone' : 'None found'
+}
+
+export function PatientResults({ typed, onPick, onShowCases }: Props): ReactElement {
+  const results = usePatientSearch(typed)
+  const { patients, more, source } = results
   const searched = typed.trim() !== ''
   return (
     <>
       <View style={styles.head} aria-live="polite">
         <Typography kind="emphasis" muted role="heading" aria-level={2}>
-          {searched ? `${patients?.length || 'None'} found` : 'Recent patients'}
+          {searched ? countInWords(results) : 'Recent patients'}
         </Typography>
         {source === 'phone' && (
           <Tag tone="warning" icon="cloud-offline-outline" label="Offline results" />
@@ -32,7 +38,19 @@ export function PatientResults({ typed, onPick }: Props): ReactElement {
         {source === 'asking' && <Tag tone="neutral" label="Asking the server" />}
       </View>
       {patients?.length ? (
-        <PatientRows patients={patients} typed={typed} onPick={onPick} />
+        <>
+          <PatientRows
+            patients={patients}
+            typed={typed}
+            onPick={onPick}
+            onShowCases={onShowCases}
+          />
+          {searched && more && (
+            <Typography kind="meta" muted>
+              There are more. Add a first name or a year of birth.
+            </Typography>
+          )}
+        </>
       ) : !patients || source === 'asking' ? (
         <LoadingRows count={1} />
       ) : searched ? (
@@ -57,7 +75,7 @@ function NoMatch({ typed, onPick }: Props): ReactElement {
     <EmptyMessage
       icon="search-outline"
       title="No patient matches"
-      advice="Try the surname alone, or a date of birth."
+      advice="Try the surname alone, or a date or year of birth."
     >
       {isId && (
         <ActionButton

@@ -8,11 +8,11 @@ import { SearchBox } from '@/components/ui/SearchBox'
 import type { Focusable } from '@/components/ui/useFocusTarget'
 import { Typography } from '@/components/ui/Typography'
 import { palette, space } from '@/constants/theme'
-import type { PatientPick } from '@/lib/editor/patientRules'
 import { PatientResults } from './PatientResults'
+import type { PatientChoices } from './PatientRows'
 
 /** One box for a name, a number or a date of birth, over recent patients. Goes in a `PageScroll`. */
-export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void }): ReactElement {
+export function PatientSearch({ onPick, onShowCases }: PatientChoices): ReactElement {
   const [typed, setTyped] = useState('')
   const hidden = use(HiddenContext)
   const box = useRef<Focusable>(null)
@@ -39,7 +39,7 @@ export function PatientSearch({ onPick }: { onPick: (pick: PatientPick) => void 
         label="New patient"
         onPress={() => onPick({ typed: {} })}
       />
-      <PatientResults typed={typed} onPick={onPick} />
+      <PatientResults typed={typed} onPick={onPick} onShowCases={onShowCases} />
     </View>
   )
 }
