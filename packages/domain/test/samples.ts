@@ -15,6 +15,7 @@ const condition = (number: number, name: string, more: Partial<Condition>): Cond
   active: true,
   icd10: null,
   synonyms: [],
+  symptoms: [],
   ...more,
 })
 

@@ -4,6 +4,7 @@ import {
   dayOf,
   DIAGNOSIS_METHODS,
   ID_TYPES,
+  LAB_RESULTS,
   OUTCOMES,
   PATIENT_DISTRICTS,
   reviewForm,
@@ -41,7 +42,7 @@ it('accepts whatever Review accepts, and stores it unchanged', async () => {
     today: dayOf(server.context.now()),
     conditionById: (id: string) => conditions.find((c: any) => c.id === id),
   }
-  const forms = fc.record<CaseForm>({
+  const forms = fc.record({
     facilityId: oneOf(nurse.user.activeFacilityId),
     conditionId: oneOf(...conditions.map(({ id }: any) => id)) as fc.Arbitrary<string>,
     patient: fc.record({
@@ -51,12 +52,14 @@ it('accepts whatever Review accepts, and stores it unchanged', async () => {
       idType: oneOf(...ID_TYPES),
       idNumber: fc.oneof(oneOf('', '900314 0123 08 9', 'ab-123 ß'), typed(12)),
       dateOfBirth: oneOf('', '14/3/1990', '6/1/2027', '6 Jan 1907'),
-      estimatedAgeYears: oneOf('', '0', ' 35 ', '120'),
+      estimatedAgeYears: oneOf('', '0', ' 35 ', '120', '9 months'),
       sex: oneOf(...SEXES),
       phone: oneOf('', '082 555 0123 (sister)', '+263 77 123 4567'),
       address: typed(100),
       district: oneOf('', ...PATIENT_DISTRICTS),
       folderNumber: typed(12),
+      locality: typed(30),
+      institution: typed(30),
     }),
     onsetDate: recentDay,
     diagnosisDate: recentDay,
@@ -72,11 +75,16 @@ it('accepts whatever Review accepts, and stores it unchanged', async () => {
     vaccinated: oneOf(null, ...YES_NO_UNKNOWN),
     admission: oneOf(null, ...ADMISSIONS),
     travelHistory: typed(100),
+    labResult: oneOf(null, ...LAB_RESULTS),
+    labResultDate: oneOf('', '6/1/2027'),
+    symptoms: typed(100),
+    transferredTo: typed(30),
+    icd10: oneOf('', 'b05.9'),
   })
 
   await fc.assert(
     fc.asyncProperty(forms, async form => {
-      const { content } = reviewForm(form, context)
+      const { content } = reviewForm(form as CaseForm, context)
       fc.pre(content !== null)
       const sent = { id: crypto.randomUUID(), ...content }
       expect(await nurse.post('/cases', sent)).toMatchObject({ status: 201 })

@@ -43,12 +43,19 @@ describe('search', () => {
     await meet(nurse, { surname: NAME_NOT_KNOWN, dateOfBirth: '1970-01-01' })
   })
 
-  it.each(['obrien', "O'BRIEN", 'zoe brien', 'obrein', 'brien 3/2/2011', 'uc 4471', 'ob'])(
-    'finds O’Brien by %s',
-    async typed => {
-      expect(await surnames(nurse, typed)).toEqual(['O’Brien'])
-    },
-  )
+  it.each([
+    'obrien',
+    "O'BRIEN",
+    'zoe brien',
+    'obrein',
+    'brien 3/2/2011',
+    'brien 2011',
+    'o\u200bbrien',
+    'uc 4471',
+    'ob',
+  ])('finds O’Brien by %s', async typed => {
+    expect(await surnames(nurse, typed)).toEqual(['O’Brien'])
+  })
 
   it.each(['merwe', 'vandermerwe', '900314 0123 08 9', '900314'])(
     'finds van der Merwe by %s',
@@ -57,12 +64,20 @@ describe('search', () => {
     },
   )
 
-  it.each(['', '%', '_', "':* | !x", '\\', 'not known', 'obrxxn'])(
+  it.each(['', '%', '_', "':* | !x", '\\', 'not known', 'obrxxn', 'brien 2012', 'brien 20'])(
     'finds no one by "%s"',
     async typed => {
       expect(await surnames(nurse, typed)).toEqual([])
     },
   )
+
+  it('says when there are more than it gives', async () => {
+    const more = async () => (await nurse.get('/patients?q=dlamini')).body.more
+    for (let count = 0; count < 20; count++) await meet(nurse, { surname: 'Dlamini' })
+    expect(await more()).toBe(false)
+    await meet(nurse, { surname: 'Dlamini' })
+    expect([await more(), (await search(nurse, 'dlamini')).length]).toEqual([true, 20])
+  })
 
   it('gives no clinical data', async () => {
     expect(JSON.stringify(await search(nurse, 'obrien'))).not.toMatch(/condition|diagnosis|outcome/)
@@ -106,6 +121,60 @@ describe("a patient's record", () => {
     expect(await search(doctor, 'traveller')).toMatchObject([
       { facilityId: server.facilityId('DEMO-HOSP') },
     ])
+  })
+
+  it('is listed once for one SA ID, with the newest details', async () => {
+    const sipho = {
+      surname: 'Once',
+      idType: 'nationalId',
+      idNumber: '8507205123280',
+      dateOfBirth: null,
+    }
+    await meet(nurse, { ...sipho, address: 'Old Street' })
+    server.advance(1000)
+    await meet(nurse, { ...sipho, address: 'New Street' })
+    expect(await search(nurse, sipho.idNumber)).toMatchObject([{ address: 'New Street' }])
+  })
+
+  it("keeps each facility's folder number, until a correction takes it away", async () => {
+    const doctor = await server.as('doctor')
+    const [clinic, hospital] = ['DEMO-CLINIC', 'DEMO-HOSP'].map(server.facilityId)
+    const first = await meet(nurse, { surname: 'Twofolders', folderNumber: 'UC-901' })
+    server.advance(1000)
+    await meet(doctor, { ...first.patient, folderNumber: 'LH-902' })
+    expect(await search(doctor, 'lh902')).toMatchObject([
+      { facilityId: hospital, folderNumber: 'LH-902', folders: { [clinic!]: 'UC-901' } },
+    ])
+
+    await meet(nurse, { ...first.patient, folderNumber: null })
+    const [seenByNurse] = await search(nurse, 'uc901')
+    expect([seenByNurse.folderNumber, seenByNurse.folders]).toEqual(['UC-901', undefined])
+
+    await nurse.post('/cases', {
+      ...first,
+      version: 1,
+      patient: { ...first.patient, folderNumber: null },
+    })
+    expect(await search(nurse, 'twofolders')).toMatchObject([{ folderNumber: null }])
+  })
+
+  it('says on which day an estimated age held', async () => {
+    const patient = { surname: 'Guessed', dateOfBirth: null, estimatedAgeYears: 30 }
+    await meet(nurse, patient, { diagnosisDate: '2021-05-04' })
+    expect(await search(nurse, 'guessed')).toMatchObject([{ estimatedOn: '2021-05-04' }])
+  })
+
+  it('is taken off phones when a correction gives its only case to another record', async () => {
+    const sent = await meet(nurse, { surname: 'Replaced' })
+    const { syncPoint } = (await nurse.get('/patients/recent')).body
+    const patient = { ...sent.patient, id: crypto.randomUUID() }
+    await nurse.post('/cases', { ...sent, version: 1, patient })
+    expect((await nurse.get(`/patients/recent?changedSince=${syncPoint}`)).body).toMatchObject({
+      items: [{ id: patient.id }],
+      removed: [sent.patient.id],
+    })
+    await nurse.post('/cases', { ...sent, version: 2 })
+    expect(await search(nurse, 'replaced')).toMatchObject([{ id: sent.patient.id }])
   })
 
   it('leaves a facility with its only case', async () => {

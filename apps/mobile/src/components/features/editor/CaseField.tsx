@@ -53,29 +53,11 @@ export function useCaseField(name: FormPath, ownHint?: string): Binding<CaseForm
   const { values, due } = useDraft()
   // A group's heading says "optional" for all of its fields.
   const optional = use(GroupContext) === null && isOptional(name)
-  return useSteady({
-    control: form.control,
-    name,
-    answer,
-    optional,
-    label: labelOf(name, values.patient.idType),
-    hint: due.hints[name] ?? ownHint,
-    error: due.errors[name],
-  })
-}
-
-type Parts = FieldProps &
-  Pick<Binding<CaseForm>, 'control'> & {
-    name: FormPath
-    answer: (name: FormPath, value: FieldValue) => void
-  }
-
-/** Gives the same object while its parts stay the same, so that a key redraws only its own field. */
-function useSteady(parts: Parts): Binding<CaseForm> & FieldProps {
-  'use memo'
-  const { control, name, answer, optional, label, hint, error } = parts
   const onAnswer = (value: unknown): void => answer(name, value as FieldValue)
-  return { control, name, onAnswer, optional, label, hint, error }
+  const label = labelOf(name, values.patient.idType)
+  const hint = due.hints[name] ?? ownHint
+  const error = due.errors[name]
+  return { control: form.control, name, onAnswer, optional, label, hint, error }
 }
 
 /** False for what is hidden, and for an answer that was filled in or has a default. */

@@ -1,21 +1,25 @@
-import type { ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon } from '@/components/ui/Icon'
 import { Tag } from '@/components/ui/Tag'
 import { Typography } from '@/components/ui/Typography'
-import { useDraft, useEditor } from '@/hooks/useEditor'
+import { useEditor } from '@/hooks/useEditor'
 
 // Any narrower, and the word would push the head onto a second line.
 const ROOM_FOR_WORD = 350
+// Steady typing is stored as it goes, and the mark would flicker with each write.
+const SAVED_FOR_MS = 300
 
 /** Says Saved only when everything on screen is stored. */
 export function SaveMark(): ReactElement | null {
-  // Steady typing is stored as it goes, and the mark would flicker with each write.
-  const typing = useDraft(({ values, atPause }) => values !== atPause.values)
-  const status = useStore(useEditor().autosave.state, state =>
-    typing && state.status === 'saved' ? 'saving' : state.status,
-  )
+  const latest = useStore(useEditor().autosave.state, state => state.status)
+  const [status, setStatus] = useState(latest)
+  if (latest !== 'saved' && latest !== status) setStatus(latest)
+  useEffect(() => {
+    const timer = setTimeout(() => setStatus(latest), SAVED_FOR_MS)
+    return () => clearTimeout(timer)
+  }, [latest])
   const narrow = useWindowDimensions().width < ROOM_FOR_WORD
   if (status === 'untouched') return null
   if (status === 'failed') return <Tag tone="danger" label="Not saved" />

@@ -1,1 +1,0 @@
-export { findDuplicates } from '../patients/earlierCases'
