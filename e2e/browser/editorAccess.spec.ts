@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import { button, expect, expectAccessible, field, shown, signIn, test } from './support/fixtures'
-import { choose, fillClinical, fillPatient, goToStep } from './support/recordCase'
+import { choose, fillClinical, fillPatient, goToStep, toggleGroup } from './support/recordCase'
 
 const LONG_NAME = 'Van der Westhuizen-Ramaphakela-Nkosinathi'.repeat(2)
 
@@ -27,6 +27,7 @@ async function tour(page: Page, inspect: () => Promise<void>) {
   })
   await expect(shown(page, 'Known patient')).toBeVisible()
   await inspectSheet('District')
+  await toggleGroup(page, 'Citizenship')
   await inspect()
 
   await goToStep(page, 'Clinical')
@@ -34,7 +35,8 @@ async function tour(page: Page, inspect: () => Promise<void>) {
   await fillClinical(page, { condition: 'Agricultural', notes: LONG_NAME })
   await choose(page, 'Specimen taken', 'Yes')
   await choose(page, 'Outcome', 'Died')
-  await button(page, 'More details').click()
+  for (const group of ['ICD-10', 'Travel', 'Vaccination', 'Admission', 'Symptoms'])
+    await toggleGroup(page, group)
   await inspect()
   await button(page, 'Next').click()
   await expect(shown(page, '2 things to fix')).toBeVisible()

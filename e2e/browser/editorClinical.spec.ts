@@ -12,6 +12,7 @@ import {
   recordCase,
   startNewPatient,
   submitCase,
+  toggleGroup,
 } from './support/recordCase'
 
 const daysAgo = (days: number) => addToDay(dayOf(Date.now()), -days)
@@ -66,7 +67,7 @@ test('the clinical step asks only what applies, and sends nothing that a later a
   await choose(page, 'Outcome', 'Alive')
   await expect(field(page, 'Specimen type').or(field(page, 'Date of death'))).toHaveCount(0)
 
-  await button(page, 'More details').click()
+  for (const group of ['Travel', 'Vaccination', 'Admission']) await toggleGroup(page, group)
   await choose(page, 'Vaccinated', 'No')
   await field(page, 'Admission').selectOption({ label: 'Inpatient' })
   await field(page, 'Travel history').fill('Mozambique\nin December')
@@ -76,7 +77,7 @@ test('the clinical step asks only what applies, and sends nothing that a later a
   await expect(page.getByText('Brucellosis').filter({ visible: true })).toHaveCount(1)
   await expect(page.getByLabel('Travel history')).toHaveCount(0)
   await page.getByRole('tab', { name: 'Clinical' }).press('Enter')
-  await expect(field(page, 'Travel history')).toHaveValue('Mozambique\nin December')
+  await expect(radio(page, 'Outcome', 'Alive')).toBeChecked()
   await page.getByRole('tab', { name: 'Review' }).press('Space')
   const id = await submitCase(page)
   await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()
@@ -158,10 +159,11 @@ test("Review warns of a colleague's case and of an unsent one, and never blocks"
       `Notified already? Measles for this patient on ${longDay(daysAgo(8))}, ${reference}.`,
     ),
   ).toBeVisible()
+  await expect(shown(page, 'were not checked')).toBeHidden()
   await context.setOffline(true)
   await submitCase(page)
 
-  await button(page, 'Another case like this').click()
+  await button(page, 'Same condition').click()
   await button(page, 'New patient').click()
   await expect(field(page, 'Surname')).toHaveValue('')
   await fillPatient(page, { surname: 'MOKOENA' })
@@ -171,6 +173,7 @@ test("Review warns of a colleague's case and of an unsent one, and never blocks"
   await fillClinical(page)
   await button(page, 'Next').click()
   await expect(shown(page, `on ${longDay(daysAgo(0))}, not sent yet.`)).toBeVisible()
+  await expect(shown(page, "colleagues' cases of this patient were not checked")).toBeVisible()
   await expect(button(page, 'Submit')).toBeEnabled()
 })
 

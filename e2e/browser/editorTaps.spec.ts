@@ -27,7 +27,7 @@ async function answerClinicalAndSubmit(page: Page) {
   return id
 }
 
-test('a known patient takes 10 taps from Home to Submit, and a new one with an ID 11', async ({
+test('a known patient takes 10 taps from Home to Submit, a new one 11, and her child 7', async ({
   page,
   api,
 }) => {
@@ -59,7 +59,7 @@ test('a known patient takes 10 taps from Home to Submit, and a new one with an I
   await typeInto(page, 'Surname', 'Mokoena\n')
   await typeInto(page, 'First name', 'Lerato\n')
   await typeInto(page, 'Address or landmark', 'Behind the blue spaza\n')
-  await expect(field(page, 'Folder number')).toBeFocused()
+  await expect(field(page, 'Suburb or village')).toBeFocused()
   await button(page, 'Next').click()
   const added = await nurse.get(`/cases/${await answerClinicalAndSubmit(page)}`)
   expect((await taps()) - before).toBe(11)
@@ -72,4 +72,27 @@ test('a known patient takes 10 taps from Home to Submit, and a new one with an I
     address: 'Behind the blue spaza',
   })
   await expect(shown(page, 'Behind the blue spaza')).toBeVisible()
+
+  const beforeChild = await taps()
+  await button(page, 'Same household').click()
+  await typeInto(page, 'First name', 'Neo\n')
+  await typeInto(page, 'Date of birth', '02032019')
+  await choose(page, 'Sex', 'Male')
+  await button(page, 'Next').click()
+  await button(page, 'Today').click()
+  await choose(page, 'Specimen taken', 'No')
+  await button(page, 'Next').click()
+  const childId = await submitCase(page)
+  await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()
+  expect((await taps()) - beforeChild).toBe(7)
+  expect(await nurse.get(`/cases/${childId}`)).toMatchObject({
+    householdId: added.id,
+    conditionId: added.conditionId,
+    patient: {
+      surname: 'Mokoena',
+      firstName: 'Neo',
+      address: 'Behind the blue spaza',
+      idNumber: null,
+    },
+  })
 })

@@ -71,17 +71,22 @@ test("the server's results join beneath the phone's, and are kept for when it fa
   api,
 }) => {
   const doctor = await api('doctor')
-  await doctor.notify({ patient: { surname: 'Zuluboy', firstName: 'Home' } })
-  for (let made = 0; made < 9; made++) await doctor.notify()
+  for (let made = 0; made < 22; made++)
+    await doctor.notify(made === 12 ? { patient: { surname: 'Zuluboy' } } : {})
   await signIn(page, 'doctor')
   await button(page, 'Search patients').click()
   await expect(rows(page)).toHaveCount(8)
   await button(page, 'Show more').click()
   await expect(shown(page, 'Zuluboy')).toBeVisible()
 
+  await field(page, 'Search').fill('mokoena 1990')
+  await expect(shown(page, 'There are more.')).toBeVisible()
+
   let answer = () => {}
   const mayAnswer = new Promise<void>(resolve => (answer = resolve))
   await page.route('**/patients?q=*', route => mayAnswer.then(() => route.continue()))
+  await field(page, 'Search').fill('sipho zulu')
+  await expect(shown(page, 'Still looking')).toBeVisible()
   await field(page, 'Search').fill('zulu')
   await expect(rows(page)).toHaveText([/Zuluboy/])
   const place = await rows(page).first().boundingBox()

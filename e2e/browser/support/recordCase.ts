@@ -20,6 +20,18 @@ export const radio = (page: Page, group: string, option: string) =>
 export const goToStep = (page: Page, step: 'Facility' | 'Patient' | 'Clinical' | 'Review') =>
   page.getByRole('tab', { name: step }).click()
 
+/** Folds or unfolds the group under More details whose title starts so. */
+export const toggleGroup = (page: Page, title: string) =>
+  page
+    .locator('[aria-expanded]')
+    .filter({ hasText: new RegExp(`^${title}`), visible: true })
+    .click()
+
+/** Types each text into the field with that label. */
+export async function fillIn(page: Page, texts: Record<string, string>) {
+  for (const [label, text] of Object.entries(texts)) await field(page, label).fill(text)
+}
+
 /** Opens a field's sheet, searches it, and taps the first row that holds `name`. */
 export async function pickFromSheet(page: Page, label: string, name: string) {
   await field(page, label).click()
