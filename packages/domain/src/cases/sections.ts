@@ -97,6 +97,10 @@ export function changesInWords(
   })
 }
 
+/** Surname: Mokoena → Mokwena */
+export const changeLine = ({ label, from, to }: ChangeInWords): string =>
+  `${label}: ${from && `${from} → `}${to || 'empty'}`
+
 function ageAtDiagnosis({ patient, diagnosisDate }: CaseValues): string {
   const [born, diagnosed] = [String(patient.dateOfBirth), String(diagnosisDate)]
   return isDay(born) && isDay(diagnosed) && born <= diagnosed

@@ -40,9 +40,6 @@ export interface PatientActions {
 
 export interface PatientCache {
   actions: PatientActions
-  load(): Promise<void>
-  search(typed: string): KnownPatient[]
-  remember(patients: KnownPatient[]): Promise<void>
   rememberFrom(sent: LocalCase[]): Promise<void>
   syncPoint(): Promise<string>
   /** Takes the home facility's feed. `removed` are the patients whom it no longer has. */
@@ -173,9 +170,6 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
 
   return {
     actions,
-    load: actions.loadPatients,
-    search: actions.searchPatients,
-    remember: actions.rememberPatients,
     rememberFrom: async sent => void (await put(sent.flatMap(patientOf), isNoOlder)),
 
     syncPoint: async () => (point ??= (await cache.readMark()) ?? FROM_THE_START),

@@ -1,9 +1,15 @@
-import { changesBetween, changesInWords, countOf, valuesOf, type ChangeInWords } from '@mcr/domain'
+import {
+  changeLine,
+  changesBetween,
+  changesInWords,
+  countOf,
+  valuesOf,
+  type ChangeInWords,
+} from '@mcr/domain'
 import { useMutation } from '@tanstack/react-query'
 import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import { changeLine } from '@/components/features/case-detail/HistoryPanel'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
