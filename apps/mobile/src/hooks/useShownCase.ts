@@ -1,4 +1,4 @@
-import { caseFormOf, type CaseRecord } from '@mcr/domain'
+import { caseFormOf } from '@mcr/domain'
 import { ApiError, type LocalCase } from '@mcr/offline'
 import { useQuery } from '@tanstack/react-query'
 import { cacheKeys } from '@/constants/cacheKeys'
@@ -10,15 +10,23 @@ import { useWorkspace } from './useWorkspace'
 /** What Case Detail shows, whichever store it came from. */
 export interface ShownCase extends Pick<
   LocalCase,
-  'id' | 'status' | 'form' | 'version' | 'reference' | 'handoff' | 'events'
+  | 'id'
+  | 'status'
+  | 'form'
+  | 'version'
+  | 'reference'
+  | 'submittedAt'
+  | 'handoff'
+  | 'events'
+  | 'facts'
 > {
-  /** Set for the user's own case on this phone, the only kind that can be edited here. */
+  /** Set for the user's own case, the only kind that she can change. */
   local?: LocalCase
-  /** Set for the user's own case that only the server keeps. */
-  ownCopy?: CaseRecord
-  /** Set for a colleague's case. */
-  notifier?: CaseRecord['notifier']
 }
+
+/** True once the server has the withdrawal, and until it has the undoing of it. */
+export const isWithdrawn = ({ reference, form, local }: ShownCase): boolean =>
+  Boolean(reference && (local?.base ?? form).withdrawalReason)
 
 interface Search {
   shown?: ShownCase
@@ -39,20 +47,18 @@ export function useShownCase(id: string): Search {
   const access = useServerAccess()
   const { data, error, refetch } = useQuery({
     queryKey: cacheKeys.serverCase(id),
-    queryFn: () => fetchCase(workspace, id),
+    queryFn: async () => {
+      const copy = await fetchCase(workspace, id)
+      // An old case of her own comes back onto the phone, so that she can follow it up.
+      if (copy.assigneeId === workspace.state.getState().user.id) await workspace.keepCase(copy)
+      return copy
+    },
     enabled: local === null && access === 'open',
   })
   const missing = local === null && isRefusedId(error)
-  const own = data?.createdBy === workspace.state.getState().user.id
-  const held = data &&
-    !missing && {
-      ...data,
-      form: caseFormOf(data),
-      ownCopy: own ? data : undefined,
-      notifier: own ? undefined : data.notifier,
-    }
+  const fetched = data && !missing ? { ...data, form: caseFormOf(data), facts: data } : undefined
   return {
-    shown: local ? { ...local, local } : held || undefined,
+    shown: local ? { ...local, local } : fetched,
     reading: local === undefined,
     missing,
     error,

@@ -1,35 +1,47 @@
 import { isDeletable, isEditable } from '@mcr/domain'
+import { canEdit, type LocalCase } from '@mcr/offline'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { useSending } from '@/hooks/useOutbox'
-import { useCanReturn } from '@/hooks/useReturnCase'
 import type { ShownCase } from '@/hooks/useShownCase'
 import { useStartCase } from '@/hooks/useStartCase'
 import { DeleteDraft } from './DeleteDraft'
-import { ReturnCase } from './ReturnCase'
+import { OfficialActions } from './OfficialParts'
 
-/** The foot of Case Detail: finish this case if it needs the user, or else return it or begin the next. */
+/** The foot of Case Detail. */
 export function CaseActions({ shown }: { shown: ShownCase }): ReactElement {
+  return (
+    <>
+      {shown.reference && <OfficialActions id={shown.id} />}
+      {shown.local && <OwnActions item={shown.local} />}
+    </>
+  )
+}
+
+/** Finish this case if it needs the user, or else begin the next. */
+function OwnActions({ item }: { item: LocalCase }): ReactElement {
   const router = useRouter()
-  const { startLike } = useStartCase()
+  const { startSameCondition, startSameHousehold } = useStartCase()
   const { retry } = useSending()
-  const { id, status, version, form, local, notifier } = shown
-  const returnable = useCanReturn(status)
-  if (!local || local.conflict || !isEditable(status))
+  const { id, status, form } = item
+  if (!isEditable(status) || !canEdit(item))
     return (
-      <>
-        {returnable && <ReturnCase caseId={id} version={version} />}
-        {!(returnable && notifier) && (
-          <ActionButton
-            look="quiet"
-            icon="add"
-            label="Another case like this"
-            onPress={() => startLike(form)}
-          />
-        )}
-      </>
+      <ActionRow>
+        <ActionButton
+          grow
+          look="quiet"
+          label="Same household"
+          onPress={() => startSameHousehold(id, form)}
+        />
+        <ActionButton
+          grow
+          look="quiet"
+          label="Same condition"
+          onPress={() => startSameCondition(form)}
+        />
+      </ActionRow>
     )
   return (
     <ActionRow>

@@ -1,41 +1,67 @@
-import { addToDay, dayOf, isInOutbox, type Day } from '@mcr/domain'
+import { addToDay, callAbout, dayOf, isInOutbox, type Day } from '@mcr/domain'
+import { isUnsent, type LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { PhoneNotice } from '@/components/features/cases/PhoneNotice'
-import { ServerWait } from '@/components/features/connection/ServerWait'
 import { SessionNotice } from '@/components/features/session/SessionNotice'
+import { showFailure } from '@/components/ui/showSnackbar'
 import { useToday } from '@/hooks/useDevice'
-import { useCanReturn } from '@/hooks/useReturnCase'
 import type { ShownCase } from '@/hooks/useShownCase'
+import { useWorkspace, useWorkspaceState } from '@/hooks/useWorkspace'
+import { device } from '@/lib/device'
+import { CaseBrief } from './CaseBrief'
 import { ConflictPanel } from './ConflictPanel'
+import { FollowUp } from './FollowUp'
 import { HistoryPanel } from './HistoryPanel'
-import { NotifierPanel } from './NotifierPanel'
-import { ReportDeath } from './ReportDeath'
+import { OfficialNotice, OfficialPanels } from './OfficialParts'
 import { StatusPanel } from './StatusPanel'
+import { UnsentChanges } from './UnsentChanges'
 
-/** "Call now" is for the reporter, until the day after the case was sent. */
-const isTimeToPhone = ({ local, status, events }: ShownCase, today: Day): boolean =>
-  local !== undefined &&
-  (status === 'draft' ||
-    isInOutbox(status) ||
-    events.some(event => event.toStatus === 'submitted' && dayOf(event.at) >= addToDay(today, -1)))
+/** With no call recorded, "Call now" lasts until the day after the case was last sent. */
+const isTimeToPhone = (item: LocalCase, today: Day): boolean =>
+  isUnsent(item) ||
+  item.events.some(
+    ({ fromStatus, toStatus, version, at }) =>
+      toStatus === 'submitted' &&
+      (fromStatus !== toStatus || version !== null) &&
+      dayOf(at) >= addToDay(today, -1),
+  )
 
 export function CaseBody({ shown }: { shown: ShownCase }): ReactElement {
-  const today = useToday()
-  const { status, form, local, ownCopy, notifier } = shown
-  const returnable = useCanReturn(status)
-  const ownAndSettled = status === 'submitted' && (local ? !local.conflict : ownCopy !== undefined)
+  const user = useWorkspaceState(state => state.user)
+  const { id, form, reference, submittedAt, facts, local } = shown
   return (
     <>
-      {local?.conflict && <ConflictPanel key={local.version} item={local} edits={local.conflict} />}
-      <StatusPanel shown={shown} />
-      {returnable && <ServerWait purpose="return this case" />}
-      {isInOutbox(status) && <SessionNotice />}
-      {isTimeToPhone(shown, today) && <PhoneNotice {...form} />}
-      {notifier && <NotifierPanel {...notifier} />}
-      <CaseSections form={form} errors={local?.fieldErrors} />
+      {reference && <OfficialNotice id={id} />}
+      {local ? <OwnCase shown={shown} item={local} /> : <CaseBrief shown={shown} />}
+      {reference && <OfficialPanels id={id} />}
+      <CaseSections
+        form={form}
+        errors={local?.fieldErrors}
+        notification={{ notifier: facts?.notifier ?? user, submittedAt }}
+      />
       <HistoryPanel events={shown.events} />
-      {ownAndSettled && form.outcome !== 'died' && <ReportDeath item={shown} />}
+    </>
+  )
+}
+
+function OwnCase({ shown, item }: { shown: ShownCase; item: LocalCase }): ReactElement {
+  const workspace = useWorkspace()
+  const today = useToday()
+  const recordCall = (): void => {
+    const now = new Date(device.now()).toISOString()
+    workspace.amend(item.id, callAbout(item.form, now)).catch(showFailure)
+  }
+  return (
+    <>
+      <ConflictPanel key={item.version} item={item} />
+      <StatusPanel shown={shown} item={item} />
+      {isTimeToPhone(item, today) && (
+        <PhoneNotice form={item.form} onPhoned={item.conflict ? undefined : recordCall} />
+      )}
+      {isInOutbox(item.status) && <SessionNotice />}
+      <UnsentChanges item={item} />
+      <FollowUp shown={shown} item={item} />
     </>
   )
 }

@@ -1,9 +1,9 @@
+import { useMutation } from '@tanstack/react-query'
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { showSnackbar } from '@/components/ui/showSnackbar'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
-import { useAttempt } from '@/hooks/useAttempt'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
@@ -23,13 +23,13 @@ export function DeleteDraft({
   const goBack = useGoBack()
   const leave = onDeleted ?? goBack
   const [asking, setAsking] = useState(false)
-  const { attempt, busy, error } = useAttempt()
-
-  const remove = async (): Promise<void> => {
-    await workspace.deleteDraft(id)
-    showSnackbar('Draft deleted')
-    leave()
-  }
+  const remove = useMutation({
+    mutationFn: () => workspace.deleteDraft(id),
+    onSuccess: () => {
+      showSnackbar('Draft deleted')
+      leave()
+    },
+  })
 
   return (
     <>
@@ -40,11 +40,11 @@ export function DeleteDraft({
           title="Delete this draft?"
           message="It has not been notified, and it cannot be brought back."
           confirmLabel="Delete draft"
-          busy={busy}
-          onConfirm={() => attempt(remove)}
+          busy={remove.isPending}
+          onConfirm={() => remove.mutate()}
           onCancel={() => setAsking(false)}
         >
-          <ErrorNotice message={error} />
+          <ErrorNotice message={remove.error?.message} />
         </ConfirmModal>
       )}
     </>

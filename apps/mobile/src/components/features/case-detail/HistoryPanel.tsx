@@ -1,45 +1,94 @@
-import { momentInWords, type CaseEvent } from '@mcr/domain'
-import type { ReactElement } from 'react'
+import {
+  changesInWords,
+  CLASSIFICATION_LABELS,
+  momentInWords,
+  type CaseEvent,
+  type ChangeInWords,
+} from '@mcr/domain'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ActionButton } from '@/components/ui/ActionButton'
 import { Panel } from '@/components/ui/Panel'
-import { Typography } from '@/components/ui/Typography'
 import { CASE_STATUS } from '@/constants/caseStatus'
 import { palette, radius, space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
+import { useReference } from '@/hooks/useReference'
+import { TimedLine } from './TimedLine'
 
-/** Every status move, newest first. */
+function titleOf(event: CaseEvent): string {
+  const { kind = 'moved', byName, changes = [], classification, assigneeName } = event
+  const by = byName ? ` by ${byName}` : ''
+  const decision = (classification && CLASSIFICATION_LABELS[classification]) ?? classification
+  const death = changes.some(({ path, to }) => path === 'outcome' && to === 'died')
+  const call = changes.length > 0 && changes.every(({ path }) => path.startsWith('phoned'))
+  const titles: Record<typeof kind, string> = {
+    moved: CASE_STATUS[event.toStatus].label,
+    notified: `Submitted${by}`,
+    updated: `${death ? 'Death reported' : call ? 'Call recorded' : 'Updated'}${by}`,
+    resubmitted: `Submitted again${by}`,
+    withdrawn: `Withdrawn${by}`,
+    reinstated: `Withdrawal undone${by}`,
+    returned: `Returned${by}`,
+    acknowledged: `Seen${by}`,
+    classified: `Classified as ${decision}${by}`,
+    lapsed: `The decision ${decision}${by} lapsed`,
+    reassigned: `Reassigned to ${assigneeName}${by}`,
+    changeProposed: `Change proposed${by}`,
+    changeAccepted: `Proposed change accepted${by}`,
+    changeDeclined: `Proposed change declined${by}`,
+    handedIn: `Handed in${by}, whose account was suspended`,
+    restored: `Sent again${by} after the server was restored`,
+  }
+  // A newer server may tell of a kind that this app does not know.
+  return titles[kind] ?? `Changed${by}`
+}
+
+export const changeLine = ({ label, from, to }: ChangeInWords): string =>
+  `${label}: ${from && `${from} → `}${to || 'empty'}`
+
+const isTryAtSending = ({ kind = 'moved', fromStatus, toStatus }: CaseEvent): boolean =>
+  kind === 'moved' &&
+  (toStatus === 'submitting' || (fromStatus === 'submitting' && toStatus === 'queued'))
+
+/** Who did what, and what it changed, newest first. */
 export function HistoryPanel({ events }: { events: CaseEvent[] }): ReactElement | null {
   const today = useToday()
+  const lookUps = useReference()
+  const [withTries, setWithTries] = useState(false)
   if (!events.length) return null
+  const listed = events.filter(event => withTries || !isTryAtSending(event)).reverse()
+  // The reason for a withdrawal is also the event's note.
+  const changesOf = ({ changes = [] }: CaseEvent): string[] =>
+    changesInWords(changes, lookUps)
+      .filter(({ path }) => path !== 'withdrawalReason')
+      .map(changeLine)
   return (
     <Panel title="History">
       <View role="list" aria-label="History" style={styles.list}>
-        {[...events].reverse().map((event, place) => (
-          <View key={event.id} role="listitem" style={styles.event}>
-            <View style={[styles.dot, place === 0 && styles.latest]} />
-            <View style={styles.words}>
-              <View style={styles.line}>
-                <Typography kind="detail">{CASE_STATUS[event.toStatus].label}</Typography>
-                <Typography kind="detail" muted>
-                  {momentInWords(event.at, today)}
-                </Typography>
-              </View>
-              {event.note !== '' && (
-                <Typography kind="meta" muted>
-                  {event.note}
-                </Typography>
-              )}
-            </View>
-          </View>
+        {listed.map((event, place) => (
+          <TimedLine
+            key={event.id}
+            role="listitem"
+            mark={<View style={[styles.dot, place === 0 && styles.latest]} />}
+            title={titleOf(event)}
+            time={momentInWords(event.at, today)}
+            details={[event.note, ...changesOf(event)].filter(Boolean)}
+          />
         ))}
       </View>
+      {events.some(isTryAtSending) && (
+        <ActionButton
+          look="link"
+          label={withTries ? 'Hide tries at sending' : 'Show tries at sending'}
+          onPress={() => setWithTries(!withTries)}
+        />
+      )}
     </Panel>
   )
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  event: { flexDirection: 'row', gap: space.md },
   dot: {
     width: 8,
     height: 8,
@@ -48,11 +97,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.fieldEdge,
   },
   latest: { backgroundColor: palette.accent },
-  words: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.lg,
-  },
 })

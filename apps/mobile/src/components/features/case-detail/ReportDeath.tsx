@@ -1,61 +1,68 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { readTypedDate, reviewForm } from '@mcr/domain'
-import { useState, type ReactElement } from 'react'
-import { useForm } from 'react-hook-form'
+import { deathDateDoubt, FIELDS, reviewForm } from '@mcr/domain'
+import type { LocalCase } from '@mcr/offline'
+import type { ReactElement } from 'react'
+import { useForm, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { BoundDay } from '@/components/react-hook-form/BoundDay'
-import { ActionButton } from '@/components/ui/ActionButton'
 import { ConfirmModal } from '@/components/ui/ConfirmModal'
 import { ErrorNotice } from '@/components/ui/ErrorNotice'
-import { FIELD_LABELS } from '@/constants/caseFields'
-import { useAttempt } from '@/hooks/useAttempt'
+import { Notice } from '@/components/ui/Notice'
+import { showSnackbar } from '@/components/ui/showSnackbar'
 import { useCheckContext } from '@/hooks/useReference'
-import type { ShownCase } from '@/hooks/useShownCase'
+import { useServerForm } from '@/hooks/useServerForm'
 import { useWorkspace } from '@/hooks/useWorkspace'
 
-export function ReportDeath({ item }: { item: ShownCase }): ReactElement {
-  const [asking, setAsking] = useState(false)
-  return (
-    <>
-      <ActionButton look="raised" label="Report a death" onPress={() => setAsking(true)} />
-      {asking && <DeathQuestion item={item} onClose={() => setAsking(false)} />}
-    </>
-  )
+interface Props {
+  item: LocalCase
+  onClose: () => void
 }
 
-function DeathQuestion({ item, onClose }: { item: ShownCase; onClose: () => void }): ReactElement {
+export function ReportDeath({ item, onClose }: Props): ReactElement {
   const workspace = useWorkspace()
   const context = useCheckContext()
-  const { attempt, busy, error } = useAttempt()
-  const { control, handleSubmit } = useForm({
+  const review = (dateOfDeath: string): ReturnType<typeof reviewForm> =>
+    reviewForm({ ...item.form, outcome: 'died', dateOfDeath }, context)
+  const form = useForm({
     defaultValues: { dateOfDeath: '' },
     resolver: zodResolver(
-      z.object({ dateOfDeath: z.string() }).superRefine((typed, check) => {
-        const { errors } = reviewForm({ ...item.form, ...typed, outcome: 'died' }, context)
-        if (errors.dateOfDeath)
-          check.addIssue({ code: 'custom', path: ['dateOfDeath'], message: errors.dateOfDeath })
+      z.object({
+        dateOfDeath: z.string().superRefine((typed, check) => {
+          const message = review(typed).errors.dateOfDeath
+          if (message) check.addIssue(message)
+        }),
       }),
     ),
   })
-  const report = handleSubmit(({ dateOfDeath }) =>
-    attempt(async () => {
-      const { day } = readTypedDate(dateOfDeath, context.today, 'event')
-      if (day) await workspace.reportDeath(item.id, day, item.ownCopy)
-      onClose()
-    }),
-  )
+  const { submit, busy, failure } = useServerForm(form, async ({ dateOfDeath }) => {
+    await workspace.amend(item.id, { outcome: 'died', dateOfDeath })
+    showSnackbar('Death recorded')
+    onClose()
+  })
+  const typed = useWatch({ control: form.control, name: 'dateOfDeath' })
+  const { diagnosisDate, dateOfDeath } = review(typed).fields
+  const doubt =
+    diagnosisDate && dateOfDeath
+      ? deathDateDoubt({ diagnosisDate, outcome: item.form.outcome }, dateOfDeath)
+      : null
 
   return (
     <ConfirmModal
       title="Report a death"
-      message={`This updates case ${item.reference}. It keeps its reference.`}
-      confirmLabel="Report"
+      message="This updates the same case. It is not notified twice."
+      confirmLabel={doubt ? 'Report this date' : 'Report'}
       busy={busy}
-      onConfirm={report}
+      onConfirm={submit}
       onCancel={onClose}
     >
-      <BoundDay shortcuts control={control} name="dateOfDeath" label={FIELD_LABELS.dateOfDeath} />
-      <ErrorNotice message={error} />
+      <BoundDay
+        shortcuts
+        control={form.control}
+        name="dateOfDeath"
+        label={FIELDS.dateOfDeath.label}
+      />
+      {doubt !== null && <Notice tone="warning" icon="calendar-outline" message={doubt} />}
+      <ErrorNotice message={failure} />
     </ConfirmModal>
   )
 }

@@ -1,79 +1,139 @@
-import { deadlineInWords, isInOutbox, type HandoffState } from '@mcr/domain'
+import {
+  CLASSIFICATION_LABELS,
+  deadlineInWords,
+  momentInWords,
+  type HandoffState,
+} from '@mcr/domain'
 import type { LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Panel } from '@/components/ui/Panel'
 import { Typography } from '@/components/ui/Typography'
-import { CASE_STATUS } from '@/constants/caseStatus'
+import { caseTag } from '@/constants/caseStatus'
 import { palette, space, tones } from '@/constants/theme'
-import { useCheckContext } from '@/hooks/useReference'
-import type { ShownCase } from '@/hooks/useShownCase'
-import { useWaitReason } from '@/hooks/useWaitReason'
-import { deadlineOfUnsent, returnReason } from '@/utils/caseFacts'
+import { useToday } from '@/hooks/useDevice'
+import { useCheckContext, useReference } from '@/hooks/useReference'
+import { isWithdrawn, type ShownCase } from '@/hooks/useShownCase'
+import { useWhyNotSent } from '@/hooks/useWhyNotSent'
+import { deadlineOfUnsent, listedName, returnReason } from '@/utils/caseFacts'
+import { TimedLine } from './TimedLine'
 
 const HANDOFF: Record<HandoffState, string> = {
   passedOn: 'Passed on to the national system.',
   waiting: 'Waiting to be passed on to the national system.',
+  refused:
+    'The national system refused this case. It will be tried again. Tell your administrator.',
   off: 'This server passes nothing on to the national system.',
 }
 
-/** Where the case stands, at a glance. */
-export function StatusPanel({ shown }: { shown: ShownCase }): ReactElement {
-  const { status, reference, handoff, local } = shown
-  const { label, tone, icon } = CASE_STATUS[status]
-  const reason = status === 'returned' && returnReason(shown.events)
+/** Why the case was returned or withdrawn, in the words of whoever did that. */
+export const statusReasonOf = (shown: ShownCase): string | undefined =>
+  shown.status === 'returned'
+    ? returnReason(shown.events)
+    : isWithdrawn(shown)
+      ? shown.form.withdrawalReason
+      : undefined
+
+export function HandoffLine({ shown }: { shown: ShownCase }): ReactElement | null {
+  const { status, handoff } = shown
+  if (status !== 'submitted' || !handoff) return null
   return (
-    <Panel style={styles.panel}>
-      <Icon name={icon} size={44} color={tone === 'good' ? palette.accent : tones[tone].ink} />
-      <Typography kind="heading" role="heading" aria-level={2} aria-live="polite">
-        {label}
-      </Typography>
-      {reason && <Typography style={styles.centred}>“{reason}”</Typography>}
-      {local && <Waiting item={local} />}
-      {reference && (
-        <View style={styles.reference}>
-          <Typography kind="detail" muted>
-            Reference
-          </Typography>
-          <Typography kind="title" selectable>
-            {reference}
+    <Typography kind="meta" muted color={handoff === 'refused' ? palette.error : undefined}>
+      {HANDOFF[handoff]}
+    </Typography>
+  )
+}
+
+/** Where her own case stands, at a glance. */
+export function StatusPanel({ shown, item }: { shown: ShownCase; item: LocalCase }): ReactElement {
+  const context = useCheckContext()
+  const condition = useReference().conditionById(item.form.conditionId)
+  const notSent = useWhyNotSent(item)
+  const deadline = deadlineOfUnsent(item, context)
+  const { label, tone, icon } = caseTag(item)
+  const reason = statusReasonOf(shown)
+  const formerReference = item.facts?.formerReference
+  return (
+    <Panel>
+      <View style={styles.head}>
+        <View style={styles.status}>
+          <Icon name={icon} size={24} color={tone === 'good' ? palette.accent : tones[tone].ink} />
+          <Typography kind="heading" role="heading" aria-level={2} aria-live="polite">
+            {label}
           </Typography>
         </View>
-      )}
-      {status === 'submitted' && handoff && (
-        <Typography kind="meta" muted style={styles.centred}>
-          {HANDOFF[handoff]}
+        <Typography kind="detail" muted style={styles.centred}>
+          {[listedName(item.form.patient), condition?.name].filter(Boolean).join(' · ')}
         </Typography>
-      )}
+        {item.reference !== null && (
+          <View style={styles.reference}>
+            <Typography kind="meta" muted>
+              Reference
+            </Typography>
+            <Typography kind="title" selectable>
+              {item.reference}
+            </Typography>
+          </View>
+        )}
+        {Boolean(formerReference) && (
+          <Typography kind="meta" muted style={styles.centred}>
+            It was {formerReference} before the server was restored.
+          </Typography>
+        )}
+        {Boolean(reason) && <Typography style={styles.centred}>“{reason}”</Typography>}
+        {notSent && <Typography style={styles.centred}>{notSent.message}</Typography>}
+        {!item.reference && (
+          <Typography kind="detail" muted style={styles.centred}>
+            Saved on this phone{deadline && ` · ${deadlineInWords(deadline, context.today)}`}
+          </Typography>
+        )}
+      </View>
+      <Progress item={item} />
+      <HandoffLine shown={shown} />
     </Panel>
   )
 }
 
-function Waiting({ item }: { item: LocalCase }): ReactElement {
-  const context = useCheckContext()
-  const reason = useWaitReason(item)
-  const deadline = deadlineOfUnsent(item, context)
-  return (
-    <>
-      {reason !== undefined && <Typography style={styles.centred}>{reason}</Typography>}
-      {item.reference && isInOutbox(item.status) && (
-        <Typography kind="detail" muted style={styles.centred}>
-          Your changes are saved on this phone, and not sent yet.
-        </Typography>
-      )}
-      {!item.reference && (
-        <Typography kind="detail" muted style={styles.centred}>
-          Saved on this phone ·{' '}
-          {deadline ? deadlineInWords(deadline, context.today) : 'not sent yet'}
-        </Typography>
-      )}
-    </>
-  )
+function Progress({ item }: { item: LocalCase }): ReactElement[] {
+  const today = useToday()
+  const { submittedAt, form, facts, version } = item
+  const { seen, decision } = facts ?? {}
+  const steps = [
+    submittedAt && { title: 'Received', at: submittedAt },
+    form.phonedAt && { title: 'Phoned in', at: form.phonedAt },
+    seen && {
+      title: `Seen by ${seen.byName}${seen.version < version ? ', before its last change' : ''}`,
+      at: seen.at,
+      note: seen.note,
+    },
+    facts &&
+      decision && {
+        title: `${CLASSIFICATION_LABELS[facts.classification] ?? 'Classified'}, says ${decision.byName}`,
+        at: decision.at,
+        note: decision.reason,
+      },
+  ].flatMap(step => step || [])
+  return steps.map(({ title, at, note }) => (
+    <TimedLine
+      key={title}
+      mark={<Icon name="checkmark-circle" size={20} color={palette.accent} />}
+      title={title}
+      time={momentInWords(at, today)}
+      details={note ? [`“${note}”`] : []}
+    />
+  ))
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: space.xs },
-  reference: { alignItems: 'center', gap: 2 },
+  head: { alignItems: 'center', gap: space.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: 6,
+  },
+  reference: { alignItems: 'center', maxWidth: '100%' },
   centred: { textAlign: 'center' },
 })

@@ -1,18 +1,21 @@
-import { phoneNoticeFor, type CaseForm } from '@mcr/domain'
+import { callNoticeFor, type CaseForm } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { Notice } from '@/components/ui/Notice'
 import { useReference } from '@/hooks/useReference'
 import { dial } from '@/utils/dial'
 
-type Props = Pick<CaseForm, 'conditionId' | 'facilityId' | 'outcome'>
+interface Props {
+  form: CaseForm
+  onPhoned?: () => void
+}
 
-/** The banner for a case that must also be phoned in. It shows nothing for any other. */
-export function PhoneNotice({ conditionId, facilityId, outcome }: Props): ReactElement | null {
+/** The banner for a case that must still be phoned in. It shows nothing for any other. */
+export function PhoneNotice({ form, onPhoned }: Props): ReactElement | null {
   const { conditionById, facilityById, notifyPhone } = useReference()
-  const condition = conditionById(conditionId)
-  const notice = condition && phoneNoticeFor(condition.category, outcome)
+  const condition = conditionById(form.conditionId)
+  const notice = condition && callNoticeFor(condition, form)
   if (!notice) return null
-  const phone = facilityById(facilityId)?.notifyPhone ?? notifyPhone
+  const phone = facilityById(form.facilityId)?.notifyPhone ?? notifyPhone
   return (
     <Notice
       tone="danger"
@@ -20,7 +23,10 @@ export function PhoneNotice({ conditionId, facilityId, outcome }: Props): ReactE
       title={notice.title}
       // With no signal the call is made from another phone, so the number must be there to read.
       message={phone ? `${notice.advice}\n${phone}` : notice.advice}
-      action={phone ? { label: 'Call', onPress: () => dial(phone) } : undefined}
+      action={[
+        ...(phone ? [{ label: 'Call', onPress: () => dial(phone) }] : []),
+        ...(onPhoned ? [{ label: 'I phoned', onPress: onPhoned }] : []),
+      ]}
     />
   )
 }

@@ -1,0 +1,54 @@
+import { changesBetween, changesInWords, countOf, valuesOf } from '@mcr/domain'
+import { canDiscardEdit, type LocalCase } from '@mcr/offline'
+import { useMutation } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { ConfirmModal } from '@/components/ui/ConfirmModal'
+import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { Notice } from '@/components/ui/Notice'
+import { useToday } from '@/hooks/useDevice'
+import { useReference } from '@/hooks/useReference'
+import { useWorkspace } from '@/hooks/useWorkspace'
+import { changeLine } from './HistoryPanel'
+
+/** Where the case on this phone differs from the one that the server has. */
+export function UnsentChanges({ item }: { item: LocalCase }): ReactElement | null {
+  const workspace = useWorkspace()
+  const lookUps = useReference()
+  const today = useToday()
+  const [asking, setAsking] = useState(false)
+  const discard = useMutation({
+    mutationFn: () => workspace.discardEdit(item.id),
+    onSuccess: () => setAsking(false),
+  })
+  const changes = changesInWords(
+    item.base ? changesBetween(valuesOf(item.base, today), valuesOf(item.form, today)) : [],
+    lookUps,
+  )
+  if (!changes.length) return null
+  return (
+    <>
+      <Notice
+        tone="attention"
+        icon="swap-horizontal-outline"
+        title={`${countOf(changes.length, 'change')}, not sent yet`}
+        message={changes.map(changeLine).join('\n')}
+        action={
+          canDiscardEdit(item) ? { label: 'Discard changes', onPress: () => setAsking(true) } : []
+        }
+      />
+      {asking && (
+        <ConfirmModal
+          destructive
+          title="Discard your changes?"
+          message="Changes that you have not submitted cannot be brought back. The case itself stays."
+          confirmLabel="Discard"
+          busy={discard.isPending}
+          onConfirm={() => discard.mutate()}
+          onCancel={() => setAsking(false)}
+        >
+          <ErrorNotice message={discard.error?.message} />
+        </ConfirmModal>
+      )}
+    </>
+  )
+}
