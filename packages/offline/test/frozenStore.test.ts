@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
-import { referenceSchema, userSchema } from '@mcr/domain'
+import { patientSchema, referenceSchema, userSchema } from '@mcr/domain'
 import { describe, expect, it } from 'vitest'
 import { aesCryptography } from './aesCryptography'
 import { START, ward, type Phone } from './ward'
@@ -69,12 +69,15 @@ describe('a phone that 0.2.1 left', () => {
     expect(phone.workspace().searchPatients('obrien')).toMatchObject([{ surname: 'O’Brien' }])
   })
 
-  it('gives its user, facilities and conditions the keys that were added since', async () => {
+  it('gives its user, facilities, conditions and patients the keys that were added since', async () => {
     const { phone } = await thaw()
     await phone.unlock()
     const { user, reference } = phone.holds()
     expect(user).toEqual(userSchema.parse(nurse.user))
     expect(reference).toEqual(referenceSchema.parse(reference))
+    await phone.workspace().loadPatients()
+    const [patient] = phone.workspace().searchPatients('chirwa')
+    expect(patient).toMatchObject(patientSchema.parse(patient))
     expect([...user.facilities, ...reference.facilities].every(({ active }) => active)).toBe(true)
   })
 

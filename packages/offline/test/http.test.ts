@@ -141,9 +141,9 @@ describe('a newer server', () => {
     const { phone, server } = await ward()
     const id = await phone.notify()
     server.returnCase(id, 'Check the date')
-    const held = server.cases.get(id)
-    const events = [...held.events, { ...held.events.at(-1), id, toStatus: 'closed', version: 3 }]
-    const future = { ...held, events, version: 3, status: 'closed', outcome: 'recovering', ward: 4 }
+    const copy = server.cases.get(id)
+    const events = [...copy.events, { ...copy.events.at(-1), id, toStatus: 'closed', version: 3 }]
+    const future = { ...copy, events, version: 3, status: 'closed', outcome: 'recovering', bed: 4 }
     const http = await answering(200, { items: [future], nextCursor: null, syncPoint: '9' })
     server.caseChanges = createHttpTransport(http).caseChanges
     await phone.refresh()

@@ -1,5 +1,5 @@
 import type { User } from '@mcr/domain'
-import { inCreationOrder, hasLocalWork, type StoredCase } from '../cases/storedCase'
+import { isUnsent, type LocalCase } from '../cases/localCase'
 import { ShownError } from '../errors'
 import { STORE_FORMAT } from '../store/format'
 import { FORMAT_KEY, keyOf, RECORDS, slotIn } from '../store/layout'
@@ -36,7 +36,7 @@ export interface Slots {
   startSession(slot: Slot, session: Session): Promise<void>
   /** Rejects when the session may come back after a restart. */
   endSession(slot: Slot): Promise<void>
-  unsentCases(slot: Slot): Promise<StoredCase[]>
+  unsentCases(slot: Slot): Promise<LocalCase[]>
   wipe(slot: Slot): Promise<void>
 }
 
@@ -83,11 +83,11 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
   /** A keychain that failed for a while leaves one user with two slots. The newer takes all. */
   async function merge(older: Slot, newer: Slot): Promise<void> {
     const [from, to] = await Promise.all([vaultOf(older), vaultOf(newer)])
-    const rivals = await to.readAll<StoredCase>(RECORDS.openCase)
-    for (const [name, stored] of await from.readAll<StoredCase>(RECORDS.openCase)) {
+    const rivals = await to.readAll<LocalCase>(RECORDS.openCase)
+    for (const [name, stored] of await from.readAll<LocalCase>(RECORDS.openCase)) {
       const rival = rivals.get(name)
-      if (rival && hasLocalWork(rival) && JSON.stringify(rival) !== JSON.stringify(stored)) continue
-      if (hasLocalWork(stored)) await to.write(name, stored)
+      if (rival && isUnsent(rival) && JSON.stringify(rival) !== JSON.stringify(stored)) continue
+      if (isUnsent(stored)) await to.write(name, stored)
       await from.remove([name])
     }
     if ((await from.names(RECORDS.openCase)).length) return
@@ -153,8 +153,8 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
         .catch(async () => (await vaultOf(slot)).write(RECORDS.signedOut, true)),
 
     async unsentCases(slot) {
-      const records = await (await vaultOf(slot)).readAll<StoredCase>(RECORDS.openCase)
-      return [...records.values()].filter(hasLocalWork).sort(inCreationOrder)
+      const records = await (await vaultOf(slot)).readAll<LocalCase>(RECORDS.openCase)
+      return [...records.values()].filter(isUnsent).sort((a, b) => a.order - b.order)
     },
 
     async wipe({ id, userId, username }) {

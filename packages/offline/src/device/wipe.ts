@@ -1,7 +1,7 @@
-import { countOf, isInOutbox, MAX_HAND_IN_CASES } from '@mcr/domain'
+import { countOf, MAX_HAND_IN_CASES } from '@mcr/domain'
 import { ApiError } from '../errors'
 import { succeeds } from '../mutex'
-import { submissionOf } from '../queue/outcomes'
+import { handInOf } from '../queue/submission'
 import type { HandIn } from '../transport/deviceCalls'
 import { closeAccount, type Account, type DeviceContext } from './context'
 
@@ -52,9 +52,7 @@ async function erase(device: DeviceContext, account: Account): Promise<HandIn> {
   await closeAccount(device, account)
 
   const unsent = await device.slots.unsentCases(slot).catch(() => [])
-  const outbox = session
-    ? unsent.flatMap(stored => (isInOutbox(stored.status) ? submissionOf(stored) : []))
-    : []
+  const outbox = session ? unsent.flatMap(stored => handInOf(stored) ?? []) : []
   const cases = outbox.slice(0, MAX_HAND_IN_CASES)
   const lost = unsent.length - cases.length
   await noteWipe(device, slot.username, { handedIn: 0, unconfirmed: cases.length, lost })

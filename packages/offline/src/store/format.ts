@@ -1,10 +1,5 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate'
-
-/** Takes one record from a format to the next. */
-type Migration = (name: string, value: unknown) => unknown
-
-/** The first step leads from format 1 to format 2. Add steps at the end, and never change one. */
-const MIGRATIONS: readonly Migration[] = []
+import { MIGRATIONS } from './migrations'
 
 export const STORE_FORMAT = MIGRATIONS.length + 1
 
