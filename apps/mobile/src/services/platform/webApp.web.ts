@@ -18,7 +18,8 @@ async function keepOfflineAndCurrent(): Promise<void> {
     if (installed) useWebApp.setState({ reloadToUpdate: () => location.reload() })
     installed = true
   })
-  const registration = await serviceWorker.register('/app/sw.js')
+  await serviceWorker.register('/app/sw.js')
+  const registration = await serviceWorker.ready
 
   // A browser looks only when a page loads, and this one may stay open for weeks.
   function lookForUpdate(): void {

@@ -1,3 +1,4 @@
+import { isUnsent } from '@mcr/offline'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useEffect, useState, type ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
@@ -13,7 +14,7 @@ const ANSWERED_KEY = 'home-screen-offered'
 export function HomeScreenOffer(): ReactElement | null {
   const add = useWebApp(app => app.addToHomeScreen)
   // On an iPhone, unsent cases would stay behind in the browser.
-  const hasUnsent = useWorkspaceState(state => state.open.length > 0)
+  const hasUnsent = useWorkspaceState(state => state.open.some(isUnsent))
   const [answered, setAnswered] = useState(true)
   useEffect(() => {
     AsyncStorage.getItem(ANSWERED_KEY).then(stored => setAnswered(stored !== null), console.warn)
