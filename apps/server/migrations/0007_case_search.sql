@@ -1,3 +1,4 @@
+DROP INDEX "cases_by_facility";--> statement-breakpoint
 ALTER TABLE "cases"
   ADD COLUMN "search_terms" tsvector DEFAULT '' NOT NULL,
   ADD COLUMN "sort_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
@@ -29,4 +30,8 @@ DROP FUNCTION pg_temp.fold_compact, pg_temp.fold_words;--> statement-breakpoint
 CREATE INDEX "cases_by_term" ON "cases" USING gin ("search_terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "cases_by_reference_end" ON "cases" USING btree ((reverse(replace("reference", '-', '')) COLLATE "C"));--> statement-breakpoint
 CREATE INDEX "cases_by_former_reference_end" ON "cases" USING btree ((reverse(replace("former_reference", '-', '')) COLLATE "C")) WHERE former_reference is not null;--> statement-breakpoint
-CREATE INDEX "cases_by_household" ON "cases" USING btree ("household_id") WHERE household_id is not null;
+CREATE INDEX "cases_by_household" ON "cases" USING btree ("household_id") WHERE household_id is not null;--> statement-breakpoint
+CREATE INDEX "cases_by_facility" ON "cases" USING btree ("facility_id","serial","diagnosis_date","condition_id","counted","classification");--> statement-breakpoint
+CREATE INDEX "cases_by_diagnosis" ON "cases" USING btree ("diagnosis_date","counted","classification");--> statement-breakpoint
+CREATE INDEX "cases_by_name" ON "cases" USING btree ("sort_name");--> statement-breakpoint
+CREATE INDEX "cases_uncommon" ON "cases" USING btree ("facility_id") WHERE outcome = 'died' or counted_death or status = 'returned' or withdrawn or not counted;

@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../db/connection'
+import { links } from '../db/schema'
 import type { Actor } from './actor'
-import { facilitiesInView } from './rules'
+import { caseInView, caseOverseen, facilitiesInView } from './rules'
 
 const MANY_FACILITIES = 400
 
@@ -15,4 +16,24 @@ export async function fewFacilitiesInView(db: Db, actor: Actor): Promise<string 
     from (${facilitiesInView(actor)} limit ${MANY_FACILITIES}) as in_view
     having count(*) < ${MANY_FACILITIES}`)
   return rows[0]?.ids ?? null
+}
+
+/**
+ * `caseOverseen` and `caseInView` with the actor's links already looked up. A count of many cases
+ * can then read one index, and check no links.
+ */
+export async function resolvedView(
+  db: Db,
+  actor: Actor,
+): Promise<{ overseen: SQL; inView: SQL | undefined }> {
+  if (!actor.role.canOversee) return { overseen: caseOverseen(actor), inView: caseInView(actor) }
+  const { rows } = await db.execute<{ ids: string | null; linkedElsewhere: boolean }>(sql`
+    select case when count(*) <> ${actor.referenceData.facilities.size}
+        then array(${facilitiesInView(actor)})::text end as ids,
+      count(*) < (select count(*) from ${links} where ${links.userId} = ${actor.id}) as "linkedElsewhere"
+    from (${facilitiesInView(actor)}) as in_view`)
+  const { ids = '{}', linkedElsewhere } = rows[0] ?? {}
+  const seesEveryFacility = ids === null
+  const overseen = seesEveryFacility ? sql`true` : caseOverseen(actor, ids)
+  return { overseen, inView: linkedElsewhere ? caseInView(actor, ids) : overseen }
 }

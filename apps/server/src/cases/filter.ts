@@ -7,8 +7,8 @@ import {
 } from '@mcr/domain'
 import { and, eq, gte, isNotNull, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
-import { fewFacilitiesInView } from '../access/fewFacilities'
-import { caseInView, caseOverseen, ownCase } from '../access/rules'
+import { resolvedView } from '../access/fewFacilities'
+import { ownCase } from '../access/rules'
 import type { Db } from '../db/connection'
 import { cases, conditions, facilities } from '../db/schema'
 import { needsAttention } from './attention'
@@ -97,13 +97,12 @@ export const casesMatching = (filter: CaseFilter): SQL | undefined =>
 
 /** What the actor may see, narrowed by the whole filter. */
 export async function casesSeenBy(db: Db, actor: Actor, filter: CaseFilter): Promise<SQL> {
-  const few = actor.role.canOversee && !filter.mine ? await fewFacilitiesInView(db, actor) : null
-  // Her own case in another district is neither in her figures nor left out of them.
-  const inView = filter.counted === undefined ? caseInView : caseOverseen
+  const { overseen, inView } = await resolvedView(db, actor)
   return sql`${and(
-    inView(actor, few),
+    // Her own case in another district is neither in her figures nor left out of them.
+    filter.counted === undefined ? inView : overseen,
     filter.mine ? ownCase(actor) : undefined,
-    given(filter.attention, flag => holds(needsAttention(actor, few), flag)),
+    given(filter.attention, flag => holds(needsAttention(actor), flag)),
     casesMatching(filter),
   )}`
 }

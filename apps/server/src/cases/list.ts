@@ -47,16 +47,18 @@ function sortedRows(matching: SQL, query: CaseQuery): SQL {
   const days = diagnosedWithin(query)
   if (days && !key && !q && order === 'desc') return newestOfDays(days, where, query)
 
-  // Counting a search's matches also keeps PostgreSQL from walking every case in order to find them.
+  // `offset 0` has a search find its matches first, and never walk every case in order for them.
+  const [counting, matchesFirst] = q ? [sql`, count(*) over ()::int as total`, sql`offset 0`] : []
+  const keyName = key && sql.identifier(key.field)
   return sql`
-    select ${cases.id}, ${cases.serial}
-      ${key && sql`, ${key.column} as ${sql.identifier(key.field)}`}
-      ${q ? sql`, count(*) over ()::int as total` : undefined}
-    from ${cases}
-    left join ${conditions} on ${conditions.id} = ${cases.conditionId}
-    left join ${facilities} on ${facilities.id} = ${cases.facilityId}
-    where ${where}
-    order by ${key && sql`${key.column} ${direction},`} ${cases.serial} ${direction}
+    select * ${counting} from (
+      select ${cases.id}, ${cases.serial} ${key && sql`, ${key.column} as ${keyName}`}
+      from ${cases}
+      left join ${conditions} on ${conditions.id} = ${cases.conditionId}
+      left join ${facilities} on ${facilities.id} = ${cases.facilityId}
+      where ${where} ${matchesFirst}
+    ) as matching
+    order by ${key && sql`${keyName} ${direction},`} serial ${direction}
     limit ${limit + 1}`
 }
 
@@ -67,34 +69,42 @@ async function inSortedOrder(db: Db, matching: SQL, query: CaseQuery): Promise<L
   return rows.map(({ row: { id, total, ...place } }) => ({ id, total, place }))
 }
 
+async function readPage(
+  context: Context,
+  actor: Actor,
+  listed: Listed[],
+  limit: number,
+): Promise<CasePage> {
+  const { items: chosen, nextCursor } = pageOf(listed, limit, ({ place }) => place)
+  const ids = chosen.map(({ id }) => id)
+  // The view is checked again, since a case may have moved to another facility meanwhile.
+  const where = and(inArray(cases.id, ids), rowByRow(sql`${caseInView(actor)}`))
+  const found = ids.length ? await readServerCases(context, actor, { where, limit }) : []
+  const items = found.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
+  return { items, nextCursor, total: listed[0]?.total ?? 0 }
+}
+
 export async function listCases(
   context: Context,
   actor: Actor,
   query: CaseQuery,
 ): Promise<CasePage> {
   const { db } = context
-  const byNeed = query.attention && !query.sort
-  const field = byNeed ? 'waiting' : query.sort && SORT_KEYS[query.sort]?.field
-  if (field && query.cursor && !(field in query.cursor))
+  const { attention, sort, cursor, limit, q } = query
+  const byNeed = attention && !sort
+  const field = byNeed ? 'waiting' : sort && SORT_KEYS[sort]?.field
+  if (field && cursor && !(field in cursor))
     throw problems.invalid({ cursor: 'Must be the nextCursor of a page in the same order' })
 
   const matching = await casesSeenBy(db, actor, byNeed ? { ...query, attention: undefined } : query)
-  const listed = await (byNeed
+  const choosing = byNeed
     ? inOrderOfNeed(db, actor, matching, query)
-    : inSortedOrder(db, matching, query))
-  const { items: chosen, nextCursor } = pageOf(listed, query.limit, ({ place }) => place)
-
-  const ids = chosen.map(({ id }) => id)
-  // The view is checked again, since a case may have moved to another facility meanwhile.
-  const where = and(inArray(cases.id, ids), rowByRow(sql`${caseInView(actor)}`))
-  const countAll = async (): Promise<number> =>
-    nextCursor ? (chosen[0]?.total ?? db.$count(cases, matching)) : ids.length
-  const [found, total] = await Promise.all([
-    ids.length ? readServerCases(context, actor, { where, limit: ids.length }) : [],
-    query.cursor ? undefined : countAll(),
+    : inSortedOrder(db, matching, query)
+  const [page, total = page.total] = await Promise.all([
+    choosing.then(listed => readPage(context, actor, listed, limit)),
+    cursor || byNeed || q ? undefined : db.$count(cases, matching),
   ])
-  const items = found.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
-  return { items, nextCursor, total }
+  return { ...page, total: cursor ? undefined : total }
 }
 
 /** The commonest condition first. */

@@ -7,9 +7,12 @@ import { cases } from '../db/schema'
 const backwards = (reference: SQLWrapper): SQL =>
   sql`(reverse(replace(${reference}, '-', '')) collate "C")`
 
-// Folded text holds only letters and digits, so nothing in it needs escaping.
+/**
+ * Folded text holds only letters and digits, so nothing in it needs escaping. The subquery hides it
+ * from the planner, which overrates how many cases a prefix finds and then reads them all.
+ */
 const hasTerms = (words: string[], ending: '' | ':*'): SQL =>
-  sql`${cases.searchTerms} @@ ${words.map(word => `'${word}'${ending}`).join('&')}::tsquery`
+  sql`${cases.searchTerms} @@ (select ${words.map(word => `'${word}'${ending}`).join('&')}::tsquery)`
 
 function fitsReading({ words, wholeTerms }: CaseSearch['readings'][number]): SQL | undefined {
   if (wholeTerms) return hasTerms(words, '')
