@@ -45,7 +45,7 @@ function useOwnCases(filter: CaseFilter, withNotified: boolean): OwnCases {
   }, [workspace, withNotified, notified])
   const ids = new Set([...open, ...(notified ?? [])].map(item => item.id))
   return {
-    captured: open.filter(item => item.status !== 'submitted' && passes(item)).reverse(),
+    captured: open.filter(passes).reverse(),
     notified: notified && notified.filter(passes),
     isOnPhone: id => ids.has(id),
   }

@@ -52,12 +52,12 @@ export function localFilter(
     const { day } = readTypedDate(typed, today, 'event')
     return day !== null && day >= (from ?? day) && day <= (to ?? day)
   }
-  return ({ id, form, reference }) =>
+  return ({ id, form, reference, facts }) =>
     fits(filter.conditionId, form.conditionId) &&
     fits(filter.facilityId, form.facilityId) &&
     AREAS.every(area => fits(filter[area], facilityById(form.facilityId)?.[area])) &&
     fits(filter.patientId, form.patient.id) &&
     fits(filter.householdId, form.householdId || id) &&
     (!(from || to) || inRange(form.diagnosisDate)) &&
-    (!search || fitsCaseSearch(search, form, [reference]))
+    (!search || fitsCaseSearch(search, form, [reference, facts?.formerReference]))
 }

@@ -15,7 +15,7 @@ import { ActionButton } from '@/components/ui/ActionButton'
 import { Notice } from '@/components/ui/Notice'
 import { Page } from '@/components/ui/Page'
 import { PageScroll } from '@/components/ui/PageScroll'
-import { size, space } from '@/constants/theme'
+import { space } from '@/constants/theme'
 import { useIsWide } from '@/hooks/useIsWide'
 import { usePermission } from '@/hooks/usePermission'
 import { useStartCase } from '@/hooks/useStartCase'
@@ -36,13 +36,17 @@ const HomeAttention = onDemandPart(
 const RecentUrgent = onDemandPart(
   async () => (await import('@/components/features/desk')).RecentUrgent,
 )
+const HomeNumbers = onDemandPart(
+  async () => (await import('@/components/features/summary')).HomeNumbers,
+)
 
 export default function HomeScreen(): ReactElement {
   const { startBlank } = useStartCase()
   const wide = useIsWide()
   const reviews = usePermission('review')
   const oversees = usePermission('oversee')
-  const twoColumns = wide && oversees
+  const twoColumns = wide && reviews
+  const stack = [styles.stack, twoColumns && styles.column]
   return (
     <Page inTabs fullWidth={twoColumns} head={<Greeting />}>
       <PageScroll>
@@ -51,17 +55,19 @@ export default function HomeScreen(): ReactElement {
         <DeviceWarnings />
         <AccountNotices />
         <View style={[styles.stack, twoColumns && styles.columns]}>
-          {oversees && (
-            <View style={[styles.stack, twoColumns && styles.first]}>
-              {reviews && <HomeAttention />}
-              {reviews && <RecentUrgent />}
+          {reviews && (
+            <View style={stack}>
+              <HomeAttention />
+              {twoColumns && <RecentUrgent />}
             </View>
           )}
-          <View style={[styles.stack, twoColumns && styles.second]}>
+          <View style={stack}>
+            {reviews && <HomeNumbers />}
             <CaseCounts />
-            {/* The side navigation has it. */}
+            {/* On a wide screen the side navigation has it. */}
             {!wide && <ActionButton label="New case" icon="add" onPress={startBlank} />}
             <Shortcuts />
+            {reviews ? !twoColumns && <RecentUrgent /> : oversees && <HomeNumbers />}
             <HomeScreenOffer />
             <DemoNotice />
             <UnfinishedCases />
@@ -75,6 +81,5 @@ export default function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   stack: { gap: space.md },
   columns: { flexDirection: 'row' },
-  first: { flex: 1 },
-  second: { flex: 1, maxWidth: size.column },
+  column: { flex: 1 },
 })

@@ -104,10 +104,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    // The target is a little taller than the outline.
+    marginVertical: -space.xs,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   beforeEnd: { paddingRight: 0 },
-  end: { minHeight: size.denseTarget, minWidth: size.denseTarget, alignItems: 'center' },
+  end: {
+    minHeight: size.denseTarget,
+    minWidth: size.denseTarget,
+    marginVertical: -space.xs,
+    alignItems: 'center',
+  },
   label: { flexShrink: 1 },
 })

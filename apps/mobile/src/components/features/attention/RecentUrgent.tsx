@@ -1,10 +1,12 @@
 import { addToDay, countOf, valueInWords, type CaseFilter } from '@mcr/domain'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { ServerWait } from '@/components/features/connection/ServerWait'
-import { Chip, FilterChips } from '@/components/ui/FilterChip'
 import { Panel } from '@/components/ui/Panel'
+import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
+import { palette, size, space } from '@/constants/theme'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
 import { casesHref } from '@/utils/caseFilter'
@@ -33,19 +35,44 @@ export function RecentUrgent(): ReactElement | null {
           No cases diagnosed in these days have been notified.
         </Typography>
       ) : (
-        <FilterChips>
+        <View style={styles.rows}>
           {data?.items.map(({ conditionId, cases, deaths }) => (
-            <Chip
+            <Tappable
               key={conditionId}
-              active={false}
-              label={`${valueInWords('conditionId', conditionId, lookUps)} ${cases}${deaths ? ` · ${countOf(deaths, 'death')}` : ''}`}
               onPress={() =>
                 router.push(casesHref({ ...filter, category: undefined, conditionId }))
               }
-            />
+              style={styles.row}
+            >
+              <Typography kind="detail" style={styles.name}>
+                {valueInWords('conditionId', conditionId, lookUps)}
+              </Typography>
+              {deaths > 0 && (
+                <Typography kind="label" color={palette.error}>
+                  {countOf(deaths, 'death')}
+                </Typography>
+              )}
+              <Typography kind="emphasis">{countOf(cases, 'case')}</Typography>
+            </Tappable>
           ))}
-        </FilterChips>
+        </View>
       )}
     </Panel>
   )
 }
+
+const styles = StyleSheet.create({
+  rows: { marginBottom: -space.sm },
+  row: {
+    minHeight: size.denseTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+})

@@ -12,6 +12,7 @@ import { size, space } from '@/constants/theme'
 import { useReference } from '@/hooks/useReference'
 import {
   FindBox,
+  ListDownload,
   ListEnd,
   ListFilters,
   ListNotice,
@@ -55,7 +56,7 @@ export function CaseCardsPage(props: CaseListProps): ReactElement {
           renderCard={item => (
             <CaseRow
               item={item}
-              remark={view !== 'notified' && 'notifier' in item ? originOf(item) : undefined}
+              origin={view !== 'notified' && 'notifier' in item ? originOf(item) : undefined}
             />
           )}
           above={
@@ -70,6 +71,7 @@ export function CaseCardsPage(props: CaseListProps): ReactElement {
                     <ListTotal {...list} />
                     <LastUpdated />
                   </View>
+                  <ListDownload {...props} />
                   <View style={styles.shrink}>
                     <MenuChip
                       name="Order"

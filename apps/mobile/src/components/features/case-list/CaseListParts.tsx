@@ -1,6 +1,7 @@
 import { countOf, TEXT_LIMITS } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { ServerWait } from '@/components/features/connection/ServerWait'
+import { onDemandPart } from '@/components/features/navigation/onDemand'
 import { AreaNotice } from '@/components/features/profile/AccountNotices'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ChoicePills } from '@/components/ui/ChoicePills'
@@ -81,6 +82,16 @@ export function ListTotal({ total }: Pick<CaseList, 'total'>): ReactElement {
   )
 }
 
+const DownloadButton = onDemandPart(
+  async () => (await import('@/components/features/summary')).DownloadButton,
+)
+
+export function ListDownload({ view, filter }: CaseListProps): ReactElement | null {
+  return usePermission('oversee') && view === 'facilities' ? (
+    <DownloadButton filter={filter} />
+  ) : null
+}
+
 /** New rows wait at the end while the list is in use. This brings them to their places. */
 export function ShowNewRows({ outOfPlace, reorder }: SteadyRows<unknown>): ReactElement | null {
   if (!outOfPlace.length) return null
@@ -118,7 +129,7 @@ export function RefreshNotice({ view, list }: NoticeProps): ReactElement | null 
         message="Only your own cases on this device were searched."
       />
     )
-  if (view === 'captured' || (view === 'notified' && !list.error)) return null
+  if (view === 'captured') return null
   const failed = list.error ? list : { error: poll.error, retry: () => void poll.refetch() }
   const neverLoaded = view === 'facilities' && list.total === undefined
   return (

@@ -92,7 +92,7 @@ export function CaseTable({ order: asked, setOrder, ...table }: Props): ReactEle
       },
     },
     { title: 'Received', width: 132, dispensable: 2, ...sortsBy('received'), cell: receivedCell },
-    { title: 'Status', width: 112, dispensable: 1, cell: item => <TagCell {...tagOf(item)} /> },
+    { title: 'Status', width: 116, dispensable: 1, cell: item => <TagCell {...tagOf(item)} /> },
   ]
   return <RowTable label="Cases" {...table} columns={columns} openId={openId} onOpen={setOpenId} />
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import {
   FindBox,
+  ListDownload,
   ListEnd,
   ListFilters,
   ListNotice,
@@ -23,6 +24,7 @@ export function CaseTablePage(props: CaseListProps): ReactElement {
       controls={
         <>
           <ShowNewRows {...steady} />
+          <ListDownload {...props} />
           <RefreshAction {...refresh} />
           {!onBack && (
             <View style={styles.tabs}>

@@ -65,7 +65,7 @@ export function DeskPage({
   )
 }
 
-/** The line above a table. Its last child sits at the far end. */
+/** The line above a table. */
 export function Toolbar({ children, end }: PropsWithChildren<{ end: ReactNode }>): ReactElement {
   return (
     <View style={styles.toolbar}>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   findBox: { width: size.pane },
   desk: { flex: 1, flexDirection: 'row', gap: space.md, padding: space.lg, paddingTop: 0 },
   list: { flex: 1, gap: space.sm },
-  card: { flex: 1, gap: 0, paddingTop: space.md, paddingBottom: space.sm },
+  card: { flex: 1, gap: 0, paddingTop: space.md, paddingBottom: 0 },
   pane: {
     ...cardShadow,
     width: size.pane,

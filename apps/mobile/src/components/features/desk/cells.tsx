@@ -76,5 +76,5 @@ export function useNames(): (item: ListedCase) => { condition: string; facility:
 
 const styles = StyleSheet.create({
   name: { fontFamily: fonts.medium },
-  tag: { alignSelf: 'flex-start' },
+  tag: { alignSelf: 'flex-start', maxWidth: '100%' },
 })

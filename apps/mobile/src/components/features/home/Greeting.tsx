@@ -2,13 +2,22 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { Initials } from '@/components/features/session/Initials'
+import { PageHead } from '@/components/ui/PageHead'
 import { Typography } from '@/components/ui/Typography'
 import { space } from '@/constants/theme'
+import { useIsWide } from '@/hooks/useIsWide'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 
 export function Greeting(): ReactElement {
   const { fullName, role, facilities, activeFacilityId } = useWorkspaceState(state => state.user)
   const home = facilities.find(facility => facility.id === activeFacilityId)
+  const post = (
+    <Typography kind="detail" muted numberOfLines={3}>
+      {role.name} · {home?.name ?? 'No home facility'}
+    </Typography>
+  )
+  // The side navigation shows her name and the connection.
+  if (useIsWide()) return <PageHead title="Home">{post}</PageHead>
   return (
     <View style={styles.row}>
       <Initials fullName={fullName} />
@@ -25,9 +34,7 @@ export function Greeting(): ReactElement {
           </Typography>
           <ConnectionTag />
         </View>
-        <Typography kind="detail" muted numberOfLines={3}>
-          {role.name} · {home?.name ?? 'No home facility'}
-        </Typography>
+        {post}
       </View>
     </View>
   )

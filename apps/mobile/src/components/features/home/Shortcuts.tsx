@@ -39,7 +39,7 @@ function ApproverTiles(): ReactElement {
           <Tag label={`${pending} pending`} tone={pending ? 'warning' : 'neutral'} />
         )}
       </WideTile>
-      <WideTile label="Staff" icon="people-outline" route={'/staff' as Href} />
+      <WideTile label="Staff" icon="people-outline" route="/staff" />
     </Panel>
   )
 }
