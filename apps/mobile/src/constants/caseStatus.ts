@@ -19,7 +19,7 @@ export const CASE_STATUS: Record<CaseStatus, CaseTag> = {
 }
 
 const NOT_SENT: CaseTag = { label: 'Changes not sent', tone: 'warning', icon: 'create' }
-const WITHDRAWN: CaseTag = { label: 'Withdrawn', tone: 'neutral', icon: 'close-circle' }
+export const WITHDRAWN: CaseTag = { label: 'Withdrawn', tone: 'neutral', icon: 'close-circle' }
 
 /** The status, unless that would hide unsent changes or a withdrawal. */
 export function caseTag(item: LocalCase): CaseTag {
