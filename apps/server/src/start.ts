@@ -11,6 +11,8 @@ import type { Settings } from './settings'
 export type Mode = 'demo' | 'serve'
 
 const DRAIN_TIMEOUT_MS = 25_000
+/** A crowd signing in must not make a case's new connection wait for a second try. */
+const BACKLOG = 4096
 
 /** Gives what to print beneath the address. */
 async function prepare(mode: Mode, context: Context): Promise<string> {
@@ -44,11 +46,13 @@ async function listen(
     const { startHandoff } = await import('./handoff/startHandoff')
     app.addHook('onClose', await startHandoff(connection, { url, token }, app.log))
   }
-  const address = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
-    await app.close()
-    const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message
-    throw new OperatorError(`Cannot listen on ${host} port ${port}: ${cause}. Set PORT or HOST.`)
-  })
+  const address = await app
+    .listen({ host, port, backlog: BACKLOG })
+    .catch(async (error: NodeJS.ErrnoException) => {
+      await app.close()
+      const cause = error.code === 'EADDRINUSE' ? 'it is in use' : error.message
+      throw new OperatorError(`Cannot listen on ${host} port ${port}: ${cause}. Set PORT or HOST.`)
+    })
   process.stdout.write(`Medical Case Reporting is at ${address}/app/\n${welcome}`)
   return async () => {
     const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS)

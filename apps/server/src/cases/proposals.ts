@@ -7,11 +7,11 @@ import {
   type CaseRecord,
   type ProposalDecision,
 } from '@mcr/domain'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { facilityInView } from '../access/rules'
 import type { Context } from '../context'
 import type { Db } from '../db/connection'
-import { attentionItems, caseVersions, proposedChanges } from '../db/schema'
+import { attentionItems, caseEvents, caseVersions, proposedChanges } from '../db/schema'
 import { problems } from '../http/problems'
 import { decide } from './decide'
 import { reviewLikelyDuplicates } from './likelyDuplicates'
@@ -28,14 +28,20 @@ const MOST_FROM_ONE_USER = 10
 async function baseOf(tx: Db, stored: StoredCase, sent: Submission): Promise<CaseContent> {
   const { receipt } = sent
   const versions = await tx
-    .select()
+    .select({ ...getTableColumns(caseVersions), madeBy: caseEvents.byUserId })
     .from(caseVersions)
+    .innerJoin(
+      caseEvents,
+      and(eq(caseEvents.caseId, stored.id), eq(caseEvents.version, caseVersions.version)),
+    )
     .where(eq(caseVersions.caseId, stored.id))
     .orderBy(caseVersions.version)
-  const seen = versions.findLast(({ version, receivedAt }) =>
+  const seen = versions.findLastIndex(({ version, receivedAt }) =>
     receipt ? receivedAt.getTime() <= receipt.acceptedAt : version <= sent.version,
   )
-  return wholeContent((seen ?? versions[0] ?? stored).content)
+  // She may be undoing her own earlier edit, which arrived though she never heard so.
+  const place = sent.maybeArrived && versions[seen + 1]?.madeBy === sent.actor.id ? seen + 1 : seen
+  return wholeContent((versions[Math.max(place, 0)] ?? stored).content)
 }
 
 /** False when the submission holds nothing that the case lacks. A repeat is kept once. */

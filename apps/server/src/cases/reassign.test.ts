@@ -150,6 +150,17 @@ describe("a former reporter's queued update", () => {
     expect(await cough.reasons()).toEqual(['death', 'outcomeChanged'])
   })
 
+  it('can undo her own earlier update, whose answer she never got', async () => {
+    const cough = await notify()
+    const original = cough.sent
+    await cough.update({ withdrawalReason: 'Wrong patient' })
+    await cough.decide('reassign', { userId: cast.doctor.id })
+    await cast.nurse.post('/cases', { ...original, version: 1, maybeArrived: true })
+    expect((await cough.read()).proposals).toMatchObject([
+      { changes: [{ path: 'withdrawalReason', to: null }] },
+    ])
+  })
+
   it('once declined does not come back with a repeat', async () => {
     const { cough, send, settle } = await reassigned()
     await send(DIED)

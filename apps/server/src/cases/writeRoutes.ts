@@ -1,7 +1,6 @@
 import {
   batchAnswerSchema,
   caseExistsSchema,
-  caseReceiptSchema,
   caseSubmissionSchema,
   countField,
   fieldErrorsOf,
@@ -9,6 +8,7 @@ import {
   MAX_BATCH_CASES,
   MAX_HAND_IN_CASES,
   orElse,
+  sendAnswerSchema,
   type BatchAnswer,
 } from '@mcr/domain'
 import { z } from 'zod'
@@ -17,6 +17,7 @@ import type { Routes } from '../http/api'
 import { BATCH_BODY_LIMIT, CASE_BODY_LIMIT } from '../http/bodyLimits'
 import { reportProblem } from '../http/errorHandler'
 import { problems } from '../http/problems'
+import { changesAfterSend, sinceSchema } from '../sync/changesAfterSend'
 import { caseAcceptor } from './accept'
 import { handInTaker } from './handIn'
 
@@ -58,13 +59,17 @@ export const caseWriteRoutes: Routes = (app, context) => {
       validatorCompiler: checkedByAcceptor,
       schema: {
         summary: 'Notify a case or its next version; sending it again does no harm',
-        body: caseSubmissionSchema,
-        response: { 200: caseReceiptSchema, 201: caseReceiptSchema, 409: caseExistsSchema },
+        body: caseSubmissionSchema.extend(sinceSchema.shape),
+        response: { 200: sendAnswerSchema, 201: sendAnswerSchema, 409: caseExistsSchema },
       },
     },
-    async ({ body, actor, stamp }, reply) => {
-      const answer = await accept(body, actor, stamp)
-      return reply.code(answer.status).send(answer.body)
+    async (request, reply) => {
+      const { status, body } = await accept(request.body, request.actor, request.stamp)
+      // The receipt must not depend on this.
+      const changes = await changesAfterSend(context, request).catch(
+        error => void reportProblem(error, request),
+      )
+      return reply.code(status).send({ changes, ...body })
     },
   )
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { caseRecordSchema } from './serverCase'
+import { caseReceiptSchema } from './submission'
 import { pageSchema } from '../inputs'
 import { knownPatientSchema } from '../cases/patient'
 
@@ -67,6 +68,11 @@ export const patientChangesSchema = changesSchema(knownPatientSchema).extend({
   removed: z.array(z.guid()).optional(),
 })
 
+/** What `POST /cases` answers. `changes` comes only to a sender that gave its sync points. */
+export const sendAnswerSchema = caseReceiptSchema.extend({
+  changes: z.object({ cases: caseChangesSchema, patients: patientChangesSchema }).optional(),
+})
+
 /** One small answer that tells a phone which of its four downloads are out of date. */
 export const syncStateSchema = z.object({
   time: z.string(),
@@ -88,5 +94,6 @@ export type Health = z.infer<typeof healthSchema>
 export type BatchAnswer = z.infer<typeof batchAnswerSchema>
 export type CaseChanges = z.infer<typeof caseChangesSchema>
 export type PatientChanges = z.infer<typeof patientChangesSchema>
+export type SendAnswer = z.infer<typeof sendAnswerSchema>
 export type SyncState = z.infer<typeof syncStateSchema>
 export type DuplicateNotice = z.infer<typeof duplicateNoticeSchema>

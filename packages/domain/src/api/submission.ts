@@ -32,6 +32,8 @@ export const caseEnvelopeSchema = z.object(
     reference: orElse(textField(TEXT_LIMITS.identifier), null),
     /** True when the content is just what that answer acknowledged, with no later edit. */
     resend: orElse(z.boolean('Must be true or false'), false),
+    /** True when an earlier edit of the same version was sent, and its answer never came. */
+    maybeArrived: orElse(z.boolean('Must be true or false'), false),
   },
   'Must be a JSON object that holds a case',
 )

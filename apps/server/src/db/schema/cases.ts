@@ -103,11 +103,25 @@ export const cases = pgTable(
   row => [
     // The trailing columns let a list skip, within the index, the cases that a filter leaves out.
     index().on(row.serial, row.diagnosisDate),
-    index('cases_by_facility').on(row.facilityId, row.serial, row.diagnosisDate, row.conditionId),
+    index('cases_by_facility').on(
+      row.facilityId,
+      row.serial,
+      row.diagnosisDate,
+      row.conditionId,
+      row.counted,
+      row.classification,
+    ),
     index().on(row.conditionId, row.serial, row.diagnosisDate),
     index('cases_by_assignee').on(row.assigneeId, row.serial, row.diagnosisDate, row.conditionId),
     index('cases_by_run').on(runOf(row.serial), row.diagnosisDate),
-    // One on the date alone would lure a list away from `cases_by_run`.
+    index('cases_by_diagnosis').on(row.diagnosisDate, row.counted, row.classification),
+    index('cases_by_name').on(row.sortName),
+    // Serves each of these filters, which few cases pass.
+    index('cases_uncommon')
+      .on(row.facilityId)
+      .where(
+        sql`outcome = 'died' or counted_death or status = 'returned' or withdrawn or not counted`,
+      ),
     index().on(row.conditionId, row.diagnosisDate),
     index().on(row.changedIn, row.serial),
     index().on(row.patientId),
