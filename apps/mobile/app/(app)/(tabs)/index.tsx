@@ -80,6 +80,6 @@ export default function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   stack: { gap: space.md },
-  columns: { flexDirection: 'row' },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
   column: { flex: 1 },
 })

@@ -20,6 +20,9 @@ export const PageWidthContext = createContext<ViewStyle | null>(column)
 /** `leadsHere` is for a screen that the side navigation lists, and that so needs no Back. */
 export const SideNavigationContext = createContext<'absent' | 'shown' | 'leadsHere'>('absent')
 
+/** True for a page that is open beside a table. It is one white card, so its panels lie flat. */
+export const PaneContext = createContext(false)
+
 interface Props extends PropsWithChildren {
   /** A `PageHead`, with anything that stays in place beneath it. */
   head?: ReactNode
@@ -38,8 +41,9 @@ export function Page({ head, foot, inTabs, fullWidth, children }: Props): ReactE
   const [footHeight, setFootHeight] = useState(0)
   const width = fullWidth ? null : column
   const headOnGrey = use(SideNavigationContext) === 'leadsHere' || inTabs
+  const inPane = use(PaneContext)
   return (
-    <View style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.page, inPane && styles.bar, { paddingLeft: left, paddingRight: right }]}>
       <View style={[{ paddingTop: top }, Boolean(head) && !headOnGrey && styles.bar]}>
         <View style={width}>{head}</View>
       </View>
@@ -54,7 +58,7 @@ export function Page({ head, foot, inTabs, fullWidth, children }: Props): ReactE
         // A tab's foot stands on the tab bar, and would ride that much too high.
         enabled={Boolean(foot) && !inTabs}
         onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height - homeBar)}
-        style={[{ paddingBottom: homeBar }, Boolean(foot) && styles.bar]}
+        style={[{ paddingBottom: homeBar }, Boolean(foot) && [styles.bar, inPane && styles.ruled]]}
       >
         {foot && <View style={[width, styles.foot]}>{foot}</View>}
       </RidesKeyboard>
@@ -65,6 +69,7 @@ export function Page({ head, foot, inTabs, fullWidth, children }: Props): ReactE
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.page },
   bar: { backgroundColor: palette.card },
+  ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   body: { flex: 1 },
   foot: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 })

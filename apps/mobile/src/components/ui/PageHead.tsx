@@ -2,7 +2,7 @@ import { use, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { palette, radius, size, space } from '@/constants/theme'
 import { Icon } from './Icon'
-import { SideNavigationContext } from './Page'
+import { PaneContext, SideNavigationContext } from './Page'
 import { Tappable } from './Tappable'
 import { Typography } from './Typography'
 
@@ -15,8 +15,9 @@ interface Props extends PropsWithChildren {
 /** A title, with its children (such as the connection badge) at the far end. */
 export function PageHead({ title, onBack, children }: Props): ReactElement {
   const hasBack = use(SideNavigationContext) !== 'leadsHere' && onBack !== undefined
+  const inPane = use(PaneContext)
   return (
-    <View style={styles.head}>
+    <View style={[styles.head, inPane && styles.inPane]}>
       {hasBack && (
         <Tappable aria-label="Back" onPress={onBack} style={styles.back}>
           <Icon name="arrow-back" color={palette.text} />
@@ -24,11 +25,11 @@ export function PageHead({ title, onBack, children }: Props): ReactElement {
       )}
       <View style={styles.rest}>
         <Typography
-          kind={hasBack ? 'heading' : 'title'}
+          kind={hasBack || inPane ? 'heading' : 'title'}
           role="heading"
           aria-level={1}
           numberOfLines={2}
-          style={styles.title}
+          style={[styles.title, inPane && styles.fill]}
         >
           {title}
         </Typography>
@@ -47,6 +48,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  inPane: {
+    minHeight: size.target,
+    paddingTop: space.xs,
+    paddingBottom: 0,
+    paddingRight: space.xs,
+  },
+  fill: { flex: 1 },
   back: {
     width: size.target,
     alignItems: 'center',

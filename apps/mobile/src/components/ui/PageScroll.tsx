@@ -11,7 +11,7 @@ import {
 import { StyleSheet, type ScrollViewProps, type View } from 'react-native'
 import { size, space } from '@/constants/theme'
 import { KeyboardScroll } from './keyboard'
-import { FootHeightContext, PageWidthContext } from './Page'
+import { FootHeightContext, PageWidthContext, PaneContext } from './Page'
 
 /** Scrolls a control into view. A phone does that by itself only for a text field. */
 export const RevealContext = createContext<((control: View) => void) | null>(null)
@@ -28,6 +28,7 @@ interface Props extends ScrollViewProps {
 export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): ReactElement {
   const footHeight = use(FootHeightContext)
   const width = use(PageWidthContext)
+  const inPane = use(PaneContext)
   const scroll = useRef<ComponentRef<typeof KeyboardScroll>>(null)
   const content = useRef<View>(null) as RefObject<View>
   const jumpTo = (y: number): void => scroll.current?.scrollTo({ y, animated: false })
@@ -45,7 +46,12 @@ export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): Reac
         // A page with nothing to tap must still scroll from a keyboard.
         tabIndex={0}
         {...rest}
-        contentContainerStyle={[width, styles.stack, contentContainerStyle]}
+        contentContainerStyle={[
+          width,
+          styles.stack,
+          inPane && styles.inPane,
+          contentContainerStyle,
+        ]}
       />
     </RevealContext>
   )
@@ -53,4 +59,5 @@ export function PageScroll({ ref, contentContainerStyle, ...rest }: Props): Reac
 
 const styles = StyleSheet.create({
   stack: { padding: space.lg, paddingTop: space.md, gap: space.md },
+  inPane: { paddingTop: 0, gap: space.lg },
 })

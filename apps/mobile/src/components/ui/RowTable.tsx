@@ -136,9 +136,14 @@ export function RowTable<Item extends { id: string }>(props: Props<Item>): React
               </Pressable>
             )
           })}
+          {rows.length > 0 && (
+            <View role="row">
+              <View role="cell">{below}</View>
+            </View>
+          )}
         </ScrollView>
       </View>
-      {below}
+      {rows.length === 0 && below}
     </View>
   )
 }

@@ -18,7 +18,7 @@ export const rowKeys = ({ onMove, onEscape }: RowKeyActions): object => ({
     if (move === undefined) return
     event.preventDefault()
     const target = event.target as HTMLElement
-    const rows = [...event.currentTarget.querySelectorAll('[role=row]')]
+    const rows = [...event.currentTarget.querySelectorAll('[role=row][tabindex]')]
     const from = rows.findIndex(row => row.contains(target))
     const place = Math.max(0, Math.min(rows.length - 1, from + move))
     const control = (role: string | null): HTMLElement | null | undefined =>

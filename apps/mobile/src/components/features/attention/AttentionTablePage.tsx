@@ -62,10 +62,10 @@ function WaitingTable(attention: AttentionList): ReactElement {
   const [openId, setOpenId] = useOpenCase()
   const namesOf = useNames()
   const columns: Column<ServerCase>[] = [
-    { title: 'Patient', width: 150, grows: true, cell: item => <PatientCell item={item} /> },
+    { title: 'Patient', width: 160, grows: true, cell: item => <PatientCell item={item} /> },
     {
       title: 'Condition',
-      width: 150,
+      width: 200,
       grows: true,
       cell: item => <TextCell main={namesOf(item).condition} beneath={namesOf(item).facility} />,
     },
@@ -81,7 +81,11 @@ function WaitingTable(attention: AttentionList): ReactElement {
   return (
     <>
       <Toolbar
-        end={ticked.length > 0 && <AcknowledgeTicked ticked={ticked} style={styles.action} />}
+        end={
+          <View style={styles.slot}>
+            {ticked.length > 0 && <AcknowledgeTicked ticked={ticked} style={styles.action} />}
+          </View>
+        }
       >
         <AttentionFilters {...attention} />
       </Toolbar>
@@ -103,5 +107,7 @@ function WaitingTable(attention: AttentionList): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Its room is kept, so that the first tick cannot wrap the toolbar and move the rows.
+  slot: { minWidth: 200, minHeight: size.denseTarget, alignItems: 'flex-end' },
   action: { minHeight: size.denseTarget },
 })

@@ -25,7 +25,9 @@ export function DecisionActions({ id }: { id: string }): ReactElement | null {
   const unseen = clearsOnAcknowledging(record) || !record.seen
   return (
     <View style={styles.row}>
-      {record.status === 'submitted' && !record.withdrawalReason && <ReturnCase record={record} />}
+      {record.status === 'submitted' && !record.withdrawalReason && (
+        <ReturnCase record={record} style={styles.button} />
+      )}
       {unseen && <AcknowledgeCase record={record} />}
     </View>
   )
@@ -55,7 +57,7 @@ function AcknowledgeCase({ record }: { record: CaseRecord }): ReactElement {
             { onError: ({ message }) => showSnackbar(`Not confirmed. ${message}`) },
           )
         }
-        style={styles.main}
+        style={styles.button}
       />
       <NoteModal
         open={noting !== undefined}
@@ -74,5 +76,6 @@ function AcknowledgeCase({ record }: { record: CaseRecord }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  main: { flexBasis: 144 },
+  // Narrow enough for all three to share a line on a small phone.
+  button: { flexBasis: 'auto', paddingHorizontal: space.sm },
 })

@@ -1,5 +1,6 @@
 import type { CaseRecord } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
+import type { ViewStyle } from 'react-native'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { NoteModal } from './NoteModal'
@@ -7,7 +8,13 @@ import { ReassignSheet } from './ReassignSheet'
 import { useDecision } from './useDecision'
 
 /** Sends a case back to its reporter, or first to a colleague if she can no longer receive it. */
-export function ReturnCase({ record }: { record: CaseRecord }): ReactElement {
+export function ReturnCase({
+  record,
+  style,
+}: {
+  record: CaseRecord
+  style: ViewStyle
+}): ReactElement {
   const decide = useDecision()
   const access = useServerAccess()
   // A version that arrives behind the dialog has not been read, so it is not the one returned.
@@ -21,6 +28,7 @@ export function ReturnCase({ record }: { record: CaseRecord }): ReactElement {
         label="Return case"
         disabled={access !== 'open'}
         onPress={() => setSeen(record)}
+        style={style}
       />
       {seen && !reachable && (
         <ReassignSheet

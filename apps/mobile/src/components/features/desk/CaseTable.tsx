@@ -67,7 +67,7 @@ export function CaseTable({ order: asked, setOrder, ...table }: Props): ReactEle
   const columns: Column<ListedCase>[] = [
     {
       title: 'Patient',
-      width: 170,
+      width: 156,
       grows: true,
       ...sortsBy('patient'),
       cell: item => <PatientCell item={item} />,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { z } from 'zod'
 import { CaseDetail } from '@/components/features/case-detail/CaseDetail'
-import { Page } from '@/components/ui/Page'
+import { Page, PaneContext } from '@/components/ui/Page'
 import { Panel } from '@/components/ui/Panel'
 import { PageHead } from '@/components/ui/PageHead'
 import { cardShadow, palette, radius, size, space } from '@/constants/theme'
@@ -56,7 +56,9 @@ export function DeskPage({
         {openId && (
           <View role="region" aria-label="Open case" style={styles.pane}>
             <SafeAreaInsetsContext value={NO_INSETS}>
-              <CaseDetail id={openId} onClose={() => setOpenId(undefined)} />
+              <PaneContext value>
+                <CaseDetail id={openId} onClose={() => setOpenId(undefined)} />
+              </PaneContext>
             </SafeAreaInsetsContext>
           </View>
         )}
