@@ -1,2 +1,0 @@
-export * from '../accounts/findAccount'
-export * from '../reference/lookups'
