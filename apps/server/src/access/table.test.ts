@@ -1,3 +1,4 @@
+import { dayOf } from '@mcr/domain'
 import { beforeAll, describe, expect, it } from 'vitest'
 import { facilities, forms, links, requests, roles, users } from '../db/schema'
 import { PASSWORD, useTestServer, type Answer, type TestUser } from '../test/harness'
@@ -56,6 +57,8 @@ beforeAll(async () => {
       type: 'clinic',
     })
     colleagues[place] = await server.asNew('nurse', [facilityIds[place]])
+    // Enough for a signal at every place.
+    for (let n = 0; n < 3; n++) await caseBy(colleagues[place], place)
   }
   overseer = await server.asNew('national-official', Object.values(facilityIds))
   await server.db.insert(forms).values({
@@ -147,17 +150,15 @@ const onStaff = (attempt: (user: TestUser, id: string, place: Place) => Promise<
   at: reach => reach.manages,
   attempt: async (user, place) => {
     const id = crypto.randomUUID()
-    await server.db
-      .insert(users)
-      .values({
-        id,
-        username: id,
-        fullName: 'Staff',
-        passwordHash: '',
-        status: 'active',
-        roleId: server.roleId('nurse'),
-        activeFacilityId: facilityIds[place],
-      })
+    await server.db.insert(users).values({
+      id,
+      username: id,
+      fullName: 'Staff',
+      passwordHash: '',
+      status: 'active',
+      roleId: server.roleId('nurse'),
+      activeFacilityId: facilityIds[place],
+    })
     await server.db.insert(links).values({ userId: id, facilityId: facilityIds[place] })
     return granted(await attempt(user, id, place), 403, 404)
   },
@@ -242,6 +243,26 @@ const TABLE: Record<string, Row> = {
   'GET /cases/counts': figure(
     (user, id) => user.get(`/cases/counts?facilityId=${id}`),
     ({ body }) => body.items.length > 0,
+  ),
+  'GET /summary': figure(
+    (user, id) => user.get(`/summary?facilityId=${id}`),
+    ({ body }) => body.total > 0,
+  ),
+  'GET /summary/facilities': figure(
+    (user, id) => user.get(`/summary/facilities?facilityId=${id}`),
+    ({ body }) => body.items.length > 0,
+  ),
+  'GET /summary/week': figure(
+    (user, id) => user.get(`/summary/week?facilityId=${id}&week=${dayOf(server.context.now())}`),
+    ({ body }) => body.all.total > 0,
+  ),
+  'GET /signals': figure(
+    (user, id) => user.get(`/signals?facilityId=${id}`),
+    ({ body }) => body.items.length > 0,
+  ),
+  'POST /cases/export': figure(
+    (user, facilityId) => user.post('/cases/export', { type: 'csv', facilityId }),
+    ({ raw }, { id }) => raw.includes(id),
   ),
   'GET /attention': {
     at: reach => reach.decides,

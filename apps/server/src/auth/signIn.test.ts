@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest'
 import { buildApp } from '../app'
 import { PASSWORD, useTestServer } from '../test/harness'
@@ -152,6 +153,7 @@ describe('a rush of sign-ins', () => {
   it('tells whoever has waited ten seconds to come back', async () => {
     const finish = crowd(2, () => HOSPITAL)
     const waiting = inPasswordQueue({ ip: HOSPITAL } as any, async () => 'done')
+    await setImmediate()
     const later = performance.now() + 10_000
     const clock = vi.spyOn(performance, 'now').mockReturnValue(later)
     onTestFinished(() => clock.mockRestore())
