@@ -1,4 +1,5 @@
 import { addToDay, dayOf, momentInWords } from '@mcr/domain'
+import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { Notice } from '@/components/ui/Notice'
 import { useRequestPages } from '@/hooks/useApprovals'
@@ -15,10 +16,28 @@ const RESET_CODE_NOTICE_DAYS = 3
 export function AccountNotices(): ReactElement {
   return (
     <>
+      <HomeFacilityNotice />
       <AreaNotice />
       <ResetCodeNotice />
       <IssuedPasswordNotice />
     </>
+  )
+}
+
+/** She should learn of this while she has time to ask, and not with an urgent case in hand. */
+function HomeFacilityNotice(): ReactElement | null {
+  const router = useRouter()
+  const { facilities, activeFacilityId } = useWorkspaceState(state => state.user)
+  const home = facilities.find(({ id }) => id === activeFacilityId)
+  if (home?.active) return null
+  return (
+    <Notice
+      tone="warning"
+      icon="business-outline"
+      title={home ? `${home.name} has closed` : 'You are not linked to your home facility'}
+      message="Request a link or a new home facility in Profile."
+      onPress={() => router.navigate('/profile')}
+    />
   )
 }
 
@@ -40,7 +59,7 @@ export function AreaNotice(): ReactElement | null {
         message={
           asked
             ? 'Your request for all of them waits for an approver.'
-            : 'Cases at the others are not in your lists or figures.'
+            : 'Your figures leave out the rest.'
         }
         action={
           canAsk && !asked ? { label: 'Ask for all', onPress: () => setAsking(true) } : undefined

@@ -22,8 +22,8 @@ function whatApprovalGrants(request: AccessRequest, reference: ReferenceLookUps)
     .filter(Boolean)
     .join(' and ')
   const role = targetRoleId && reference.roleById(targetRoleId)?.name
-  if (role) return `${requester.fullName} gets the role ${role} at ${places}.`
-  return `${requester.fullName} ${type === 'facility' ? 'moves' : 'is linked'} to ${places}.`
+  if (role) return `${requester.fullName} will have the role ${role} at ${places}.`
+  return `${requester.fullName} ${type === 'facility' ? 'will move' : 'will be linked'} to ${places}.`
 }
 
 export function Decision({ request }: { request: AccessRequest }): ReactElement {
