@@ -1,5 +1,5 @@
 import { extname } from 'node:path'
-import { CsvError, parse, type Options } from 'csv-parse/sync'
+import { CsvError, parse, type InfoRecord, type Options } from 'csv-parse/sync'
 import { OperatorError } from '../OperatorError'
 import { readWithinLimit } from '../readWithinLimit'
 import { MAX_FILE_MB, requireWithinLimit } from './limits'
@@ -49,17 +49,15 @@ function requireModestLines(bytes: Buffer): void {
 
 async function worksheetGrids(bytes: Buffer): Promise<Grid[]> {
   const { readWorkbook } = await import('./workbook')
-  return (await readWorkbook(bytes)).map(({ sheet, data }) => {
-    const rows = data.map(cells => cells.map(cell => String(cell ?? '')))
-    return {
-      sheet,
-      topRows: rows.slice(0, HEADER_SEARCH_ROWS),
-      rowsBelow: headerIndex =>
-        rows.flatMap((cells, index) =>
-          index > headerIndex && cells.some(Boolean) ? { line: index + 1, cells } : [],
-        ),
-    }
-  })
+  const asText = (cells: unknown[]): string[] => cells.map(cell => String(cell ?? ''))
+  return (await readWorkbook(bytes)).map(({ sheet, data }) => ({
+    sheet,
+    topRows: data.slice(0, HEADER_SEARCH_ROWS).map(asText),
+    rowsBelow: headerIndex =>
+      data.flatMap((cells, index) =>
+        index > headerIndex && cells.some(Boolean) ? { line: index + 1, cells: asText(cells) } : [],
+      ),
+  }))
 }
 
 function textGrid(bytes: Buffer, delimiter: string): Grid {
@@ -70,6 +68,7 @@ function textGrid(bytes: Buffer, delimiter: string): Grid {
     ltrim: true,
     relax_quotes: true,
     relax_column_count: true,
+    skip_empty_lines: true,
   }
   return {
     topRows: parse(bytes.subarray(0, HEADER_SEARCH_BYTES), {
@@ -85,21 +84,23 @@ function textGrid(bytes: Buffer, delimiter: string): Grid {
 function numberedRows(bytes: Buffer, options: Options, headerIndex: number): GridRow[] {
   const rows: GridRow[] = []
   let index = 0
-  let line = 1
+  let linesRead = 0
   let cellCount = 0
-  const unclosedQuote = (): OperatorError =>
+  const unclosedQuote = (line: number): OperatorError =>
     new OperatorError(`Line ${line} opens a quotation mark (") and does not close it.`)
 
-  function takeRow(parsed: string[]): null {
+  function takeRow(parsed: string[], { empty_lines }: InfoRecord): null {
+    const line = linesRead + empty_lines + 1
     // With relax_quotes, a cell keeps its quotes when spaces follow them.
     const cells = parsed.map(cell => cell.replace(/^"(.*)"[ \t]+$/s, '$1'))
     // A quote left open runs on to the next one, and would swallow the rows between.
-    if (cells.some(cell => cell.startsWith('"') && cell.match(LINE_BREAK))) throw unclosedQuote()
+    if (cells.some(cell => cell.startsWith('"') && cell.match(LINE_BREAK)))
+      throw unclosedQuote(line)
     if (index++ > headerIndex && cells.some(Boolean)) {
       requireWithinLimit('rows', rows.push({ line, cells }))
       requireWithinLimit('cells', (cellCount += cells.length))
     }
-    line += 1 + (cells.join(' ').match(LINE_BREAK)?.length ?? 0)
+    linesRead += 1 + (cells.join(' ').match(LINE_BREAK)?.length ?? 0)
     return null
   }
 
@@ -107,7 +108,7 @@ function numberedRows(bytes: Buffer, options: Options, headerIndex: number): Gri
     parse(bytes, { ...options, on_record: takeRow })
   } catch (error) {
     throw error instanceof CsvError && error.code === 'CSV_QUOTE_NOT_CLOSED'
-      ? unclosedQuote()
+      ? unclosedQuote(linesRead + Number(error.empty_lines) + 1)
       : error
   }
   return rows

@@ -69,7 +69,7 @@ export const matchProvince = (written: string): string | undefined =>
 export const matchDistrict = (written: string): District | undefined =>
   districtsByKey.get(withoutProvinceCode(placeWords(written)))
 
-const SUB_DISTRICT_TITLES = new Set('local lm sd sub subdistrict'.split(' '))
+const SUB_DISTRICT_TITLES = new Set('local lm sd sub subdistrict healthsub'.split(' '))
 
 /** The same for "Makana LM" and "ec Makana Local Municipality". */
 export const subDistrictKey = (written: string): string =>

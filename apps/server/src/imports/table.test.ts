@@ -99,7 +99,7 @@ it.each([
   ['A,Ugu\nB,Ugu', 'list.csv', /no "facility name" column and no "district" column/],
   ['name,district,District\nA,Ugu,Eden', 'list.csv', /Two columns are named "district"/],
   ['name,district\n', 'list.csv', /no rows below/],
-  ['name,district\nA,Ugu\n"B,Ugu\nC,Ugu', 'list.csv', /Line 3 opens a quotation mark/],
+  ['name,district\nA,Ugu\n\n"B,Ugu\nC,Ugu', 'list.csv', /Line 4 opens a quotation mark/],
   ['name,district\n"A,Ugu\nB,Ugu\n"C",Ugu', 'list.csv', /Line 2 opens a quotation mark/],
   ['', 'list.csv', /is empty/],
   [PLAIN, 'list.xls', /Save the list as .xlsx or CSV/],
