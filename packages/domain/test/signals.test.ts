@@ -45,7 +45,6 @@ describe('an outbreak', () => {
   const facility = (place: string, now: number, usual = 0, history = 54) => ({
     place,
     weeks: [now, ...weeksOf(usual, history)],
-    parts: [],
   })
   const area = (place: string, ...parts) => ({
     place,

@@ -15,7 +15,9 @@ import { casesSeenBy, facilitiesMatching } from '../cases/filter'
 import type { Context } from '../context'
 import type { Db } from '../db/connection'
 import { cases, facilities } from '../db/schema'
-import { entryOf } from '../reference/referenceData'
+import { entryOf, type ReferenceData } from '../reference/referenceData'
+
+type DatedFilter = CaseFilter & { from: Day; to: Day }
 
 /**
  * For each district that the filter touches, how many earlier weeks are evidence: those since its
@@ -24,7 +26,7 @@ import { entryOf } from '../reference/referenceData'
 async function weeksOfHistory(
   db: Db,
   actor: Actor,
-  filter: CaseFilter & { from: Day; to: Day },
+  filter: DatedFilter,
 ): Promise<Map<string, number>> {
   const ofDistrict = sql`${cases} where counted and facility_id = any(area.ids)`
   const { rows } = await db.execute<{ district: string; first: Day | null }>(sql`
@@ -43,6 +45,63 @@ async function weeksOfHistory(
   return new Map(rows.map(({ district, first }) => [district, weeksSince(first)]))
 }
 
+type BusyPlace = {
+  conditionId: string
+  district: string
+  /** Null for a whole district, and empty for the facilities that have none. */
+  subDistrict: string | null
+  facilityId: string | null
+  /** For each case, the whole weeks from its diagnosis to the last day. */
+  weeksAgo: number[]
+}
+
+/** Each condition's places with more than one case in the last 7 days, largest places first. */
+async function busyPlaces(db: Db, actor: Actor, filter: DatedFilter): Promise<BusyPlace[]> {
+  const { rows } = await db.execute<BusyPlace>(sql`
+    select condition_id as "conditionId", district, "subDistrict", id as "facilityId",
+      json_agg(weeks_ago) as "weeksAgo"
+    from (
+      select condition_id, facility_id as id, (${filter.to}::date - diagnosis_date) / 7 as weeks_ago
+      from ${cases} where ${await casesSeenBy(db, actor, filter)}
+    ) as counted join (
+      select id, district collate "C", coalesce(sub_district, '') collate "C" as "subDistrict"
+      from ${facilities}
+    ) as place using (id)
+    group by condition_id, district, rollup ("subDistrict", id)
+    having count(*) filter (where weeks_ago = 0) > 1
+    order by grouping("subDistrict", id) desc`)
+  return rows
+}
+
+/** Gives the districts, each with its busy sub-districts and facilities as its parts. */
+function nested(
+  places: BusyPlace[],
+  history: Map<string, number>,
+  { facilities }: ReferenceData,
+): { conditionId: string; area: PlaceWeeks<Subject> }[] {
+  const partsOf = new Map<string, PlaceWeeks<Subject>[]>()
+  return places.flatMap(({ conditionId, district, subDistrict, facilityId, weeksAgo }) => {
+    const weeks = Array<number>(1 + (history.get(district) ?? 0)).fill(0)
+    for (const week of weeksAgo) if (week < weeks.length) weeks[week] = (weeks[week] ?? 0) + 1
+    const keyOf = (part: string | null): string => [conditionId, district, part].join('\n')
+    const parts: PlaceWeeks<Subject>[] = []
+    if (facilityId) {
+      const place = placeOf(entryOf(facilities, facilityId), 'facility')
+      partsOf.get(keyOf(subDistrict))?.push({ place, weeks })
+    } else if (subDistrict) {
+      const place = { name: subDistrict, filter: { district, subDistrict } }
+      partsOf.set(keyOf(subDistrict), parts).get(keyOf(''))?.push({ place, weeks, parts })
+    } else if (subDistrict === null) {
+      partsOf.set(keyOf(''), parts)
+      return {
+        conditionId,
+        area: { place: { name: district, filter: { district } }, weeks, parts },
+      }
+    }
+    return []
+  })
+}
+
 /** How far a signal's cases lie above the usual, in rough standard deviations. */
 const strengthOf = ({ cases, usual }: Signal): number =>
   (cases - (usual ?? 1)) / Math.sqrt(usual ?? 1)
@@ -52,40 +111,10 @@ export async function findSignals(
   actor: Actor,
   { on = dayOf(now()), ...asked }: SignalQuery,
 ): Promise<Signals> {
-  const { conditions, facilities } = actor.referenceData
+  const { conditions } = actor.referenceData
   const filter = { ...asked, counted: true, from: addToDay(on, -6 - 7 * WEEKS_READ), to: on }
-  const [history, { rows }] = await Promise.all([
-    weeksOfHistory(db, actor, filter),
-    // Each case as the number of whole weeks from its diagnosis to `on`.
-    db.execute<{ conditionId: string; facilityId: string; weeksAgo: number[] }>(sql`
-      select condition_id as "conditionId", facility_id as "facilityId",
-        json_agg((${on}::date - diagnosis_date) / 7) as "weeksAgo"
-      from ${cases} where ${await casesSeenBy(db, actor, filter)}
-      group by condition_id, facility_id`),
-  ])
-
-  // For each condition, a tree of its districts, their sub-districts and their facilities.
-  const districts: { conditionId: string; area: PlaceWeeks<Subject> }[] = []
-  const places = new Map<string, PlaceWeeks<Subject>>()
-  for (const { conditionId, facilityId, weeksAgo } of rows) {
-    const facility = entryOf(facilities, facilityId)
-    const length = 1 + (history.get(facility.district) ?? 0)
-    let around: PlaceWeeks<Subject> | undefined
-    for (const level of ['district', 'subDistrict', 'facility'] as const) {
-      if (level === 'subDistrict' && !facility.subDistrict) continue
-      const place = placeOf(facility, level)
-      const key = [conditionId, ...Object.values(place.filter)].join('\n')
-      let area = places.get(key)
-      if (!area) {
-        places.set(key, (area = { place, weeks: Array<number>(length).fill(0), parts: [] }))
-        if (around) around.parts.push(area)
-        else districts.push({ conditionId, area })
-      }
-      for (const week of weeksAgo) if (week < length) area.weeks[week] = (area.weeks[week] ?? 0) + 1
-      around = area
-    }
-  }
-
+  const history = await weeksOfHistory(db, actor, filter)
+  const districts = nested(await busyPlaces(db, actor, filter), history, actor.referenceData)
   const items = districts.flatMap(({ conditionId, area }) => {
     const { name: condition, category } = entryOf(conditions, conditionId)
     return findRises(area, category === 'category1').map(({ place, cases, usual }) => ({

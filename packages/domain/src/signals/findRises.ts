@@ -8,8 +8,8 @@ export interface PlaceWeeks<Place> {
   place: Place
   /** The last 7 days, then each 7 days before, back to the first with evidence. */
   weeks: number[]
-  /** None for a facility. */
-  parts: PlaceWeeks<Place>[]
+  /** Left out for a facility. A part with under two cases in the 7 days need not be listed. */
+  parts?: PlaceWeeks<Place>[]
 }
 
 export interface Rise<Place> {
@@ -30,9 +30,9 @@ export function findRises<Place>(area: PlaceWeeks<Place>, category1: boolean): R
   const { place, parts } = area
   const [cases = 0, ...earlier] = area.weeks
   if (cases < 2) return []
-  const within = parts.flatMap(part => findRises(part, category1))
+  const within = parts?.flatMap(part => findRises(part, category1)) ?? []
   if (earlier.length < LEAST_WEEKS_OF_HISTORY)
-    return category1 && !parts.length && cases >= LEAST_IN_CLUSTER
+    return category1 && !parts && cases >= LEAST_IN_CLUSTER
       ? [{ place, cases, usual: null }]
       : within
   const rise = { place, cases, usual: usualWeek(earlier) }

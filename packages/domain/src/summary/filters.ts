@@ -3,7 +3,7 @@ import { caseFilterSchema } from '../lists'
 /** The list's filters, for what takes counted cases alone. */
 export const countedFilterSchema = caseFilterSchema.extend({
   counted: caseFilterSchema.shape.counted.refine(
-    counted => counted !== false,
+    (counted): boolean => counted !== false,
     'Must be true or left out, since only counted cases are taken',
   ),
 })
