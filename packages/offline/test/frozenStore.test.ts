@@ -22,8 +22,8 @@ async function thaw() {
     conditions.forEach(({ id }, at) => (reference.conditions[at].id = id))
     for (const { id, code } of doctor.user.facilities)
       reference.facilities.find(facility => facility.code === code).id = id
-    for (const { id, username, activeFacilityId } of [nurse.user, doctor.user])
-      Object.assign(accounts[username], { id, activeFacilityId })
+    for (const { user } of [nurse, doctor])
+      Object.assign(accounts[user.username], userSchema.parse(user))
   })
   await pass(Date.parse(frozen.frozenAt) - START)
   const phone = await addPhone(null)
@@ -32,7 +32,7 @@ async function thaw() {
   for (const port of ['storage', 'secrets'])
     for (const [key, value] of Object.entries(frozen[port])) phone[port].values.set(key, value)
   await phone.start({ cryptography })
-  return { server, phone }
+  return { server, phone, pass }
 }
 
 async function expectWhole(phone: Phone, cases) {
@@ -81,11 +81,12 @@ describe('a phone that 0.2.1 left', () => {
     expect([...user.facilities, ...reference.facilities].every(({ active }) => active)).toBe(true)
   })
 
-  it('sends what each user had queued, and nothing else', async () => {
-    const { phone, server } = await thaw()
+  it('sends what each user had queued, and no draft or failed case', async () => {
+    const { phone, server, pass } = await thaw()
     await phone.connect()
     await phone.signIn()
     await phone.signIn('doctor')
+    await pass(30_000)
     for (const { user, ...shown } of [nurse, doctor])
       for (const { id, form } of waiting(shown))
         expect(server.cases.get(id)).toMatchObject({

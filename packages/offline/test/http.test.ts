@@ -144,7 +144,13 @@ describe('a newer server', () => {
     const copy = server.cases.get(id)
     const events = [...copy.events, { ...copy.events.at(-1), id, toStatus: 'closed', version: 3 }]
     const future = { ...copy, events, version: 3, status: 'closed', outcome: 'recovering', bed: 4 }
-    const http = await answering(200, { items: [future], nextCursor: null, syncPoint: '9' })
+    const http = await answering(200, {
+      items: [future],
+      nextCursor: null,
+      syncPoint: '9',
+      whole: false,
+      gone: [],
+    })
     server.caseChanges = createHttpTransport(http).caseChanges
     await phone.refresh()
     const taken = await phone.find(id)

@@ -195,13 +195,17 @@ describe('long lists of facilities', () => {
 
   it('do not hold up an unlock', async () => {
     const { phone, server } = await ward(country)
+    await phone.signIn('official')
     const { getItem } = phone.storage
     phone.storage.getItem = key =>
-      key.includes('facilities') ? new Promise(() => {}) : getItem(key)
+      /(facilities|links)\./.test(key) ? new Promise(() => {}) : getItem(key)
     await phone.disconnect()
-    await phone.restart()
+    await phone.restart('official')
     expect(phone.shows().gate).toBeNull()
     expect(phone.holds().reference.conditions).toEqual(server.reference.conditions)
+
+    await phone.workspace().keepUser(server.accounts.official)
+    expect(phone.holds().accessEpoch).toBe(0)
   })
 })
 

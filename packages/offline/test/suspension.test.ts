@@ -156,6 +156,9 @@ describe('the notice of a wipe', () => {
     server.accounts.nurse.status = 'active'
     await phone.signIn()
     expect(phone.shows()).toMatchObject({ gate: null, notice: expect.stringMatching(/1 unsent/) })
+    phone.device.askToSignIn()
+    expect(phone.shows().notice).toBeNull()
+    phone.device.dismissSignIn()
     await phone.device.dismissNotice()
     await phone.restart()
     expect(phone.shows().notice).toBeNull()

@@ -50,7 +50,8 @@ export function deviceStateOf(facts: DeviceFacts, time: Timekeeper, online: bool
 
   const addressee = addresseeOf(facts, accounts)
   const returning = accounts.find(({ username }) => username === addressee)
-  const wipe = facts.wipes.find(({ username }) => username === addressee)
+  // Once she is back at work, an old wipe is no reason for a gate.
+  const wipe = !(gate && returning) && facts.wipes.find(({ username }) => username === addressee)
   const forAnyone = accounts.length && !unlockable ? NO_ONE_CAN_UNLOCK : null
   const whySignIn = returning ? returning.notice : forAnyone
 

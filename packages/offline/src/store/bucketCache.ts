@@ -29,6 +29,8 @@ export interface BucketCacheOptions<Item> {
   name: string
   /** A full bucket drops the item for which this instant is earliest. */
   recency(item: Item): string
+  /** Called as each bucket is read or saved, for work that is too long to do for all at once. */
+  prepare?(item: Item): unknown
 }
 
 interface Bucket<Item> {
@@ -42,7 +44,7 @@ interface Bucket<Item> {
 export function openBucketCache<Item extends { id: string }>(
   options: BucketCacheOptions<Item>,
 ): BucketCache<Item> {
-  const { vault, name, recency } = options
+  const { vault, name, recency, prepare } = options
   const buckets = new Map<string, Bucket<Item>>()
   // One bucket at a time: compressing them all in one go would freeze a slow phone for seconds.
   const mutex = createMutex()
@@ -53,6 +55,7 @@ export function openBucketCache<Item extends { id: string }>(
     const newestFirst = [...items.values()].sort((a, b) => latestFirst(recency(a), recency(b)))
     const dropped = newestFirst.splice(ITEMS_PER_BUCKET)
     for (const { id } of dropped) items.delete(id)
+    if (prepare) items.forEach(item => prepare(item))
     if (!items.size) return succeeds(vault.remove([bucketName]))
     if (dropped.length) await succeeds(vault.remove([name]))
     if (await succeeds(vault.write(bucketName, newestFirst))) return !dropped.length
@@ -67,6 +70,7 @@ export function openBucketCache<Item extends { id: string }>(
     const items = new Map<string, Item>()
     const reading = mutex.take('reading', async () => {
       for (const item of (await vault.read<Item[]>(bucketName)) ?? []) items.set(item.id, item)
+      if (prepare) items.forEach(item => prepare(item))
       bucket.everFilled = items.size > 0
     })
     const bucket = {

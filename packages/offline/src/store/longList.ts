@@ -19,6 +19,9 @@ interface Index<Head> {
 const partNames = (name: string, { generation, parts }: Index<unknown>): string[] =>
   Array.from({ length: parts }, (_, part) => `${name}.${generation}.${part}`)
 
+export const readHead = async (vault: Vault, name: string): Promise<unknown> =>
+  (await vault.read<Index<unknown>>(name))?.head
+
 /** The whole list or nothing. `item` fills in what an earlier release did not store. */
 export const readLongList = <Head, Item>(
   vault: Vault,
