@@ -1,20 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
+import { HiddenContext } from './Overlay'
 
-export interface OutOfSightProps extends PropsWithChildren {
-  hidden: boolean
-  /** For a navigator. iOS destroys the views under `display: 'none'`, which can close its screens. */
-  keepsViews?: boolean
-  style?: StyleProp<ViewStyle>
-}
-
-/** A view whose children stay mounted while it takes no room, no taps and no screen reader. */
-export function OutOfSight({ hidden, keepsViews, style, children }: OutOfSightProps): ReactElement {
-  // In a browser, Tab would still reach what is only transparent.
-  const hiding = keepsViews && Platform.OS !== 'web' ? styles.transparent : styles.gone
+/** Screens that stay as they are while hidden from eyes, taps and screen readers. */
+export function OutOfSight({
+  hidden,
+  children,
+}: PropsWithChildren<{ hidden: boolean }>): ReactElement {
   return (
-    <View collapsable={false} aria-hidden={hidden} style={[style, hidden && hiding]}>
-      {children}
+    <View collapsable={false} aria-hidden={hidden} style={hidden ? styles.hidden : styles.shown}>
+      <HiddenContext value={hidden}>{children}</HiddenContext>
     </View>
   )
 }
@@ -27,6 +22,11 @@ export const onceInSight = (focus: () => void): void =>
   Platform.OS === 'web' ? focus() : void requestAnimationFrame(focus)
 
 const styles = StyleSheet.create({
-  gone: { display: 'none' },
-  transparent: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  shown: { flex: 1 },
+  hidden: Platform.select({
+    // The Tab key would still reach what is only transparent.
+    web: { display: 'none' },
+    // iOS destroys the views under `display: 'none'`, which can close an open editor.
+    default: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  }),
 })
