@@ -14,6 +14,7 @@ import { openTab } from './support/phone'
 import { fillCase } from './support/recordCase'
 import { expectRoomForLargeText } from './support/roomy'
 
+const TAGS = 'Submitted|Returned|Draft|Suspected|Probable|Confirmed'
 const daysAgo = (days: number) => addToDay(dayOf(Date.now()), -days)
 const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 
@@ -24,12 +25,10 @@ async function openCases(page: Page, tab: 'Captured' | 'Notified') {
 
 /** Surnames from the top down. A list that recycles its rows keeps them in no order in the page. */
 async function listed(page: Page) {
-  const rows = await row(page, /(Submitted|Returned|Draft) /).evaluateAll(all =>
+  const rows = await row(page, new RegExp(`(${TAGS}) `)).evaluateAll(all =>
     all.map(one => [one.getBoundingClientRect().top, one.textContent] as [number, string]),
   )
-  return rows
-    .sort(([a], [b]) => a - b)
-    .map(([, text]) => text.split(/,|Submitted|Returned|Draft/)[0])
+  return rows.sort(([a], [b]) => a - b).map(([, text]) => text.split(new RegExp(`,|${TAGS}`))[0])
 }
 
 const expectListed = (page: Page, ...surnames: string[]) =>
@@ -37,7 +36,7 @@ const expectListed = (page: Page, ...surnames: string[]) =>
 
 async function filterBy(page: Page, filter: string, typed: string) {
   await button(page, `${filter}: any`).click()
-  await field(page, 'Search').fill(typed)
+  await page.getByRole('dialog').getByLabel('Search').fill(typed)
   await page.getByRole('dialog').getByRole('button', { name: typed }).first().click()
 }
 
@@ -63,7 +62,7 @@ async function giveReason(page: Page, reason: string) {
 
 test.use(FOR_ROUTES)
 
-test('a reporter’s cases are listed newest first, and filtered with no connection', async ({
+test('a reporter’s cases are listed newest first, and filtered and found with no connection', async ({
   page,
   context,
 }) => {
@@ -94,11 +93,19 @@ test('a reporter’s cases are listed newest first, and filtered with no connect
   await button(page, 'Clear condition').click()
   await expectListed(page, 'Muḓau', 'Zulu')
   await openCases(page, 'Captured')
-  await button(page, 'Clear filters').click()
   await expectListed(page, 'Naidoo')
+
+  await field(page, 'Search').fill('mudau')
+  await expectListed(page, 'Muḓau')
+  await expect(shown(page, 'Offline results')).toBeVisible()
+  const reference = /\d{6}-\d{6}/.exec(await row(page, 'Muḓau').innerText())![0]
+  await field(page, 'Search').fill('nobody')
+  await expectListed(page)
+  await field(page, 'Search').fill(reference.slice(-3))
+  await expectListed(page, 'Muḓau')
 })
 
-test('an empty list gains a case from another phone on Refresh, and a draft on coming back', async ({
+test('an empty list gains a case from another phone on Refresh, and no filter hides the draft that Home counts', async ({
   page,
   api,
 }) => {
@@ -113,6 +120,9 @@ test('an empty list gains a case from another phone on Refresh, and a draft on c
   await nurse.notify()
   await button(page, 'Refresh').click()
   await expectListed(page, 'Mokoena')
+  await filterBy(page, 'Condition', 'Cholera')
+  await field(page, 'Search').fill('Mokoena')
+  await expect(shown(page, 'No case found')).toBeVisible()
 
   await openTab(page, 'Home')
   await fillCase(page, { surname: 'Sithole' })
@@ -167,7 +177,7 @@ test('an official sees the facilities’ cases and returns one, but never an unr
   await expect(row(page, 'Naidoo')).toContainText('Returned')
   await expect(row(page, 'Mokoena')).toContainText('Measles · category 1')
   await expectRoomForLargeText(page)
-  await filterBy(page, 'Facility', 'Umoya')
+  await filterBy(page, 'Place', 'Umoya')
   await filterByDates(page, daysAgo(6), '')
   await expectListed(page, 'Mokoena', 'O’Brien')
 
@@ -190,8 +200,8 @@ test('an official sees the facilities’ cases and returns one, but never an unr
   await expect(field(page, 'Reason')).toHaveValue('Add the address')
   await button(page, 'Return').click()
   await expect(shown(page, 'Case returned')).toBeVisible()
-  const held = await nurse.get(`/cases/${sent.id}`)
-  expect(held.events.at(-1)).toMatchObject({ toStatus: 'returned', note: 'Add the address' })
+  const { events } = await nurse.get(`/cases/${sent.id}`)
+  expect(events.at(-1)).toMatchObject({ toStatus: 'returned', note: 'Add the address' })
   await button(page, 'Back').click()
   await expect(row(page, 'Mokoena')).toContainText('Returned')
 

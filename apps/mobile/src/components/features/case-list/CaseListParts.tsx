@@ -1,4 +1,4 @@
-import { countOf, TEXT_LIMITS } from '@mcr/domain'
+import { TEXT_LIMITS } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { ServerWait } from '@/components/features/connection/ServerWait'
 import { onDemandPart } from '@/components/features/navigation/onDemand'
@@ -17,6 +17,7 @@ import type { ScreenRefresh } from '@/hooks/useScreenRefresh'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import type { SteadyRows } from '@/hooks/useSteadyRows'
 import type { ListedCase } from '@/utils/caseOrder'
+import { casesInWords } from '@/utils/figures'
 import { CaseFilters } from './CaseFilters'
 import { MoreFilters } from './MoreFilters'
 import { NoCases, type NoCasesProps } from './NoCases'
@@ -77,7 +78,7 @@ export function ListFilters({ view, filter, setFilter, onBack }: CaseListProps):
 export function ListTotal({ total }: Pick<CaseList, 'total'>): ReactElement {
   return (
     <Typography kind="emphasis" role="status">
-      {total !== undefined && countOf(total, 'case')}
+      {total !== undefined && casesInWords(total)}
     </Typography>
   )
 }

@@ -5,7 +5,7 @@ import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { TitleLine } from '@/components/ui/TitleLine'
 import { Typography } from '@/components/ui/Typography'
-import { CASE_STATUS, caseTag } from '@/constants/caseStatus'
+import { CASE_STATUS, caseTag, WITHDRAWN } from '@/constants/caseStatus'
 import { classificationLook } from '@/constants/classifications'
 import { space, type Tone } from '@/constants/theme'
 import { usePermission } from '@/hooks/usePermission'
@@ -27,7 +27,7 @@ export function useCaseTag(): (item: ListedCase) => { label: string; tone: Tone 
   const oversees = usePermission('oversee')
   return item => {
     if ('form' in item) return caseTag(item)
-    if (item.withdrawalReason) return { label: 'Withdrawn', tone: 'neutral' }
+    if (item.withdrawalReason) return WITHDRAWN
     return oversees && item.status === 'submitted'
       ? classificationLook(item.classification)
       : CASE_STATUS[item.status]
