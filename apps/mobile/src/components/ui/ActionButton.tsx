@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   link: { minHeight: 48, paddingHorizontal: space.xs },
-  grow: { flexGrow: 1, flexBasis: 120 },
+  grow: { flexGrow: 1, flexBasis: 120, paddingHorizontal: space.xs },
   label: { flexShrink: 1, textAlign: 'center' },
 })

@@ -50,12 +50,12 @@ export function SearchBox({ ref, ...rest }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingLeft: space.md },
+  box: { minHeight: size.target, paddingLeft: space.md },
   input: {
     ...bareInput,
     flex: 1,
     minWidth: 0,
-    minHeight: size.field - 2,
+    minHeight: size.target,
     paddingHorizontal: space.sm,
   },
 })

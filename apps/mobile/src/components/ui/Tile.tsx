@@ -54,8 +54,7 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: space.sm,

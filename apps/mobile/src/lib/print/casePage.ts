@@ -55,8 +55,8 @@ export const casePage = ({ sections, reference, warnings, printedAt }: PrintedCa
           justify-content: space-between;
           gap: 2em;
         }
-        header strong {
-          font-size: 1.6em;
+        header * {
+          font-size: 15pt;
           white-space: nowrap;
         }
         h2 {

@@ -1,12 +1,13 @@
 import { caseSections, valuesOf, type FieldPath } from '@mcr/domain'
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { Fact } from '@/components/ui/Fact'
+import { PaneContext } from '@/components/ui/Page'
 import { Panel } from '@/components/ui/Panel'
 import { TitleLine } from '@/components/ui/TitleLine'
-import { CASE_STATUS } from '@/constants/caseStatus'
+import { CASE_STATUS, WITHDRAWN } from '@/constants/caseStatus'
 import { useToday } from '@/hooks/useDevice'
 import { usePrintCase } from '@/hooks/usePrintCase'
 import { useReference } from '@/hooks/useReference'
@@ -19,6 +20,7 @@ import { HandoffLine, statusReasonOf } from './StatusPanel'
 export function CaseBrief({ shown }: { shown: ShownCase }): ReactElement {
   const router = useRouter()
   const print = usePrintCase(shown)
+  const nameIsTitle = use(PaneContext)
   const { form, reference, facts } = shown
   const { householdId } = form
   const phone = facts?.notifier.phone
@@ -29,13 +31,13 @@ export function CaseBrief({ shown }: { shown: ShownCase }): ReactElement {
     <Panel>
       <TitleLine
         title={words('', 'conditionId')}
-        tag={
-          isWithdrawn(shown) ? { label: 'Withdrawn', tone: 'neutral' } : CASE_STATUS[shown.status]
-        }
+        tag={isWithdrawn(shown) ? WITHDRAWN : CASE_STATUS[shown.status]}
       />
       <Fact label="Reason" value={statusReasonOf(shown)} />
       <Fact label="Reference" value={reference} />
-      <Fact label="Patient" value={words(', ', 'patient.surname', 'patient.firstName')} />
+      {!nameIsTitle && (
+        <Fact label="Patient" value={words(', ', 'patient.surname', 'patient.firstName')} />
+      )}
       <Fact
         label="Sex and age"
         value={words(
@@ -55,7 +57,7 @@ export function CaseBrief({ shown }: { shown: ShownCase }): ReactElement {
         value={[facts?.notifier.fullName, phone].filter(Boolean).join(' · ')}
       />
       <HandoffLine shown={shown} />
-      <ActionRow>
+      <ActionRow tight>
         {phone ? (
           <ActionButton
             look="link"

@@ -54,7 +54,7 @@ export function FollowUp({ shown, item }: { shown: ShownCase; item: LocalCase })
           <Tile label="Add result" icon="flask-outline" onPress={() => update('labResult')} />
         )}
         {followable && form.outcome !== 'died' && (
-          <Tile label="Report a death" icon="ribbon-outline" onPress={() => setDialog('death')} />
+          <Tile label="Report a death" icon="pulse-outline" onPress={() => setDialog('death')} />
         )}
         <Tile label="Print" icon="print-outline" onPress={print} />
         {standing && (

@@ -1,9 +1,9 @@
 import {
+  changeLine,
   changesInWords,
   CLASSIFICATION_LABELS,
   momentInWords,
   type CaseEvent,
-  type ChangeInWords,
 } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -42,9 +42,6 @@ function titleOf(event: CaseEvent): string {
   // A newer server may tell of a kind that this app does not know.
   return titles[kind] ?? `Changed${by}`
 }
-
-export const changeLine = ({ label, from, to }: ChangeInWords): string =>
-  `${label}: ${from && `${from} → `}${to || 'empty'}`
 
 const isTryAtSending = ({ kind = 'moved', fromStatus, toStatus }: CaseEvent): boolean =>
   kind === 'moved' &&

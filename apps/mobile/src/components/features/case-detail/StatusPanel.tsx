@@ -1,10 +1,11 @@
 import {
+  callNoticeFor,
   CLASSIFICATION_LABELS,
   deadlineInWords,
   momentInWords,
   type HandoffState,
 } from '@mcr/domain'
-import type { LocalCase } from '@mcr/offline'
+import { isUnsent, type LocalCase } from '@mcr/offline'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
@@ -97,11 +98,15 @@ export function StatusPanel({ shown, item }: { shown: ShownCase; item: LocalCase
 
 function Progress({ item }: { item: LocalCase }): ReactElement[] {
   const today = useToday()
-  const { submittedAt, form, facts, version } = item
+  const { form, version } = item
+  const condition = useReference().conditionById(form.conditionId)
+  const callIsDue = condition && callNoticeFor(condition, form)
+  // Beside unsent changes, a tick would claim that they too were received and seen.
+  const { submittedAt, facts } = isUnsent(item) ? { submittedAt: null, facts: null } : item
   const { seen, decision } = facts ?? {}
   const steps = [
     submittedAt && { title: 'Received', at: submittedAt },
-    form.phonedAt && { title: 'Phoned in', at: form.phonedAt },
+    form.phonedAt && !callIsDue && { title: 'Phoned in', at: form.phonedAt },
     seen && {
       title: `Seen by ${seen.byName}${seen.version < version ? ', before its last change' : ''}`,
       at: seen.at,

@@ -1,4 +1,4 @@
-import { changesBetween, changesInWords, countOf, valuesOf } from '@mcr/domain'
+import { changeLine, changesBetween, changesInWords, countOf, valuesOf } from '@mcr/domain'
 import { canDiscardEdit, type LocalCase } from '@mcr/offline'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
@@ -8,7 +8,6 @@ import { Notice } from '@/components/ui/Notice'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
 import { useWorkspace } from '@/hooks/useWorkspace'
-import { changeLine } from './HistoryPanel'
 
 /** Where the case on this phone differs from the one that the server has. */
 export function UnsentChanges({ item }: { item: LocalCase }): ReactElement | null {
