@@ -1,5 +1,7 @@
 import { once } from 'node:events'
 import { createWriteStream } from 'node:fs'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
 import { resolve } from 'node:path'
 import type { Page } from '@playwright/test'
 import PDFDocument from 'pdfkit'
@@ -102,7 +104,7 @@ test('a form opened once shows offline, even after an update and a reload, and n
   await expectDrawn(page, 1)
 })
 
-test('scans of every kind are drawn, a long form only near the screen, and links open', async ({
+test('an old web view draws fonts and every kind of scan, a long form only near the screen, and opens links', async ({
   page,
   context,
   server,
@@ -114,8 +116,19 @@ test('scans of every kind are drawn, a long form only near the screen, and links
   })
   await server.mcr('forms', 'add', SCANNED, '--title', 'Scanned')
   await server.mcr('forms', 'add', long)
+  await page.addInitScript(`
+    delete Promise.withResolvers
+    delete ArrayBuffer.prototype.transferToFixedLength
+    delete ReadableStream.prototype[Symbol.asyncIterator]
+    delete Response.prototype.bytes
+    delete AbortSignal.any`)
   await signIn(page, 'nurse')
   await button(page, 'Forms').click()
+
+  await formRow(page, SAMPLE).click()
+  await expectDrawn(page, 1)
+  await expect(sheet(page, 1)).toContainText('Muḓau')
+  await button(page, 'Back').click()
 
   await formRow(page, 'Scanned').click()
   for (const number of [1, 2, 3, 4]) {
@@ -183,6 +196,65 @@ test.describe('with downloads that go wrong', () => {
 
     await formRow(page, SAMPLE).click()
     await expect(sheet(page, 1)).toContainText('Revised form')
+    await button(page, 'Back').click()
+    await expect(formRow(page, SAMPLE)).toContainText('Available offline')
+  })
+
+  test('a download that hangs shows its progress beside the older copy, and can be tried again', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const stalling = createServer((_request, response) => {
+      response.writeHead(200, { 'content-type': 'application/pdf', 'content-length': 100_000 })
+      response.write(Buffer.alloc(40_000))
+    }).listen(0, '127.0.0.1')
+    await once(stalling, 'listening')
+    page.on('close', () => stalling.close().closeAllConnections())
+    const url = `http://127.0.0.1:${(stalling.address() as AddressInfo).port}`
+    async function openWhileItHangs() {
+      await context.route(FILE_CALL, route => route.continue({ url }), { times: 1 })
+      await formRow(page, SAMPLE).click()
+      await expect(page.getByRole('progressbar')).toContainText('Downloading… 40%')
+    }
+
+    await signIn(page, 'nurse')
+    await button(page, 'Forms').click()
+    await openWhileItHangs()
+    await button(page, 'Back').click()
+    await formRow(page, SAMPLE).click()
+    await expectDrawn(page, 1)
+    await button(page, 'Back').click()
+    await button(page, 'Back').click()
+
+    const revised = await writePdf('revised.pdf', pdf => pdf.fontSize(40).text('Revised form'))
+    await server.mcr('forms', 'add', revised, '--title', SAMPLE)
+    await button(page, 'Forms').click()
+    await expect(formRow(page, SAMPLE)).toContainText('Version 2')
+    await openWhileItHangs()
+    await expect(shown(page, 'This is an older version')).toBeVisible()
+    await expectDrawn(page, 1)
+    await expectAccessible(page)
+    await button(page, 'Try again').click()
+    await expect(sheet(page, 1)).toContainText('Revised form')
+    await expect(shown(page, 'This is an older version')).toBeHidden()
+  })
+
+  test('a form is not called available offline while its viewer is missing', async ({
+    page,
+    context,
+  }) => {
+    await context.route('**/PdfPages-*', route => route.abort())
+    await signIn(page, 'nurse')
+    await button(page, 'Forms').click()
+    await formRow(page, SAMPLE).click()
+    await expect(shown(page, 'The part of the app that shows forms did not load.')).toBeVisible()
+    await button(page, 'Back').click()
+    await expect(formRow(page, SAMPLE)).toContainText('Available when online')
+
+    await context.unroute('**/PdfPages-*')
+    await formRow(page, SAMPLE).click()
+    await expectDrawn(page, 1)
     await button(page, 'Back').click()
     await expect(formRow(page, SAMPLE)).toContainText('Available offline')
   })

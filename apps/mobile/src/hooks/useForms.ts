@@ -1,5 +1,6 @@
-import { NO_CONNECTION, type NotificationForm } from '@mcr/domain'
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import type { NotificationForm } from '@mcr/domain'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useState } from 'react'
 import { showSnackbar } from '@/components/ui/showSnackbar'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { downloadForm, fetchForms } from '@/services/api/forms'
@@ -17,10 +18,17 @@ export interface Forms {
 }
 
 export interface FormFile {
-  pdf: string
-  /** True when the current version could not be had. */
-  older: boolean
+  /** The newest copy at hand. An older one stands in while the current one is downloaded. */
+  file: { pdf: string; older: boolean } | null
+  readingStore: boolean
+  /** Null unless a download is under way. */
+  percent: number | null
+  error: Error | null
+  downloadAgain: () => void
 }
+
+/** The store keeps a file, so memory need not once its screen has closed. */
+const READ_ONCE = { gcTime: 0, staleTime: Infinity }
 
 function useFormStore(): FormStore {
   const userId = useWorkspaceState(state => state.user.id)
@@ -54,35 +62,49 @@ export function useForms(): Forms {
   }
 }
 
-/** The current version from the phone, else from the server, else an older one from the phone. */
-export function useFormFile(form: NotificationForm, copy: StoredForm): UseQueryResult<FormFile> {
+/** Leaving the screen ends a download, so one that hangs is not waited for a second time. */
+export function useFormFile(form: NotificationForm): FormFile {
   const workspace = useWorkspace()
   const formStore = useFormStore()
   const cache = useQueryClient()
   const access = useServerAccess()
+  const [percent, setPercent] = useState(0)
+  const fileKey = cacheKeys.formFile(form.id, form.fileKey)
+  const downloadKey = [...fileKey, 'download']
 
-  async function download(): Promise<string> {
-    if (access !== 'open') throw new Error(NO_CONNECTION)
-    const pdf = await downloadForm(workspace, form)
-    await formStore.keepCopy(form, pdf).catch(sayNotKept)
-    void cache.invalidateQueries({ queryKey: cacheKeys.storedForms })
-    return pdf
-  }
-
-  return useQuery({
-    queryKey: cacheKeys.formFile(form.id, form.fileKey),
-    enabled: access === 'open' || copy !== 'none',
-    // The store holds the file; memory need not.
-    gcTime: 0,
-    staleTime: Infinity,
+  const stored = useQuery({
+    ...READ_ONCE,
+    queryKey: [...fileKey, 'stored'],
     async queryFn() {
-      try {
-        return { pdf: (await formStore.currentCopy(form)) ?? (await download()), older: false }
-      } catch (error) {
-        const pdf = await formStore.olderCopy(form)
-        if (pdf === null) throw error
-        return { pdf, older: true }
-      }
+      const current = await formStore.currentCopy(form)
+      const pdf = current ?? (await formStore.olderCopy(form))
+      return pdf === null ? null : { pdf, older: current === null }
     },
   })
+  const download = useQuery({
+    ...READ_ONCE,
+    queryKey: downloadKey,
+    enabled: access === 'open' && !stored.isPending && stored.data?.older !== false,
+    async queryFn({ signal }) {
+      setPercent(0)
+      const pdf = await downloadForm(workspace, form, {
+        signal,
+        onDownloadProgress: ({ progress = 0 }) => setPercent(Math.floor(progress * 100)),
+      })
+      await formStore.keepCopy(form, pdf).catch(sayNotKept)
+      void cache.invalidateQueries({ queryKey: cacheKeys.storedForms })
+      return { pdf, older: false }
+    },
+  })
+
+  return {
+    file: download.data ?? stored.data ?? null,
+    readingStore: stored.isPending,
+    percent: download.isFetching ? percent : null,
+    error: download.error,
+    downloadAgain() {
+      // Unlike a refetch, a reset also ends a download that is under way.
+      if (!download.data) void cache.resetQueries({ queryKey: downloadKey })
+    },
+  }
 }

@@ -12,12 +12,12 @@ import { useGoBack } from '@/hooks/useGoBack'
 export default function FormScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const goBack = useGoBack()
-  const { forms, copyOf, readingStore, error, retry } = useForms()
+  const { forms, readingStore, error, retry } = useForms()
   const form = forms?.find(candidate => candidate.id === id)
   return (
     <Page head={<PageHead title={form?.title ?? 'Form'} onBack={goBack} />}>
       {form ? (
-        <FormViewer key={form.fileKey} form={form} copy={copyOf(form)} refreshList={retry} />
+        <FormViewer key={form.fileKey} form={form} refreshList={retry} />
       ) : (
         <PageScroll>
           {forms && (

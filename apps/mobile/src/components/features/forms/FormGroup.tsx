@@ -8,6 +8,7 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
 import { palette, radius, space } from '@/constants/theme'
 import type { StoredForm } from '@/services/storage/formStore'
+import { usePdfPages } from './usePdfPages'
 
 const AVAILABILITY: Record<StoredForm, string> = {
   current: 'Available offline',
@@ -23,20 +24,23 @@ interface Props {
 
 export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
   const router = useRouter()
+  const pages = usePdfPages(forms.some(form => copyOf(form) !== 'none'))
   return (
     <Panel title={category}>
       {forms.map(form => {
-        const held = copyOf(form) === 'current'
+        // A copy is of no use offline without the code that shows it.
+        const copy = pages.data ? copyOf(form) : 'none'
+        const kept = copy === 'current'
         return (
           <Tappable
             key={form.id}
             onPress={() => router.navigate(`/forms/${form.id}`)}
             style={styles.row}
           >
-            <View style={[styles.tile, held && styles.heldTile]}>
+            <View style={[styles.tile, kept && styles.keptTile]}>
               <Icon
-                name={held ? 'document-text-outline' : 'cloud-download-outline'}
-                color={held ? palette.accent : palette.secondary}
+                name={kept ? 'document-text-outline' : 'cloud-download-outline'}
+                color={kept ? palette.accent : palette.secondary}
               />
             </View>
             <View style={styles.words}>
@@ -44,8 +48,8 @@ export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
               <Typography kind="meta" muted>
                 Version {form.version}
               </Typography>
-              <Typography kind="label" color={held ? palette.accent : palette.secondary}>
-                {AVAILABILITY[copyOf(form)]}
+              <Typography kind="label" color={kept ? palette.accent : palette.secondary}>
+                {pages.isFetching && copyOf(form) !== 'none' ? 'Checking…' : AVAILABILITY[copy]}
               </Typography>
             </View>
             <Icon name="chevron-forward" size={18} />
@@ -59,6 +63,6 @@ export function FormGroup({ category, forms, copyOf }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   tile: { padding: space.md, borderRadius: radius.control, backgroundColor: palette.page },
-  heldTile: { backgroundColor: palette.accentTint },
+  keptTile: { backgroundColor: palette.accentTint },
   words: { flex: 1 },
 })

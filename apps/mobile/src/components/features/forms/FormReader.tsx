@@ -1,13 +1,12 @@
 import { countOf } from '@mcr/domain'
 import { openBrowserAsync } from 'expo-web-browser'
-import { useState, type ComponentType, type ReactElement } from 'react'
+import { useState, type ComponentType, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { showSnackbar } from '@/components/ui/showSnackbar'
 import { Notice } from '@/components/ui/Notice'
 import { IconButton } from '@/components/ui/IconButton'
 import { Typography } from '@/components/ui/Typography'
 import { column, palette, space } from '@/constants/theme'
-import type { FormFile } from '@/hooks/useForms'
 import type { PdfPagesProps } from './PdfPages'
 
 const MAX_ZOOM = 4
@@ -17,9 +16,16 @@ const WEB_VIEW = { bounces: false, contentInsetAdjustmentBehavior: 'never' } as 
 // In a browser, the linked site gets no handle on the app's window.
 const NO_WAY_BACK = { windowFeatures: { noopener: true, noreferrer: true } }
 
-interface Props {
+const FAULT_ADVICE = {
+  file: 'Its file is damaged or needs a password. Ask your administrator to add it again.',
+  unknown:
+    'Update this phone’s browser, or Android System WebView. If that does not help, tell your administrator.',
+}
+
+interface Props extends PropsWithChildren {
   title: string
-  file: FormFile
+  /** Base64. */
+  pdf: string
   Pages: ComponentType<PdfPagesProps>
 }
 
@@ -29,47 +35,38 @@ async function openLink(url: string): Promise<void> {
   )
 }
 
-export function FormReader({ title, file, Pages }: Props): ReactElement {
+export function FormReader({ title, pdf, Pages, children }: Props): ReactElement {
   const [zoom, setZoom] = useState(1)
   const [pageCount, setPageCount] = useState<number>()
-  const [unreadable, setUnreadable] = useState(false)
+  const [fault, setFault] = useState<keyof typeof FAULT_ADVICE>()
   return (
     <>
-      {(file.older || unreadable) && (
-        <View style={styles.notices}>
-          {file.older && (
-            <Notice
-              tone="warning"
-              icon="time-outline"
-              title="This is an older version"
-              message="The new one could not be downloaded. Open the form again when online."
-            />
-          )}
-          {unreadable && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title="This form cannot be shown"
-              message="Ask your administrator to load it again, with no password on it."
-            />
-          )}
-        </View>
-      )}
+      <View style={styles.notices}>
+        {children}
+        {fault && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title="This form cannot be shown"
+            message={FAULT_ADVICE[fault]}
+          />
+        )}
+      </View>
       <View style={styles.pages}>
         <Pages
           title={title}
           zoom={zoom}
-          readPdf={async () => file.pdf}
+          readPdf={async () => pdf}
           onOpen={async count => setPageCount(count)}
           onLink={openLink}
-          onUnreadable={async () => setUnreadable(true)}
+          onUnreadable={async cause => setFault(cause)}
           dom={WEB_VIEW}
         />
       </View>
       <View style={styles.bar}>
         <View style={styles.tools}>
           <Typography kind="detail" muted style={styles.count}>
-            {pageCount ? countOf(pageCount, 'page') : !unreadable && 'Opening…'}
+            {pageCount ? countOf(pageCount, 'page') : !fault && 'Opening…'}
           </Typography>
           <IconButton
             label="Zoom out"

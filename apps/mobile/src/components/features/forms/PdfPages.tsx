@@ -9,6 +9,7 @@ import { openPdf } from './openPdf'
 import { PdfSheet } from './PdfSheet'
 
 const WIDEST_FIT = 800
+const FILE_FAULTS = ['PasswordException', 'InvalidPDFException']
 
 export interface PdfPagesProps {
   title: string
@@ -18,7 +19,7 @@ export interface PdfPagesProps {
   readPdf: () => Promise<string>
   onOpen: (pageCount: number) => Promise<void>
   onLink: (url: string) => Promise<void>
-  onUnreadable: () => Promise<void>
+  onUnreadable: (cause: 'file' | 'unknown') => Promise<void>
   dom?: DOMProps
 }
 
@@ -31,7 +32,9 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
   const [pages, setPages] = useState<PDFPageProxy[]>([])
 
   const read = useEffectEvent(() => props.readPdf())
-  const failed = useEffectEvent(() => onUnreadable())
+  const failed = useEffectEvent(({ name }: Error) =>
+    onUnreadable(FILE_FAULTS.includes(name) ? 'file' : 'unknown'),
+  )
   const opened = useEffectEvent((all: PDFPageProxy[]) => {
     setPages(all)
     void props.onOpen(all.length)
@@ -84,7 +87,7 @@ export default function PdfPages(props: PdfPagesProps): ReactElement {
             label={`Page ${page.pageNumber} of ${pages.length}`}
             width={fit * zoom}
             onLink={onLink}
-            onUnreadable={onUnreadable}
+            onUnreadable={() => onUnreadable('unknown')}
           />
         ))}
     </div>

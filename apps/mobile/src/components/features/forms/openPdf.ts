@@ -1,3 +1,9 @@
+// Even pdf.js's legacy build needs these, which iOS before 17.4 and older Android web views lack.
+import 'core-js/stable/array-buffer/transfer-to-fixed-length'
+import 'core-js/stable/array/at'
+import 'core-js/stable/object/has-own'
+import 'core-js/stable/promise/with-resolvers'
+import 'core-js/stable/structured-clone'
 import { toByteArray } from 'base64-js'
 import { getDocument, type PDFDocumentLoadingTask } from 'pdfjs-dist/legacy/build/pdf.mjs'
 // Sets `globalThis.pdfjsWorker`: a web view opened from a file cannot start a real worker.
