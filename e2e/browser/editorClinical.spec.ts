@@ -72,12 +72,12 @@ test('the clinical step asks only what applies, and sends nothing that a later a
   await field(page, 'Admission').selectOption({ label: 'Inpatient' })
   await field(page, 'Travel history').fill('Mozambique\nin December')
   await button(page, 'Next').click()
-  // A step starts at its top, and the steps that were left are not in the page.
+  // A step starts at its top, and the steps that were left are out of sight.
   await expect(page.getByRole('heading', { name: 'Facility' })).toBeInViewport()
   await expect(page.getByText('Brucellosis').filter({ visible: true })).toHaveCount(1)
-  await expect(page.getByLabel('Travel history')).toHaveCount(0)
+  await expect(field(page, 'Travel history')).toHaveCount(0)
   await page.getByRole('tab', { name: 'Clinical' }).press('Enter')
-  await expect(radio(page, 'Outcome', 'Alive')).toBeChecked()
+  await expect(field(page, 'Travel history')).toHaveValue('Mozambique\nin December')
   await page.getByRole('tab', { name: 'Review' }).press('Space')
   const id = await submitCase(page)
   await expect(shown(page, /^\d{6}-\d{6}$/)).toBeVisible()

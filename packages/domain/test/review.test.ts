@@ -353,6 +353,7 @@ describe('the call to the district', () => {
     const next = nextContent(sent, 2, phoned, sent)
     expect(banner(caseFormOf(phoned))).toBeUndefined()
     expect(banner(caseFormOf(next))).toBe('Category 1 death: also notify by phone.')
+    expect(callNoticeFor(conditions.measles, sent, phoned)).not.toBeNull()
     expect(nextContent(sent, 2, next, sent)).toEqual(next)
   })
 })

@@ -1,31 +1,42 @@
-import type { CaseForm, FieldErrors, ReviewedEdit } from '@mcr/domain'
-import { createContext, use, type Context } from 'react'
+import type { CaseForm } from '@mcr/domain'
+import { createContext, use, useEffect, useState } from 'react'
+import { useForm } from 'react-hook-form'
 import { useStore } from 'zustand'
-import type { CaseEditor, Place } from '@/lib/editor/caseEditor'
-
-/** The case being edited, and the verdict on it. */
-export interface Draft {
-  values: CaseForm
-  review: ReviewedEdit
-  /** What the server refused, for fields that are still as it saw them. These never block. */
-  refusals: FieldErrors
-  /** The errors and hints that it is time to show beside their fields. */
-  due: Pick<ReviewedEdit, 'errors' | 'hints'>
-}
+import {
+  createCaseEditor,
+  type CaseEditor,
+  type Opening,
+  type Place,
+} from '@/lib/editor/caseEditor'
+import type { Draft } from '@/lib/editor/draft'
+import { useCheckContext } from './useReference'
+import { useWorkspace } from './useWorkspace'
 
 export const EditorContext = createContext<CaseEditor | null>(null)
-export const DraftContext = createContext<Draft | null>(null)
 
-function useProvided<Value>(context: Context<Value | null>): Value {
-  const value = use(context)
-  if (!value) throw new Error('This works only inside the Case Editor')
-  return value
+/** Makes the editor of one case, for `EditorContext`, and runs it while the screen is mounted. */
+export function useNewEditor(opening: Opening): CaseEditor {
+  const workspace = useWorkspace()
+  const context = useCheckContext()
+  const [editor] = useState(() => createCaseEditor(opening, workspace, context))
+  useForm<CaseForm>({ formControl: editor.form.formControl })
+  useEffect(() => editor.setContext(context), [editor, context])
+  useEffect(() => {
+    if (editor.opening.unsaved) void editor.save()
+  }, [editor])
+  return editor
 }
 
-export const useEditor = (): CaseEditor => useProvided(EditorContext)
+export function useEditor(): CaseEditor {
+  const editor = use(EditorContext)
+  if (!editor) throw new Error('useEditor works only inside the Case Editor')
+  return editor
+}
 
-/** The caller is drawn again at each keystroke. */
-export const useDraft = (): Draft => useProvided(DraftContext)
+/** A part of the case being edited. The caller is drawn again only when that part changes. */
+export function useDraft<Part>(select: (draft: Draft) => Part): Part {
+  return useStore(useEditor().draft, select)
+}
 
 export function usePlace<Part>(select: (place: Place) => Part): Part {
   return useStore(useEditor().place, select)

@@ -1,7 +1,6 @@
 import { addToDay, daysBetween, type Day } from '../dates/calendar'
 import { countOf, relativeDay } from '../dates/dateWords'
 import type { Category, Condition } from '../reference/referenceData'
-import type { CaseContent } from './content'
 import type { CaseValues } from './values'
 
 /** The code of the one condition that is a death whatever the outcome says. */
@@ -24,17 +23,6 @@ export interface PhoneNotice {
   advice: string
 }
 
-/** The banner for a case that must also be phoned in, or null. */
-export function phoneNoticeFor(
-  category: Category,
-  outcome: CaseContent['outcome'],
-): PhoneNotice | null {
-  const advice = 'Call now, and within 24 hours at the latest.'
-  if (outcome === 'died' && (category === 'category1' || category === 'category2'))
-    return { title: `Category ${category.slice(-1)} death: also notify by phone.`, advice }
-  return category === 'category1' ? { title: 'Category 1: also notify by phone.', advice } : null
-}
-
 /** What a call about the case, as it stands, would report. One about a death covers the case too. */
 const subjectOf = ({ patient, conditionId, outcome }: CaseValues): string =>
   `${patient.id} ${conditionId}${outcome === 'died' ? ' died' : ''}`
@@ -49,24 +37,31 @@ export const callAbout = (
 })
 
 /** Another program sends `phonedAt` alone. That call was about the case as it stood then. */
-export function subjectOfStandingCall(previous: CaseContent, next: CaseContent): string | null {
+export function subjectOfStandingCall(previous: CaseValues, next: CaseValues): string | null {
   if (!next.phonedAt || next.phonedAt !== previous.phonedAt) return null
-  const then = subjectOf(previous)
-  return previous.phonedAbout ?? (then === subjectOf(next) ? null : then)
+  if (previous.phonedAbout) return String(previous.phonedAbout)
+  return subjectOf(previous) === subjectOf(next) ? null : subjectOf(previous)
 }
 
 /**
  * The banner for a case that must still be phoned in, or null. A call ends it until there is a new
- * reason for one: a death, another condition or another patient.
+ * reason for one: a death, another condition or another patient. `notified` is the server's copy,
+ * where `values` has changes on top of it.
  */
 export function callNoticeFor(
   { code, category }: Pick<Condition, 'code' | 'category'>,
   values: CaseValues,
+  notified?: CaseValues | null,
 ): PhoneNotice | null {
   const { phonedAt, phonedAbout, withdrawalReason, outcome } = values
   const maternal = code === MATERNAL_DEATH
   const subject = subjectOf(maternal ? { ...values, outcome: null } : values)
-  const phoned = phonedAt && String(phonedAbout || subject).startsWith(subject)
+  const about = phonedAbout || (notified && subjectOfStandingCall(notified, values)) || subject
+  const phoned = phonedAt && String(about).startsWith(subject)
   if (phoned || withdrawalReason) return null
-  return phoneNoticeFor(category, maternal || outcome === 'died' ? 'died' : 'unknown')
+
+  const advice = 'Call now, and within 24 hours at the latest.'
+  if ((maternal || outcome === 'died') && (category === 'category1' || category === 'category2'))
+    return { title: `Category ${category.slice(-1)} death: also notify by phone.`, advice }
+  return category === 'category1' ? { title: 'Category 1: also notify by phone.', advice } : null
 }

@@ -29,31 +29,28 @@ export function FieldFrame({ hint, error, noteId, children }: Props): ReactEleme
   return (
     <View style={styles.frame}>
       {children}
-      {error ? <Announcement text={error} /> : null}
-      {Boolean(error || hint) && (
-        <Typography
-          key={error ? 'error' : 'hint'}
-          id={noteId}
-          kind={error ? 'label' : 'meta'}
-          role={error ? 'alert' : undefined}
-          muted
-          color={error ? palette.error : undefined}
-          style={styles.note}
-        >
-          {error || hint}
+      {error ? <FieldError id={noteId} text={error} /> : null}
+      {hint && !error ? (
+        <Typography id={noteId} kind="meta" muted style={styles.note}>
+          {hint}
         </Typography>
-      )}
+      ) : null}
     </View>
   )
 }
 
-/** A browser reads out the alert role by itself; a phone must be told. */
-function Announcement({ text }: { text: string }): null {
+/** It waits until its step is in sight. A browser then reads it out, but a phone must be told. */
+function FieldError({ id, text }: { id: string; text: string }): ReactElement | null {
   const hidden = use(HiddenContext)
   useEffect(() => {
     if (!hidden) AccessibilityInfo.announceForAccessibility(text)
   }, [text, hidden])
-  return null
+  if (hidden) return null
+  return (
+    <Typography id={id} kind="label" role="alert" color={palette.error} style={styles.note}>
+      {text}
+    </Typography>
+  )
 }
 
 /** The outline that typed and chosen fields share. */

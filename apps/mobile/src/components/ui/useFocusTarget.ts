@@ -1,5 +1,5 @@
 import { use, useImperativeHandle, useRef, type Ref, type RefObject } from 'react'
-import { Keyboard, type View } from 'react-native'
+import { Keyboard, Platform, type View } from 'react-native'
 import { RevealContext } from './PageScroll'
 
 export interface Focusable {
@@ -24,3 +24,10 @@ export function useFocusTarget(ref: Ref<Focusable> | undefined): RefObject<View 
   )
   return target
 }
+
+/**
+ * Android runs a focus command before the same frame's changes, while the field is still hidden.
+ * Safari opens its keyboard only for a focus given during the tap.
+ */
+export const onceInSight = (focus: () => void): void =>
+  Platform.OS === 'web' ? focus() : void requestAnimationFrame(focus)

@@ -1,10 +1,12 @@
 import {
-  differingPaths,
+  dayOf,
   FIELD_PATHS,
   followEdit,
+  givenAt,
   isBlankPatient,
   withPatient,
   type CaseForm,
+  type CheckContext,
   type Day,
   type FieldValue,
   type FormPath,
@@ -12,11 +14,12 @@ import {
 } from '@mcr/domain'
 import type { EditorStep, LocalCase, Workspace } from '@mcr/offline'
 import { randomUUID } from 'expo-crypto'
-import { createFormControl, set } from 'react-hook-form'
+import { createFormControl, get, set, type ResolverResult } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { createStore, type StoreApi } from 'zustand'
 import { EDITOR_STEPS, placeOfStep, stepOfField } from '@/constants/editorSteps'
 import { createAutosave, type Autosave } from './autosave'
+import { createDraftReviewer, type Draft } from './draft'
 
 /** A case as the editor finds it. */
 export interface Opening {
@@ -48,8 +51,10 @@ export interface CaseEditor {
   /** True for the reporter's own change to a case that was not returned or refused. */
   isUpdate: boolean
   form: ReturnType<typeof createFormControl<CaseForm>>
+  draft: StoreApi<Draft>
   autosave: Autosave
   place: StoreApi<Place>
+  setContext: (context: CheckContext) => void
   /** Answers one field, with all that follows from it. */
   answer: (path: FormPath, value: FieldValue) => void
   change: (changed: (form: CaseForm, today: Day) => CaseForm) => void
@@ -65,28 +70,43 @@ export interface CaseEditor {
   rescue: () => Opening
 }
 
+const FORM_PATHS = FIELD_PATHS.filter(path => path !== 'patient.estimatedAgeDays')
+
 export const formPathOf = (path: string | undefined): FormPath | undefined =>
-  FIELD_PATHS.filter(known => known !== 'patient.estimatedAgeDays').find(known => known === path)
+  FORM_PATHS.find(known => known === path)
 
 export function firstFieldFor(pick: PatientPick): FormPath | undefined {
   if ('known' in pick) return undefined
   return pick.typed.idNumber ? 'patient.surname' : 'patient.idNumber'
 }
 
+function asResolved({ values, review }: Draft): ResolverResult<CaseForm> {
+  const errors = {}
+  for (const [path, message] of Object.entries(review.errors)) set(errors, path, { message })
+  return { values, errors }
+}
+
 /** One case being edited: its form, its saving, and where in the four steps the user is. */
 export function createCaseEditor(
   opening: Opening,
   workspace: Workspace,
-  today: () => Day,
+  firstContext: CheckContext,
 ): CaseEditor {
   const { id, stored } = opening
-  const form = createFormControl<CaseForm>({ defaultValues: opening.form })
+  const notified = stored?.version ? (stored.base ?? (stored.edited ? null : stored.form)) : null
+  const notifiedOn = stored?.submittedAt ? dayOf(stored.submittedAt) : undefined
+  let context = { ...firstContext, notifiedOn }
 
-  // The form changes its values in place, so whoever keeps them needs a copy.
-  function values(): CaseForm {
-    const live = { ...opening.form, ...form.getValues() }
-    return { ...live, patient: { ...live.patient } }
-  }
+  const reviewer = createDraftReviewer(
+    { values: opening.form, context, reviewed: opening.step === 'review' },
+    notified,
+    stored?.fieldErrors ?? {},
+  )
+  const values = (): CaseForm => reviewer.state.getState().values
+  const form = createFormControl<CaseForm>({
+    defaultValues: opening.form,
+    resolver: () => asResolved(reviewer.state.getState()),
+  })
 
   const arriveAt = (step: EditorStep, focus?: FormPath): Place => ({
     step,
@@ -104,16 +124,19 @@ export function createCaseEditor(
 
   const change: CaseEditor['change'] = changed => {
     const before = values()
-    const after = changed(before, today())
+    const after = changed(before, context.today)
     if (after === before) return
-    form.setValues(after)
+    const paths = FORM_PATHS.filter(path => givenAt(before, path) !== givenAt(after, path))
+    for (const path of paths) form.setValue(path, get(after, path))
+    reviewer.update({ values: after })
     // A new id for a blank patient is nothing that the user entered, and must not begin a draft.
-    if (begun() || differingPaths(before, after).some(path => path !== 'patient.id'))
-      autosave.changed()
+    if (begun() || paths.some(path => path !== 'patient.id')) autosave.changed()
   }
 
   function goTo(step: EditorStep, how?: Partial<Place>): void {
+    // The step stays mounted, so its field must be told that it has been left.
     Keyboard.dismiss()
+    if (place.getState().step === 'review') reviewer.update({ reviewed: true })
     place.setState({ ...arriveAt(step, how?.focus), ...how })
     if (!begun()) return
     autosave.changed()
@@ -129,16 +152,21 @@ export function createCaseEditor(
 
   return {
     opening,
-    notified: stored?.version ? (stored.base ?? (stored.edited ? null : stored.form)) : null,
+    notified,
     isUpdate: stored !== undefined && !['draft', 'failed', 'returned'].includes(stored.status),
     form,
+    draft: reviewer.state,
     autosave,
     place,
     change,
     goTo,
+    setContext(next) {
+      context = { ...next, notifiedOn }
+      reviewer.update({ context })
+    },
     answer: (path, value) =>
       change((before, day) => {
-        const edited = values()
+        const edited = { ...before, patient: { ...before.patient } }
         set(edited, path, value)
         return followEdit(before, edited, day)
       }),

@@ -50,13 +50,12 @@ export function choicesOf(name: FormPath): Choice<FieldValue>[] {
 /** What every control of a case takes from its field's name. */
 export function useCaseField(name: FormPath, ownHint?: string): Binding<CaseForm> & FieldProps {
   const { form, answer } = useEditor()
-  const { values, due } = useDraft()
   // A group's heading says "optional" for all of its fields.
   const optional = use(GroupContext) === null && isOptional(name)
   const onAnswer = (value: unknown): void => answer(name, value as FieldValue)
-  const label = labelOf(name, values.patient.idType)
-  const hint = due.hints[name] ?? ownHint
-  const error = due.errors[name]
+  const label = useDraft(({ values }) => labelOf(name, values.patient.idType))
+  const hint = useDraft(({ due }) => due.hints[name]) ?? ownHint
+  const error = useDraft(({ due }) => due.errors[name])
   return { control: form.control, name, onAnswer, optional, label, hint, error }
 }
 
@@ -96,13 +95,11 @@ interface Props
 
 /** One field of a case, with the control that its row in the table calls for, unless it is hidden. */
 export function CaseField(props: Props): ReactElement | null {
-  const shown = isShown(useDraft().values, props.name)
-  const field = useCaseField(props.name, props.hint)
-  return shown ? <Control {...props} field={field} /> : null
+  return useDraft(({ values }) => isShown(values, props.name)) ? <Control {...props} /> : null
 }
 
-function Control(props: Props & { field: ReturnType<typeof useCaseField> }): ReactElement {
-  const { name, field, isWhole, ...own } = props
+function Control({ name, isWhole, ...own }: Props): ReactElement {
+  const field = useCaseField(name, own.hint)
   const { kind, limit = Infinity } = FIELDS[name]
   const nextKey = useNextKey(name)
   if (kind === 'choice' || kind === 'yesNo')

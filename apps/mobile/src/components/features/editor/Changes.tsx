@@ -22,9 +22,9 @@ import { useWorkspace } from '@/hooks/useWorkspace'
 /** How the form differs from the case on the server. Null where the phone does not have that. */
 export function useChanges(): ChangeInWords[] | null {
   const { notified } = useEditor()
-  const { values } = useDraft()
+  const values = useDraft(draft => notified && draft.values)
   const [today, reference] = [useToday(), useReference()]
-  if (!notified) return null
+  if (!notified || !values) return null
   return changesInWords(
     changesBetween(valuesOf(notified, today), valuesOf(values, today)),
     reference,

@@ -10,7 +10,7 @@ import { Suggestions } from './Suggestions'
 const ADMISSIONS = [{ value: null, label: 'Not answered' }, ...choicesOf('admission')]
 
 function useCondition(): Condition | undefined {
-  return useReference().conditionById(useDraft().values.conditionId)
+  return useReference().conditionById(useDraft(({ values }) => values.conditionId))
 }
 
 export function AdmissionPicker(): ReactElement {
@@ -20,7 +20,7 @@ export function AdmissionPicker(): ReactElement {
 /** The list's code is unofficial, so it is offered and never filled in. */
 export function Icd10Entry(): ReactElement {
   const code = useCondition()?.icd10
-  const typed = useDraft().values.icd10
+  const typed = useDraft(({ values }) => values.icd10)
   return (
     <>
       <CaseField name="icd10" autoCapitalize="characters" />
@@ -41,7 +41,7 @@ const TRAILING_SEPARATOR = /[,;\s]+$/
 export function SymptomsEntry(): ReactElement {
   const { answer } = useEditor()
   const usual = useCondition()?.symptoms ?? []
-  const typed = useDraft().values.symptoms
+  const typed = useDraft(({ values }) => values.symptoms)
   return (
     <>
       {usual.length > 0 && (

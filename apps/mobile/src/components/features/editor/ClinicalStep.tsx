@@ -63,13 +63,14 @@ export function ClinicalStep(): ReactElement {
 /** Picking a patient leads straight here, so this shows who was picked. */
 function PickedPatient(): ReactElement {
   const { goTo } = useEditor()
-  const { values, review } = useDraft()
+  const name = useDraft(({ values }) => listedName(values.patient))
+  const brief = useDraft(({ review }) => patientInBrief(review.fields.patient))
   return (
     <Notice
       tone="good"
       icon="person-outline"
-      title={listedName(values.patient)}
-      message={patientInBrief(review.fields.patient)}
+      title={name}
+      message={brief}
       onPress={() => goTo('patient')}
     />
   )
@@ -77,7 +78,7 @@ function PickedPatient(): ReactElement {
 
 /** Each reason to phone shows beneath the answer that gives it. */
 function CallBanner({ about }: { about: 'condition' | 'death' }): ReactElement | null {
-  const { values } = useDraft()
+  const values = useDraft(draft => draft.values)
   if (about === 'condition') return <PhoneNotice form={{ ...values, outcome: 'unknown' }} />
   return values.outcome === 'died' ? <PhoneNotice form={values} /> : null
 }
@@ -85,8 +86,8 @@ function CallBanner({ about }: { about: 'condition' | 'death' }): ReactElement |
 function DiagnosisDay(): ReactElement {
   const notified = Boolean(useEditor().opening.stored?.version)
   const { today, conditionById } = useCheckContext()
-  const { conditionId = '', diagnosisDate } = useDraft().review.fields
-  const category = conditionById(conditionId)?.category
+  const diagnosisDate = useDraft(({ review }) => review.fields.diagnosisDate)
+  const category = useDraft(({ values }) => conditionById(values.conditionId)?.category)
   const hint =
     category && diagnosisDate && !notified
       ? `report ${deadlineInWords(deadlineOf(category, diagnosisDate), today)}`

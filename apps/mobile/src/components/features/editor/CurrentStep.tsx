@@ -1,6 +1,18 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { isBlankPatient } from '@mcr/domain'
+import {
+  use,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react'
+import { StyleSheet, View } from 'react-native'
+import { HiddenContext } from '@/components/ui/Overlay'
 import { PageScroll, type PageScrollHandle } from '@/components/ui/PageScroll'
-import { useEditor, usePlace } from '@/hooks/useEditor'
+import { onceInSight } from '@/components/ui/useFocusTarget'
+import { space } from '@/constants/theme'
+import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import type { Place } from '@/lib/editor/caseEditor'
 import { CaseAlerts } from './CaseAlerts'
 import { ChangesNotice } from './Changes'
@@ -10,15 +22,14 @@ import { FindPatient } from './FindPatient'
 import { PatientStep } from './PatientStep'
 import { ReviewStep } from './ReviewStep'
 
-const VIEWS = {
+const STEPS = Object.entries({
   facility: <FacilityStep />,
-  search: <FindPatient />,
   patient: <PatientStep />,
   clinical: <ClinicalStep />,
   review: <ReviewStep />,
-}
+})
 
-const viewAt = ({ step, searching }: Place): keyof typeof VIEWS => (searching ? 'search' : step)
+const viewAt = ({ step, searching }: Place): string => (searching ? 'search' : step)
 
 export function CurrentStep(): ReactElement {
   const { place } = useEditor()
@@ -39,13 +50,39 @@ export function CurrentStep(): ReactElement {
 function Steps(): ReactElement {
   const { form } = useEditor()
   const place = usePlace(whole => whole)
+  const view = viewAt(place)
+  const searchIsAhead = useDraft(({ values }) => isBlankPatient(values.patient))
   useEffect(() => {
-    if (place.focus) form.setFocus(place.focus)
+    const { focus } = place
+    if (focus) onceInSight(() => form.setFocus(focus))
   }, [form, place])
   return (
     <>
-      {VIEWS[viewAt(place)]}
-      {place.step !== 'review' && <ChangesNotice />}
+      {STEPS.map(([step, content]) => (
+        <KeepMounted key={step} shown={step === view}>
+          {content}
+        </KeepMounted>
+      ))}
+      {(searchIsAhead || view === 'search') && (
+        <KeepMounted shown={view === 'search'}>
+          <FindPatient />
+        </KeepMounted>
+      )}
+      {view !== 'review' && <ChangesNotice />}
     </>
   )
 }
+
+/** Builds a step in spare time and keeps it. Building it on arrival doubles a slow phone's wait. */
+function KeepMounted(props: PropsWithChildren<{ shown: boolean }>): ReactElement | null {
+  const { shown, children } = props
+  const covered = use(HiddenContext)
+  if (!useDeferredValue(true, shown) && !shown) return null
+  return (
+    <View collapsable={false} aria-hidden={!shown} style={shown ? styles.step : styles.hidden}>
+      <HiddenContext value={covered || !shown}>{children}</HiddenContext>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ step: { gap: space.md }, hidden: { display: 'none' } })

@@ -11,7 +11,7 @@ const dayAndCase = (day: string, reference: string | null): string =>
 
 /** Looks for other cases of this patient each time that it is mounted. It warns, and never blocks. */
 export function EarlierCases(): ReactElement | null {
-  const { fields } = useDraft().review
+  const fields = useDraft(({ review }) => review.fields)
   const earlier = useEarlierCases(useEditor().opening.id, fields)
   const condition = useReference().conditionById(fields.conditionId ?? '')
   if (!earlier) return null

@@ -40,7 +40,7 @@ export function EditorFoot({ onSaveDraft }: { onSaveDraft: () => void }): ReactE
 
 function SubmitAction(props: { busy: boolean; onPress: () => void }): ReactElement {
   const { isUpdate, opening } = useEditor()
-  const valid = useDraft().review.content !== null
+  const valid = useDraft(({ review }) => review.content !== null)
   // While an earlier update is on its way, going back to the notified values is a change too.
   const unchanged = useChanges()?.length === 0 && !opening.stored?.sends.length
   return (

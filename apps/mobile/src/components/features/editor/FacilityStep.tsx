@@ -16,7 +16,7 @@ export function FacilityStep(): ReactElement {
   const list = facilityList(open)
   const reference = useReference()
   const isNew = !useEditor().opening.stored?.version
-  const { facilityId } = useDraft().values
+  const facilityId = useDraft(({ values }) => values.facilityId)
   const facility = reference.facilityById(facilityId)
   // A new case starts with no facility only when the home one is closed.
   const linked = facilities.find(({ id }) => id === (facilityId || activeFacilityId))

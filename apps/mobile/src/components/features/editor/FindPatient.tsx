@@ -8,7 +8,7 @@ import { listedName } from '@/utils/caseFacts'
 /** Patient Search inside the editor. Details that the case already holds are not replaced unasked. */
 export function FindPatient(): ReactElement {
   const { choosePatient } = useEditor()
-  const { patient } = useDraft().values
+  const patient = useDraft(({ values }) => values.patient)
   const [pick, setPick] = useState<PatientPick | null>(null)
   return (
     <>

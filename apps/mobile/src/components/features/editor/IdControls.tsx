@@ -28,7 +28,9 @@ const FILLED_IN: Record<string, string> = {
 
 /** Another kind of ID is rare, so its pill shows only once `OtherIdAction` has chosen it. */
 export function IdTypePills(): ReactElement {
-  const options = useDraft().values.patient.idType === 'other' ? ID_TYPES : USUAL_ID_TYPES
+  const options = useDraft(({ values }) => values.patient.idType === 'other')
+    ? ID_TYPES
+    : USUAL_ID_TYPES
   return <BoundPills {...useCaseField('patient.idType')} labelHidden options={options} />
 }
 
@@ -48,15 +50,20 @@ export function OtherIdAction(): ReactElement {
 
 /** An SA ID is checked as it is typed. A whole number is looked up among the known patients. */
 export function IdNumberEntry(): ReactElement {
-  const { patient, provenance } = useDraft().values
   const today = useToday()
-  const number = patient.idType === 'none' ? '' : compactId(patient.idNumber)
-  const isSaId = patient.idType === 'nationalId'
-  const whole = isSaId ? readSaId(number, today) !== null : number.length >= SHORTEST_OTHER_NUMBER
-  const isOwn = number === provenance?.origin?.patient.idNumber
+  const idType = useDraft(({ values }) => values.patient.idType)
+  const isSaId = idType === 'nationalId'
+  const whole = useDraft(({ values }) => {
+    const number = idType === 'none' ? '' : compactId(values.patient.idNumber)
+    return (isSaId ? readSaId(number, today) : number.length >= SHORTEST_OTHER_NUMBER)
+      ? number
+      : null
+  })
+  const filledIn = useDraft(({ values }) => FILLED_IN[String(values.provenance?.fromId)])
+  const onRecord = useDraft(({ values }) => values.provenance?.origin?.patient.idNumber)
   const hidden = use(HiddenContext)
   // The last digit shows before the look-up begins.
-  const sought = useDeferredValue(whole && !isOwn && !hidden ? number : null)
+  const sought = useDeferredValue(whole === onRecord || hidden ? null : whole)
   return (
     <>
       {isSaId ? (
@@ -64,18 +71,14 @@ export function IdNumberEntry(): ReactElement {
           name="patient.idNumber"
           inputMode="numeric"
           isWhole={typed => compactId(typed).length >= SA_ID_DIGITS}
-          hint={
-            whole
-              ? (FILLED_IN[String(provenance?.fromId)] ?? 'A valid ID number.')
-              : 'Fills in the date of birth and sex.'
-          }
+          hint={whole ? (filledIn ?? 'A valid ID number.') : 'Fills in the date of birth and sex.'}
           end={whole && <ValidMark />}
         />
       ) : (
         <CaseField
           name="patient.idNumber"
           autoCapitalize="characters"
-          hint={`As it stands in the ${patient.idType === 'passport' ? 'passport' : 'document'}.`}
+          hint={`As it stands in the ${idType === 'passport' ? 'passport' : 'document'}.`}
         />
       )}
       {sought !== null && <KnownPatientOffer idNumber={sought} />}

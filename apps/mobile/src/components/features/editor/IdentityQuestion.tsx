@@ -8,7 +8,7 @@ import { useDraft, useEditor } from '@/hooks/useEditor'
 /** Asks whether changes to who a notified patient is are a correction, or mean someone else. */
 export function IdentityQuestion(): ReactElement | null {
   const { change } = useEditor()
-  const doubt = useDraft().review.identityDoubt
+  const doubt = useDraft(({ review }) => review.identityDoubt)
   if (!doubt) return null
   const { origin, marks, mustAnswer } = doubt
   const name = `${origin.firstName} ${origin.surname}`.trim()

@@ -1,4 +1,12 @@
-import { answerAt, FIELDS, isShown, valueInWords, type FormPath } from '@mcr/domain'
+import {
+  answerAt,
+  FIELDS,
+  isShown,
+  valueInWords,
+  type CaseForm,
+  type FormPath,
+  type LookUps,
+} from '@mcr/domain'
 import { Fragment, useState, type PropsWithChildren, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
@@ -32,38 +40,31 @@ interface Props {
   controls?: Partial<Record<FormPath, ReactElement>>
 }
 
-/** Shows its answers while folded. It unfolds by itself for an error, or when Review leads to it. */
-export function FoldedGroup(props: Props): ReactElement | null {
-  const { values, due } = useDraft()
-  const reference = useReference()
-  const { fields } = props
-  const shown = fields.filter(name => isShown(values, name))
-  const answers = shown.flatMap(name => {
-    const words = valueInWords(name, answerAt(values, name), reference)
+function answersIn(form: CaseForm, { title, fields }: Props, lookUps: LookUps): string {
+  const answers = fields.flatMap(name => {
+    const words = isShown(form, name) && valueInWords(name, answerAt(form, name), lookUps)
     const { label } = FIELDS[name]
     if (!words) return []
-    return fields.length === 1 || label === props.title ? words : `${label}: ${words}`
+    return fields.length === 1 || label === title ? words : `${label}: ${words}`
   })
-  const sought = usePlace(({ focus }) => fields.some(name => name === focus))
-  if (!shown.length) return null
-  return (
-    <Fold
-      {...props}
-      summary={answers.join(' · ') || 'Not answered'}
-      needed={sought || shown.some(name => name in due.errors)}
-      error={shown.map(name => due.errors[name]).find(Boolean)}
-    />
-  )
+  return answers.join(' · ') || 'Not answered'
 }
 
-function Fold(props: Props & { summary: string; needed: boolean; error?: string }): ReactElement {
-  const { title, fields, controls, summary, needed, error } = props
+/** Shows its answers while folded. It unfolds by itself for an error, or when Review leads to it. */
+export function FoldedGroup(props: Props): ReactElement | null {
+  const { title, fields, controls } = props
+  const reference = useReference()
+  const applies = useDraft(({ values }) => fields.some(name => isShown(values, name)))
+  const summary = useDraft(({ values }) => answersIn(values, props, reference))
+  const error = useDraft(({ due }) => fields.map(name => due.errors[name]).find(Boolean))
+  const needed = usePlace(({ focus }) => fields.some(name => name === focus)) || error !== undefined
   const [open, setOpen] = useState(needed)
   const [wasNeeded, setWasNeeded] = useState(needed)
   if (needed !== wasNeeded) {
     setWasNeeded(needed)
     if (needed) setOpen(true)
   }
+  if (!applies) return null
   return (
     <View style={styles.group}>
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>

@@ -43,7 +43,7 @@ export function DistrictChooser(): ReactElement {
 
 export function NameNotKnown(): ReactElement | null {
   const { answer } = useEditor()
-  if (useDraft().values.patient.surname !== '') return null
+  if (useDraft(({ values }) => values.patient.surname !== '')) return null
   return (
     <Tappable onPress={() => answer('patient.surname', NAME_NOT_KNOWN)} style={styles.unknown}>
       <Typography kind="label" color={palette.accent}>
@@ -56,8 +56,10 @@ export function NameNotKnown(): ReactElement | null {
 /** A number pad has no letters, so pills add the unit. */
 export function AgeEntry(): ReactElement {
   const name = 'patient.estimatedAgeYears'
-  const { values } = useDraft()
-  const age = isShown(values, name) && splitTypedAge(values.patient.estimatedAgeYears)
+  const typed = useDraft(({ values }) =>
+    isShown(values, name) ? values.patient.estimatedAgeYears : '',
+  )
+  const age = splitTypedAge(typed)
   return (
     <>
       <CaseField name={name} hint="If the birth date is not known." />
@@ -77,9 +79,9 @@ export function AgeEntry(): ReactElement {
 
 /** Offers the spellings already used at the facility, so that one place is counted as one. */
 export function LocalityEntry(): ReactElement {
-  const { facilityId, patient } = useDraft().values
+  const facilityId = useDraft(({ values }) => values.facilityId)
   const used = useCachedPatients(patients => patients.localitiesAt(facilityId)) ?? []
-  const typed = foldCompact(patient.locality)
+  const typed = useDraft(({ values }) => foldCompact(values.patient.locality))
   const offers = used
     .filter(place => foldCompact(place).includes(typed))
     .slice(0, MOST_LOCALITIES)

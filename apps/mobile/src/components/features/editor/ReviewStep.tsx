@@ -1,14 +1,15 @@
 import { countOf, FIELD_PATHS, labelOf, type FieldErrors, type IdType } from '@mcr/domain'
 import { useRouter } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
 import { DeleteDraft } from '@/components/features/case-detail/DeleteDraft'
 import { CaseSections } from '@/components/features/cases/CaseSections'
 import { ActionRow } from '@/components/ui/ActionRow'
 import { Notice } from '@/components/ui/Notice'
-import { useDraft, useEditor } from '@/hooks/useEditor'
+import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { formPathOf } from '@/lib/editor/caseEditor'
+import type { Draft } from '@/lib/editor/draft'
 import { ChangesNotice } from './Changes'
 import { EarlierCases } from './EarlierCases'
 
@@ -32,15 +33,60 @@ function inPlainWords(messages: FieldErrors, idType: IdType): { path: string; te
     })
 }
 
+const PAUSE_MS = 600
+
+/** Out of sight, Review catches up only when typing pauses, so that it slows no keystroke. */
+function useDraftOnReview(shown: boolean): Draft {
+  const { draft } = useEditor()
+  const [atPause, setAtPause] = useState(draft.getState)
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined
+    return draft.subscribe(now => {
+      clearTimeout(timer)
+      timer = setTimeout(() => setAtPause(now), PAUSE_MS)
+    })
+  }, [draft])
+  return useDraft(now => (shown ? now : atPause))
+}
+
 export function ReviewStep(): ReactElement {
-  const { opening, autosave, goTo, goToField } = useEditor()
-  const { values, review, refusals } = useDraft()
+  const { opening, autosave, goTo } = useEditor()
+  const shown = usePlace(place => place.step === 'review')
+  const { values, review, refusals } = useDraftOnReview(shown)
   const user = useWorkspaceState(state => state.user)
   const router = useRouter()
   const untouched = useStore(autosave.state, state => state.status === 'untouched')
   const { status = 'draft', facts, submittedAt = null } = opening.stored ?? {}
-  const errors = { ...refusals, ...review.errors }
-  const faults = inPlainWords(errors, values.patient.idType)
+  return (
+    <>
+      {shown && <Findings />}
+      <CaseSections
+        form={values}
+        notification={{ notifier: facts?.notifier ?? user, submittedAt }}
+        errors={{ ...refusals, ...review.errors }}
+        onEdit={step => goTo(step)}
+      />
+      {status === 'draft' && !untouched && (
+        <ActionRow>
+          <DeleteDraft
+            id={opening.id}
+            look="link"
+            label="Delete this draft"
+            onDeleted={() => router.dismissTo('/')}
+          />
+        </ActionRow>
+      )}
+    </>
+  )
+}
+
+/** What to fix, what changed, and what is worth a second look. */
+function Findings(): ReactElement {
+  const { goToField } = useEditor()
+  const { values, review, refusals } = useDraft(draft => draft)
+  // The step shows before the look-up of other cases begins.
+  const painted = useDeferredValue(true, false)
+  const faults = inPlainWords({ ...refusals, ...review.errors }, values.patient.idType)
   return (
     <>
       {faults.map(({ path, text }, place) => (
@@ -63,23 +109,7 @@ export function ReviewStep(): ReactElement {
           onPress={() => goToField(path)}
         />
       ))}
-      <EarlierCases />
-      <CaseSections
-        form={values}
-        notification={{ notifier: facts?.notifier ?? user, submittedAt }}
-        errors={errors}
-        onEdit={step => goTo(step)}
-      />
-      {status === 'draft' && !untouched && (
-        <ActionRow>
-          <DeleteDraft
-            id={opening.id}
-            look="link"
-            label="Delete this draft"
-            onDeleted={() => router.dismissTo('/')}
-          />
-        </ActionRow>
-      )}
+      {painted && <EarlierCases />}
     </>
   )
 }

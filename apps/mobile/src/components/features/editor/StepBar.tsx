@@ -10,23 +10,23 @@ import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
 
 /** Shows progress, and leads to any step in any order. */
 export function StepBar(): ReactElement {
-  const faulty = Object.keys(useDraft().review.errors).map(stepOfField)
   return (
     <View role="tablist" aria-label="Steps" style={styles.bar}>
       {EDITOR_STEPS.map(entry => (
-        <StepTab key={entry.step} {...entry} faulty={faulty.includes(entry.step)} />
+        <StepTab key={entry.step} {...entry} />
       ))}
     </View>
   )
 }
 
-function StepTab(props: { step: EditorStep; title: string; faulty: boolean }): ReactElement {
-  const { step, title, faulty } = props
+function StepTab({ step, title }: { step: EditorStep; title: string }): ReactElement {
   const { goTo } = useEditor()
   const place = placeOfStep(step)
   const distance = usePlace(now => Math.sign(place - placeOfStep(now.step)))
   const [current, passed] = [distance === 0, distance < 0]
-  const unfinished = passed && faulty
+  const unfinished = useDraft(
+    ({ review }) => passed && Object.keys(review.errors).some(path => stepOfField(path) === step),
+  )
   const label = `${place + 1} ${title}`
   return (
     <Tappable

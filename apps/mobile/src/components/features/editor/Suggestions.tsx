@@ -12,7 +12,7 @@ interface Props {
 /** Pills beneath a text field, each of which types its value into it. */
 export function Suggestions({ name, offers }: Props): ReactElement | null {
   const { answer } = useEditor()
-  const typed = valueAt(useDraft().values, name)
+  const typed = useDraft(({ values }) => valueAt(values, name))
   if (!offers.length) return null
   return (
     <PillRow>
