@@ -10,6 +10,9 @@ import type {
 } from '@mcr/domain/summary'
 import type { Workspace } from '@mcr/offline'
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
+import { use } from 'react'
+import { HiddenContext } from '@/components/ui/Overlay'
 import { cacheKeys } from '@/constants/cacheKeys'
 import { device } from '@/lib/device'
 import {
@@ -36,17 +39,23 @@ export interface Numbers<Query, Answer> {
   retry: () => void
 }
 
+const RECOUNT_EVERY_MS = 15 * 60_000
+
 function useNumbers<Query, Answer>(
   key: QueryKey,
   fetchAnswer: (workspace: Workspace, query: Query) => Promise<Answer>,
   query: Query,
 ): Numbers<Query, Answer> {
   const workspace = useWorkspace()
-  const enabled = useServerAccess() === 'open'
+  const access = useServerAccess()
+  const locked = use(HiddenContext)
+  // Counting is costly, so a screen counts only while it shows, and again when it comes back.
+  const enabled = useIsFocused() && !locked && access === 'open'
   const { data, isPlaceholderData, isFetching, error, refetch } = useQuery({
     queryKey: key,
     queryFn: async () => ({ query, answer: await fetchAnswer(workspace, query), at: device.now() }),
     placeholderData: enabled ? keepPreviousData : undefined,
+    refetchInterval: RECOUNT_EVERY_MS,
     enabled,
   })
   return {

@@ -3,7 +3,7 @@ import { COUNTED_CLASSIFICATIONS, type Bar, type Summary } from '@mcr/domain/sum
 import { scaleBand, scaleLinear } from 'd3-scale'
 import { Fragment, useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg'
+import Svg, { Line, Rect, Text as SvgText, type RectProps } from 'react-native-svg'
 import { chartInks, fonts, palette } from '@/constants/theme'
 import { barInWords, casesInWords, dayAndMonth, figure } from './numberWords'
 
@@ -17,6 +17,7 @@ interface Props {
 }
 
 const LABEL = { fontFamily: fonts.regular, fontSize: 11, fill: palette.secondary }
+const OUTLINE = { fill: 'none', stroke: palette.text, strokeWidth: 2 }
 const LINE_HEIGHT = 14
 const DIGIT_WIDTH = 7
 const DATE_WIDTH = 56
@@ -57,11 +58,17 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
   const seam = Math.min(1, x.step() / 6)
   const arriving = curve.find(bar => bar.arriving)
 
+  const boxOf = (bar: Bar, from: number, to: number): RectProps => ({
+    x: leftOf(bar),
+    y: y(to),
+    width: x.step() - seam,
+    height: y(from) - y(to),
+  })
+
   const stackOf = (bar: Bar): ReactElement[] =>
     COUNTED_CLASSIFICATIONS.filter(kind => bar[kind]).map((kind, index, kinds) => {
       const below = kinds.slice(0, index).reduce((sum, lower) => sum + bar[lower], 0)
-      const top = y(below + bar[kind])
-      const box = { x: leftOf(bar), y: top, width: x.step() - seam, height: y(below) - top }
+      const box = boxOf(bar, below, below + bar[kind])
       return <Rect key={bar.start + kind} {...box} fill={chartInks[kind]} />
     })
 
@@ -99,7 +106,6 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
             </SvgText>
           </>
         )}
-        {picked && <Rect x={leftOf(picked)} width={x.step()} height={foot} fill={palette.line} />}
         {y.ticks(3).map(tick => (
           <Fragment key={tick}>
             <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={palette.line} />
@@ -109,6 +115,7 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
           </Fragment>
         ))}
         {curve.flatMap(stackOf)}
+        {picked && <Rect {...boxOf(picked, 0, picked.total)} {...OUTLINE} />}
         {namedBars(summary, x.step()).flatMap(nameOf)}
       </Svg>
       {onPress && (

@@ -75,7 +75,7 @@ export function NumbersPage(props: Props): ReactElement {
         {counted && (
           <Typography kind="meta" muted>
             Counted: {momentInWords(counted.at, today)}. A case counts at the facility that notified
-            it, on its diagnosis date.
+            it, on its diagnosis date. Later notifications can change any figure.
           </Typography>
         )}
       </PageScroll>
