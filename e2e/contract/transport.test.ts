@@ -17,6 +17,8 @@ interface Scene {
   returnCase(id: string, version: number): unknown
   unlinkDoctorFromClinic(): unknown
   suspendNurse(): unknown
+  reassignToDoctor(id: string): unknown
+  backUp(): Promise<() => unknown>
   resetNursesPassword(): unknown
 }
 
@@ -34,6 +36,8 @@ async function standIn() {
       returnCase: id => server.returnCase(id, 'Check the date'),
       unlinkDoctorFromClinic: () => server.accounts.doctor.facilities.pop(),
       suspendNurse: () => server.suspend('nurse'),
+      reassignToDoctor: id => server.reassign(id, 'doctor'),
+      backUp: async () => server.backUp(),
       resetNursesPassword: () => server.resetPassword('nurse', 'another'),
     }
   }
@@ -62,6 +66,11 @@ async function realServer() {
         }),
       unlinkDoctorFromClinic: async () =>
         server.unlink((await server.as(doctor)).id, 'DEMO-CLINIC'),
+      reassignToDoctor: async id =>
+        (await server.as('official')).post(`/cases/${id}/reassign`, {
+          userId: (await server.as(doctor)).id,
+        }),
+      backUp: server.backUp,
       suspendNurse: () => server.setUser(nurse, { status: 'suspended' }),
       resetNursesPassword: async () =>
         server.setUser(nurse, { passwordHash: await hashPassword('another') }),
@@ -128,6 +137,9 @@ describe.each([
       reference: expect.stringMatching(/^\d{6}-\d{6}$/),
       version: 1,
       status: 'submitted',
+      era: 0,
+      acceptedAt: expect.any(String),
+      receipt: expect.any(String),
     })
     expect(await send(sent)).toEqual(receipt)
     const { items } = await api.caseChanges(token, FROM_THE_START, null)
@@ -224,7 +236,7 @@ describe.each([
   it('says what changed since a sync point, and gives only that', async () => {
     const [returned, untouched] = [newCase(), newCase()]
     await api.sendBatch(token, [returned, untouched])
-    const patients = await api.patientChanges(token, FROM_THE_START, null)
+    const patients = await api.patientChanges(token, FROM_THE_START)
     expect(patients.items.map(({ id }) => id)).toContain(returned.patient.id)
     const cases = await api.caseChanges(token, FROM_THE_START, null)
     const points = { cases: cases.syncPoint, patients: patients.syncPoint }
@@ -240,6 +252,76 @@ describe.each([
     })
     const { items } = await api.caseChanges(token, points.cases, null)
     expect(items).toMatchObject([{ id: returned.id, status: 'returned' }])
+  })
+
+  it('brings the changes with a receipt, after which there is nothing left to fetch', async () => {
+    const since = {
+      cases: (await api.caseChanges(token, FROM_THE_START, null)).syncPoint,
+      patients: (await api.patientChanges(token, FROM_THE_START)).syncPoint,
+    }
+    const sent = newCase()
+    const { cases, patients } = (await api.sendCase(token, sent, since)).changes!
+    expect([cases.items, patients.items]).toMatchObject([[{ id: sent.id }], [sent.patient]])
+    const points = { cases: cases.syncPoint, patients: patients.syncPoint }
+    expect(await api.syncState(token, points)).toMatchObject({
+      casesChanged: false,
+      patientsChanged: false,
+    })
+  })
+
+  it('lets an older format empty a newer field only by naming it, and says what changed', async () => {
+    const sent = newCase()
+    await send({ ...sent, format: 2, ward: 'B', withdrawalReason: 'Mistake' })
+    await send({ ...sent, version: 1, withdrawalReason: null })
+    const { ward, events } = await api.fetchCase(token, sent.id)
+    expect(ward).toBe('B')
+    expect(events.at(-1)!.changes).toEqual([
+      { path: 'withdrawalReason', from: 'Mistake', to: null },
+    ])
+  })
+
+  it('moves a reassigned case between feeds, and tells its first reporter nothing more', async () => {
+    const sent = newCase()
+    await send(sent)
+    await scene.reassignToDoctor(sent.id)
+    const feed = (bearer: string) => api.caseChanges(bearer, FROM_THE_START, null)
+    expect(await feed(token)).toMatchObject({ items: [], gone: [sent.id] })
+    const { accessToken } = await signIn(scene.doctor)
+    expect(await feed(accessToken)).toMatchObject({ items: [{ id: sent.id }], gone: [] })
+    await expect(send(sent)).rejects.toMatchObject(refused(403, 'case_reassigned'))
+    const refusal = await send({ ...sent, version: 1, notes: 'more' }).catch(error => error)
+    expect(refusal.problem).toEqual({ code: 'change_proposed', message: expect.any(String) })
+  })
+
+  it('after a restore refuses earlier tokens, and takes back what has a later receipt', async () => {
+    const [changed, lost] = [newCase(), newCase()]
+    const stale = { ...changed, ...(await send(changed)), resend: true }
+    const restore = await scene.backUp()
+    const later = [{ ...changed, version: 1, notes: 'later' }, lost]
+    const receipts = [await send(later[0]!), await send(lost)]
+    const { syncPoint } = await api.caseChanges(token, FROM_THE_START, null)
+    scene.advance(1000)
+    await restore()
+    await expect(api.me(token)).rejects.toMatchObject(refused(401, 'server_restored'))
+
+    token = (await signIn(scene.nurse)).accessToken
+    const feed = await api.caseChanges(token, syncPoint, null)
+    expect(feed).toMatchObject({ whole: true, items: [{ id: changed.id, version: 1 }] })
+    await scene.returnCase(changed.id, 1)
+    for (const [at, status] of ['returned', 'submitted'].entries()) {
+      const { reference, acceptedAt, era } = receipts[at]!
+      const answer = await send({ ...later[at]!, ...receipts[at], resend: true })
+      expect(answer).toMatchObject({ reference, acceptedAt, status })
+      expect(answer.era).toBeGreaterThan(era)
+    }
+    await expect(send(stale)).rejects.toMatchObject(refused(409, 'case_exists'))
+  })
+
+  it('takes a hand-in from a suspended account alone', async () => {
+    const handIn = () => api.handIn(token, { cases: [newCase()], leftBehind: 0 })
+    await expect(handIn()).rejects.toMatchObject(refused(403))
+    await scene.suspendNurse()
+    expect(await handIn()).toEqual({ taken: 1 })
   })
 
   it("changes the user's tag with their links", async () => {

@@ -35,6 +35,8 @@ export interface WorkspaceState {
   /** Set while the queue runs. */
   progress: { done: number; total: number } | null
   refreshing: boolean
+  /** Why the last refresh of her cases failed. Null once one succeeds. */
+  refreshError: string | null
   lastSentAt: number | null
   /** True when the token has expired or was refused: cases stay but are not sent. */
   needsSignIn: boolean

@@ -1,6 +1,6 @@
 import { reviewForm } from '@mcr/domain'
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { ConnectionError } from '../src'
+import { ApiError, ConnectionError } from '../src'
 import { MINUTE, SECOND } from '../src/time'
 import { sampleFacility, samplePatient, times } from './samples'
 import { holdAnswers, ward } from './ward'
@@ -23,6 +23,29 @@ describe('a refresh', () => {
     expect(syncState).toHaveBeenCalledOnce()
     for (const spy of unused) expect(spy).not.toHaveBeenCalled()
   })
+
+  it('comes with the receipt of a single case, and needs no call of its own', async () => {
+    const { phone, server } = await ward()
+    const syncState = vi.spyOn(server, 'syncState')
+    const { facts } = await phone.find(await phone.notify())
+    expect(facts).toMatchObject({ classification: 'suspected' })
+    expect(syncState).not.toHaveBeenCalled()
+  })
+
+  it.each(['syncState', 'caseChanges'])(
+    'says why it failed at %s, until one succeeds',
+    async call => {
+      const { phone, server } = await ward()
+      server.returnCase(await phone.notify(), 'Check the date')
+      vi.spyOn(server, call).mockRejectedValueOnce(
+        new ApiError(500, { code: 'x', message: 'Fault' }),
+      )
+      await phone.refresh()
+      expect(phone.holds().refreshError).toBe('Fault')
+      await phone.refresh()
+      expect(phone.holds().refreshError).toBeNull()
+    },
+  )
 
   it('gives a new phone the notified cases, newest first', async () => {
     const { phone, addPhone, pass } = await ward()

@@ -112,6 +112,28 @@ describe('after the server is restored', () => {
     expect(await phone.find(id)).toBeUndefined()
   })
 
+  it('lost content becomes a proposed change when the case has since been reassigned', async () => {
+    const { phone, server, id, restore } = await withLostDeath()
+    await restore()
+    server.reassign(id, 'doctor')
+    await phone.signIn()
+    expect(server.cases.get(id).proposals[0].changes[0]).toMatchObject({ to: 'died' })
+    expect(phone.holds()).toMatchObject({ open: [], reassigned: [{ id, proposed: true }] })
+  })
+
+  it('a loss that the server has not noticed is made good from its next whole list', async () => {
+    const { phone, server, pass } = await ward()
+    const id = await phone.notify()
+    const snapshot = server.cases.get(id)
+    await pass(MINUTE)
+    await phone.amend(id, DEATH)
+    const lost = await phone.notify()
+    server.cases.set(id, snapshot).delete(lost)
+    server.accounts.nurse.facilities.push(server.reference.facilities[1])
+    await phone.refresh()
+    expect([...server.cases.values()]).toMatchObject([{ id, outcome: 'died' }, { id: lost }])
+  })
+
   it('a receipt that was slow to come is not believed', async () => {
     const { phone, server } = await ward()
     const [restore, release] = [server.backUp(), holdAnswers(server, 'sendCase')]

@@ -3,18 +3,12 @@ import {
   caseFormOf,
   dayOf,
   mapFields,
-  reviewForm,
   sameContent,
   valuesOf,
   type CaseForm,
   type CaseValues,
-  type ReviewedForm,
 } from '@mcr/domain'
 import { hasChanges, type LocalCase } from './localCase'
-
-/** Reads what was typed without judging it, which needs no reference data. */
-export const readForm = (form: CaseForm, now: number): ReviewedForm =>
-  reviewForm(form, { today: dayOf(now), conditionById: () => undefined, clockSuspect: true })
 
 /** True when both say the same, however the dates and numbers were typed. */
 export const saySame = (first: CaseForm, second: CaseForm, now: number): boolean =>

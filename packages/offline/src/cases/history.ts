@@ -28,7 +28,8 @@ export function withEvent(
   stamp: EventStamp,
   { note = '', version }: MoveDetails = {},
 ): LocalCase {
-  const earlier = [...item.events]
+  // After a restore the server gives version numbers again.
+  const earlier = item.events.filter(event => (event.version ?? 0) < (version ?? Infinity))
   if (earlier.length >= MAX_EVENTS) {
     const oldestTry = earlier.findIndex(
       e => e.toStatus === 'submitting' && e.fromStatus === 'queued',

@@ -16,11 +16,23 @@ export function queueResend(item: LocalCase, stamp: EventStamp): LocalCase {
     ...(isWaiting(item) ? item : move(item, 'queued', stamp, { note })),
     ...NOT_WAITING,
     base,
+    serverCopy: null,
     sends: [
       { content, mayHaveArrived: false, resend: true },
       ...item.sends.filter(({ resend }) => !resend),
     ],
   }
+}
+
+/** After a restore the phone may have a later version than her colleague, so it sends that first. */
+export function takeReassignment(
+  item: LocalCase,
+  era: number | null,
+  stamp: EventStamp,
+): LocalCase {
+  if (item.reassigned) return item
+  const wasRestored = item.version > 0 && item.era !== (era ?? item.era)
+  return { ...(wasRestored ? queueResend(item, stamp) : item), reassigned: true, serverCopy: null }
 }
 
 export interface ServerView {

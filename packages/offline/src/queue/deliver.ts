@@ -10,6 +10,7 @@ import {
 import { ApiError, ConnectionError, SERVER_NOT_ANSWERING } from '../errors'
 import { SECOND } from '../time'
 import { readAnswer } from '../transport/readAnswer'
+import type { SyncPoints } from '../transport/transport'
 import type { ServerLink } from '../workspace/host'
 import { LONGEST_WAIT, type Outcome } from './outcomes'
 
@@ -69,9 +70,15 @@ async function outcomeOf(
   }
 }
 
-async function deliverOne(submission: CaseSubmission, server: ServerLink): Promise<Outcome> {
+async function deliverOne(
+  submission: CaseSubmission,
+  server: ServerLink,
+  since?: SyncPoints,
+): Promise<Outcome> {
   try {
-    const receipt = await server.call((transport, token) => transport.sendCase(token, submission))
+    const receipt = await server.call((transport, token) =>
+      transport.sendCase(token, submission, since),
+    )
     return { kind: 'accepted', receipt }
   } catch (error) {
     return isRefusal(error)
@@ -81,8 +88,12 @@ async function deliverOne(submission: CaseSubmission, server: ServerLink): Promi
 }
 
 /** Sends the cases in one request, and says what became of each. Never rejects. */
-export async function deliver(cases: CaseSubmission[], server: ServerLink): Promise<Outcome[]> {
-  if (cases.length < 2) return Promise.all(cases.map(only => deliverOne(only, server)))
+export async function deliver(
+  cases: CaseSubmission[],
+  server: ServerLink,
+  since?: SyncPoints,
+): Promise<Outcome[]> {
+  if (cases.length < 2) return Promise.all(cases.map(only => deliverOne(only, server, since)))
   try {
     const answers = await server.call((transport, token) => transport.sendBatch(token, cases))
     return await Promise.all(

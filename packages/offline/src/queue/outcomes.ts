@@ -1,4 +1,4 @@
-import { sameContent, type CaseReceipt, type CaseRecord, type FieldErrors } from '@mcr/domain'
+import { sameContent, type CaseRecord, type FieldErrors, type SendAnswer } from '@mcr/domain'
 import { move, type EventStamp } from '../cases/history'
 import type { LocalCase, Send } from '../cases/localCase'
 import { carryOnAfter, takeReceipt } from '../cases/receipts'
@@ -12,7 +12,7 @@ export const LONGEST_WAIT = HOUR
 
 /** What became of one send. Only `faulted` can use a try. */
 export type Outcome =
-  | { kind: 'accepted'; receipt: CaseReceipt }
+  | { kind: 'accepted'; receipt: SendAnswer }
   | { kind: 'conflict'; copy: CaseRecord }
   /** A colleague has the case now. `proposed` when the server kept the change for an official. */
   | { kind: 'reassigned'; proposed: boolean }
@@ -108,4 +108,3 @@ export function settle(
   const settled = applyOutcome({ ...item, serverCopy: null }, sent, outcome, stamp)
   return takeWaitingCopy(settled, settled.reassigned ? null : item.serverCopy, stamp)
 }
-export { handInOf as submissionOf } from './submission'

@@ -9,9 +9,12 @@ export const nextSendOf = ({ sends }: LocalCase): Send | undefined =>
 
 export function submissionOf(item: LocalCase, send: Send): CaseSubmission {
   const { id, version, createdAt, format, era, receipt, reference } = item
+  const followsUnanswered =
+    !send.resend && item.sends.slice(0, -1).some(earlier => earlier.mayHaveArrived)
   return {
     ...contentToSend(send.content, format, knownAnswers(item)),
     ...(version > 0 && { era, receipt, reference, resend: send.resend }),
+    ...(followsUnanswered && { maybeArrived: true }),
     id,
     version,
     createdAt,

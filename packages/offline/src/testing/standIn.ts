@@ -9,6 +9,7 @@ import {
   type CaseRecord,
   type CaseSubmission,
   type KnownPatient,
+  type PatientChanges,
   type Reference,
   type TokenClaims,
   type User,
@@ -115,30 +116,43 @@ export function createStandIn(now: () => number = Date.now): StandIn {
   }
 
   const ownCases = (user: User, since: string): CaseRecord[] =>
-    stored.changedSince(since).filter(c => c.assigneeId === user.id && isLinked(user, c.facilityId))
+    stored
+      .changedSince(user, since)
+      .filter(c => c.assigneeId === user.id && isLinked(user, c.facilityId))
 
   const homePatients = (user: User, since: string): KnownPatient[] =>
     stored
-      .changedSince(since)
+      .changedSince(user, since)
       .filter(({ facilityId }) => facilityId === user.activeFacilityId)
       .map(c => ({ ...c.patient, facilityId: c.facilityId, updatedAt: c.submittedAt }))
 
-  const changes = <Item>(items: Item[]) => ({
+  const changes = <Item>(user: User, items: Item[]) => ({
     items,
     nextCursor: null,
-    syncPoint: stored.syncPoint(),
+    syncPoint: stored.syncPoint(user),
   })
 
+  function patientChanges(user: User, since: string): PatientChanges {
+    const inUse = [...stored.cases.values()].map(({ patientId }) => patientId)
+    const removed = stored
+      .changedSince(user, since)
+      .flatMap(({ events }) => events.flatMap(event => event.changes ?? []))
+      .flatMap(({ path, from }) => (path === 'patient.id' ? String(from) : []))
+      .filter(id => !inUse.includes(id))
+    return { ...changes(user, homePatients(user, since)), removed }
+  }
+
   const caseChanges = (user: User, since: string): CaseChanges => ({
-    ...changes(ownCases(user, since)),
-    whole: !stored.isUsable(since),
+    ...changes(user, ownCases(user, since)),
+    whole: !stored.isUsable(user, since),
     gone: stored
-      .changedSince(since)
+      .changedSince(user, since)
       .flatMap(record => (stored.wasOnceWith(user, record) ? record.id : [])),
   })
 
+  const deviceCalls = standInDeviceCalls(() => standIn)
   const standIn: StandIn = {
-    ...standInDeviceCalls(() => standIn),
+    ...deviceCalls,
     accounts,
     reference,
     cases: stored.cases,
@@ -156,8 +170,22 @@ export function createStandIn(now: () => number = Date.now): StandIn {
     me: token => answer(() => bearerOf(token)),
     fetchReference: token => answer(() => bearerOf(token) && reference),
     caseChanges: (token, since) => answer(() => caseChanges(bearerOf(token), since)),
-    patientChanges: (token, since) => answer(() => changes(homePatients(bearerOf(token), since))),
-    sendCase: (token, submission) => answer(() => receive(bearerOf(token), submission)),
+    patientChanges: (token, since) => answer(() => patientChanges(bearerOf(token), since)),
+
+    sendCase: (token, submission, since) =>
+      answer(() => {
+        const user = bearerOf(token)
+        const receipt = receive(user, submission)
+        if (!since || !stored.isUsable(user, since.cases)) return receipt
+        const patients = patientChanges(user, since.patients)
+        return { ...receipt, changes: { cases: caseChanges(user, since.cases), patients } }
+      }),
+
+    async handIn(token, handIn) {
+      await deviceCalls.handIn(token, handIn)
+      const user = issued.get(token)?.user
+      return { taken: handIn.cases.filter(sent => user && stored.handIn(user, sent)).length }
+    },
 
     async sendBatch(token, submissions) {
       const user = await answer(() => bearerOf(token))

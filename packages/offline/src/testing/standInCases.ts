@@ -7,7 +7,6 @@ import {
   nextContent,
   PROBLEM_CODES,
   returnStands,
-  sameContent,
   verdictOn,
   type CaseContent,
   type CaseEnvelope,
@@ -27,15 +26,17 @@ import { randomId } from './memoryPorts'
 export interface StandInCases {
   cases: Map<string, CaseRecord>
   accept(user: User, submission: CaseSubmission): CaseReceipt
+  /** False when the case is refused. */
+  handIn(user: User, submission: CaseSubmission): boolean
   returnCase(id: string, reason: string, official: User): void
   reassign(id: string, to: User, official: User): void
   wasOnceWith(user: User, record: CaseRecord): boolean
   backUp(): () => void
   era(): number
-  syncPoint(): string
-  /** False for a point from before a restore, after which every case counts as changed. */
-  isUsable(point: string): boolean
-  changedSince(point: string): CaseRecord[]
+  syncPoint(user: User): string
+  /** False for a point from before a restore or a change of links. Every case then counts as changed. */
+  isUsable(user: User, point: string): boolean
+  changedSince(user: User, point: string): CaseRecord[]
 }
 
 export const isLinked = (user: User, facilityId: string): boolean =>
@@ -63,7 +64,8 @@ const assigneeOf = ({ id, fullName, phone }: User) => ({
 })
 
 const wasOnceWith = (user: User, record: CaseRecord): boolean =>
-  record.assigneeId !== user.id && record.createdBy === user.id
+  record.assigneeId !== user.id &&
+  (record.createdBy === user.id || record.events.some(e => e.assigneeName === user.fullName))
 
 export function createStandInCases(reference: Reference, now: () => number): StandInCases {
   const cases = new Map<string, CaseRecord>()
@@ -120,7 +122,7 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
     acceptedAt: instantOf(0),
   })
 
-  function accept(user: User, submission: CaseSubmission): CaseReceipt {
+  function accept(user: User, submission: CaseSubmission, handedIn = false): CaseReceipt {
     const sent = caseEnvelopeSchema.parse(submission)
     const checked = checkCase(submission, {
       today: dayOf(now()),
@@ -137,7 +139,7 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
       { ...sent, authorId: user.id, content, acceptedAt: promisedAt },
       stored && {
         authorId: stored.assigneeId,
-        formerAuthorIds: [stored.createdBy],
+        formerAuthorIds: wasOnceWith(user, stored) ? [user.id] : [],
         version: stored.version,
         content: stored,
         acceptedAt: Date.parse(stored.acceptedAt),
@@ -149,8 +151,12 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
     const verdict = verdictOn(...table)
     if (verdict === 'foreign') throw forbidden('forbidden', 'Someone else notified this case.')
     if (stored && verdict === 'repeat') return receiptOf(stored)
-    if (stored && verdict === 'propose') {
-      const code = sameContent(stored, content) ? 'caseReassigned' : 'changeProposed'
+    if (stored && (verdict === 'propose' || handedIn)) {
+      const changes = changesBetween(stored, content)
+      const proposal = { id: randomId(), byName: user.fullName, at: instantOf(now()), changes }
+      if (changes.length)
+        cases.set(sent.id, { ...stored, proposals: [...stored.proposals, proposal] })
+      const code = changes.length ? 'changeProposed' : 'caseReassigned'
       throw forbidden(PROBLEM_CODES[code], 'Someone else has this case now.')
     }
     const before = stored ?? versionZero(user, sent, content)
@@ -184,8 +190,8 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
       status: table[1] && returnStands(table[0], table[1], era) ? 'returned' : 'submitted',
       acceptedAt: instantOf((sent.resend && promisedAt) || latest),
       patientId: content.patient.id,
-      classification: classificationOf(content),
-      counted: !content.withdrawalReason,
+      classification: handedIn ? 'unverified' : classificationOf(content),
+      counted: !handedIn && !content.withdrawalReason,
       events: [...before.events, ...moves],
     }
     const kind = sent.resend ? 'restored' : stored ? 'updated' : 'notified'
@@ -198,7 +204,9 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
     return found
   }
 
-  const isUsable = (point: string): boolean => point.startsWith(`${era}-`)
+  const basisFor = ({ facilities }: User): string =>
+    `${era}/${facilities.length}/${facilities.at(-1)?.id}`
+  const isUsable = (user: User, point: string): boolean => point.startsWith(`${basisFor(user)} `)
 
   return {
     cases,
@@ -206,7 +214,17 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
     wasOnceWith,
     isUsable,
     era: () => era,
-    syncPoint: () => `${era}-${changeLog.length}`,
+    syncPoint: user => `${basisFor(user)} ${changeLog.length}`,
+
+    handIn(user, submission) {
+      try {
+        return Boolean(accept(user, submission, true))
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error
+        const { code } = error.problem
+        return code === PROBLEM_CODES.changeProposed || code === PROBLEM_CODES.caseReassigned
+      }
+    },
 
     returnCase(id, note, official) {
       const before = caseWith(id)
@@ -217,7 +235,12 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
 
     reassign(id, to, official) {
       const record = { ...caseWith(id), ...assigneeOf(to) }
-      store(record, official, { kind: 'reassigned', fromStatus: record.status, version: null })
+      store(record, official, {
+        kind: 'reassigned',
+        fromStatus: record.status,
+        version: null,
+        assigneeName: to.fullName,
+      })
     },
 
     backUp() {
@@ -229,8 +252,10 @@ export function createStandInCases(reference: Reference, now: () => number): Sta
       }
     },
 
-    changedSince(point) {
-      const changed = new Set(changeLog.slice(isUsable(point) ? Number(point.split('-')[1]) : 0))
+    changedSince(user, point) {
+      const changed = new Set(
+        changeLog.slice(isUsable(user, point) ? Number(point.split(' ')[1]) : 0),
+      )
       return [...cases.values()].filter(({ id }) => changed.has(id))
     },
   }

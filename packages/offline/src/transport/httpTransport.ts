@@ -7,6 +7,7 @@ import {
   MAX_PAGE_SIZE,
   patientChangesSchema,
   referenceSchema,
+  sendAnswerSchema,
   signInAnswerSchema,
   syncStateSchema,
   userSchema,
@@ -64,11 +65,12 @@ export function createHttpTransport(http: AxiosInstance, clock?: Clock): Transpo
         caseChangesSchema,
         download('/cases', token, { changedSince, mine: true, limit: MAX_PAGE_SIZE, cursor }),
       ),
-    patientChanges: (token, changedSince, cursor) =>
-      call(patientChangesSchema, download('/patients/recent', token, { changedSince, cursor })),
+    patientChanges: (token, changedSince) =>
+      call(patientChangesSchema, download('/patients/recent', token, { changedSince })),
     fetchCase: (token, id) =>
       call(caseRecordSchema, { url: `/cases/${id}`, token, timeout: ANSWER_TIMEOUT }),
-    sendCase: (token, submission) => call(caseReceiptSchema, gzipped('/cases', token, submission)),
+    sendCase: (token, submission, since) =>
+      call(sendAnswerSchema, gzipped('/cases', token, { ...submission, since })),
     sendBatch: (token, cases) =>
       call(batchAnswerSchema, gzipped('/cases/batch', token, { cases }))
         .then(({ results }) => cases.map(({ id }, index) => answerFor(id, results[index])))

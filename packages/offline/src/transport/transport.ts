@@ -7,6 +7,7 @@ import type {
   Health,
   PatientChanges,
   Reference,
+  SendAnswer,
   SignInAnswer,
   SyncState,
   User,
@@ -28,9 +29,10 @@ export interface Transport extends DeviceCalls {
   me(token: string): Promise<User>
   fetchReference(token: string): Promise<Reference>
   caseChanges(token: string, since: string, cursor: string | null): Promise<CaseChanges>
-  patientChanges(token: string, since: string, cursor: string | null): Promise<PatientChanges>
+  patientChanges(token: string, since: string): Promise<PatientChanges>
   fetchCase(token: string, id: string): Promise<CaseRecord>
-  sendCase(token: string, submission: CaseSubmission): Promise<CaseReceipt>
+  /** With `since`, the answer may also bring what a refresh would. */
+  sendCase(token: string, submission: CaseSubmission, since?: SyncPoints): Promise<SendAnswer>
   /** One answer for each case, in order. */
   sendBatch(token: string, submissions: CaseSubmission[]): Promise<(CaseReceipt | ApiError)[]>
 }

@@ -1,5 +1,5 @@
 import { FROM_THE_START, type CaseChanges } from '@mcr/domain'
-import { takeAbsence } from '../cases/restore'
+import { takeAbsence, takeReassignment } from '../cases/restore'
 import { fromCopy, takeCopy } from '../cases/serverCopies'
 import { succeeds } from '../mutex'
 import { RECORDS } from '../store/layout'
@@ -9,6 +9,8 @@ import type { WorkspaceParts } from './host'
 export interface CaseFeed {
   syncPoint(): Promise<string>
   pull(era: number): Promise<void>
+  /** Takes a single page that came some other way. */
+  take(page: CaseChanges): Promise<void>
   /** The server's era at the last pull since the app started. */
   era(): number | null
   /** Makes the next pull a whole one, which also removes the cases that she may no longer see. */
@@ -33,7 +35,7 @@ export function createCaseFeed(parts: WorkspaceParts, afterPull: () => Promise<v
     const copies = new Map(page.items.map(copy => [copy.id, copy]))
     return cases.advance([...new Set([...copies.keys(), ...page.gone])], (item, id) => {
       const copy = page.gone.includes(id) ? undefined : copies.get(id)
-      if (!copy) return item && { ...item, reassigned: true, serverCopy: null }
+      if (!copy) return item && takeReassignment(item, lastEra, stamp())
       if (!item) return fromCopy(copy)
       return takeCopy({ ...item, reassigned: false }, copy, stamp(), !movedOn(id))
     })
@@ -71,8 +73,12 @@ export function createCaseFeed(parts: WorkspaceParts, afterPull: () => Promise<v
     } while (page.nextCursor)
     if (page.whole && !(await takeAbsences(id => listed.has(id) || movedOn(id), era)))
       allStored = false
-    // The point passes only what was stored, or a restart could miss a return.
-    if (allStored && began === starts) await vault.write(RECORDS.casesSyncPoint, page.syncPoint)
+    await finish(page, allStored && began === starts)
+  }
+
+  /** The point passes only what was stored, or a restart could miss a return. */
+  async function finish({ syncPoint }: CaseChanges, allStored: boolean): Promise<void> {
+    if (allStored) await succeeds(vault.write(RECORDS.casesSyncPoint, syncPoint))
     await afterPull()
   }
 
@@ -81,6 +87,10 @@ export function createCaseFeed(parts: WorkspaceParts, afterPull: () => Promise<v
     isLinked,
     era: () => lastEra,
     syncPoint,
+    async take(page) {
+      const began = starts
+      await finish(page, (await takePage(page, () => true)) && began === starts)
+    },
     async startOver() {
       starts++
       await succeeds(vault.remove([RECORDS.casesSyncPoint]))

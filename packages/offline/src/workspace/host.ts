@@ -39,4 +39,6 @@ export interface WorkspaceParts {
   cases: CaseStore
   metadata: MetadataStore
   stamp(): EventStamp
+  /** True after sign-out or a wipe. An answer that comes then is not acted on. */
+  isClosed(): boolean
 }

@@ -5,7 +5,8 @@ import { openCaseStore, type Changed } from '../cases/caseStore'
 import type { EventStamp } from '../cases/history'
 import { isUnsent, isWaiting } from '../cases/localCase'
 import { ShownError } from '../errors'
-import { createSender, recoverQueue } from '../queue/sender'
+import { createSender } from '../queue/sender'
+import { recoverQueue } from '../queue/trySending'
 import { RECORDS } from '../store/layout'
 import type { Vault } from '../store/vault'
 import { latestFirst } from '../time'
@@ -61,6 +62,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     reach: server.connection.reach(),
     progress: null,
     refreshing: false,
+    refreshError: null,
     lastSentAt: null,
     needsSignIn: false,
     unlockEndsAt: 0,
@@ -72,7 +74,9 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     state.setState({ lastSentAt, recentConditionIds, reassigned }),
   )
   const stamp = (): EventStamp => ({ userId: user.id, now: host.now(), newId: host.newId })
-  const parts: WorkspaceParts = { host, server, vault, state, cases, metadata, stamp }
+  let closed = false
+  const isClosed = (): boolean => closed
+  const parts: WorkspaceParts = { host, server, vault, state, cases, metadata, stamp, isClosed }
   const patients = openPatientCache(parts)
   const feed = createCaseFeed(parts, async () => {
     // What a restore lost has just been queued.
@@ -168,6 +172,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
     },
 
     async close() {
+      closed = true
       sender.stop()
       await cases.finished()
       await vault.close()

@@ -1,15 +1,23 @@
-import { FROM_THE_START, type KnownPatient, type User } from '@mcr/domain'
-import { ApiError, ConnectionError } from '../errors'
-import { createMutex, oneRunAtATime, succeeds } from '../mutex'
+import { FROM_THE_START, type PatientChanges, type SendAnswer, type User } from '@mcr/domain'
+import { shallow } from 'zustand/vanilla/shallow'
+import { ApiError, ConnectionError, ShownError } from '../errors'
+import { createMutex, ignore, oneRunAtATime, succeeds } from '../mutex'
+import type { SyncPoints } from '../transport/transport'
 import type { CaseFeed } from './caseFeed'
 import type { WorkspaceParts } from './host'
 import type { PatientCache } from './patientCache'
 import { openReferenceStore, sameAccess, writeUser, type Tagged } from './referenceStore'
 
+type Changes = NonNullable<SendAnswer['changes']>
+
 export interface Refresher {
   feed: CaseFeed
   /** Asks what changed, in one small call, and downloads only that. Never rejects. */
   refresh(): Promise<void>
+  /** Undefined while either feed has yet to be read from its start. */
+  pointsToSend(): Promise<SyncPoints | undefined>
+  /** Takes the changes that came with a receipt, or refreshes if they do not follow on. */
+  refreshWith(changes: Changes, since: SyncPoints): Promise<void>
   takeUser(user: Tagged<User>): Promise<void>
   /** Reads the stored reference data, which only the user at work needs. */
   loadReference(): Promise<void>
@@ -41,27 +49,40 @@ export function createRefresher(options: RefresherOptions): Refresher {
       await succeeds(writeUser(vault, user))
     })
 
+  const syncPoints = async (): Promise<SyncPoints> => ({
+    cases: await feed.syncPoint(),
+    patients: await patients.syncPoint(),
+  })
+
+  /** A download that began under other links or another scope must not refill the cache. */
+  const takePatients = (
+    { items, syncPoint, removed }: PatientChanges,
+    began: number,
+  ): Promise<void> =>
+    mutex.take('caches', async () => {
+      if (began === epoch()) await patients.takeChanges(items, syncPoint, removed)
+    })
+
   async function pullPatients(since: string, began: number): Promise<void> {
-    const found: KnownPatient[] = []
-    let cursor: string | null = null
-    do {
-      const page = await server.call((transport, token) =>
-        transport.patientChanges(token, since, cursor),
-      )
-      found.push(...page.items)
-      cursor = page.nextCursor
-      // A download that began under other links or another scope must not refill the cache.
-      if (!cursor)
-        await mutex.take('caches', async () => {
-          if (began === epoch()) await patients.takeChanges(found, page.syncPoint)
-        })
-    } while (cursor)
+    const changes = await server.call((transport, token) => transport.patientChanges(token, since))
+    await takePatients(changes, began)
+  }
+
+  function showError(refreshError: string | null): void {
+    if (refreshError !== state.getState().refreshError) state.setState({ refreshError })
+  }
+
+  function noteFailure(error: unknown): never {
+    showError(
+      error instanceof ShownError ? error.message : 'This phone could not take the changes.',
+    )
+    throw error
   }
 
   /** Gives the downloads that are out of date. The user comes first, as the rest depend on her. */
   async function findStale(): Promise<(() => Promise<void>)[]> {
     const began = epoch()
-    const points = { cases: await feed.syncPoint(), patients: await patients.syncPoint() }
+    const points = await syncPoints()
     const news = await server.call((transport, token) =>
       host.learnTimeFrom(transport.syncState(token, points)),
     )
@@ -72,12 +93,14 @@ export function createRefresher(options: RefresherOptions): Refresher {
     if (began !== epoch()) return findStale()
 
     const isNew = (point: string, changed: boolean): boolean => changed || point === FROM_THE_START
+    if (!isNew(points.cases, news.casesChanged)) showError(null)
     const activeAccount = host.isActiveAccount()
     return [
       activeAccount &&
         reference.isStale(news.referenceTag) &&
         (() => reference.pull(news.referenceTag)),
-      isNew(points.cases, news.casesChanged) && (() => feed.pull(news.era)),
+      isNew(points.cases, news.casesChanged) &&
+        (() => feed.pull(news.era).then(() => showError(null), noteFailure)),
       activeAccount &&
         isNew(points.patients, news.patientsChanged) &&
         (() => pullPatients(points.patients, began)),
@@ -90,15 +113,34 @@ export function createRefresher(options: RefresherOptions): Refresher {
     return []
   }
 
-  const refresh = oneRunAtATime(async () => {
+  async function pullStale(): Promise<void> {
     if (!server.connection.isOnline()) return
     if (!state.getState().reference) state.setState({ refreshing: true })
-    const pulls = await findStale().catch(checkAfter)
+    const pulls = await findStale().catch(noteFailure).catch(checkAfter)
     if (pulls.length) state.setState({ refreshing: true })
     // Each fails alone: reference data that cannot be fetched must not hide a returned case.
     for (const pull of pulls) if (server.connection.isOnline()) await pull().catch(checkAfter)
     if (state.getState().refreshing) state.setState({ refreshing: false })
-  })
+  }
 
-  return { feed, refresh, takeUser, loadReference: reference.load }
+  const refresh = oneRunAtATime(() => mutex.take('refresh', pullStale))
+
+  async function refreshWith(changes: Changes, since: SyncPoints): Promise<void> {
+    const taking = mutex.take('refresh', async () => {
+      const began = epoch()
+      if (!shallow(await syncPoints(), since)) return false
+      await feed.take(changes.cases)
+      showError(null)
+      await takePatients(changes.patients, began)
+      return true
+    })
+    if (!(await taking.catch(() => false))) await refresh()
+  }
+
+  async function pointsToSend(): Promise<SyncPoints | undefined> {
+    const points = await syncPoints().catch(ignore)
+    return points && !Object.values(points).includes(FROM_THE_START) ? points : undefined
+  }
+
+  return { feed, refresh, refreshWith, pointsToSend, takeUser, loadReference: reference.load }
 }
