@@ -1,73 +1,40 @@
-import { gunzipSync } from 'node:zlib'
-import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios'
 import type { Clock } from '@mcr/offline'
-import type { TestServer } from '../../apps/server/src/test/harness'
-
-export interface Reply {
-  status: number
-  data: any
-  headers?: Record<string, unknown>
-}
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios'
+import { bodyOf, isGzipped, type Reply } from './servers'
 
 /** A request on its way to the server or, once it has `reply`, an answer on its way back. */
 export interface Packet {
   phone: string
   request: InternalAxiosRequestConfig
   reply?: Reply
+  /** A copy that the network made, whose answer nobody awaits. */
+  isRepeat?: boolean
   answer(reply: Reply): void
   reset(): void
 }
 
-export const carriesCases = ({ request }: Packet) => request.data instanceof ArrayBuffer
+export const carriesCases = ({ request }: Packet) => isGzipped(request)
 
-/** Holds every request and answer until the simulation says what becomes of it. */
-export function createNetwork(server: TestServer) {
+export function casesIn(packet: Packet): any[] {
+  const body = carriesCases(packet) && bodyOf(packet.request)
+  return body ? (body.cases ?? [body]) : []
+}
+
+/** Keeps every request and answer until the simulation says what becomes of it. */
+export function createNetwork(onRequest: (packet: Packet) => void) {
   const packets: Packet[] = []
-  /** Which phone's request made each version, by `<case id> <version>`. */
-  const madeBy = new Map<string, string>()
-
-  function noteVersions({ phone, request }: Packet, { data }: Reply) {
-    const sent = JSON.parse(gunzipSync(request.data).toString())
-    for (const [at, { id }] of (sent.cases ?? [sent]).entries()) {
-      const key = `${id} ${(data.results?.[at].body ?? data).version}`
-      if (!madeBy.has(key)) madeBy.set(key, phone)
-    }
-  }
-
   return {
     packets,
-    madeBy,
     take: (packet: Packet) => void packets.splice(packets.indexOf(packet), 1),
 
-    /** The server acts on the request. */
-    async serve(packet: Packet): Promise<Reply> {
-      const { request } = packet
-      // A sixth of all calls, and there is nothing in it to go wrong.
-      if (request.url === '/health')
-        return {
-          status: 200,
-          data: { status: 'ok', time: server.context.now().toISOString(), demo: true },
-        }
-      const served = await server.app.inject({
-        method: request.method!.toUpperCase() as 'GET',
-        url: axios.getUri(request),
-        headers: request.headers.toJSON() as Record<string, string>,
-        payload: carriesCases(packet) ? Buffer.from(request.data) : request.data,
-      })
-      if (served.statusCode >= 500) throw new Error(`The server failed: ${server.logs.at(-2)}`)
-      const reply = { status: served.statusCode, data: served.json(), headers: served.headers }
-      if (carriesCases(packet)) noteVersions(packet, reply)
-      return reply
-    },
-
     /** A request that times out on the phone stays on the network, and may yet arrive. */
-    clientFor: (phone: string, clock: () => Clock) =>
+    clientFor: (phone: string, clock: () => Clock, timeoutCode: string) =>
       axios.create({
         adapter: request =>
           new Promise((resolve, reject) => {
             const fail = (code: string, response?: any) =>
               reject(new AxiosError(code, code, request, null, response))
-            const cancel = clock().after(request.timeout!, () => fail(AxiosError.ECONNABORTED))
+            const cancel = clock().after(request.timeout!, () => fail(timeoutCode))
             packets.push({
               phone,
               request,
@@ -79,6 +46,7 @@ export function createNetwork(server: TestServer) {
                 else fail(AxiosError.ERR_BAD_RESPONSE, response)
               },
             })
+            onRequest(packets.at(-1)!)
           }),
       }),
   }

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict'
-import { PASSWORD } from '../../apps/server/src/test/harness'
+import { isWaiting, type Workspace } from '@mcr/offline'
+import { SECOND } from '../../packages/offline/src/time'
 import { idle } from '../../packages/offline/test/testPhone'
-import { carriesCases } from './network'
-import { checkCalm, checkScreen, checkStorage, heldFor } from './promises'
-import { disturb, riskCrash, toggleLink, troubles } from './troubles'
+import { carriesCases, casesIn, type Packet } from './network'
+import { checkCalm, checkHandIn, checkScreen, checkStorage } from './promises'
+import { PASSWORD, type Stage } from './servers'
+import { disturb, restore, riskCrash, suspend, toggleLink, troubles } from './troubles'
 import { enter, userActions } from './users'
-import { createWorld, visibleOn, type Phone, type Stage, type World } from './world'
+import { createWorld, USERNAMES, visibleOn, type Phone, type World } from './world'
 
 const STEPS = 30
 
@@ -17,7 +19,7 @@ async function act(world: World, phone: Phone) {
     riskCrash(world, phone)
   }
   if (!visibleOn(phone) && !phone.signingIn) {
-    enter(world, phone, world.reporters[world.chance(0.8) ? 0 : 1]!)
+    enter(world, phone, world.chance(0.8) ? 'nurse' : 'doctor')
     await idle()
   }
   const workspace = visibleOn(phone)
@@ -35,7 +37,7 @@ async function runNetwork(world: World, roughness: number) {
   const { packets } = world.network
   for (let left = world.pick([0, 3, 8, 12]); left && packets.length; left--) {
     const packet = world.pick(packets)
-    const phone = world.phones.find(({ name }) => name === packet.phone)!
+    const phone = world.phoneOf(packet)
     if (packet.request.url!.startsWith('/cases')) riskCrash(world, phone)
     if (!phone.connected && !carriesCases(packet)) {
       world.network.take(packet)
@@ -48,11 +50,11 @@ async function runNetwork(world: World, roughness: number) {
 }
 
 function tallyStates(world: World, phone: Phone, seen: Set<string>) {
-  for (const { id, conflict, status, events } of visibleOn(phone)?.state.getState().open ?? []) {
-    const rebased = events.some(({ note }) => note.startsWith('An earlier send'))
+  for (const { id, conflict, status, sends } of visibleOn(phone)?.state.getState().open ?? []) {
     const states = [
       conflict && 'conflict',
-      rebased && 'resend on top',
+      sends.length > 1 && 'change on top of an unanswered send',
+      sends.some(send => send.resend) && 'send back after a restore',
       status === 'failed' && status,
     ]
     for (const state of states)
@@ -60,10 +62,26 @@ function tallyStates(world: World, phone: Phone, seen: Set<string>) {
   }
 }
 
+/** Every request that carries the first waiting case times out. The others must still go. */
+async function hangOneCase(world: World, workspace: Workspace) {
+  const waiting = () => workspace.state.getState().open.filter(isWaiting)
+  const [slow, behind] = waiting()
+  if (!slow || !behind) return
+  world.note('hang one case', slow.id)
+  const hangs = (packet: Packet) => casesIn(packet).some(({ id }) => id === slow.id)
+  const isTold = () => waiting().every(({ id, errorCode }) => id === slow.id && errorCode)
+  for (let left = 10; left && !isTold(); left--) {
+    await world.deliverAll(packet => !hangs(packet))
+    await world.pass(20 * SECOND)
+    await world.deliverAll(packet => !hangs(packet))
+  }
+  assert(isTold(), 'A slow case held up the queue, or has no reason')
+}
+
 /** Everything works again, and each user who used a phone signs in on it and presses Submit all. */
 async function calmDown(world: World) {
   world.diary.push('calm')
-  if (world.reporters[0]!.unlinked) await toggleLink(world)
+  if (world.unlinked) await toggleLink(world)
   for (const phone of world.phones) {
     Object.assign(phone, { connected: true, space: 'free' })
     phone.killAfterWrites(Infinity)
@@ -73,26 +91,31 @@ async function calmDown(world: World) {
   await world.deliverAll(carriesCases)
   world.network.packets.length = 0
 
-  const desks = []
+  const signedIn = []
   for (const phone of world.phones) {
+    const secrets = [...phone.secrets.values.values()].join()
     await world.launch(phone)
-    for (const reporter of world.reporters) {
-      const used = [...phone.secrets.values.values()].some(value => value.includes(reporter.id))
-      const own = world.stories.filter(story => story.reporter === reporter)
-      if (!own.length || !(used || own.some(({ intents }) => intents.has(phone.name)))) continue
-      world.begin(phone.device.signIn({ username: reporter.username, password: PASSWORD }))
-      await world.deliverAll()
+    for (const username of USERNAMES) {
+      if (!secrets.includes(world.server.userIds[username])) continue
+      const isSuspended = username === 'nurse' && world.suspended
+      world.begin(phone.device.signIn({ username, password: PASSWORD }))
+      await world.deliverAll(packet => isSuspended || !carriesCases(packet))
+      if (isSuspended) continue
       const workspace = visibleOn(phone)
-      assert.equal(workspace?.state.getState().user.id, reporter.id, 'Sign-in does not work')
-      world.begin(workspace!.submitAll())
+      assert(workspace && world.userOf(workspace) === username, 'Sign-in does not work')
+      world.begin(workspace.submitAll())
+      await idle()
+      await hangOneCase(world, workspace)
+      await world.deliverAll()
+      world.begin(workspace.submitAll())
       await world.deliverAll()
       await checkScreen(world, phone)
-      desks.push({ phone, own, workspace: workspace! })
+      signedIn.push({ phone, workspace })
     }
   }
-  for (const { workspace } of desks) world.begin(workspace.refresh())
+  for (const { workspace } of signedIn) world.begin(workspace.refresh())
   await world.deliverAll()
-  return desks
+  return signedIn
 }
 
 async function play(world: World) {
@@ -100,12 +123,18 @@ async function play(world: World) {
   const seen = new Set<string>()
   for (const phone of world.phones) {
     await world.launch(phone)
-    enter(world, phone, world.reporters[0]!)
+    enter(world, phone, 'nurse')
   }
   await world.deliverAll()
 
+  const backupStep = world.random.number.int({ max: STEPS / 2 })
+  const plotStep = world.random.number.int({ min: STEPS / 2, max: STEPS - 1 })
+  let backup: (() => unknown) | undefined
   let inHand = world.pick(world.phones)
   for (let step = 0; step < STEPS; step++) {
+    if (world.plot === 'restore' && step === backupStep) backup = await world.server.backUp()
+    if (backup && step === plotStep) await restore(world, backup)
+    if (world.plot === 'suspension' && step === plotStep) await suspend(world)
     // Hard cases take several steps on one phone, so the story tends to stay with it.
     if (world.chance(0.4)) inHand = world.pick(world.phones)
     await act(world, inHand)
@@ -114,20 +143,25 @@ async function play(world: World) {
     for (const phone of world.phones) await checkScreen(world, phone)
   }
 
-  const desks = await calmDown(world)
-  for (const story of world.stories) {
-    const held = await heldFor(world, story)
-    for (const { phone, own, workspace } of desks)
-      if (own.includes(story)) await checkCalm(story, held, phone, workspace)
+  for (const { phone, workspace } of await calmDown(world))
+    for (const story of world.stories) await checkCalm(world, story, phone, workspace)
+  for (const phone of world.phones) {
+    checkStorage(world, phone)
+    if (phone.handedInAll) for (const story of world.stories) checkHandIn(story, phone)
   }
-  for (const phone of world.phones) checkStorage(world, phone)
 }
 
-/** One run. A seed always plays out alike, and a failure tells all that happened in it. */
-export async function simulate(stage: Stage, seed: number, tally: Map<string, number>) {
-  const world = await createWorld(stage, seed, tally)
-  await play(world).catch(error => world.faults.push(error))
-  for (const phone of world.phones) phone.kill()
-  const [fault] = world.faults as Error[]
-  return fault && { seed, fault, diary: world.diary }
+/** Runs the seeds, and closes the stage. A seed always plays out alike. */
+export async function simulate(stage: Stage, firstSeed: number, runs: number) {
+  const tally = new Map<string, number>()
+  const failures = []
+  for (let seed = firstSeed; seed < firstSeed + runs; seed++) {
+    const world = await createWorld(stage, seed, tally)
+    await play(world).catch(error => world.faults.push(error))
+    for (const phone of world.phones) phone.kill()
+    const [fault] = world.faults as Error[]
+    if (fault) failures.push({ seed, fault, diary: world.diary })
+  }
+  await stage.close()
+  return { failures, tally }
 }

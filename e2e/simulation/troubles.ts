@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../packages/offline/src/time'
 import { idle } from '../../packages/offline/test/testPhone'
-import { carriesCases, type Packet, type Reply } from './network'
+import { carriesCases, type Packet } from './network'
+import type { Reply } from './servers'
+import { recordOf, type Story } from './story'
 import { visibleOn, type Phone, type World } from './world'
 
 const SERVER_FAULT: Reply = { status: 500, data: { code: 'fault', message: 'A fault' } }
@@ -9,15 +11,17 @@ const WRONG_REPLIES: Reply[] = [
   { status: 403, data: '<html>Log in to Clinic Wi-Fi</html>' },
   { status: 502, data: '<html>Bad gateway</html>' },
   SERVER_FAULT,
+]
+const REFUSALS: Reply[] = [
+  { status: 400, data: { code: 'bad_request', message: 'Refused' } },
   { status: 429, data: { code: 'busy', message: 'Busy' }, headers: { 'retry-after': '20' } },
 ]
-const REFUSAL: Reply = { status: 400, data: { code: 'bad_request', message: 'Refused' } }
 
 /** The server stores whatever is sent, and no answer gets back, until the tries run out. */
 async function loseEveryAnswer(world: World, first: Packet) {
   const { network } = world
-  const { clock } = world.phones.find(({ name }) => name === first.phone)!
-  await network.serve(first)
+  const { clock } = world.phoneOf(first)
+  await world.serve(first)
   for (let packet: Packet | undefined = first, left = 20; packet && left; left--) {
     network.take(packet)
     packet.answer(SERVER_FAULT)
@@ -31,7 +35,7 @@ async function loseEveryAnswer(world: World, first: Packet) {
 /** Takes any one packet, so order is lost too, and decides its fate. */
 export async function disturb(world: World, packet: Packet) {
   const { network } = world
-  const serve = async () => packet.reply ?? network.serve(packet)
+  const serve = async () => packet.reply ?? world.serve(packet)
   const fates = {
     'drop a packet': async () => network.take(packet),
     'reset a connection': async () => {
@@ -41,16 +45,14 @@ export async function disturb(world: World, packet: Packet) {
     },
     'delay an answer': async () => void (packet.reply = await serve()),
     'repeat a request': async () => {
-      network.packets.push({ ...packet, reply: undefined, answer() {}, reset() {} })
+      network.packets.push({ ...packet, reply: undefined, isRepeat: true, answer() {}, reset() {} })
       await world.deliver(packet)
     },
-    ...(carriesCases(packet) && {
-      'lose every answer': () => loseEveryAnswer(world, packet),
-      // The case fails at once, though the server may have stored it, or may yet.
-      'refuse a send': async () => {
-        if (world.chance(0.7)) await serve()
-        if (world.chance(0.7)) network.take(packet)
-        packet.answer(REFUSAL)
+    ...(carriesCases(packet) && { 'lose every answer': () => loseEveryAnswer(world, packet) }),
+    ...(!packet.reply && {
+      'refuse a request': async () => {
+        network.take(packet)
+        packet.answer(world.pick(REFUSALS))
       },
     }),
     'answer wrongly': async () => {
@@ -73,22 +75,62 @@ export function riskCrash(world: World, phone: Phone) {
   phone.killAfterWrites(writes)
 }
 
-async function returnCase(world: World) {
-  const { id } = world.pick(world.stories)
-  const { body: held } = await world.official.get(`/cases/${id}`)
-  if (held.status !== 'submitted') return
-  await world.official.post(`/cases/${id}/return`, { reason: 'Check it', version: held.version })
-  world.note('return', id, held.version + 1)
+/** Notes what an official did to a case, and lets some of the phones hear of it. */
+async function afterDecision(world: World, story: Story) {
+  story.states.push({ record: await world.server.read(story.id) })
   for (const phone of world.phones)
     if (world.chance(0.6))
       world.begin(visibleOn(phone)?.refresh() ?? phone.device.sendInBackground())
 }
 
+async function returnCase(world: World) {
+  const story = world.pick(world.stories)
+  const record = recordOf(story)
+  if (record?.status !== 'submitted') return
+  world.note('return', story.id, record.version + 1)
+  await world.server.returnCase(record, 'Check it')
+  await afterDecision(world, story)
+}
+
+async function reassign(world: World) {
+  const { server } = world
+  const story = world.pick(world.stories)
+  const record = recordOf(story)
+  if (record?.facilityId !== server.clinicId) return
+  const to = record.assigneeId === server.userIds.nurse ? 'doctor' : 'nurse'
+  world.note('reassign', story.id, to)
+  story.owners.push(to)
+  story.mayHaveLeft = true
+  await server.reassign(story.id, to)
+  await afterDecision(world, story)
+}
+
 export async function toggleLink(world: World) {
-  const reporter = world.reporters[0]!
-  reporter.unlinked = !reporter.unlinked
-  world.note(reporter.unlinked ? 'unlink' : 'link')
-  await world.server[reporter.unlinked ? 'unlink' : 'link'](reporter.id, 'DEMO-HOSP')
+  world.unlinked = !world.unlinked
+  world.note(world.unlinked ? 'unlink' : 'link')
+  for (const story of world.stories) story.mayHaveLeft = true
+  await world.server.linkNurseToHospital(!world.unlinked)
+}
+
+export async function restore(world: World, fromBackup: () => unknown) {
+  world.note('restore')
+  world.restored = true
+  world.time.now += SECOND
+  await fromBackup()
+  // The administrator repeats what she did after the backup.
+  await world.server.linkNurseToHospital(!world.unlinked)
+  for (const story of world.stories) {
+    story.restoredAt = story.states.length
+    story.states.push({ record: await world.server.read(story.id) })
+    // A phone cannot give back a case that has left it.
+    if (story.mayHaveLeft) for (const desk of story.desks.values()) desk.promise = undefined
+  }
+}
+
+export async function suspend(world: World) {
+  world.note('suspend')
+  world.suspended = true
+  await world.server.suspendNurse()
 }
 
 /** What can befall a phone or the server, each with its weight. */
@@ -117,13 +159,14 @@ export function troubles(world: World, phone: Phone) {
     trouble(phone.connected ? 3 : 10, 'toggle the connection', connect),
     trouble(2, 'kill', phone.kill),
     phone.space === 'free'
-      ? trouble(3, 'fill storage', space => (phone.space = space), ['tight', 'full'])
+      ? trouble(2, 'fill storage', space => (phone.space = space), ['tight', 'full'])
       : trouble(8, 'free storage', () => (phone.space = 'free')),
     trouble(2, 'jump the clock', jump, [0, -3 * DAY, -HOUR, HOUR, 9 * DAY]),
     trouble(4, 'wait', world.pass, [2 * SECOND, 20 * SECOND, 2 * MINUTE]),
     trouble(1, 'expire tokens', world.pass, [13 * HOUR, 13 * HOUR, 8 * DAY]),
     trouble(1, 'leave the app', leave),
     { weight: world.stories.length && 20, value: () => returnCase(world) },
+    { weight: world.stories.length && 4, value: () => reassign(world) },
     { weight: 1, value: () => toggleLink(world) },
   ].filter(({ weight }) => weight > 0)
 }

@@ -1,22 +1,21 @@
 import { SimpleFaker } from '@faker-js/faker'
 import { createHttpTransport, ShownError, type Device, type Workspace } from '@mcr/offline'
-import { hash } from '@node-rs/argon2'
-import { sql } from 'drizzle-orm'
-import { PASSWORD, startTestServer } from '../../apps/server/src/test/harness'
+import { AxiosError } from 'axios'
 import { createTestPhone, idle, type TestPhone } from '../../packages/offline/test/testPhone'
-import { createNetwork, type Packet } from './network'
+import { casesIn, createNetwork, type Packet } from './network'
+import { bodyOf, type Reply, type Stage, type Username } from './servers'
+import { contentKey, deskOf, noteSend, type Story } from './story'
 
 const START = Date.parse('2027-01-06T08:00:00Z')
-const FAR_FUTURE = Date.parse('2090-01-01T00:00:00Z')
+const MS_PER_REQUEST = 10
 
-export interface Reporter {
-  id: string
-  username: string
-  /** All this reporter's patients have it, and nobody else's do. */
-  surname: string
-  facilityCodes: string[]
-  unlinked: boolean
-}
+export const USERNAMES: Username[] = ['nurse', 'doctor']
+
+/** All of a user's patients have her surname, and nobody else's do. */
+export const SURNAMES = { nurse: 'Mokoena', doctor: 'Vanwyk' }
+
+/** What a run has beside the everyday troubles. */
+const PLOTS = ['none', 'restore', 'suspension', 'none', 'restore'] as const
 
 export interface Phone extends TestPhone {
   name: string
@@ -24,82 +23,86 @@ export interface Phone extends TestPhone {
   connected: boolean
   /** `tight` takes nothing until the caches are gone. */
   space: 'free' | 'tight' | 'full'
+  /** True once a write was refused, after which its caches may lack anything. */
+  ranOutOfSpace: boolean
+  /** True once the server has had a hand-in of everything that was unsent. */
+  handedInAll: boolean
   signingIn: boolean
 }
 
-/** What a user last made of a case on one phone. `text` is null when they gave it up. */
-export interface Intent {
-  text: string | null
-  baseVersion: number
-  submitted: boolean
-}
-
-export interface Story {
-  id: string
-  reporter: Reporter
-  patientId: string
-  /** By phone. There is more than one when the app died before saying whether it had saved. */
-  intents: Map<string, Intent[]>
-  /** The version on show each time that a user asked for a send. */
-  askedOn: number[]
-}
-
-/** The real server, shared by every run. */
-export async function startStage() {
-  const time = { now: FAR_FUTURE }
-  const server = await startTestServer({ now: () => time.now })
-  const facilities = ['DEMO-CLINIC', 'DEMO-HOSP', 'DEMO-FAR']
-  const official = await server.asNew('national-official', facilities)
-  const passwordHash = await hash(PASSWORD, { memoryCost: 8, timeCost: 1 })
-  return { time, server, official, passwordHash }
-}
-
-export type Stage = Awaited<ReturnType<typeof startStage>>
-
 export async function createWorld(stage: Stage, seed: number, tally: Map<string, number>) {
-  const { server, time, passwordHash } = stage
+  const { time } = stage
+  time.now = START
+  const server = await stage.freshServer()
   const random = new SimpleFaker()
   random.seed(seed)
-  time.now = START
-  server.logs.length = 0
-  await server.db.execute(sql`delete from patients`)
-  const network = createNetwork(server)
+  const stories: Story[] = []
   const diary: string[] = []
   const faults: unknown[] = []
 
-  async function addReporter(surname: string, facilityCodes: string[]): Promise<Reporter> {
-    const username = await server.addUser('nurse', facilityCodes, { passwordHash })
-    const { rows } = await server.db.execute(sql`select id from users where username = ${username}`)
-    return { id: rows[0]!.id as string, username, surname, facilityCodes, unlinked: false }
+  const usernameOf = (id: string) => USERNAMES.find(name => server.userIds[name] === id)!
+
+  function sendsIn(packet: Packet) {
+    return casesIn(packet).map(sent => {
+      const claims = String(packet.request.headers.Authorization).split('.')[1]!
+      const sender = usernameOf(JSON.parse(Buffer.from(claims, 'base64').toString()).sub)
+      const story = stories.find(({ id }) => id === sent.id)!
+      return { sent, story, desk: deskOf(story, packet.phone, sender) }
+    })
   }
 
+  function noteReceipts(answer: any) {
+    const parts = [answer.case, answer.body, answer.changes?.cases, answer.items, answer.results]
+    for (const part of parts.flat()) if (part) noteReceipts(part)
+    if (answer.receipt)
+      for (const { receipts } of stories) receipts.set(answer.receipt, answer.acceptedAt)
+  }
+
+  const network = createNetwork(packet => {
+    for (const { sent, desk } of sendsIn(packet)) desk.sent.add(contentKey(sent.version + 1, sent))
+  })
+
+  /** In Android's background the app's timers sleep, and the system's timeout looks like a lost link. */
   function addPhone(name: string): Phone {
-    const transport = createHttpTransport(network.clientFor(name, () => testPhone.clock))
+    const android = random.datatype.boolean()
+    const timeoutCode = android ? AxiosError.ERR_NETWORK : AxiosError.ECONNABORTED
+    const transport = createHttpTransport(
+      network.clientFor(name, () => testPhone.clock, timeoutCode),
+      {
+        now: () => testPhone.clock.now(),
+        uptime: () => testPhone.clock.uptime(),
+        after: (wait, call) => testPhone.clock.after(wait, () => android || call()),
+      },
+    )
     const testPhone: TestPhone = createTestPhone(transport, START, () => random.string.uuid())
     const phone = { ...testPhone, name, connected: true, space: 'free' } as Phone
     const { setItem, values } = testPhone.storage
     testPhone.storage.setItem = async (key, value) => {
       const crowded = phone.space === 'tight' && [...values.keys()].some(at => /cache/.test(at))
-      if (crowded || phone.space === 'full') throw new Error('database or disk is full')
-      return setItem(key, value)
+      if (!crowded && phone.space !== 'full') return setItem(key, value)
+      phone.ranOutOfSpace = true
+      throw new Error('database or disk is full')
     }
     return phone
   }
 
   const world = {
-    ...stage,
+    time,
+    server,
     random,
     network,
+    stories,
     diary,
     faults,
-    reporters: [
-      await addReporter('Mokoena', ['DEMO-CLINIC', 'DEMO-HOSP']),
-      await addReporter('Vanwyk', ['DEMO-FAR']),
-    ],
+    plot: PLOTS[seed % PLOTS.length]!,
+    unlinked: false,
+    suspended: false,
+    restored: false,
     phones: ['first', 'second', 'third'].slice(0, 2 + (seed % 8 ? 0 : 1)).map(addPhone),
-    stories: [] as Story[],
     pick: <Item>(items: readonly Item[]): Item => random.helpers.arrayElement(items),
     chance: (probability: number) => random.datatype.boolean({ probability }),
+    phoneOf: (packet: Packet): Phone => world.phones.find(({ name }) => name === packet.phone)!,
+    userOf: (workspace: Workspace) => usernameOf(workspace.state.getState().user.id),
 
     note(happening: string, ...details: unknown[]) {
       tally.set(happening, (tally.get(happening) ?? 0) + 1)
@@ -132,9 +135,37 @@ export async function createWorld(stage: Stage, seed: number, tally: Map<string,
       await idle()
     },
 
+    /** The server acts on the request. */
+    async serve(packet: Packet): Promise<Reply> {
+      const { request } = packet
+      time.now += MS_PER_REQUEST
+      // A sixth of all calls, and there is nothing in it to go wrong.
+      if (request.url === '/health')
+        return {
+          status: 200,
+          data: { status: 'ok', time: new Date(time.now).toISOString(), demo: true },
+        }
+      const reply = await server.serve(request)
+      for (const { sent, story, desk } of sendsIn(packet)) {
+        const record = await server.read(story.id)
+        const kind = sent.resend ? 'resend' : request.url
+        diary.push(
+          `  ${kind} ${packet.phone} ${sent.id} on ${sent.version} ${sent.notes}: ${reply.status}, now ${record?.version}`,
+        )
+        noteSend(story, desk, sent, record)
+      }
+      noteReceipts(reply.data)
+      if (request.url === '/cases/hand-in') {
+        const { cases, leftBehind } = bodyOf(request)
+        if (cases.length) world.note('hand in', packet.phone)
+        world.phoneOf(packet).handedInAll = !leftBehind && reply.data.taken === cases.length
+      }
+      return reply
+    },
+
     async deliver(packet: Packet) {
       network.take(packet)
-      packet.answer(packet.reply ?? (await network.serve(packet)))
+      packet.answer(packet.reply ?? (await world.serve(packet)))
       await idle()
     },
 
