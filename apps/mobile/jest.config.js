@@ -1,20 +1,33 @@
 const SCRIPTS = '\\.[jt]sx?$'
+/** These run under both presets, and the rest under Android's alone. */
+const PLATFORM_SPECIFIC = '{phone,cryptography,formStore}'
+const ES_MODULES_ONLY = 'd3-|internmap|@noble'
 
 function project(platform) {
   const { watchPlugins, transform, ...preset } = require(`jest-expo/${platform}/jest-preset`)
-  const [transformer, { caller }] = transform[SCRIPTS]
+  const {
+    [SCRIPTS]: [transformer, { caller }],
+    ...assets
+  } = transform
   return {
     ...preset,
-    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-    // One run of it covers both systems.
-    testPathIgnorePatterns: platform === 'ios' ? ['releaseBuild'] : [],
+    testMatch: [`<rootDir>/test/${platform === 'ios' ? PLATFORM_SPECIFIC : '*'}.test.ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/test/native/setUp.ts'],
     moduleNameMapper: { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' },
     transform: {
-      ...transform,
-      // Without this the tests would run code that the React Compiler has not been over.
-      [SCRIPTS]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
+      ...assets,
+      '\\.m?[jt]sx?$': [
+        transformer,
+        {
+          // Without this the tests would run code that the React Compiler has not been over.
+          caller: { ...caller, supportsReactCompiler: true },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
     },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES_ONLY}|`),
+    ),
   }
 }
 

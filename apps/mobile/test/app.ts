@@ -2,6 +2,7 @@ import { blankCaseForm, dayOf } from '@mcr/domain'
 import { STAND_IN_PASSWORD } from '@mcr/offline/testing'
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native'
 import { randomUUID } from 'expo-crypto'
+import { router, type Href } from 'expo-router'
 import { renderRouter } from 'expo-router/testing-library'
 import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native'
 import { device } from '@/lib/device'
@@ -21,6 +22,7 @@ export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsyn
 
 /** Starts the app on its real routes. */
 export async function openApp() {
+  AppState.currentState = 'active'
   renderRouter('./app')
   await setConnected(phone.connected)
 }
@@ -28,6 +30,7 @@ export async function openApp() {
 export async function closeApp() {
   cleanup()
   await device.stop()
+  phone.keychain = new Map(phone.keychainOnDisk)
 }
 
 /** Closes the app, lets time pass, and opens it again. */
@@ -37,13 +40,23 @@ export async function reopenApp(after = 0) {
   await openApp()
 }
 
-export async function leaveAppFor(milliseconds: number) {
-  act(() => appStateListeners.forEach(listener => listener('background')))
-  await pass()
-  jest.setSystemTime(Date.now() + milliseconds)
-  act(() => appStateListeners.forEach(listener => listener('active')))
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state
+  act(() => appStateListeners.forEach(listener => listener(state)))
   await pass()
 }
+
+export async function leaveAppFor(milliseconds: number) {
+  await setAppState('background')
+  jest.setSystemTime(Date.now() + milliseconds)
+  await setAppState('active')
+}
+
+/** The system may stop the app as soon as this resolves. */
+export const runBackgroundTask = () => require('expo-task-manager').runScheduledTasks()
+
+export const sees = async (text: string | RegExp) =>
+  expect((await screen.findAllByText(text))[0]).toBeVisible()
 
 export async function setConnected(connected: boolean) {
   phone.connected = phone.server.reachable = connected
@@ -51,8 +64,8 @@ export async function setConnected(connected: boolean) {
   await pass()
 }
 
-export async function tap(name: string | RegExp, role: 'button' | 'radio' = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1)!)
+export async function tap(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!)
   await pass()
 }
 
@@ -67,6 +80,11 @@ export async function signIn(username = 'nurse', password = STAND_IN_PASSWORD) {
   await tap('Sign in')
 }
 
+export async function unlock() {
+  await type('Password', STAND_IN_PASSWORD)
+  await tap('Unlock')
+}
+
 /** Submits a measles case without the editor, for tests that are about what happens next. */
 export async function submitCase(diagnosisDate = dayOf(Date.now())) {
   const workspace = device.state.getState().workspace!
@@ -79,14 +97,19 @@ export async function submitCase(diagnosisDate = dayOf(Date.now())) {
     diagnosisDate,
   } as const
   await act(async () => {
-    await workspace.saveEdit(id, form, 'review', 0)
+    await workspace.saveEdit(id, form, 'review')
     await workspace.submit(id)
   })
   await pass()
   return id
 }
 
+export async function goTo(href: Href) {
+  act(() => router.push(href))
+  await pass()
+}
+
 export async function openTab(title: string) {
-  fireEvent.press(await screen.findByLabelText(title))
+  fireEvent.press((await screen.findAllByLabelText(title)).at(-1)!)
   await pass()
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import { cryptography } from '@/services/storage/cryptography'
 import { secrets } from '@/services/storage/secrets'
-import { phone } from './native/phone'
+import { secureStore } from './native/modules'
 
 const newCipher = async () => cryptography.cipherFor(await cryptography.newKey())
 
@@ -42,9 +42,10 @@ it.each(['p', 'pässword 🔑', 'x'.repeat(256)])(
 )
 
 it('keeps secrets on this device only, readable in the background', async () => {
+  const storing = jest.spyOn(secureStore, 'setValueWithKeyAsync')
   await secrets.write('mcr.key', 'secret')
   expect(await secrets.read('mcr.key')).toBe('secret')
-  expect(phone.keychain.get('mcr.key')?.options).toEqual({
+  expect(storing).toHaveBeenCalledWith('secret', 'mcr.key', {
     keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   })
   await secrets.remove('mcr.key')

@@ -1,32 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { NativeModules } from 'react-native'
+import { File, Paths } from 'expo-file-system'
+import { Linking, NativeModules } from 'react-native'
 import { http } from '@/services/api/http'
+import { notifications, openURL } from './modules'
 import { networkState, phone as mockPhone, resetPhone } from './phone'
+import { standInAdapter } from './server'
 
 // Each mock stands as near the native code as it can, so that the libraries' own JavaScript runs.
 
 jest.mock('expo-crypto/build/ExpoCrypto', () => require('./crypto').nativeCrypto)
 jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('./crypto').nativeAes)
-
-jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
-  getValueWithKeyAsync: async (key: string) => mockPhone.keychain.get(key)?.value ?? null,
-  deleteValueWithKeyAsync: async (key: string) => void mockPhone.keychain.delete(key),
-  async setValueWithKeyAsync(value: string, key: string, options: unknown) {
-    if (Buffer.byteLength(value) > 2048) throw new Error('Some keychains refuse more than 2 KB')
-    mockPhone.keychain.set(key, { value, options })
-  },
-}))
-
-jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
-  getEnrolledLevelAsync: async () => (mockPhone.screenLock === 'none' ? 0 : 1),
-  async authenticateAsync() {
-    mockPhone.screenLockPrompts++
-    return mockPhone.screenLock === 'passes'
-      ? { success: true }
-      : { success: false, error: 'user_cancel' }
-  },
-}))
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./modules').secureStore)
+jest.mock('expo-print/build/ExponentPrint', () => require('./modules').print)
+jest.mock('expo-sharing/build/SharingNativeModule', () => require('./modules').sharing)
+jest.mock(
+  'expo-local-authentication/build/ExpoLocalAuthentication',
+  () => require('./modules').localAuthentication,
+)
 
 jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
   preventScreenCapture: async () => void mockPhone.switcherHiddenBy.push('secure window'),
@@ -49,6 +39,8 @@ jest.mock('expo-task-manager', () => {
     runScheduledTasks: () => Promise.all([...mockPhone.scheduledTasks].map(n => tasks.get(n)!())),
   }
 })
+
+jest.mock('expo/dom/internal', () => ({ WebView: 'WebView' }))
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -85,21 +77,21 @@ jest.mock('@mcr/offline', () => ({
 }))
 
 Object.defineProperty(NativeModules, 'NotifeeApiModule', {
-  get: () =>
-    mockPhone.expoGo
-      ? undefined
-      : {
-          getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
-          addListener() {},
-          removeListeners() {},
-          createChannel: async () => {},
-          displayNotification: async (shown: never) => void mockPhone.notifications.push(shown),
-          requestPermission: async () => {
-            mockPhone.permissionRequests++
-            return { authorizationStatus: 0 }
-          },
-        },
+  get: () => (mockPhone.expoGo ? undefined : notifications),
 })
+
+Linking.openURL = openURL
+
+const setValues = jest.mocked(AsyncStorage.multiSet).getMockImplementation()!
+AsyncStorage.multiSet = pairs =>
+  mockPhone.diskFull ? Promise.reject(new Error('database or disk is full')) : setValues(pairs)
+
+// A file is emptied before it is written, so a full disk leaves it empty.
+const { write } = File.prototype
+File.prototype.write = function (content, options) {
+  write.call(this, mockPhone.diskFull ? '' : content, options)
+  if (mockPhone.diskFull) throw new Error('No space left on device')
+}
 
 NativeModules.RNCNetInfo.configure = () => {}
 NativeModules.RNCNetInfo.getCurrentState = async () => networkState()
@@ -112,16 +104,10 @@ for (const name of [
 ])
   NativeModules[name] = { open: async () => ({ action: 'dismissedAction' }), dismiss() {} }
 
-// What a screen asks the API directly (patient search, duplicates) finds nothing.
-http.defaults.adapter = async config => ({
-  config,
-  status: 200,
-  statusText: 'OK',
-  headers: {},
-  data: { items: [], nextCursor: null, total: 0 },
-})
+http.defaults.adapter = standInAdapter
 
 beforeEach(async () => {
   resetPhone()
   await AsyncStorage.clear()
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete()
 })
