@@ -29,6 +29,7 @@ export async function readTallies(
   filter: CaseFilter,
   { dateOf, recentFrom, byLocality }: Choices,
 ): Promise<Tallies> {
+  // Without `offset 0`, PostgreSQL expects a group for each time of receipt, and sorts on disk.
   const { rows } = await db.execute<{ tally: keyof Tallies }>(sql`
     select
       case when grouping(day) = 0 then 'day' when grouping(condition_id) = 0 then 'condition'
@@ -46,7 +47,7 @@ export async function readTallies(
         (submitted_at at time zone interval '+02:00')::date - diagnosis_date as days,
         ${LOCALITY} as locality, ${cases.locality} as spelling,
         counted_death, on_time, diagnosis_date
-      from ${cases} where ${await casesSeenBy(db, actor, { ...filter, counted: true })}
+      from ${cases} where ${await casesSeenBy(db, actor, { ...filter, counted: true })} offset 0
     ) as counted
     group by grouping sets ((day, classification), condition_id, facility_id, ("ageGroup", sex), days
       ${sql.raw(byLocality ? ', (locality, spelling)' : '')})`)
