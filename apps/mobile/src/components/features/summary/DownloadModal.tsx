@@ -12,7 +12,7 @@ import { useServerForm } from '@/hooks/useServerForm'
 import { useWorkspace } from '@/hooks/useWorkspace'
 import { fetchLineList } from '@/services/api/numbers'
 import { MAY_SAVE_IDENTIFIERS, saveFile } from '@/services/platform/saveFile'
-import { casesInWords } from './numberWords'
+import { casesInWords } from '@/utils/figures'
 
 interface Props {
   filter: CaseFilter

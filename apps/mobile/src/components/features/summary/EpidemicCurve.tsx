@@ -5,7 +5,8 @@ import { Fragment, useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import Svg, { Line, Rect, Text as SvgText, type RectProps } from 'react-native-svg'
 import { chartInks, fonts, palette } from '@/constants/theme'
-import { barInWords, casesInWords, dayAndMonth, figure } from './numberWords'
+import { casesInWords, figure } from '@/utils/figures'
+import { barInWords, dayAndMonth } from './numberWords'
 
 interface Props {
   summary: Pick<Summary, 'curve' | 'per' | 'dateOf'>

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Tag } from '@/components/ui/Tag'
 import { space } from '@/constants/theme'
 import { useFacilityActivity } from '@/hooks/useNumbers'
-import { casesInWords } from './numberWords'
+import { casesInWords } from '@/utils/figures'
 import { useOpenList } from './useOpenList'
 
 interface Props {

@@ -5,8 +5,8 @@ import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
 import { palette, size, space } from '@/constants/theme'
+import { figure } from '@/utils/figures'
 import type { TableCell } from './CountTable'
-import { figure } from './numberWords'
 
 export interface PartProps {
   /** The question that `summary` answers. */

@@ -5,12 +5,7 @@ import {
   type BarSpan,
   type Signal,
 } from '@mcr/domain/summary'
-
-/** 12 345, with a space that does not break. */
-export const figure = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, '\u00a0')
-
-export const casesInWords = (count: number): string =>
-  `${figure(count)} ${count === 1 ? 'case' : 'cases'}`
+import { casesInWords, figure } from '@/utils/figures'
 
 /** Rounding never makes a few into none, or most into all. */
 export function share(part: number, whole: number, decimals = 0): string {

@@ -2,7 +2,8 @@ import { dayOf, epidemiologicalWeek, longDay, wallClock } from '@mcr/domain'
 import type { WeeklyReport, WeekRow } from '@mcr/domain/summary'
 import { palette, tones } from '@/constants/theme'
 import { a4Page, html, type Html } from '@/lib/print/html'
-import { figure, share, shortHistoryInWords, signalInWords } from './numberWords'
+import { figure } from '@/utils/figures'
+import { share, shortHistoryInWords, signalInWords } from './numberWords'
 import {
   averageOf,
   earlierMondays,

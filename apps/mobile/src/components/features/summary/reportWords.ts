@@ -1,6 +1,7 @@
 import { addToDay, epidemiologicalWeek, shortDay, type Day } from '@mcr/domain'
 import type { WeeklyReport } from '@mcr/domain/summary'
-import { dayAndMonth, figure, outOfContactInWords, share } from './numberWords'
+import { figure } from '@/utils/figures'
+import { dayAndMonth, outOfContactInWords, share } from './numberWords'
 
 /** What the report says, on the screen and on paper alike. */
 
