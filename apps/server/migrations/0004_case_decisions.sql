@@ -116,8 +116,9 @@ SELECT "id", "facility_id", "accepted_at", "raised".* FROM "recent", LATERAL (
 	SELECT 'resubmitted', NULL FROM "case_events"
 	WHERE "case_id" = "recent"."id" AND "version" = "recent"."version" AND "kind" = 'resubmitted'
 	UNION ALL (
-	SELECT 'likelyDuplicate', "id" FROM "cases"
-	WHERE "identity_keys" && "recent"."identity_keys" AND "condition_id" = "recent"."condition_id"
+	SELECT 'likelyDuplicate', "id"
+	FROM (SELECT * FROM "cases" WHERE "identity_keys" && "recent"."identity_keys" OFFSET 0) AS "same_patient"
+	WHERE "condition_id" = "recent"."condition_id"
 		AND abs("diagnosis_date" - "recent"."diagnosis_date") <= 30 AND "serial" < "recent"."serial"
 		AND ("sex" = "recent"."sex" OR 'unknown' IN ("sex", "recent"."sex"))
 	ORDER BY "diagnosis_date" DESC LIMIT 10)

@@ -18,7 +18,7 @@ import { reportLoss } from '../restore/notice'
 import { signReceipt } from '../restore/receipts'
 import { isReference } from '../restore/references'
 import { showCase } from './decide'
-import { flagLikelyDuplicates, reviewLikelyDuplicates } from './likelyDuplicates'
+import { duplicateFinder, flagDuplicates, reviewLikelyDuplicates } from './likelyDuplicates'
 import { proposeChange } from './proposals'
 import { kindOfUpdate, withContent } from './rules'
 import { saveChanges } from './saveChanges'
@@ -68,7 +68,8 @@ export async function storeNewCases(
   await newCaseWriter(db)(
     some.map(one => ({ after: firstState(one), event, stamp: one.stamp, referenceData })),
   )
-  await flagLikelyDuplicates(db, some)
+  const duplicates = await duplicateFinder(db)(some)
+  for (const [n, { id }] of some.entries()) await flagDuplicates(db, id, duplicates[n])
 }
 
 /** Content that comes back after a restore keeps its time. An edit of that content is new. */
@@ -182,9 +183,7 @@ async function takeForStored(
 export function caseTaker(db: Db): (sent: Submission, handedIn?: boolean) => Promise<Outcome> {
   // Cases that arrive together share these statements.
   const create = shareQueries(newCaseWriter(db))
-  const flagDuplicates = shareQueries((some: readonly CaseState[]) =>
-    flagLikelyDuplicates(db, some),
-  )
+  const findDuplicates = shareQueries(duplicateFinder(db))
 
   return async (sent, handedIn = false) => {
     // This goes round again only if a link was added just now.
@@ -194,7 +193,7 @@ export function caseTaker(db: Db): (sent: Submission, handedIn?: boolean) => Pro
       const written = isValid(sent) && (await create(first))
       if (written) {
         if (sent.receipt) await reportLoss(db, sent.receipt.acceptedAt)
-        await flagDuplicates(first.after)
+        await flagDuplicates(db, sent.id, await findDuplicates(first.after))
         return { verdict: 'create', state: first.after, receipt: receiptFor(first.after, written) }
       }
 

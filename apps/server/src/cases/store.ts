@@ -1,5 +1,7 @@
 import {
   dayOf,
+  givenAt,
+  mapFields,
   SERVER_STATUSES,
   type CaseEvent,
   type EventKind,
@@ -69,7 +71,7 @@ function eventsOf({ before, after, event, phoneEvents = [], stamp }: CaseChange)
     // A phone cannot vouch for the server's own moves.
     ...phoneEvents
       .filter(({ toStatus }) => !SERVER_STATUSES.some(status => status === toStatus))
-      .map(move => ({ ...move, kind: 'moved', at: new Date(move.at), byUserId })),
+      .map(move => ({ kind: 'moved', byUserId, ...move, at: new Date(move.at) })),
     {
       id: crypto.randomUUID(),
       kind,
@@ -89,14 +91,16 @@ function rowOf(change: CaseChange): object {
   const { content, version, classification, assigneeId } = after
   const { category } = entryOf(referenceData.conditions, content.conditionId)
   const hasContent = after.contentVersion !== before?.contentVersion
+  // Node 20 builds an object this large 15 times slower if it starts with a spread.
   return {
+    day: dayOf(stamp.at),
     ...after,
     ...caseColumnsOf(content, category, after.submittedAt),
     ...attentionAfter(change, referenceData),
     ...stamp,
-    day: dayOf(stamp.at),
     needsNoLink,
-    content: hasContent ? content : null,
+    // Most fields are unanswered, and `wholeContent` puts those back.
+    content: hasContent ? mapFields(path => givenAt(content, path) ?? undefined) : null,
     patientFacts: hasContent ? patientFactsOf(content, before?.content) : null,
     events: eventsOf(change),
     isPassedOn: hasContent || event.classification !== undefined,
@@ -132,7 +136,7 @@ const ROW_TYPES = Object.entries({
   needsNoLink: 'boolean',
   content: 'jsonb',
   patientFacts: 'jsonb',
-  events: 'json',
+  events: 'jsonb',
   isPassedOn: 'boolean',
   action: 'text',
   detail: 'jsonb',
@@ -140,7 +144,7 @@ const ROW_TYPES = Object.entries({
 
 const SENT = sql`
   select ${sql.raw(ROW_TYPES.map(([key]) => `"${key}" as ${toSnakeCase(key)}`).join())}
-  from json_to_recordset(${sql.placeholder('rows')}::text::json)
+  from jsonb_to_recordset(${sql.placeholder('rows')}::text::jsonb)
     as row(${sql.raw(ROW_TYPES.map(([key, type]) => `"${key}" ${type}`).join())})`
 
 const RETURNING = sql`returning cases.id, cases.reference, cases.counted`
@@ -166,7 +170,7 @@ const EFFECTS = [
     select id, version, content, accepted_at from new_versions`,
   sql`insert into case_events
       (case_id, id, kind, from_status, to_status, at, by_user_id, note, version, detail)
-    select changed.id, event.* from changed, json_to_recordset(events) as event(id uuid, kind text,
+    select changed.id, event.* from changed, jsonb_to_recordset(events) as event(id uuid, kind text,
       "fromStatus" text, "toStatus" text, at timestamptz, "byUserId" uuid, note text, version int, detail jsonb)
     on conflict do nothing`,
   sql`insert into audit_entries (at, action, user_id, address, case_ids, patient_ids, detail)

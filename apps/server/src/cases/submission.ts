@@ -50,7 +50,7 @@ export async function readSubmission(db: Db, body: unknown, by: ChangedBy): Prom
     : undefined
   // What the server once accepted comes back whatever the rules are now, if it can be stored at all.
   const isExcused = receipt && envelope.resend && !errors.facilityId && !errors.conditionId
-  return { ...envelope, ...by, body, content, errors: isExcused ? {} : errors, receipt }
+  return { body, content, errors: isExcused ? {} : errors, ...envelope, ...by, receipt }
 }
 
 /** Fills in from `previous` the fields that the sender's record format lacks. */
