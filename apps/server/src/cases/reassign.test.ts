@@ -224,6 +224,23 @@ describe("a suspended account's hand-in", () => {
     expect(entry!.detail).toEqual({ taken: 2, lost: 3 })
   })
 
+  it('changes no patient record until an official has verified the case', async () => {
+    const { locum, earlier, handIn } = await suspended()
+    const { patient } = earlier.sent
+    const fresh = caseOf(locum, { patient: { ...patient, address: 'Moved away' } })
+    const address = async () =>
+      (await cast.nurse.get('/patients/recent?changedSince=start')).body.items.find(
+        ({ id }: any) => id === patient.id,
+      ).address
+    await handIn([fresh])
+    expect(await address()).toBe('')
+    await cast.official.post(`/cases/${fresh.id}/classify`, {
+      version: 1,
+      classification: 'suspected',
+    })
+    expect(await address()).toBe('Moved away')
+  })
+
   it('stays unverified when its reporter is reinstated and updates it', async () => {
     const { locum, handIn } = await suspended()
     const fresh = caseOf(locum)

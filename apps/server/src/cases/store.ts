@@ -91,6 +91,12 @@ function rowOf(change: CaseChange): object {
   const { content, version, classification, assigneeId } = after
   const { category } = entryOf(referenceData.conditions, content.conditionId)
   const hasContent = after.contentVersion !== before?.contentVersion
+  // What a suspended account says of a patient is kept out of search until the case is verified.
+  const isVerified =
+    before?.classification === 'unverified' &&
+    event.kind === 'classified' &&
+    classification !== 'notACase'
+  const keepsPatient = isVerified || (hasContent && classification !== 'unverified')
   // Node 20 builds an object this large 15 times slower if it starts with a spread.
   return {
     day: dayOf(stamp.at),
@@ -99,9 +105,13 @@ function rowOf(change: CaseChange): object {
     ...attentionAfter(change, referenceData),
     ...stamp,
     needsNoLink,
+    hasContent,
     // Most fields are unanswered, and `wholeContent` puts those back.
-    content: hasContent ? mapFields(path => givenAt(content, path) ?? undefined) : null,
-    patientFacts: hasContent ? patientFactsOf(content, before?.content) : null,
+    content:
+      hasContent || isVerified ? mapFields(path => givenAt(content, path) ?? undefined) : null,
+    patientFacts: keepsPatient
+      ? patientFactsOf(content, isVerified ? undefined : before?.content)
+      : null,
     events: eventsOf(change),
     isPassedOn: hasContent || event.classification !== undefined,
     action: AUDIT_ACTIONS[event.kind] ?? 'case.submit',
@@ -134,6 +144,7 @@ const ROW_TYPES = Object.entries({
   address: 'text',
   day: 'date',
   needsNoLink: 'boolean',
+  hasContent: 'boolean',
   content: 'jsonb',
   patientFacts: 'jsonb',
   events: 'jsonb',
@@ -167,7 +178,7 @@ const UPDATE_CASES = sql`
 
 const EFFECTS = [
   sql`insert into case_versions (case_id, version, content, received_at)
-    select id, version, content, accepted_at from new_versions`,
+    select id, content_version, content, accepted_at from new_versions where has_content`,
   sql`insert into case_events
       (case_id, id, kind, from_status, to_status, at, by_user_id, note, version, detail)
     select changed.id, event.* from changed, jsonb_to_recordset(events) as event(id uuid, kind text,
