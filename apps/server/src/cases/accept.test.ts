@@ -69,6 +69,16 @@ describe('a new case', () => {
     })
   })
 
+  it('is a new one even when it was copied from an answer for another', async () => {
+    const { events, ...copied } = await read((await notified()).sent.id)
+    const { sent, reference } = await notified(nurse, { ...copied, id: crypto.randomUUID() })
+    expect(reference).not.toBe(copied.reference)
+    expect(await read(sent.id)).toMatchObject({
+      formerReference: null,
+      events: [{ kind: 'notified' }],
+    })
+  })
+
   it('is refused with a message for every field at fault', async () => {
     const today = dayOf(Date.now())
     const { status, body } = await nurse.post(

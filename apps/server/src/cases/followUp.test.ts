@@ -17,7 +17,7 @@ describe('a phone with an older copy of a case', () => {
   it('blanks no newer field, and its repeat is still a repeat', async () => {
     const { measles, send } = await completedElsewhere()
     expect(await send({ version: 0 })).toMatchObject({ version: 2 })
-    for (const _ of [1, 2])
+    for (let times = 0; times < 2; times++)
       expect(await send({ ...DIED, version: 2 })).toMatchObject({ version: 3 })
     expect(await measles.read()).toMatchObject({
       ...DIED,

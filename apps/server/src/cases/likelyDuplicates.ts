@@ -1,5 +1,5 @@
 import { DUPLICATE_WINDOW_DAYS, isLikelyDuplicate, type CaseContent } from '@mcr/domain'
-import { and, eq, notInArray, or, sql } from 'drizzle-orm'
+import { and, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { attentionItems as items, cases, caseVersions } from '../db/schema'
 
@@ -59,23 +59,23 @@ export async function flagDuplicates(db: Db, id: string, otherIds: string[] = []
     order by 1, 2 on conflict do nothing`)
 }
 
-/** The same for a case with new content, which may also have ended earlier pairs. */
+/** Finds and flags the likely duplicates of a case whose new content may also have ended some. */
 export async function reviewLikelyDuplicates(db: Db, changed: Notified): Promise<void> {
+  const isPairWith = (ids: string[]) =>
+    and(
+      isNotNull(items.otherCaseId),
+      or(inArray(items.caseId, ids), inArray(items.otherCaseId, ids)),
+    )
+  // Read before the search, so that a pair which another case makes meanwhile is left alone.
+  const pairs = await db
+    .select()
+    .from(items)
+    .where(isPairWith([changed.id]))
   const [others = []] = await duplicateFinder(db)([changed])
   await flagDuplicates(db, changed.id, others)
-  const pairedWithAnother = (
-    own: typeof items.caseId | typeof items.otherCaseId,
-    other: typeof own,
-  ) => and(eq(own, changed.id), notInArray(other, others))
-  await db
-    .delete(items)
-    .where(
-      and(
-        eq(items.reason, 'likelyDuplicate'),
-        or(
-          pairedWithAnother(items.caseId, items.otherCaseId),
-          pairedWithAnother(items.otherCaseId, items.caseId),
-        ),
-      ),
-    )
+
+  const ended = pairs
+    .flatMap(({ caseId, otherCaseId }) => (caseId === changed.id ? (otherCaseId ?? []) : caseId))
+    .filter(id => !others.includes(id))
+  if (ended.length) await db.delete(items).where(and(isPairWith([changed.id]), isPairWith(ended)))
 }

@@ -4,6 +4,7 @@ import {
   dayOf,
   fieldErrorsOf,
   nextContent,
+  versionCounts,
   type CaseContent,
   type CaseEnvelope,
   type CheckedCase,
@@ -16,6 +17,7 @@ import type { Db } from '../db/connection'
 import { readInstallation } from '../db/installation'
 import { problems } from '../http/problems'
 import { readReceipt, type Receipt } from '../restore/receipts'
+import { isReference } from '../restore/references'
 import type { ChangedBy } from './saveChanges'
 
 /** A case as it was sent. It is well formed, but may break a rule and still be a repeat. */
@@ -25,6 +27,10 @@ export interface Submission extends Omit<CaseEnvelope, 'receipt'>, ChangedBy {
   errors: FieldErrors
   /** Only a genuine one. */
   receipt?: Receipt
+  /** The reference that it had before a restore, when no receipt vouches for that. */
+  formerReference: string | null
+  /** The time that this content gets if it is accepted. */
+  acceptAt: Date
 }
 
 export function checkContent(input: unknown, { actor, stamp }: ChangedBy): CheckedCase {
@@ -39,18 +45,41 @@ export function checkContent(input: unknown, { actor, stamp }: ChangedBy): Check
   return checked
 }
 
+/** What the sender can show of an earlier answer for this case. */
+async function earlierAnswerIn(
+  db: Db,
+  sent: CaseEnvelope,
+  userId: string,
+): Promise<Partial<Pick<Submission, 'receipt' | 'formerReference'>>> {
+  if (!sent.receipt && !sent.reference) return {}
+  const { signingSecret, era } = await readInstallation(db)
+  const receipt = readReceipt(signingSecret, { caseId: sent.id, userId }, sent.receipt ?? '')
+  if (receipt) return { receipt }
+  const mayBeLost = !versionCounts(sent, era) && isReference(sent.reference)
+  return mayBeLost ? { formerReference: sent.reference } : {}
+}
+
 export async function readSubmission(db: Db, body: unknown, by: ChangedBy): Promise<Submission> {
   const { data: envelope, error } = caseEnvelopeSchema.safeParse(body)
   const { content, errors } = checkContent(body, by)
   if (!envelope || !content)
     throw problems.invalid({ ...errors, ...fieldErrorsOf(error?.issues ?? []) })
-  const bearer = { caseId: envelope.id, userId: by.actor.id }
-  const receipt = envelope.receipt
-    ? readReceipt((await readInstallation(db)).signingSecret, bearer, envelope.receipt)
-    : undefined
-  // What the server once accepted comes back whatever the rules are now, if it can be stored at all.
-  const isExcused = receipt && envelope.resend && !errors.facilityId && !errors.conditionId
-  return { body, content, errors: isExcused ? {} : errors, ...envelope, ...by, receipt }
+  const { receipt, formerReference = null } = await earlierAnswerIn(db, envelope, by.actor.id)
+
+  // Content that comes back after a restore keeps its time, and is taken whatever the rules now say.
+  const comesBack = receipt && envelope.resend
+  const canBeStored = !errors.facilityId && !errors.conditionId
+  const now = Math.max(by.stamp.at.getTime(), (receipt?.acceptedAt ?? 0) + 1)
+  return {
+    body,
+    content,
+    errors: comesBack && canBeStored ? {} : errors,
+    acceptAt: new Date(comesBack ? receipt.acceptedAt : now),
+    formerReference,
+    ...envelope,
+    ...by,
+    receipt,
+  }
 }
 
 /** Fills in from `previous` the fields that the sender's record format lacks. */

@@ -93,7 +93,7 @@ describe('after a restore', () => {
   it('no reference is given twice, however often it happens in a day, and they are short again the next', async () => {
     const restore = await backUp()
     const references = []
-    for (const _ of [1, 2, 3]) {
+    for (let times = 0; times < 3; times++) {
       references.push((await notify()).answer.reference, (await notify()).answer.reference)
       await restore()
     }

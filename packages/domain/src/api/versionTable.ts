@@ -38,7 +38,7 @@ const receiptLead = (sent: SentVersion, stored: StoredVersion): number =>
   (sent.acceptedAt ?? NaN) - (stored.acceptedAt ?? NaN)
 
 /** After a restore, one version number can stand for two contents. */
-const versionCounts = (sent: SentVersion, era: number): boolean =>
+export const versionCounts = (sent: Pick<SentVersion, 'era' | 'resend'>, era: number): boolean =>
   !sent.resend && (sent.era ?? era) === era
 
 /** What a server does with a case that is sent to it. The first row that fits decides. */
