@@ -55,7 +55,7 @@ test('a case captured offline survives a reload, unreadable, and is sent once', 
   await expectShown(page, 'Username or password incorrect')
   await expectUsableByAll(page)
   await unlock(page)
-  await expectShown(page, 'Lerato Mokoena')
+  await expectShown(page, 'Mokoena, Lerato')
   await button(page, 'Back').click()
   await expectCounts(page, { queued: 1 })
   await expectShown(page, 'Nothing is really reported')
@@ -73,12 +73,7 @@ test('a case captured offline survives a reload, unreadable, and is sent once', 
   await goOnline(page)
   await expectShown(page, REFERENCE)
   await expectShown(page, 'This server passes nothing on')
-  await expect(page.getByRole('listitem')).toHaveText([
-    /^Submitted/,
-    /^Submitting/,
-    /^Queued/,
-    /^Draft/,
-  ])
+  await expect(page.getByRole('listitem')).toHaveText([/^Submitted/, /^Queued/, /^Draft/])
   await expect(button(page, 'Delete')).toBeHidden()
   await expectUsableByAll(page)
 
@@ -102,7 +97,9 @@ test.describe('with answers that are not the usual ones', () => {
   test.use(FOR_ROUTES)
   const API = (url: URL) => !url.pathname.startsWith('/app')
 
-  test('a Wi-Fi login page is being offline, and a server fault backs off', async ({ page }) => {
+  test('a Wi-Fi login page is being offline, a silent server is named, and a fault backs off', async ({
+    page,
+  }) => {
     await signIn(page, 'nurse')
     let portal = { status: 200, answers: 0 }
     await page.route(API, route => {
@@ -114,18 +111,25 @@ test.describe('with answers that are not the usual ones', () => {
       })
     })
     await recordCase(page, { condition: 'Bilharzia' })
-    for (const status of [401, 403]) {
+    await button(page, 'Back').click()
+    await openTab(page, 'Outbox')
+    const blocked = 'The server is not answering, or this network does not reach it.'
+    const silent = 'The server is not answering. The app keeps trying.'
+    for (const [status, reason] of [
+      [401, blocked],
+      [502, silent],
+      [403, blocked],
+    ] as const) {
       portal = { status, answers: 0 }
+      await button(page, 'Retry').click()
       await expect.poll(() => portal.answers).toBeGreaterThan(0)
-      await expectShown(page, 'Waiting for a connection.')
+      await expectShown(page, reason)
       await expectShown(page, /^Offline$/)
     }
 
-    await page.unroute(API)
     const fault = { code: 'server_fault', message: 'The server had a fault.' }
     await page.route('**/cases', route => route.fulfill({ status: 500, json: fault }))
-    await button(page, 'Back').click()
-    await openTab(page, 'Outbox')
+    await page.unroute(API)
     await expectShown(page, /The server had a fault\. Try 2 of 5 in 0:\d\d\./)
     await expectUsableByAll(page)
 
@@ -137,7 +141,7 @@ test.describe('with answers that are not the usual ones', () => {
   test('half a download of the conditions leads to a retry, not to half a list', async ({
     page,
   }) => {
-    await page.route('**/reference', async route => {
+    await page.route('**/reference*', async route => {
       const whole = await (await route.fetch()).text()
       await route.fulfill({
         contentType: 'application/json',

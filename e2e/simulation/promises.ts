@@ -121,7 +121,7 @@ export function checkHandIn(story: Story, phone: Phone) {
 /** What a phone showed as acknowledged is back on the server, or was put to someone to decide. */
 function checkPromise(
   story: Story,
-  { promise }: Desk,
+  { promise, wishes }: Desk,
   local: LocalCase | undefined,
   where: string,
 ) {
@@ -141,8 +141,14 @@ function checkPromise(
   for (const field of WATCHED) {
     const value = promise.values[field]
     const isBack = states.some(state => holds(state, field, value))
+    const isHerChoice = wishes.some(own => (own[field]?.value ?? value) !== value)
+    const isUnsentEdit = local?.edited && local.form[field] === value
     assert(
-      isBack || isInConflict(local, field, value) || wasProposed(story, field, value),
+      isBack ||
+        isHerChoice ||
+        isUnsentEdit ||
+        isInConflict(local, field, value) ||
+        wasProposed(story, field, value),
       `The restore lost ${field}: ${where}`,
     )
   }

@@ -38,7 +38,10 @@ export function isUrgentAndUnsent(item: LocalCase, context: CheckContext): boole
   return category === 'category1' ? isNew || newDeath : category === 'category2' && newDeath
 }
 
+/** A receipt, and an event that 0.2.1 stored, have no kind. */
+const isReturn = ({ kind, toStatus, version }: CaseEvent): boolean =>
+  kind ? kind === 'returned' : toStatus === 'returned' && version !== null
+
 /** What the official asked for when last returning the case. */
 export const returnReason = (events: CaseEvent[]): string | undefined =>
-  events.filter(event => event.toStatus === 'returned' && event.version !== null).at(-1)?.note ||
-  undefined
+  events.filter(isReturn).at(-1)?.note || undefined
