@@ -4,15 +4,15 @@ declare const VIEWER_URL: string
 
 type InstallEvent = Event & { waitUntil(work: Promise<void>): void }
 
-// Each release has a viewer of its own. A browser that holds the last one gets the new one as part
+// Each release has a viewer of its own. A browser that has the last one gets the new one as part
 // of the update, which fails whole without it, so that a kept form always opens offline.
 self.addEventListener('install', event => (event as InstallEvent).waitUntil(renewViewer()))
 
 async function renewViewer(): Promise<void> {
   const cache = await caches.open(ON_DEMAND_CACHE)
-  const held = (await cache.keys()).filter(request => request.url.includes('/PdfPages-'))
-  if (!held.length || (await cache.match(VIEWER_URL))) return
+  const cached = (await cache.keys()).filter(request => request.url.includes('/PdfPages-'))
+  if (!cached.length || (await cache.match(VIEWER_URL))) return
   await cache.add(VIEWER_URL)
   // The newest of them stays, for the tab that still runs the last release.
-  await Promise.all(held.slice(0, -1).map(request => cache.delete(request)))
+  await Promise.all(cached.slice(0, -1).map(request => cache.delete(request)))
 }
