@@ -148,7 +148,7 @@ test('a birth date is the same day in every time zone, typed or picked', async (
     await signIn(page, 'nurse')
     await startNewPatient(page)
     await fillPatient(page)
-    await page.locator('input[type=date]').fill('2017-11-01')
+    await page.locator('input[type=date]').first().fill('2017-11-01')
     await expect(field(page, 'Date of birth')).toHaveValue('01/11/2017')
     await field(page, 'Date of birth').fill('2017-11-01')
     await expect(shown(page, '1 November 2017')).toBeVisible()

@@ -86,8 +86,7 @@ test('every element of the notification can be entered, shows on Review and reac
     '9 months',
     'Other ID number',
   ]
-  for (const text of [...words, 'Sub-district', 'Registration number', nurse.user.fullName])
-    await expectShown(page, text)
+  for (const text of [...words, 'Gauteng', nurse.user.fullName]) await expectShown(page, text)
 
   const id = await submitCase(page)
   await expectShown(page, REFERENCE)
@@ -106,7 +105,7 @@ test('every element of the notification can be entered, shows on Review and reac
     diagnosisMethod: 'xray',
     labResult: 'positive',
     labResultDate: daysAgo(0),
-    symptoms: 'sunken eyes, Dehydration',
+    symptoms: 'sunken eyes, dehydration',
     treatment: 'Oral rehydration',
     pregnant: null,
     ward: 'Ward 4B',
@@ -129,8 +128,9 @@ test('an update lists what changed, and can be discarded or sent under the same 
   await button(page, 'Cases').first().click()
   await page.getByRole('button', { name: sent.reference }).click()
 
-  await button(page, 'Update').click()
-  await field(page, 'Notes').fill('Never mind')
+  await button(page, 'Add result').click()
+  await expect(radio(page, 'Result', 'Positive')).toBeInViewport()
+  await choose(page, 'Result', 'Positive')
   await button(page, 'Discard changes').click()
   await button(page, 'Discard').click()
   await button(page, 'Update').click()

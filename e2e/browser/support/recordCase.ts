@@ -78,9 +78,10 @@ export async function fillCase(page: Page, typed: TypedCase = {}) {
 
 /** Presses Submit on Review, waits for Case Detail, and gives the case's id. */
 export async function submitCase(page: Page) {
+  const id = new URL(page.url()).pathname.split('/').at(-1)!
   await button(page, 'Submit').click()
-  await page.waitForURL(/\/case\//)
-  return new URL(page.url()).pathname.split('/').at(-1)!
+  await page.waitForURL(`**/case/${id}`)
+  return id
 }
 
 /** From Home, through the four steps, to Case Detail. Gives the case's id. */

@@ -1,7 +1,6 @@
 import {
   bestPatients,
   dayOf,
-  foldCompact,
   FROM_THE_START,
   isInOutbox,
   isLikelyDuplicate,
@@ -9,6 +8,7 @@ import {
   onceEach,
   onePerPerson,
   PATIENT_RESULTS,
+  patientKeysOf,
   patientSchema,
   readPatientQuery,
   reviewForm,
@@ -58,6 +58,7 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
     vault,
     name: CACHES.patients,
     recency: met => met.metAt,
+    prepare: met => patientKeysOf(met.patient),
   })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
   let point: string | undefined
@@ -146,8 +147,9 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
       const used = new Map<string, { name: string; count: number }>()
       for (const { locality, facilityId: at } of everyone()) {
         if (!locality || at !== facilityId) continue
-        const { name, count } = used.get(foldCompact(locality)) ?? { name: locality, count: 0 }
-        used.set(foldCompact(locality), { name, count: count + 1 })
+        const key = locality.toLowerCase()
+        const { name, count } = used.get(key) ?? { name: locality, count: 0 }
+        used.set(key, { name, count: count + 1 })
       }
       return [...used.values()].sort((a, b) => b.count - a.count).map(({ name }) => name)
     },

@@ -45,7 +45,11 @@ function ServerNews(): ReactElement | null {
       <Notice
         tone="danger"
         icon="alert-circle-outline"
-        title="This case was not accepted."
+        title={
+          item.errorCode === 'refused'
+            ? 'This case was not accepted.'
+            : 'The server has not confirmed this case.'
+        }
         message={item.lastError ?? undefined}
       />
     )

@@ -56,7 +56,7 @@ export function SymptomsEntry(): ReactElement {
                 key={symptom}
                 role="checkbox"
                 aria-checked={chosen}
-                label={symptom}
+                label={symptom.charAt(0).toUpperCase() + symptom.slice(1)}
                 chosen={chosen}
                 onPress={() => answer('symptoms', toggled)}
               />

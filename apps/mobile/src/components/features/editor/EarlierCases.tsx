@@ -38,7 +38,8 @@ export function EarlierCases(): ReactElement | null {
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"
-          message="Could not check with the server, so colleagues' cases of this patient were not checked."
+          title="Could not check with the server."
+          message="Colleagues' cases of this patient were not checked."
         />
       )}
       {colleagues === 'checking' && (

@@ -96,7 +96,11 @@ function ValidMark(): ReactElement {
 
 function KnownPatientOffer({ idNumber }: { idNumber: string }): ReactElement | null {
   const { change } = useEditor()
-  const known = usePatientSearch(idNumber).patients?.find(patient => patient.idNumber === idNumber)
+  // Search also finds this draft's own patient.
+  const ownId = useDraft(({ values }) => values.provenance?.holder?.ownId ?? values.patient.id)
+  const known = usePatientSearch(idNumber).patients?.find(
+    patient => patient.idNumber === idNumber && patient.id !== ownId,
+  )
   useEffect(() => {
     if (known) change((form, today) => withIdHolder(form, known, today))
   }, [change, known])

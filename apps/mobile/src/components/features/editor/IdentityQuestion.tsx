@@ -25,10 +25,10 @@ export function IdentityQuestion(): ReactElement | null {
       tone={mustAnswer ? 'warning' : 'info'}
       icon="people-outline"
       title={mustAnswer ? `Is this still ${name}?` : `This corrects the details of ${name}.`}
-      message={`${changed} Someone else keeps none of this patient's numbers or contact details.`}
+      message={`${changed} Another person would keep none of this patient's numbers or contact details.`}
       action={
         mustAnswer
-          ? [{ label: 'Yes, a correction', onPress: () => change(asCorrection) }, another]
+          ? [{ label: 'A correction', onPress: () => change(asCorrection) }, another]
           : another
       }
     />
