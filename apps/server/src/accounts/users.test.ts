@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises'
 import { join } from 'node:path'
+import { Writable } from 'node:stream'
 import { describe, expect, it } from 'vitest'
 import { commandLineOf, csvRows, fileOf, scratchFolder } from '../cli/test/commandLine'
 import { useTestServer } from '../test/harness'
@@ -231,6 +232,9 @@ describe('users import', () => {
       expect(await mcr(['users', 'import', list, '--passwords', passwords])).toMatchObject(
         refusal(passwords),
       )
+    const stdout = new Writable({ write: (_, __, done) => setTimeout(done, 50, new Error('Full')) })
+    stdout.on('error', () => {})
+    expect((await mcr(['users', 'import', list], { streams: { stdout } })).code).toBe(1)
     expect(await readFile(list, 'utf8')).toBe(before)
     expect((await mcr('users list')).out).not.toContain('unkept')
   })

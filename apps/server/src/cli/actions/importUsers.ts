@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs'
 import { appendFile, readFile } from 'node:fs/promises'
-import { pipeline } from 'node:stream/promises'
+import type { Writable } from 'node:stream'
 import { importUsers, type IssuedPassword } from '../../imports/importUsers'
 import type { ImportOptions } from '../../imports/plan'
 import { OperatorError } from '../../OperatorError'
@@ -12,6 +12,12 @@ const HEADINGS = 'username,password'
 /** Neither a username nor a generated password can hold anything that CSV would have to quote. */
 const linesOf = (issued: IssuedPassword[]): string =>
   issued.map(({ username, password }) => `${username},${password}\n`).join('')
+
+/** Resolves only once they are written, and not when they are merely buffered. */
+const printPasswords = (output: Writable, issued: IssuedPassword[]): Promise<void> =>
+  new Promise((resolve, reject) =>
+    output.write(`${HEADINGS}\n${linesOf(issued)}`, error => (error ? reject(error) : resolve())),
+  )
 
 /** Only ever adds, so running an import again loses none of the first run's passwords. */
 async function addToPasswordFile(path: string, issued: IssuedPassword[]): Promise<void> {
@@ -30,8 +36,6 @@ export async function importUserList(
   { passwords, ...options }: ImportOptions & { pending?: boolean; passwords?: string },
 ): Promise<void> {
   const keepPasswords = (issued: IssuedPassword[]): Promise<void> =>
-    passwords === undefined
-      ? pipeline([`${HEADINGS}\n${linesOf(issued)}`], stdout, { end: false })
-      : addToPasswordFile(passwords, issued)
+    passwords === undefined ? printPasswords(stdout, issued) : addToPasswordFile(passwords, issued)
   printImport(stderr, await importUsers(db, file, { ...options, keepPasswords }, stamp))
 }

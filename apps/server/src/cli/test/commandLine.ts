@@ -11,7 +11,7 @@ import { runCommandLine } from '../program'
 /** Runs `mcr` in this process, on the database of a test server. */
 export const commandLineOf =
   (server: TestServer) =>
-  async (command: string | string[], { input = '', env = {} } = {}) => {
+  async (command: string | string[], { input = '', env = {}, streams = {} } = {}) => {
     const [stdout, stderr] = [new PassThrough(), new PassThrough()]
     const printed = Promise.all([text(stdout), text(stderr)])
     const code = await runCommandLine(Array.isArray(command) ? command : command.split(' '), {
@@ -19,6 +19,7 @@ export const commandLineOf =
       stdin: Readable.from([input]),
       stdout,
       stderr,
+      ...streams,
       openDatabase: async () => ({ ...server.connection, close: async () => {} }),
     })
     stdout.end()
