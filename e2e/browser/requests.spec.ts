@@ -23,6 +23,11 @@ async function openAddress(page: Page, path: string) {
   await unlock(page)
 }
 
+async function approve(page: Page) {
+  await button(page, 'Approve').click()
+  await button(page, 'Approve request').click()
+}
+
 async function pickFacility(page: Page, name: string) {
   await field(page, 'Search').fill(name)
   await row(page, name).last().click()
@@ -101,7 +106,10 @@ test('a link that an approver grants shows on the requester’s Profile after a 
   await expect(card(desk, 'Requester')).toContainText('nurse@example.org')
   await expectAccessible(desk)
   await expectRoomForLargeText(desk)
-  await button(desk, 'Approve').click()
+  const { x, y } = (await button(desk, 'Approve').boundingBox())!
+  await desk.mouse.dblclick(x + 20, y + 20)
+  await expect(shown(desk, 'Thandi Dlamini will be linked to Lesedi Hospital')).toBeVisible()
+  await button(desk, 'Approve request').click()
   await expect(shown(desk, 'Request approved')).toBeVisible()
   await button(desk, 'Back').click()
   await expect(shown(desk, 'No requests are waiting')).toBeVisible()
@@ -138,6 +146,11 @@ test('a new role is pending until it is approved and the user signs in again', a
   await expect(card(page, 'Your requests')).toContainText('Not on the register')
   await expect(card(page, 'Role')).not.toContainText('Pending approval')
 
+  await askForRole('Infection control')
+  await button(page, 'Withdraw').click()
+  await button(page, 'Withdraw request').click()
+  await expect(card(page, 'Role')).not.toContainText('Pending approval')
+
   await askForRole('District approver')
   await approver.post(`/requests/${await latest()}/approve`)
   await button(page, 'Refresh').click()
@@ -163,6 +176,7 @@ test('an approver filters the four types, rejects with a reason, and decides onc
 }) => {
   const newUser = ['--name', 'Lwazi Sithole', '--role', 'nurse', '--facility', 'DEMO-HOSP']
   await server.mcr('users', 'add', 'lwazi', ...newUser, '--pending')
+  await server.mcr('users', 'link', 'lwazi', 'DEMO-CLINIC')
   await server.mcr('users', 'set', 'official', '--role', 'district-approver')
   const [nurse, doctor, ipc, colleague] = [
     await api('nurse'),
@@ -186,6 +200,12 @@ test('an approver filters the four types, rejects with a reason, and decides onc
   await expect(row(page.getByRole('dialog'), /Hospital|Clinic/)).toHaveText([/Lesedi/, /Umoya/])
   await pickFacility(page, 'Lesedi')
   await expect(rows).toHaveText([/Lwazi Sithole/])
+  await rows.click()
+  await expect(card(page, 'Applies at')).toContainText(/Lesedi Hospital.*Umoya Clinic/)
+  await button(page, 'Approve').click()
+  await expect(shown(page, /will have the role Nurse at Lesedi Hospital and 1 other/)).toBeVisible()
+  await button(page, 'Cancel').click()
+  await button(page, 'Back').click()
   await button(page, 'Type: any').click()
   await button(page, 'Role change').click()
   await button(page, 'Clear facility').click()
@@ -214,7 +234,7 @@ test('an approver filters the four types, rejects with a reason, and decides onc
   await fetched
 
   await colleague.post(`/requests/${link.id}/reject`, { reason: 'Not needed' })
-  await button(page, 'Approve').click()
+  await approve(page)
   await expect(shown(page, 'This request has already been decided')).toBeVisible()
   await expect(shown(page, 'Not needed')).toBeVisible()
   expect((await ipc.get('/me')).facilities).toHaveLength(1)
