@@ -14,13 +14,6 @@ export function OutOfSight({
   )
 }
 
-/**
- * Android runs a focus command before the same frame's changes, while the field is still hidden.
- * Safari opens its keyboard only for a focus given during the tap.
- */
-export const onceInSight = (focus: () => void): void =>
-  Platform.OS === 'web' ? focus() : void requestAnimationFrame(focus)
-
 const styles = StyleSheet.create({
   shown: { flex: 1 },
   hidden: Platform.select({

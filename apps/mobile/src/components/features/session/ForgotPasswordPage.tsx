@@ -44,7 +44,7 @@ export function ForgotPasswordPage({ username, onBack }: Props): ReactElement {
   )
 
   return (
-    <GatePage title="Set a new password" advice="Your cases on this phone stay as they are.">
+    <GatePage title="Set a new password" advice="Your cases stay on this phone.">
       <Panel title="1. Get a code">
         <Typography muted>
           Phone the person who approves accounts for your facility or district. They can read you a
