@@ -197,17 +197,77 @@ test('a case that waits on an expired token goes after the password alone', asyn
   await expectShown(page, 'Nothing is waiting')
 })
 
-test("a suspension wipes the user's data and says what went", async ({ page, server }) => {
+test('a suspended phone hands in its Outbox, wipes itself and says what went', async ({
+  page,
+  server,
+  api,
+}) => {
   await signIn(page, 'nurse')
   await goOffline(page)
   await recordCase(page)
   await server.mcr('users', 'suspend', 'nurse', '--yes')
   await goOnline(page)
 
-  await expectShown(page, /suspended.*1 unsent case/)
+  await expectShown(page, /suspended.*handed in 1 unsent case/)
   expect(await page.content()).not.toContain('Mokoena')
   expect((await browserStorage(page)).text).not.toMatch(/mcr\.[0-9a-f]{8,}\./)
+  const { items } = await (await api('official')).get('/cases?classification=unverified')
+  expect(items).toMatchObject([{ patient: { surname: 'Mokoena' } }])
   await expectUsableByAll(page)
+})
+
+test.describe('on a phone', () => {
+  test.use({ isMobile: true, hasTouch: true, settings: { HELP_PHONE: '012 555 0199' } })
+
+  test('a nurse sets a forgotten password by a code, and is offered the home screen once', async ({
+    page,
+    api,
+  }) => {
+    const { id } = await (await api('nurse')).get('/me')
+    const { code } = await (await api('approver')).post(`/users/${id}/reset-code`, {})
+    await page.goto('/app/')
+    await field(page, 'Username').fill('nurse')
+    await button(page, 'Forgot password?').click()
+    await expectShown(page, '012 555 0199')
+    await field(page, 'Reset code').fill('0000 0000')
+    await field(page, 'New password').fill('marula season in Giyani')
+    await button(page, 'Set password').click()
+    await expect(field(page, 'Reset code')).toHaveAttribute('aria-invalid', 'true')
+    await expectUsableByAll(page)
+    await field(page, 'Reset code').fill(code)
+    await button(page, 'Set password').click()
+
+    await expectShown(page, 'Keep this app on your home screen')
+    await expectUsableByAll(page)
+    await button(page, 'Got it').click()
+    await goOffline(page)
+    await page.reload()
+    await unlock(page, 'marula season in Giyani')
+    await expectCounts(page, {})
+    await expectNotShown(page, 'home screen')
+  })
+})
+
+test("a running app offers a new release, and a queued case outlasts it and the store's loss", async ({
+  page,
+}) => {
+  await signIn(page, 'nurse')
+  await goOffline(page)
+  await recordCase(page)
+  await page.evaluate('localStorage.clear()')
+  await page.goto('/app/')
+  await unlock(page)
+  await expectCounts(page, { queued: 1 })
+
+  // Playwright cannot change a worker's script, but one at another address counts as new.
+  await page.evaluate(`ServiceWorkerRegistration.prototype.update = () =>
+    navigator.serviceWorker.register('/app/sw.js?next-release'); null`)
+  await expectNotShown(page, 'A new version is ready')
+  await goOnline(page)
+  await expectShown(page, 'A new version is ready')
+  await button(page, 'Reload').click()
+  await unlock(page)
+  await expectShown(page, /^Last sent today/)
 })
 
 test('a second tab waits its turn, and taking over loses no typing', async ({ page, context }) => {
