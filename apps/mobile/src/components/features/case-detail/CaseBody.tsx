@@ -57,7 +57,11 @@ function OwnCase({ shown, item }: { shown: ShownCase; item: LocalCase }): ReactE
       <ConflictPanel key={item.version} item={item} />
       <StatusPanel shown={shown} item={item} />
       {isTimeToPhone(item, today) && (
-        <PhoneNotice form={item.form} onPhoned={item.conflict ? undefined : recordCall} />
+        <PhoneNotice
+          form={item.form}
+          base={item.base}
+          onPhoned={item.conflict ? undefined : recordCall}
+        />
       )}
       {isInOutbox(item.status) && <SessionNotice />}
       <UnsentChanges item={item} />

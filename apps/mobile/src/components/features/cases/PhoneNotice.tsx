@@ -6,14 +6,16 @@ import { dial } from '@/utils/dial'
 
 interface Props {
   form: CaseForm
+  /** The server's copy, while `form` has unsent changes. */
+  base?: CaseForm | null
   onPhoned?: () => void
 }
 
 /** The banner for a case that must still be phoned in. It shows nothing for any other. */
-export function PhoneNotice({ form, onPhoned }: Props): ReactElement | null {
+export function PhoneNotice({ form, base, onPhoned }: Props): ReactElement | null {
   const { conditionById, facilityById, notifyPhone } = useReference()
   const condition = conditionById(form.conditionId)
-  const notice = condition && callNoticeFor(condition, form)
+  const notice = condition && callNoticeFor(condition, form, base)
   if (!notice) return null
   const phone = facilityById(form.facilityId)?.notifyPhone ?? notifyPhone
   return (
