@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib'
-import type { CaseRecord } from '@mcr/domain'
+import { RECORD_FORMAT, type CaseRecord } from '@mcr/domain'
 import { ApiError } from '@mcr/offline'
 import { createStandIn, STAND_IN_PASSWORD } from '@mcr/offline/testing'
 import axios, { type InternalAxiosRequestConfig as Request } from 'axios'
@@ -23,6 +23,8 @@ export interface Server {
   /** As an official reads it. */
   read(id: string): Promise<CaseRecord | undefined>
   returnCase(record: CaseRecord, reason: string): unknown
+  /** The nurse sends it again as it stands, from a phone that is not simulated. */
+  resubmit(record: CaseRecord): Promise<unknown>
   reassign(id: string, to: Username): unknown
   linkNurseToHospital(linked: boolean): unknown
   suspendNurse(): unknown
@@ -39,6 +41,8 @@ export const isGzipped = ({ data }: Request) => data instanceof ArrayBuffer
 
 export const bodyOf = (request: Request) =>
   request.data && JSON.parse(isGzipped(request) ? gunzipSync(request.data) : request.data)
+
+const unchanged = ({ events, ...record }: CaseRecord) => ({ ...record, format: RECORD_FORMAT })
 
 export async function realStage(): Promise<Stage> {
   const { startTestServer } = await import('../../apps/server/src/test/harness')
@@ -85,6 +89,7 @@ export async function realStage(): Promise<Stage> {
     },
     returnCase: ({ id, version }, reason) =>
       asOfficial('POST', `/cases/${id}/return`, { reason, version }),
+    resubmit: async record => (await real.as('nurse', PASSWORD)).post('/cases', unchanged(record)),
     reassign: (id, to) =>
       asOfficial('POST', `/cases/${id}/reassign`, { userId: server.userIds[to] }),
     async linkNurseToHospital(linked) {
@@ -154,6 +159,10 @@ export async function standInStage(): Promise<Stage> {
         ),
       read: async id => standIn.cases.get(id),
       returnCase: ({ id }, reason) => standIn.returnCase(id, reason),
+      async resubmit(record) {
+        const { accessToken } = await standIn.signIn({ username: 'nurse', password: PASSWORD })
+        return standIn.sendCase(accessToken, unchanged(record))
+      },
       reassign: standIn.reassign,
       linkNurseToHospital: linked => (nurse.facilities = linked ? [clinic!, hospital!] : [clinic!]),
       suspendNurse: () => standIn.suspend('nurse'),

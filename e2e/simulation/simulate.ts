@@ -21,6 +21,8 @@ async function act(world: World, phone: Phone) {
   if (!visibleOn(phone) && !phone.signingIn) {
     enter(world, phone, world.chance(0.8) ? 'nurse' : 'doctor')
     await idle()
+    // Before any refresh can bring back what a crash lost.
+    await checkScreen(world, phone)
   }
   const workspace = visibleOn(phone)
   const choices =

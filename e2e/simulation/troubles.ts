@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND } from '../../packages/offline/src/time'
 import { idle } from '../../packages/offline/test/testPhone'
-import { carriesCases, type Packet } from './network'
+import { carriesCases, casesIn, type Packet } from './network'
 import type { Reply } from './servers'
 import { recordOf, type Story } from './story'
 import { visibleOn, type Phone, type World } from './world'
@@ -48,7 +48,18 @@ export async function disturb(world: World, packet: Packet) {
       network.packets.push({ ...packet, reply: undefined, isRepeat: true, answer() {}, reset() {} })
       await world.deliver(packet)
     },
-    ...(carriesCases(packet) && { 'lose every answer': () => loseEveryAnswer(world, packet) }),
+    ...(casesIn(packet).length > 0 && {
+      'lose every answer': () => loseEveryAnswer(world, packet),
+      'return a case before its answer': async () => {
+        network.take(packet)
+        await serve()
+        await returnCase(
+          world,
+          world.stories.find(({ id }) => id === casesIn(packet)[0]?.id),
+        )
+        packet.reset()
+      },
+    }),
     ...(!packet.reply && {
       'refuse a request': async () => {
         network.take(packet)
@@ -83,12 +94,17 @@ async function afterDecision(world: World, story: Story) {
       world.begin(visibleOn(phone)?.refresh() ?? phone.device.sendInBackground())
 }
 
-async function returnCase(world: World) {
-  const story = world.pick(world.stories)
+async function returnCase(world: World, story = world.pick(world.stories)) {
   const record = recordOf(story)
   if (record?.status !== 'submitted') return
   world.note('return', story.id, record.version + 1)
   await world.server.returnCase(record, 'Check it')
+  const canAnswer =
+    record.assigneeId === world.server.userIds.nurse && !world.suspended && !world.unlinked
+  if (canAnswer && world.chance(0.3)) {
+    world.note('resubmit elsewhere', story.id)
+    await world.server.resubmit((await world.server.read(story.id))!)
+  }
   await afterDecision(world, story)
 }
 

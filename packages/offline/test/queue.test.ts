@@ -90,6 +90,19 @@ describe('submitting', () => {
 })
 
 describe('an answer', () => {
+  it('leaves the case on the phone, whichever write the app dies at', async () => {
+    for (let writes = 0, died = true; died; writes++) {
+      const { phone } = await ward()
+      const [id] = await phone.queue(1)
+      phone.killAfterWrites(writes)
+      await phone.connect()
+      died = !phone.isAlive()
+      await phone.disconnect()
+      await phone.restart()
+      expect(await phone.find(id)).toMatchObject({ id })
+    }
+  })
+
   it('of 422 fails that case alone, and the others go in order', async () => {
     const { phone, server } = await ward()
     const ids = await phone.queue(5)
