@@ -79,7 +79,12 @@ export function CurvePanel({ query, summary, onChange }: PartProps): ReactElemen
   const openBar: OpenBar = (bar, narrower) =>
     openList({ ...filterOfBar(query, summary, bar.start), ...narrower })
   const earlier = offCurve - undated
-  const [first] = summary.curve
+  const [first, last] = [summary.curve[0], summary.curve.at(-1)]
+  // Such a week's low bar would otherwise pass for a quiet one.
+  const partWeeks = [
+    first && query.from && query.from > first.start && 'first',
+    per === 'week' && last && !last.arriving && query.to !== addToDay(last.start, 6) && 'last',
+  ].filter(Boolean)
 
   return (
     <SummaryPanel
@@ -128,6 +133,9 @@ export function CurvePanel({ query, summary, onChange }: PartProps): ReactElemen
           />
         )}
         <View style={styles.line}>
+          {partWeeks.length > 0 && (
+            <LinkLine text={`Only part of the ${partWeeks.join(' and ')} week is counted`} />
+          )}
           {undated > 0 && (
             <LinkLine
               text={`${figure(undated)} more ${undated === 1 ? 'has' : 'have'} no onset date`}

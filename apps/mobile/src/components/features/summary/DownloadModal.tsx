@@ -1,6 +1,6 @@
 import { caseFilterSchema, type CaseFilter } from '@mcr/domain'
 import { fileNameOf, MEDIA_TYPES, type FileType } from '@mcr/domain/summary'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { BoundEntry } from '@/components/react-hook-form/BoundEntry'
 import { ChoicePills } from '@/components/ui/ChoicePills'
@@ -41,7 +41,9 @@ export function DownloadModal({ filter, total, onClose }: Props): ReactElement {
   const today = useToday()
   const [type, setType] = useState<FileType>('xlsx')
   const [identifiers, setIdentifiers] = useState(false)
-  const [cancel] = useState(() => new AbortController())
+  const underWay = useRef<AbortController>(null)
+  // No file may arrive after Cancel, or after the user has signed out.
+  useEffect(() => () => underWay.current?.abort(), [])
   const form = useForm({ defaultValues: { password: '' } })
 
   const { submit, busy, failure } = useServerForm(form, async ({ password }) => {
@@ -50,7 +52,8 @@ export function DownloadModal({ filter, total, onClose }: Props): ReactElement {
       type,
       ...(identifiers && { identifiers, password }),
     }
-    const bytes = await fetchLineList(workspace, request, cancel.signal)
+    underWay.current = new AbortController()
+    const bytes = await fetchLineList(workspace, request, underWay.current.signal)
     await saveFile({ name: fileNameOf(request, today), mediaType: MEDIA_TYPES[type], bytes })
     onClose()
   })
@@ -62,10 +65,7 @@ export function DownloadModal({ filter, total, onClose }: Props): ReactElement {
       confirmLabel="Download"
       busy={busy}
       onConfirm={submit}
-      onCancel={() => {
-        cancel.abort()
-        onClose()
-      }}
+      onCancel={onClose}
     >
       <ChoicePills
         label="File type"

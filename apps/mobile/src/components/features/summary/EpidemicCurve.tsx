@@ -57,6 +57,7 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
   )
   const leftOf = (bar: Bar): number => x(bar.start) ?? 0
   const seam = Math.min(1, x.step() / 6)
+  const spansYears = curve.length > (per === 'week' ? 54 : 366)
   const arriving = curve.find(bar => bar.arriving)
 
   const boxOf = (bar: Bar, from: number, to: number): RectProps => ({
@@ -76,8 +77,9 @@ export function EpidemicCurve({ summary, height, picked, onHover, onPress }: Pro
   function nameOf(bar: Bar): ReactElement[] {
     const middle = leftOf(bar) + x.step() / 2
     const week = per === 'week' ? [`Week ${epidemiologicalWeek(bar.start).week}`] : []
-    const half = DATE_WIDTH * 0.4
-    return [...week, dayAndMonth(bar.start)].map((line, index) => (
+    const date = spansYears ? midnightOf(bar.start).format('MMM YYYY') : dayAndMonth(bar.start)
+    const half = DATE_WIDTH * 0.45
+    return [...week, date].map((line, index) => (
       <SvgText
         key={bar.start + line}
         {...LABEL}

@@ -35,7 +35,7 @@ export function FacilitiesSheet({ filter, onClose }: Props): ReactElement {
       search={typed => (typed.trim() ? search(typed) : items)}
       faceOf={({ name, total, outOfContact }) => ({
         title: name,
-        detail: total ? casesInWords(total) : 'No cases',
+        detail: total ? casesInWords(total) : 'No cases notified',
         end: outOfContact && <Tag tone="warning" label="Out of contact" />,
       })}
       onPick={facility => openList(facility.filter)}

@@ -143,7 +143,7 @@ export function Headlines({ query, summary }: PartProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 300, alignContent: 'stretch' },
   tile: {
     ...cardShadow,
     flexGrow: 1,

@@ -1,7 +1,7 @@
 import { momentInWords } from '@mcr/domain'
 import { Redirect } from 'expo-router'
 import type { ComponentProps, PropsWithChildren, ReactElement, ReactNode } from 'react'
-import { RefreshControl, StyleSheet, View } from 'react-native'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ConnectionTag } from '@/components/features/connection/ConnectionTag'
 import { RefreshAction } from '@/components/features/connection/RefreshAction'
 import { ServerWait } from '@/components/features/connection/ServerWait'
@@ -29,11 +29,14 @@ interface Props extends PropsWithChildren {
   actions: ComponentProps<typeof ActionButton>[]
 }
 
+const WIDTH_FOR_FILTERS_IN_HEAD = 1200
+
 /** A laptop has the filters and actions beside the title; a phone has them above and below. */
 export function NumbersPage(props: Props): ReactElement {
   const { title, inTabs, numbers, filters, actions, children } = props
   const { counted, outdated, error, retry } = numbers
   const isWide = useIsWide()
+  const filtersInHead = useWindowDimensions().width >= WIDTH_FOR_FILTERS_IN_HEAD && isWide
   const goBack = useGoBack()
   const today = useToday()
   const refresh = useScreenRefresh(cacheKeys.cases)
@@ -52,7 +55,7 @@ export function NumbersPage(props: Props): ReactElement {
       inTabs={isWide || inTabs}
       head={
         <PageHead title={title} onBack={isWide ? undefined : goBack}>
-          {isWide && filters}
+          {filtersInHead && filters}
           {isWide && buttons}
           <RefreshAction {...refresh} />
           {!isWide && <ConnectionTag />}
@@ -61,7 +64,7 @@ export function NumbersPage(props: Props): ReactElement {
       foot={!isWide && <ActionRow>{buttons}</ActionRow>}
     >
       <PageScroll refreshControl={<RefreshControl {...refresh} />}>
-        {!isWide && filters}
+        {!filtersInHead && filters}
         <AreaNotice />
         <ServerWait
           purpose={`${counted ? 'refresh' : 'see'} these numbers`}

@@ -16,6 +16,14 @@ import {
 /** With every condition in the table, this many still fit on two pages. */
 const MOST_SIGNALS = 12
 
+/** A longer table is set smaller. */
+const MOST_ROWS_IN_FULL_SIZE = 30
+const SMALLER = html`<style>
+  body {
+    font-size: 7.5pt;
+  }
+</style>`
+
 const STYLE = html`<style>
   header {
     border-bottom: 1.5pt solid ${palette.accent};
@@ -37,7 +45,7 @@ const STYLE = html`<style>
   }
   .tiles b {
     display: block;
-    font-size: 1.9em;
+    font-size: 1.6em;
   }
   .signal {
     border-left: 3pt solid ${tones.warning.ink};
@@ -116,7 +124,7 @@ function signalsOf({ from, signals: { items, shortHistory } }: WeeklyReport): Ht
 export const reportPage = (report: WeeklyReport, scope: string, countedAt: number): Html =>
   a4Page(
     `Weekly report, ${weekInWords(report.from)}`,
-    html`${STYLE}
+    html`${STYLE} ${report.byCondition.length > MOST_ROWS_IN_FULL_SIZE && SMALLER}
       <header>
         <h1>Notifiable medical conditions: weekly report</h1>
         <p class="lead"><b>${scope}</b> · ${weekInWords(report.from)}</p>

@@ -17,8 +17,10 @@ export const weekInWords = (monday: Day): string =>
 export const earlierMondays = ({ from, all }: WeeklyReport): Day[] =>
   all.earlier.map((_, index) => addToDay(from, 7 * (index - all.earlier.length)))
 
-export const averageOf = (weeks: number[]): string =>
-  (weeks.reduce((sum, cases) => sum + cases, 0) / weeks.length).toFixed(1)
+export function averageOf(weeks: number[]): string {
+  const average = weeks.reduce((sum, cases) => sum + cases, 0) / weeks.length
+  return average < 100 ? average.toFixed(1) : figure(Math.round(average))
+}
 
 type Headlines = Record<
   'cases' | 'deaths' | 'onTime' | 'facilities',
