@@ -48,7 +48,11 @@ export const exportRoutes: Routes = (app, context) => {
       const write = await prepareLineList(db, order, stamp).catch((error: unknown) => {
         throw error instanceof OperatorError ? problems.invalid({ from: error.message }) : error
       })
-      if (underWay >= MOST_DOWNLOADS_AT_ONCE) throw problems.tooManyRequests(RETRY_AFTER_SECONDS)
+      if (underWay >= MOST_DOWNLOADS_AT_ONCE)
+        throw problems.tryLater(
+          'Other downloads are under way. Try again shortly.',
+          RETRY_AFTER_SECONDS,
+        )
 
       const file = new PassThrough()
       if (type === 'csv') file.write(BYTE_ORDER_MARK)
@@ -58,7 +62,7 @@ export const exportRoutes: Routes = (app, context) => {
         // That breaks the connection, so that a part is never taken for the whole.
         .catch((error: Error) => file.destroy(error))
         .finally(() => underWay--)
-      request.socket.setTimeout?.(LONGEST_STALL_MS)
+      reply.raw.setTimeout(LONGEST_STALL_MS, () => reply.raw.destroy())
       return reply
         .type(type === 'csv' ? `${MEDIA_TYPES.csv}; charset=utf-8` : MEDIA_TYPES.xlsx)
         .header('content-disposition', `attachment; filename="${fileNameOf(body, dayOf(now()))}"`)

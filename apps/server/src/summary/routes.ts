@@ -69,7 +69,7 @@ export const summaryRoutes: Routes = (app, context) => {
     count: weeklyReport,
   })
   serve('/signals', {
-    summary: 'Unusual rises in 7 days, the most unusual first',
+    summary: 'Unusual rises in 7 days, with the most cases above the usual first',
     action: 'summary.signals',
     query: signalQuerySchema,
     answer: signalsSchema,

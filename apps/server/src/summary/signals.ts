@@ -102,9 +102,7 @@ function nested(
   })
 }
 
-/** How far a signal's cases lie above the usual, in rough standard deviations. */
-const strengthOf = ({ cases, usual }: Signal): number =>
-  (cases - (usual ?? 1)) / Math.sqrt(usual ?? 1)
+const extraCasesOf = ({ cases, usual }: Signal): number => cases - (usual ?? 1)
 
 export async function findSignals(
   { db, now }: Context,
@@ -118,14 +116,20 @@ export async function findSignals(
   const items = districts.flatMap(({ conditionId, area }) => {
     const { name: condition, category } = entryOf(conditions, conditionId)
     return findRises(area, category === 'category1').map(({ place, cases, usual }) => ({
-      ...{ conditionId, condition, place: place.name, cases },
+      conditionId,
+      condition,
+      place: place.name,
+      cases,
       filter: { ...place.filter, conditionId, from: addToDay(on, -6), to: on },
       usual: usual && usual.high,
       usualFrom: usual && usual.low,
     }))
   })
   return {
-    items: items.sort((a, b) => strengthOf(b) - strengthOf(a) || a.place.localeCompare(b.place)),
+    items: items.sort(
+      (a, b) =>
+        extraCasesOf(b) - extraCasesOf(a) || b.cases - a.cases || a.place.localeCompare(b.place),
+    ),
     nextCursor: null,
     shortHistory: [...history]
       .filter(([, weeks]) => weeks < LEAST_WEEKS_OF_HISTORY)

@@ -54,7 +54,13 @@ export async function summarise(
   const curve = curveOf(dated, from, to, per, today)
 
   return {
-    ...{ ...counts, per, dateOf, by, recentFrom, curve, leftOutAs },
+    ...counts,
+    per,
+    dateOf,
+    by,
+    recentFrom,
+    curve,
+    leftOutAs,
     medianDaysToNotify: medianDelay(tallies.delay),
     leftOut: leftOutAs.reduce((sum, { total }) => sum + total, 0),
     facilities: countFacilities(await facilityActivity(context, actor, query, totals)),

@@ -24,7 +24,9 @@ function rowOf(subject: Subject, tallies: Tally[]): WeekRow {
     tallies.reduce((sum, tally) => sum + (tally.week === week ? tally[what] : 0), 0)
   return {
     ...subject,
-    ...{ total: sum('total'), deaths: sum('deaths'), onTime: sum('onTime') },
+    total: sum('total'),
+    deaths: sum('deaths'),
+    onTime: sum('onTime'),
     earlier: Array.from({ length: EARLIER_WEEKS_IN_REPORT }, (_, week) => sum('total', week)),
   }
 }
@@ -53,7 +55,9 @@ export async function weeklyReport(
     ),
   )
   return {
-    ...{ from, to, all: rowOf({ name: 'Total', filter: {} }, tallies) },
+    from,
+    to,
+    all: rowOf({ name: 'Total', filter: {} }, tallies),
     byCondition: byCondition.sort((a, b) => b.total - a.total || a.name.localeCompare(b.name)),
     signals: await findSignals(context, actor, { ...filter, on: to }),
     facilities: countFacilities(activity),
