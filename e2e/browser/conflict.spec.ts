@@ -32,7 +32,7 @@ test('unsent edits are marked everywhere, and a conflict offers only them', asyn
 
   await expectCounts(page, { drafts: 1 })
   await expectShown(page, '1 urgent case is not sent yet')
-  await expect(row).toContainText('Changes not sent')
+  await expect(row).toContainText(/Returned.*Your changes are not sent/)
   await expectUsableByAll(page)
 
   await nurse.post('/cases', { ...sent, version: 2, notes: 'Theirs', travelHistory: 'Maputo' })
@@ -40,10 +40,10 @@ test('unsent edits are marked everywhere, and a conflict offers only them', asyn
   await openTab(page, 'Profile')
   await button(page, 'Sign out').click()
   await expectShown(page, 'You have 1 unsent case')
-  await expectShown(page, '1 is urgent.')
+  await expectShown(page, 'It is urgent.')
   await button(page, 'Cancel').click()
   await openTab(page, 'Outbox')
-  await expect(row).toContainText('the server has another version')
+  await expect(row).toContainText(/Changes not sent.*the server has another version/)
   await row.click()
 
   await expect(page.getByRole('radiogroup')).toHaveText([

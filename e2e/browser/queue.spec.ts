@@ -164,7 +164,7 @@ test.describe('with answers that are not the usual ones', () => {
   })
 })
 
-test('a case for a facility whose link is gone fails with the cause, and can be moved', async ({
+test('a case for a facility whose link is gone fails with the cause, and is an urgent draft until it is moved', async ({
   page,
   server,
   api,
@@ -180,8 +180,18 @@ test('a case for a facility whose link is gone fails with the cause, and can be 
   await expectCounts(page, { failed: 1 })
   await expectNotShown(page, 'Naidoo')
   await openTab(page, 'Outbox')
+  await expect(button(page, 'Edit')).toBeVisible()
   await expectUsableByAll(page)
-  await button(page, 'Edit').click()
+  await page.getByRole('button', { name: /Sithebe/ }).click()
+  await button(page, 'Take back').click()
+  await button(page, 'Back').click()
+  await openTab(page, 'Profile')
+  await button(page, 'Sign out').click()
+  await expectShown(page, 'It is urgent. It is still waiting for you to press Submit.')
+  await button(page, 'Cancel').click()
+
+  await openTab(page, 'Home')
+  await page.getByRole('button', { name: /Sithebe/ }).click()
   await goToStep(page, 'Facility')
   await pickFromSheet(page, 'Facility', 'Umoya Clinic')
   await goToStep(page, 'Review')

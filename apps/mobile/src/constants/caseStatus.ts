@@ -21,11 +21,9 @@ export const CASE_STATUS: Record<CaseStatus, CaseTag> = {
 const NOT_SENT: CaseTag = { label: 'Changes not sent', tone: 'warning', icon: 'create' }
 export const WITHDRAWN: CaseTag = { label: 'Withdrawn', tone: 'neutral', icon: 'close-circle' }
 
-/** The status, unless that would hide unsent changes or a withdrawal. */
+/** The status, unless "Submitted" would hide unsent changes or a withdrawal. */
 export function caseTag(item: LocalCase): CaseTag {
-  const isSettled = item.status === 'submitted' || item.status === 'returned'
-  if (isSettled && isUnsent(item)) return NOT_SENT
-  return item.status === 'submitted' && item.form.withdrawalReason
-    ? WITHDRAWN
-    : CASE_STATUS[item.status]
+  if (item.status !== 'submitted') return CASE_STATUS[item.status]
+  if (isUnsent(item)) return NOT_SENT
+  return item.form.withdrawalReason ? WITHDRAWN : CASE_STATUS.submitted
 }

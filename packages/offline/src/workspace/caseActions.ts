@@ -20,6 +20,7 @@ import {
 import { fromCopy, takeWaitingCopy } from '../cases/serverCopies'
 import { ShownError } from '../errors'
 import type { Sender } from '../queue/sender'
+import type { CaseFeed } from './caseFeed'
 import type { WorkspaceParts } from './host'
 
 /** Values as typed. */
@@ -53,7 +54,11 @@ export interface CaseActions {
 
 const RECENT_CONDITIONS = 5
 
-export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseActions {
+export function createCaseActions(
+  parts: WorkspaceParts,
+  sender: Sender,
+  feed: CaseFeed,
+): CaseActions {
   const { cases, state, host, server, metadata, stamp } = parts
   /** An autosave may trail a delete, and must not bring the draft back. */
   const deleted = new Set<string>()
@@ -126,10 +131,11 @@ export function createCaseActions(parts: WorkspaceParts, sender: Sender): CaseAc
         if (item) return applyEdit(item, editor, host.now())
         if (deleted.has(id)) return undefined
         if (!opened) return newDraft(id, ++lastOrder, editor, stamp())
-        // The case left the phone while its editor was open. Only typing brings it back.
-        return saySame(form, opened.form, host.now())
-          ? undefined
-          : applyEdit(opened, editor, host.now())
+        // The case left the phone while its editor was open. Typing brings it back, and the next
+        // refresh says again why it left.
+        if (saySame(form, opened.form, host.now())) return undefined
+        void feed.startOver()
+        return applyEdit(opened, editor, host.now())
       }),
 
     discardEdit: id => cases.commit(id, item => item && discardEdit(item, host.now())),

@@ -116,11 +116,13 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
       open,
       ...(touchesHistory && state.getState().notified && { notified: notified() }),
     })
-    const moved = changes.filter(
-      ({ before, after }) => before?.status !== after?.status || before?.version !== after?.version,
-    )
+    const isNews = {
+      failed: ({ before }: Changed) => before?.status !== 'failed',
+      returned: ({ before, after }: Changed) =>
+        before?.version !== after?.version || before?.era !== after?.era,
+    }
     for (const kind of ['failed', 'returned'] as const)
-      if (moved.some(({ after }) => after?.status === kind))
+      if (changes.some(change => change.after?.status === kind && isNews[kind](change)))
         host.announce({ kind, count: open.filter(({ status }) => status === kind).length })
     const justSent = changes.flatMap(({ before, after }) =>
       before?.status === 'submitting' && after && !isUnsent(after) ? [after] : [],
@@ -133,7 +135,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<OpenWork
   state.setState({ open: cases.open() })
 
   const workspace: Workspace = {
-    ...createCaseActions(parts, sender),
+    ...createCaseActions(parts, sender, feed),
     ...patients.actions,
     state,
     withToken,

@@ -95,12 +95,16 @@ export function createRefresher(options: RefresherOptions): Refresher {
     const isNew = (point: string, changed: boolean): boolean => changed || point === FROM_THE_START
     if (!isNew(points.cases, news.casesChanged)) showError(null)
     const activeAccount = host.isActiveAccount()
-    return [
+    const pullReference =
       activeAccount &&
-        reference.isStale(news.referenceTag) &&
-        (() => reference.pull(news.referenceTag)),
+      reference.isStale(news.referenceTag) &&
+      (() => reference.pull(news.referenceTag))
+    const pullCases =
       isNew(points.cases, news.casesChanged) &&
-        (() => feed.pull(news.era).then(() => showError(null), noteFailure)),
+      (() => feed.pull(news.era).then(() => showError(null), noteFailure))
+    return [
+      // Her cases do not wait for a long list, unless she cannot record any without it.
+      ...(state.getState().reference ? [pullCases, pullReference] : [pullReference, pullCases]),
       activeAccount &&
         isNew(points.patients, news.patientsChanged) &&
         (() => pullPatients(points.patients, began)),

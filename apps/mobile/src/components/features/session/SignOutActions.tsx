@@ -31,9 +31,11 @@ export function SignOutActions({ unsavedDetails }: { unsavedDetails: boolean }):
     item => isInOutbox(item.status) || hasUnsentChanges(item) || urgent.includes(item),
   )
   const unsubmitted = unsent.filter(item => !isInOutbox(item.status)).length
+  const some = (count: number): string =>
+    unsent.length === 1 ? 'It is' : `${count} of them ${count === 1 ? 'is' : 'are'}`
   const unsentWarning = [
-    urgent.length > 0 && `${urgent.length} ${urgent.length === 1 ? 'is' : 'are'} urgent.`,
-    unsubmitted > 0 && `You still have to submit ${unsubmitted}.`,
+    urgent.length > 0 && `${some(urgent.length)} urgent.`,
+    unsubmitted > 0 && `${some(unsubmitted)} still waiting for you to press Submit.`,
     UNSENT_WARNING,
   ]
   const [asking, setAsking] = useState<Way | null>(null)
