@@ -88,12 +88,15 @@ function isKept(
   if (isInConflict(local, field, value) || wasProposed(story, field, value)) return true
   const mayWait = !submitted || field === 'phonedAt'
   if (mayWait && local?.edited && local.form[field] === value) return true
-  const ownLatest = story.states.findLast(({ madeBy }) => madeBy === desk)
-  if (ownLatest && holds(ownLatest, field, value)) return true
-  // It reached the server, and no older send from this phone has replaced it.
-  const states = story.states.slice(Math.max(since - 1, 0))
-  const last = states.findLastIndex(state => holds(state, field, value))
-  return last >= 0 && states[last + 1]?.madeBy !== desk
+  // It reached the server, and no older send from this phone replaced it.
+  const { states } = story
+  const isOwn = ({ record }: ServerState) =>
+    states.some(state => state.madeBy === desk && state.record?.acceptedAt === record?.acceptedAt)
+  return states.some((state, at) => {
+    const next = states[at + 1]
+    const stood = !next || (!holds(next, field, value) && next.madeBy !== desk)
+    return holds(state, field, value) && stood && (at >= since - 1 || isOwn(state))
+  })
 }
 
 /** Nothing that a user entered is lost, unless she gave it up. */

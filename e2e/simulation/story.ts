@@ -78,7 +78,7 @@ export const recordOf = ({ states }: Story) => states.at(-1)?.record
 export const versionKey = (acceptedAt: string | null, returned: boolean) =>
   `${acceptedAt} ${returned}`
 
-export const contentKey = (version: number, content: CaseRecord) =>
+export const contentKey = (version: number | null, content: CaseRecord) =>
   JSON.stringify([version, watchedIn(content)])
 
 /** Notes what a send did to the server, and checks that it was entitled to. */
@@ -95,7 +95,9 @@ export function noteSend(story: Story, desk: Desk, sent: any, record: CaseRecord
     state => state.madeBy === desk && state.record?.acceptedAt === before.acceptedAt,
   )
   // Two phones can send the very same content, and each may then take the version for its own.
-  const isAlike = desk.sent.has(contentKey(before.version, before))
+  // After a restore, content is all that a phone can go by.
+  const version = story.restoredAt === undefined ? before.version : null
+  const isAlike = desk.sent.has(contentKey(version, before))
   assert(
     desk.askedOn.has(versionKey(before.acceptedAt, returned)) || (!returned && (isOwn || isAlike)),
     `Version ${before.version} of ${story.id} was replaced by someone who never saw it`,

@@ -59,7 +59,8 @@ export async function createWorld(stage: Stage, seed: number, tally: Map<string,
   }
 
   const network = createNetwork(packet => {
-    for (const { sent, desk } of sendsIn(packet)) desk.sent.add(contentKey(sent.version + 1, sent))
+    for (const { sent, desk } of sendsIn(packet))
+      for (const version of [sent.version + 1, null]) desk.sent.add(contentKey(version, sent))
   })
 
   /** In Android's background the app's timers sleep, and the system's timeout looks like a lost link. */
