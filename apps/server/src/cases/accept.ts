@@ -8,10 +8,10 @@ import { problems } from '../http/problems'
 import type { ReferenceData } from '../reference/referenceData'
 import { reportLoss } from '../restore/notice'
 import { showCase } from './decide'
-import { duplicateFinder, flagDuplicates, reviewLikelyDuplicates } from './likelyDuplicates'
+import { findLikelyDuplicates, flagDuplicates, reviewLikelyDuplicates } from './likelyDuplicates'
 import { receiptFor, takeNextVersion, type Outcome } from './nextVersion'
 import { lockCases, type CaseState } from './state'
-import { newCaseWriter, type CaseChange } from './store'
+import { newCaseWriter, seedWriter, type CaseChange } from './store'
 import { isValid, readSubmission, requireLink, requireValid, type Submission } from './submission'
 
 interface NewCase {
@@ -46,10 +46,10 @@ export async function storeNewCases(
   some: NewCase[],
 ): Promise<void> {
   const event = { kind: 'notified' } as const
-  await newCaseWriter(db)(
+  await seedWriter(db)(
     some.map(one => ({ after: firstState(one), event, stamp: one.stamp, referenceData })),
   )
-  const duplicates = await duplicateFinder(db)(some)
+  const duplicates = await findLikelyDuplicates(db, some)
   for (const [n, { id }] of some.entries()) await flagDuplicates(db, id, duplicates[n])
 }
 
@@ -78,9 +78,8 @@ function firstVersion(sent: Submission, handedIn: boolean): CaseChange {
 
 /** Takes one case by the version table, or throws. From a suspended account it is `handedIn`. */
 export function caseTaker(db: Db): (sent: Submission, handedIn?: boolean) => Promise<Outcome> {
-  // Cases that arrive together share these statements.
+  // Cases that arrive together share a statement.
   const create = shareQueries(newCaseWriter(db))
-  const findDuplicates = shareQueries(duplicateFinder(db))
 
   return async (sent, handedIn = false) => {
     // This goes round again only if a link was added just now.
@@ -90,7 +89,7 @@ export function caseTaker(db: Db): (sent: Submission, handedIn?: boolean) => Pro
       const written = isValid(sent) && (await create(first))
       if (written) {
         if (sent.receipt) await reportLoss(db, sent.receipt.acceptedAt)
-        await flagDuplicates(db, sent.id, await findDuplicates(first.after))
+        if (written.mayBeDuplicate) await reviewLikelyDuplicates(db, first.after)
         return { verdict: 'create', state: first.after, receipt: receiptFor(first.after, written) }
       }
 

@@ -1,6 +1,12 @@
 import { addToDay, dayOf } from '@mcr/domain'
+import { eq } from 'drizzle-orm'
+import { setTimeout } from 'node:timers/promises'
 import { describe, expect, it } from 'vitest'
+import { freshActor } from '../auth/session'
+import { users } from '../db/schema'
 import { ALIVE, DIED, POSITIVE, useCasework } from '../test/casework'
+import { onPostgres } from '../test/database'
+import { caseAcceptor } from './accept'
 
 const { server, cast, caseOf, notify } = useCasework()
 const ROUTINE = { condition: 'TB-PULMONARY' }
@@ -105,6 +111,23 @@ describe('a likely duplicate', () => {
     const both = await Promise.all([notify(same), notify(same, cast.doctor)])
     expect((await Promise.all(both.map(one => one.reasons()))).flat()).toEqual(['likelyDuplicate'])
   })
+
+  it.runIf(onPostgres)(
+    'is found when the first has yet to commit as the second is stored',
+    async () => {
+      const same = inFolder()
+      const [account] = await server.db.select().from(users).where(eq(users.id, cast.nurse.id))
+      const actor = await freshActor(server.app, server.context, account!)
+      const stamp = { at: new Date(), userId: actor.id, address: null }
+      const { second } = await server.db.transaction(async db => {
+        await caseAcceptor({ ...server.context, db })(caseOf(cast.nurse, same), actor, stamp)
+        const arriving = notify(same)
+        await Promise.race([arriving, setTimeout(200)])
+        return { second: arriving }
+      })
+      expect(await (await second).reasons()).toEqual(['likelyDuplicate'])
+    },
+  )
 
   it('is not a twin, another condition or a case of over 30 days ago', async () => {
     const patient = { firstName: 'Twin', sex: 'female' }

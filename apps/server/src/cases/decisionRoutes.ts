@@ -27,7 +27,7 @@ import { problems } from '../http/problems'
 import { acknowledgeCases } from './acknowledge'
 import { listReceivers } from './assignee'
 import { classifyCase } from './classify'
-import { duplicateFinder, MAY_COUNT } from './likelyDuplicates'
+import { findLikelyDuplicates, MAY_COUNT } from './likelyDuplicates'
 import { acceptChange, declineChange } from './proposals'
 import { reassignCase } from './reassign'
 import { idsOf, readServerCases } from './records'
@@ -98,7 +98,7 @@ export const caseDecisionRoutes: Routes = (app, context) => {
     },
     async ({ actor, params: { id }, stamp }) => {
       const content = await overseenCase(actor, id)
-      const [ids = []] = await duplicateFinder(db)([{ id, content }])
+      const [ids = []] = await findLikelyDuplicates(db, [{ id, content }])
       const where = and(inArray(cases.id, ids), MAY_COUNT, caseOverseen(actor))
       const items = await readServerCases(context, actor, { where, limit: ids.length })
       if (items.length) await recordAudit(db, { ...stamp, action: 'case.list', ...idsOf(items) })

@@ -11,42 +11,26 @@ export const MAY_COUNT = sql`(${cases.counted} or ${cases.classification} = 'unv
 
 type Notified = { id: string; content: CaseContent }
 
-/** Finds, for each of some stored cases, the ids of its likely duplicates at any facility. */
-export function duplicateFinder(db: Db): (some: readonly Notified[]) => Promise<string[][]> {
+/** For each of some stored cases, the ids of its likely duplicates at any facility. */
+export async function findLikelyDuplicates(db: Db, some: Notified[]): Promise<string[][]> {
   // `offset 0` makes PostgreSQL start from the patient, and not from a month of the condition.
-  const findCandidates = db
-    .select({
-      of: sql<string>`own.id`,
-      id: sql<string>`other.id`,
-      content: sql<CaseContent>`(
-        select content from ${caseVersions} where case_id = other.id and version = other.content_version)`,
-    })
-    .from(
-      sql`${cases} as own, lateral (
-        select * from (
-          select id, content_version, condition_id, diagnosis_date from ${cases}
-          where identity_keys && own.identity_keys or patient_id = own.patient_id offset 0) as same
-        where id <> own.id and condition_id = own.condition_id
-          and abs(diagnosis_date - own.diagnosis_date) <= ${DUPLICATE_WINDOW_DAYS}
-        limit ${sql.raw(String(MOST_FOR_ONE_CASE))}) as other`,
-    )
-    .where(sql`own.id = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`)
-    .prepare('find_likely_duplicates')
-
-  return async some => {
-    const rows = await findCandidates.execute({ ids: `{${some.map(({ id }) => id)}}` })
-    return some.map(({ id, content }) =>
-      rows
-        .filter(row => row.of === id && isLikelyDuplicate(content, row.content))
-        .map(row => row.id),
-    )
-  }
+  const { rows } = await db.execute<Notified & { of: string }>(sql`
+    select own.id as of, other.id,
+      (select content from ${caseVersions} where case_id = other.id and version = other.content_version)
+    from ${cases} as own, lateral (
+      select * from (
+        select id, content_version, condition_id, diagnosis_date from ${cases}
+        where identity_keys && own.identity_keys or patient_id = own.patient_id offset 0) as same
+      where id <> own.id and condition_id = own.condition_id
+        and abs(diagnosis_date - own.diagnosis_date) <= ${DUPLICATE_WINDOW_DAYS}
+      limit ${MOST_FOR_ONE_CASE}) as other
+    where own.id in ${some.map(({ id }) => id)}`)
+  return some.map(({ id, content }) =>
+    rows.filter(row => row.of === id && isLikelyDuplicate(content, row.content)).map(row => row.id),
+  )
 }
 
-/**
- * Brings the later case of each likely pair to officials' attention, once. Look for `otherIds` after
- * the commit, so that of two cases that arrive at the same moment at least one finds the other.
- */
+/** Brings the later case of each likely pair to officials' attention, once. */
 export async function flagDuplicates(db: Db, id: string, otherIds: string[] = []): Promise<void> {
   if (!otherIds.length) return
   const ids = [id, ...otherIds]
@@ -71,7 +55,7 @@ export async function reviewLikelyDuplicates(db: Db, changed: Notified): Promise
     .select()
     .from(items)
     .where(isPairWith([changed.id]))
-  const [others = []] = await duplicateFinder(db)([changed])
+  const [others = []] = await findLikelyDuplicates(db, [changed])
   await flagDuplicates(db, changed.id, others)
 
   const ended = pairs

@@ -11,7 +11,10 @@ import type { CaseState, StoredCase } from './state'
 import type { Written } from './store'
 import { onTopOf, requireLink, requireValid, type Submission } from './submission'
 
-export function receiptFor(state: CaseState, written: Omit<Written, 'counted'>): CaseReceipt {
+export function receiptFor(
+  state: CaseState,
+  written: Pick<Written, 'reference' | 'era' | 'signingSecret'>,
+): CaseReceipt {
   const { id, version, status, assigneeId, content, submittedAt, acceptedAt } = state
   const { reference, era, signingSecret } = written
   const receipt = signReceipt(

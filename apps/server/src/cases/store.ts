@@ -43,6 +43,8 @@ export interface CaseChange {
 export interface Written {
   reference: string
   counted: boolean
+  /** False when no other case can be of the same patient. */
+  mayBeDuplicate: boolean
   era: number
   signingSecret: string
 }
@@ -158,7 +160,7 @@ const SENT = sql`
   from jsonb_to_recordset(${sql.placeholder('rows')}::text::jsonb)
     as row(${sql.raw(ROW_TYPES.map(([key, type]) => `"${key}" ${type}`).join())})`
 
-const RETURNING = sql`returning cases.id, cases.reference, cases.counted`
+const RETURNING = sql`returning cases.id, cases.reference, cases.counted, cases.patient_id, cases.identity_keys`
 
 // Row by row, since the planner takes any list that is sent for a hundred cases. Checking the id
 // first keeps a repeat from using up a serial number.
@@ -198,7 +200,13 @@ const UPDATE_ATTENTION = sql`
   from changed where item.case_id = changed.id and item.case_id = any(array(select id from changed))
     and (item.facility_id <> changed.facility_id or reason = any(ended) and up_to > 0)`
 
-function prepare(db: Db, name: string, stored: SQL, effects: SQL[]): Write {
+function prepare(
+  db: Db,
+  name: string,
+  stored: SQL,
+  effects: SQL[],
+  mayBeDuplicate = sql`true`,
+): Write {
   const parts = {
     sent: SENT,
     stored,
@@ -212,10 +220,12 @@ function prepare(db: Db, name: string, stored: SQL, effects: SQL[]): Write {
       id: sql<string>`id`,
       reference: sql<string>`reference`,
       counted: sql<boolean>`counted`,
+      mayBeDuplicate: sql<boolean>`${mayBeDuplicate}`,
       era: sql`(select era from installation)`.mapWith(Number),
       signingSecret: sql<string>`(select signing_secret from installation)`,
     })
-    .from(sql`stored`)
+    // Sorting stores every case before any of them waits for its patient, which could deadlock.
+    .from(sql`(select * from stored order by identity_keys) as stored`)
     .prepare(name)
   return async changes => {
     const rows = await statement.execute({ rows: JSON.stringify(changes.map(rowOf)) })
@@ -225,7 +235,17 @@ function prepare(db: Db, name: string, stored: SQL, effects: SQL[]): Write {
 }
 
 /** Two cases with one id or one patient make the statement fail on a key, and must go apart. */
-export const newCaseWriter = (db: Db): Write => prepare(db, 'create_cases', INSERT_CASES, EFFECTS)
+export const newCaseWriter = (db: Db): Write =>
+  prepare(
+    db,
+    'create_cases',
+    INSERT_CASES,
+    EFFECTS,
+    sql`shares_patient(id, patient_id, identity_keys)`,
+  )
+
+/** `shares_patient` locks each patient, and one transaction cannot lock thousands. */
+export const seedWriter = (db: Db): Write => prepare(db, 'seed_cases', INSERT_CASES, EFFECTS)
 
 /** For cases that `lockCases` gave. Call it through `saveChanges`. */
 export const changeWriter = (tx: Db): Write =>

@@ -122,7 +122,6 @@ export const cases = pgTable(
       .where(
         sql`outcome = 'died' or counted_death or status = 'returned' or withdrawn or not counted`,
       ),
-    index().on(row.conditionId, row.diagnosisDate),
     index().on(row.changedIn, row.serial),
     index().on(row.patientId),
     index('cases_by_former_assignee')
@@ -150,9 +149,7 @@ export const cases = pgTable(
 export const caseVersions = pgTable(
   'case_versions',
   {
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id),
+    caseId: uuid().notNull(),
     version: integer().notNull(),
     content: jsonb().$type<CaseContent>().notNull(),
     receivedAt: instant().notNull(),
@@ -163,9 +160,7 @@ export const caseVersions = pgTable(
 export const caseEvents = pgTable(
   'case_events',
   {
-    caseId: uuid()
-      .notNull()
-      .references(() => cases.id),
+    caseId: uuid().notNull(),
     id: uuid().notNull(),
     /** Orders a history, since a phone's clock cannot be trusted to. */
     position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
