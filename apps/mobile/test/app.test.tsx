@@ -107,7 +107,7 @@ it("discards edits that lost to the server's copy only after a question", async 
   const edits = { ...form, notes: 'Typed meanwhile', diagnosisDate: ` ${form.diagnosisDate}` }
   await act(() => workspace.saveEdit(id, edits, 'review', opened))
 
-  await tap(/Changed on the server/)
+  await tap(/Compare the two/)
   expect(screen.getAllByText('Your edit')).toHaveLength(1)
   await tap('Discard mine')
   expect((await workspace.findCase(id))?.conflict).not.toBeNull()

@@ -58,6 +58,12 @@ jest.mock('react-native-reanimated', () => ({}))
 jest.mock('react-native-reanimated/mock', () => ({ default: {} }))
 jest.mock('react-native-worklets', () => ({}))
 
+// The test renderer draws instead, and the phone's is a seventh of all that Babel would compile.
+jest.mock('react-native/Libraries/Renderer/shims/ReactFabric', () => ({
+  __esModule: true,
+  default: { findNodeHandle: () => null, dispatchCommand() {}, sendAccessibilityEvent() {} },
+}))
+
 // With no layout to measure, FlashList would render again for ever.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height })
