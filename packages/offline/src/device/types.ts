@@ -49,8 +49,8 @@ export interface DeviceOptions {
   cryptography: Cryptography
   clock: Clock
   transport: Transport
-  /** A background task lasts until what this gives has settled. */
-  announce(announcement: Announcement): Promise<unknown> | void
+  /** A background task lasts until a promise that this gives has settled. */
+  announce(announcement: Announcement): unknown
   /** Removes whatever the app keeps for this user outside the store. */
   onWipe(userId: string): Promise<void>
 }

@@ -12,7 +12,6 @@ export interface ApiRequest extends AxiosRequestConfig {
   token?: string
   /** The deadline for the whole answer. For a file it is the longest silence instead. */
   timeout?: number
-  onHeaders?(headers: AxiosResponse['headers']): void
 }
 
 /**
@@ -102,12 +101,10 @@ export function createApi(http: AxiosInstance, clock: Clock = systemClock): Call
     })
   }
 
-  return async (schema, { onHeaders, ...request }) => {
+  return async (schema, request) => {
     const isFile = request.responseType === 'arraybuffer'
     try {
-      const response = await send(request, isFile)
-      onHeaders?.(response.headers)
-      return readAnswer(schema, bodyOf(response, isFile))
+      return readAnswer(schema, bodyOf(await send(request, isFile), isFile))
     } catch (error) {
       throw explainFailure(error)
     }

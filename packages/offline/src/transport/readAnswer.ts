@@ -26,7 +26,7 @@ export function readAnswer<Answer>(schema: z.ZodType<Answer>, body: unknown): An
   const kept: { path: PropertyKey[]; field: PropertyKey; choice: string }[] = []
   for (const issue of error.issues) {
     if (issue.code === 'unrecognized_keys') {
-      for (const key of issue.keys) delete branchAt(body, issue.path)[key]
+      for (const key of issue.keys) Reflect.deleteProperty(branchAt(body, issue.path), key)
       continue
     }
     const [path, field] = [issue.path.slice(0, -1), issue.path.at(-1)]
