@@ -17,7 +17,8 @@ export function useFocusTarget(ref: Ref<Focusable> | undefined): RefObject<View 
         if (!target.current) return
         Keyboard.dismiss()
         target.current.focus()
-        reveal?.(target.current)
+        // A browser scrolls to the focus by itself.
+        if (Platform.OS !== 'web') reveal?.(target.current)
       },
     }),
     [reveal],
