@@ -45,8 +45,9 @@ const areOnePerson = (first: KnownPatient, second: KnownPatient): boolean =>
 /** Lists each person once, in the place of their first record and with their newest details. */
 export const onePerPerson = (records: KnownPatient[]): KnownPatient[] =>
   records.flatMap((record, place) => {
-    if (records.findIndex(other => areOnePerson(record, other)) < place) return []
     const own = records.filter(other => areOnePerson(record, other))
+    if (own.length === 1) return record
+    if (records.findIndex(other => own.includes(other)) < place) return []
     const newest = own.reduce((best, next) => (next.updatedAt > best.updatedAt ? next : best))
     return withFoldersOf(newest, own)
   })

@@ -62,20 +62,21 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
   })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
   let point: string | undefined
-  /** The cached patients by id, newest first. Dropped whenever the cache changes. */
-  let sorted: Map<string, KnownPatient> | undefined
+  /** Dropped whenever the cache changes. */
+  let listed: { newestFirst: KnownPatient[]; byId: Map<string, KnownPatient> } | undefined
 
   const today = (): string => dayOf(host.now())
   const changing = <Result>(work: Promise<Result>): Promise<Result> =>
-    work.finally(() => (sorted = undefined))
+    work.finally(() => (listed = undefined))
 
-  const notified = (): Map<string, KnownPatient> =>
-    (sorted ??= new Map(
-      cache
-        .loaded()
-        .sort((a, b) => latestFirst(a.patient.updatedAt, b.patient.updatedAt))
-        .map(({ id, patient }) => [id, patient]),
-    ))
+  function notified(): NonNullable<typeof listed> {
+    if (listed) return listed
+    const newestFirst = cache
+      .loaded()
+      .map(({ patient }) => patient)
+      .sort((a, b) => latestFirst(a.updatedAt, b.updatedAt))
+    return (listed = { newestFirst, byId: new Map(newestFirst.map(known => [known.id, known])) })
+  }
 
   const fieldsOf = onceEach(
     (form: CaseForm) => reviewForm(form, { today: today(), conditionById: () => undefined }).fields,
@@ -91,7 +92,7 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
   /** Only what was submitted may stand in for a notified patient. A draft adds a new one at most. */
   function speaksForPatient({ status, step, form }: LocalCase): boolean {
     if (isInOutbox(status)) return true
-    const isNew = !form.provenance?.origin?.picked && !notified().has(form.patient.id)
+    const isNew = !form.provenance?.origin?.picked && !notified().byId.has(form.patient.id)
     // Before the Clinical step a draft would only find its own half-typed name.
     return isNew && (step === 'clinical' || step === 'review')
   }
@@ -99,12 +100,13 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
   /** The patients of unsent cases, then the others, each newest first. */
   function everyone(): KnownPatient[] {
     const unsent = cases.open().filter(speaksForPatient).reverse().flatMap(patientOf)
-    const replaced = new Set(unsent.map(({ id }) => id))
-    return [...unsent, ...[...notified().values()].filter(({ id }) => !replaced.has(id))]
+    const { newestFirst, byId } = notified()
+    const replaced = new Set(unsent.flatMap(({ id }) => byId.get(id) ?? []))
+    return unsent.concat(newestFirst.filter(known => !replaced.has(known)))
   }
 
   function withCachedFolders(patient: KnownPatient): KnownPatient {
-    const cached = notified().get(patient.id)
+    const cached = notified().byId.get(patient.id)
     return cached && cached !== patient ? withFoldersOf(patient, [cached]) : patient
   }
 

@@ -1,5 +1,6 @@
-import { deadlineInWords, deadlineOf } from '@mcr/domain'
+import { deadlineInWords, deadlineOf, MATERNAL_DEATH } from '@mcr/domain'
 import type { ReactElement } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 import { PhoneNotice } from '@/components/features/cases/PhoneNotice'
 import { Notice } from '@/components/ui/Notice'
 import { useDraft, useEditor, usePlace } from '@/hooks/useEditor'
@@ -78,9 +79,22 @@ function PickedPatient(): ReactElement {
 
 /** Each reason to phone shows beneath the answer that gives it. */
 function CallBanner({ about }: { about: 'condition' | 'death' }): ReactElement | null {
-  const values = useDraft(draft => draft.values)
-  if (about === 'condition') return <PhoneNotice form={{ ...values, outcome: 'unknown' }} />
-  return values.outcome === 'died' ? <PhoneNotice form={values} /> : null
+  const opened = useEditor().opening.form
+  const { id, died, ...reasons } = useDraft(
+    useShallow(({ values: { conditionId, facilityId, outcome, patient } }) => ({
+      conditionId,
+      facilityId,
+      id: patient.id,
+      died: about === 'death' && outcome === 'died',
+    })),
+  )
+  // A maternal death has its banner beneath the condition already.
+  const maternal = useCheckContext().conditionById(reasons.conditionId)?.code === MATERNAL_DEATH
+  if (about === 'death' && (!died || maternal)) return null
+  const patient = { ...opened.patient, id }
+  return (
+    <PhoneNotice form={{ ...opened, ...reasons, patient, outcome: died ? 'died' : 'unknown' }} />
+  )
 }
 
 function DiagnosisDay(): ReactElement {
