@@ -18,7 +18,7 @@ import { prepareLineList } from './lineList'
 const MOST_DOWNLOADS_AT_ONCE = 3
 const RETRY_AFTER_SECONDS = 15
 /** A reader who takes nothing for this long gives up her turn. */
-const LONGEST_STALL_MS = 60_000
+const LONGEST_STALL_MS = 30_000
 /** Without it, Excel reads a CSV file in the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff'
 
