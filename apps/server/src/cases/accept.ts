@@ -7,11 +7,12 @@ import { shareQueries } from '../db/shareQueries'
 import { problems } from '../http/problems'
 import type { ReferenceData } from '../reference/referenceData'
 import { reportLoss } from '../restore/notice'
+import type { CaseChange } from './changeRow'
 import { showCase } from './decide'
 import { findLikelyDuplicates, flagDuplicates, reviewLikelyDuplicates } from './likelyDuplicates'
 import { receiptFor, takeNextVersion, type Outcome } from './nextVersion'
 import { lockCases, type CaseState } from './state'
-import { newCaseWriter, seedWriter, type CaseChange } from './store'
+import { newCaseWriter, seedWriter } from './store'
 import { isValid, readSubmission, requireLink, requireValid, type Submission } from './submission'
 
 interface NewCase {

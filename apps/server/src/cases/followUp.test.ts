@@ -46,6 +46,13 @@ describe('a phone with an older copy of a case', () => {
   })
 })
 
+it('knows the repeat of a case that was phoned in, and of a later death', async () => {
+  const measles = await notify({ phonedAt: new Date().toISOString() })
+  expect((await cast.nurse.post('/cases', measles.sent)).body).toEqual(measles.answer)
+  await measles.update(DIED)
+  expect((await cast.nurse.post('/cases', measles.sent)).body).toEqual(measles.answer)
+})
+
 it('keeps a withdrawn case, uncounted, and its history names each person and change', async () => {
   const plague = await notify({ condition: 'PLAGUE' })
   await plague.update({ patient: { address: 'Behind the school' } })

@@ -50,23 +50,21 @@ export async function takeNextVersion(
   const sent = onTopOf(stored.content, submission)
   const { actor, content, receipt } = sent
   const installation = await readInstallation(tx)
-  const table = [
-    { ...sent, authorId: actor.id, acceptedAt: receipt?.acceptedAt },
-    {
-      ...stored,
-      authorId: stored.assigneeId,
-      formerAuthorIds: stored.formerAssigneeIds,
-      acceptedAt: stored.acceptedAt.getTime(),
-      returnedAt: stored.returnedAt?.getTime(),
-    },
-    installation.era,
-  ] as const
+  const { era } = installation
+  const sentVersion = { authorId: actor.id, acceptedAt: receipt?.acceptedAt, ...sent }
+  const storedVersion = {
+    ...stored,
+    authorId: stored.assigneeId,
+    formerAuthorIds: stored.formerAssigneeIds,
+    acceptedAt: stored.acceptedAt.getTime(),
+    returnedAt: stored.returnedAt?.getTime(),
+  }
   const acknowledging = (state: CaseState) => ({
     state,
     receipt: receiptFor(state, { ...installation, reference: stored.reference }),
   })
 
-  const verdict = verdictOn(...table)
+  const verdict = verdictOn(sentVersion, storedVersion, era)
   if (verdict === 'foreign') throw problems.forbidden('This case id belongs to someone else.')
   if (verdict === 'repeat') return { verdict, ...acknowledging(stored) }
   if (verdict === 'propose' || handedIn)
@@ -80,7 +78,7 @@ export async function takeNextVersion(
   if (verdict === 'conflict') return { verdict }
 
   const after = withContent(stored, content, sent.acceptAt)
-  if (returnStands(...table)) after.status = 'returned'
+  if (returnStands(sentVersion, storedVersion, era)) after.status = 'returned'
   const kind = sent.resend ? 'restored' : kindOfUpdate(stored, after)
   const note = (kind === 'withdrawn' && content.withdrawalReason) || ''
   await saveChanges(tx, sent, [

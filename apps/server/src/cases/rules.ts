@@ -5,8 +5,8 @@ import {
   type EventKind,
 } from '@mcr/domain'
 import { entryOf, type ReferenceData } from '../reference/referenceData'
+import type { CaseChange } from './changeRow'
 import type { CaseState } from './state'
-import type { CaseChange } from './store'
 
 /** What follows from a change to a case. Nothing here reads or writes the database. */
 

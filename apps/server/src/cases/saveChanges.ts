@@ -4,9 +4,10 @@ import type { Actor } from '../access/actor'
 import type { Stamp } from '../audit/trail'
 import type { Db } from '../db/connection'
 import { cases } from '../db/schema'
+import type { CaseChange } from './changeRow'
 import { decisionLapses, unlinksDuplicates } from './rules'
 import { readStoredCases, type StoredCase } from './state'
-import { changeWriter, type CaseChange } from './store'
+import { changeWriter } from './store'
 
 /** Who makes a change, from where and when. A request is one. */
 export interface ChangedBy {

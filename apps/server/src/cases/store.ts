@@ -1,44 +1,15 @@
-import {
-  dayOf,
-  givenAt,
-  mapFields,
-  SERVER_STATUSES,
-  type CaseEvent,
-  type EventKind,
-  type PhoneEvent,
-} from '@mcr/domain'
-import { getTableColumns, sql, type SQL } from 'drizzle-orm'
-import { toSnakeCase } from 'drizzle-orm/casing'
+import { sql, type SQL } from 'drizzle-orm'
 import { linkedTo, rowByRow } from '../access/rules'
-import type { AuditEntry, Stamp } from '../audit/trail'
 import type { Db } from '../db/connection'
-import { cases } from '../db/schema'
 import { enqueueHandoffs } from '../handoff/queue'
-import { DROP_FORMER_PATIENT, KEEP_PATIENTS, patientFactsOf } from '../patients/keep'
-import { entryOf, type ReferenceData } from '../reference/referenceData'
+import { DROP_FORMER_PATIENT, KEEP_PATIENTS } from '../patients/keep'
 import { referenceOf } from '../restore/references'
-import { caseColumnsOf } from './columns'
-import { attentionAfter } from './rules'
-import type { CaseState, StoredCase } from './state'
+import { columnsOf, rowOf, SENT, type CaseChange } from './changeRow'
 
 /**
  * Every change to a case is written here, by one statement: the case's row, its content, history,
  * audit entry, attention, hand-off and patient. A new case therefore needs no transaction.
  */
-
-export interface CaseChange {
-  /** Missing for a new case. */
-  before?: StoredCase
-  after: CaseState
-  event: { kind: EventKind } & Partial<
-    Pick<CaseEvent, 'note' | 'byUserId' | 'classification' | 'assigneeName'>
-  >
-  phoneEvents?: PhoneEvent[]
-  /** A new case is otherwise stored only if its notifier is linked to its facility. */
-  needsNoLink?: boolean
-  stamp: Stamp
-  referenceData: ReferenceData
-}
 
 export interface Written {
   reference: string
@@ -51,114 +22,6 @@ export interface Written {
 
 /** Gives nothing for a new case whose id is taken, or whose facility is not linked. */
 type Write = (changes: readonly CaseChange[]) => Promise<(Written | undefined)[]>
-
-/** Every other kind of change is a version from a reporter, `case.submit`. */
-const AUDIT_ACTIONS: Partial<Record<EventKind, AuditEntry['action']>> = {
-  handedIn: 'case.handIn',
-  restored: 'case.restore',
-  returned: 'case.return',
-  acknowledged: 'case.acknowledge',
-  classified: 'case.classify',
-  lapsed: 'case.lapse',
-  reassigned: 'case.reassign',
-  changeProposed: 'case.proposeChange',
-  changeAccepted: 'case.acceptChange',
-  changeDeclined: 'case.declineChange',
-}
-
-function eventsOf({ before, after, event, phoneEvents = [], stamp }: CaseChange): object[] {
-  const { kind, note = '', byUserId = stamp.userId, ...detail } = event
-  const fromPhone = after.content !== before?.content && kind !== 'changeAccepted'
-  return [
-    // A phone cannot vouch for the server's own moves.
-    ...phoneEvents
-      .filter(({ toStatus }) => !SERVER_STATUSES.some(status => status === toStatus))
-      .map(move => ({ kind: 'moved', byUserId, ...move, at: new Date(move.at) })),
-    {
-      id: crypto.randomUUID(),
-      kind,
-      fromStatus: fromPhone ? 'submitting' : before?.status,
-      toStatus: after.status,
-      at: stamp.at,
-      byUserId,
-      note,
-      version: after.version === before?.version ? null : after.version,
-      detail,
-    },
-  ]
-}
-
-function rowOf(change: CaseChange): object {
-  const { before, after, event, needsNoLink, stamp, referenceData } = change
-  const { content, version, classification, assigneeId } = after
-  const { category } = entryOf(referenceData.conditions, content.conditionId)
-  const hasContent = after.contentVersion !== before?.contentVersion
-  // What a suspended account says of a patient is kept out of search until the case is verified.
-  const isVerified =
-    before?.classification === 'unverified' &&
-    event.kind === 'classified' &&
-    classification !== 'notACase'
-  const keepsPatient = isVerified || (hasContent && classification !== 'unverified')
-  // Node 20 builds an object this large 15 times slower if it starts with a spread.
-  return {
-    day: dayOf(stamp.at),
-    ...after,
-    ...caseColumnsOf(content, category, after.submittedAt),
-    ...attentionAfter(change, referenceData),
-    ...stamp,
-    needsNoLink,
-    hasContent,
-    // Most fields are unanswered, and `wholeContent` puts those back.
-    content:
-      hasContent || isVerified ? mapFields(path => givenAt(content, path) ?? undefined) : null,
-    patientFacts: keepsPatient
-      ? patientFactsOf(content, isVerified ? undefined : before?.content)
-      : null,
-    events: eventsOf(change),
-    isPassedOn: hasContent || event.classification !== undefined,
-    action: AUDIT_ACTIONS[event.kind] ?? 'case.submit',
-    detail: {
-      version,
-      ...(event.classification && { classification }),
-      ...(event.assigneeName && { assigneeId }),
-    },
-  }
-}
-
-// The database sets the first five itself.
-const { serial, changedIn, duplicateDied, counted, countedDeath, reference, ...written } =
-  getTableColumns(cases)
-const columnsOf = (prefix = ''): SQL =>
-  sql.raw(
-    Object.keys(written)
-      .map(key => prefix + toSnakeCase(key))
-      .join(),
-  )
-
-/** The keys of `rowOf`, with their types. */
-const ROW_TYPES = Object.entries({
-  ...Object.fromEntries(Object.entries(written).map(([key, column]) => [key, column.getSQLType()])),
-  reference: 'text',
-  raised: 'text[]',
-  ended: 'text[]',
-  at: 'timestamptz',
-  userId: 'uuid',
-  address: 'text',
-  day: 'date',
-  needsNoLink: 'boolean',
-  hasContent: 'boolean',
-  content: 'jsonb',
-  patientFacts: 'jsonb',
-  events: 'jsonb',
-  isPassedOn: 'boolean',
-  action: 'text',
-  detail: 'jsonb',
-})
-
-const SENT = sql`
-  select ${sql.raw(ROW_TYPES.map(([key]) => `"${key}" as ${toSnakeCase(key)}`).join())}
-  from jsonb_to_recordset(${sql.placeholder('rows')}::text::jsonb)
-    as row(${sql.raw(ROW_TYPES.map(([key, type]) => `"${key}" ${type}`).join())})`
 
 const RETURNING = sql`returning cases.id, cases.reference, cases.counted, cases.patient_id, cases.identity_keys`
 
@@ -234,7 +97,10 @@ function prepare(
   }
 }
 
-/** Two cases with one id or one patient make the statement fail on a key, and must go apart. */
+/**
+ * Two cases with one id or one patient make the statement fail on a key, and must go apart.
+ * `shares_patient` is in migration 0004.
+ */
 export const newCaseWriter = (db: Db): Write =>
   prepare(
     db,
