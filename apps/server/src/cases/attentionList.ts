@@ -1,5 +1,5 @@
-import type { AttentionState } from '@mcr/domain'
-import { sql, type SQL } from 'drizzle-orm'
+import type { AttentionState, Scope } from '@mcr/domain'
+import { count, sql, type SQL } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
 import { facilityInView, rowByRow } from '../access/rules'
 import type { Db } from '../db/connection'
@@ -8,7 +8,7 @@ import { attentionOf } from './attention'
 import type { CaseQuery, Listed } from './query'
 
 /** A poll looks for a new case among this many of the country's latest. */
-const LATEST_CASES = 200
+const LATEST_CASES = sql.raw('200')
 
 const inMilliseconds = (time: SQL): SQL => sql`floor(extract(epoch from ${time}) * 1000)::float8`
 
@@ -61,16 +61,40 @@ export async function inOrderOfNeed(
   }))
 }
 
-/** Every watching official asks for this every few seconds, so it is one small query. */
-export async function readAttentionState(db: Db, actor: Actor): Promise<AttentionState> {
+/** The poll's statement for any official of this actor's scope. It takes her `id` and `area`. */
+function prepareState(db: Db, { role, permissions }: Actor) {
+  // With the id in a subquery, PostgreSQL plans this once and not for each official.
+  const [id, area] = [sql`(select ${sql.placeholder('id')}::uuid)`, sql.placeholder('area')]
+  const viewer = {
+    id,
+    role,
+    permissions,
+    home: { district: area, province: area },
+  } as unknown as Actor
   const newestCase = sql`select id
     from (select * from ${cases} order by serial desc limit ${LATEST_CASES}) as cases
-    where ${rowByRow(facilityInView(actor, cases.facilityId))} limit 1`
-  const { rows } = await db.execute<Omit<AttentionState, 'latest'> & { latest: number | null }>(sql`
-    select count(*)::int, count(*) filter (where outcome = 'died')::int as deaths,
-      ${inMilliseconds(sql`max(latest)`)} as latest,
-      left(md5(concat((${newestCase}), sum(hashtext(concat(id, changed_in, reasons))))), 12) as tag
-    from (${attentionOf(actor)}) as attention join ${cases} on ${cases.id} = attention.case_id`)
-  const [{ latest, ...state }] = rows as [(typeof rows)[number]]
-  return { ...state, latest: latest === null ? null : new Date(latest).toISOString() }
+    where ${rowByRow(facilityInView(viewer, cases.facilityId))} limit 1`
+  return db
+    .select({
+      count: count(),
+      deaths: sql<number>`count(*) filter (where outcome = 'died')::int`,
+      latest: inMilliseconds(sql`max(latest)`).mapWith(time => new Date(time).toISOString()),
+      tag: sql<string>`left(md5(concat((${newestCase}), sum(hashtext(concat(id, changed_in, cardinality(reasons)))))), 12)`,
+    })
+    .from(
+      sql`(${attentionOf(viewer)}) as attention join ${cases} on ${cases.id} = attention.case_id`,
+    )
+    .prepare(`attention_of_${role.scope}`)
+}
+
+/** Every watching official polls this, and building the query would cost more than running it. */
+export function attentionStateReader(db: Db): (actor: Actor) => Promise<AttentionState> {
+  const statements: Partial<Record<Scope, ReturnType<typeof prepareState>>> = {}
+  return async actor => {
+    const { id, role, home } = actor
+    const statement = (statements[role.scope] ??= prepareState(db, actor))
+    const area = role.scope === 'province' ? home.province : home.district
+    const [state] = await statement.execute({ id, area })
+    return state as AttentionState
+  }
 }

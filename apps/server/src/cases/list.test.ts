@@ -167,10 +167,12 @@ describe('the list of cases that need attention', () => {
     user.post('/cases/acknowledge', {
       cases: items.map(({ id, version }: any) => ({ id, version })),
     })
-  let [nurse, official]: TestUser[] = []
-  beforeAll(
-    async () => void ([nurse, official] = [await server.as('nurse'), await server.as('official')]),
-  )
+  let nurse: TestUser
+  let official: TestUser
+  beforeAll(async () => {
+    nurse = await server.as('nurse')
+    official = await server.as('official')
+  })
 
   async function notify(surname: string, condition: string, rest = {}) {
     server.advance(1000)
@@ -179,7 +181,7 @@ describe('the list of cases that need attention', () => {
       conditionId: server.conditionId(condition),
       ...rest,
     })
-    expect((await nurse!.post('/cases', sent)).status).toBe(201)
+    expect((await nurse.post('/cases', sent)).status).toBe(201)
     return sent
   }
 
@@ -195,29 +197,37 @@ describe('the list of cases that need attention', () => {
       ...['Cholera death', 'Cholera A', 'Cholera B', 'Cholera C'],
     ]
 
-    expect(await everyPage(official!, 'attention=true')).toEqual(inOrder)
-    expect(await everyPage(official!, 'attention=true&limit=1')).toEqual(inOrder)
-    expect((await official!.get('/cases?attention=true&limit=1')).body.total).toBe(8)
-    expect(await everyPage(official!, 'attention=true&outcome=died')).toEqual([
+    expect(await everyPage(official, 'attention=true')).toEqual(inOrder)
+    expect(await everyPage(official, 'attention=true&limit=1')).toEqual(inOrder)
+    expect((await official.get('/cases?attention=true&limit=1')).body.total).toBe(8)
+    expect(await everyPage(official, 'attention=true&outcome=died')).toEqual([
       'Cholera death',
       'Tetanus death',
     ])
-    expect(await everyPage(official!, 'attention=true&sort=patient')).toEqual(
+    expect(await everyPage(official, 'attention=true&sort=patient')).toEqual(
       inOrder.toSorted((a, b) => a.localeCompare(b)),
     )
-    expect(await everyPage(nurse!, 'attention=true')).toEqual([])
+    expect(await everyPage(nurse, 'attention=true')).toEqual([])
 
-    const clear = async (page: any) => void (await acknowledge(official!, page))
-    expect(await everyPage(official!, 'attention=true&limit=3', clear)).toEqual(inOrder)
-    expect((await official!.get('/attention')).body).toMatchObject({ count: 0, latest: null })
+    const clear = async (page: any) => void (await acknowledge(official, page))
+    expect(await everyPage(official, 'attention=true&limit=3', clear)).toEqual(inOrder)
+    expect((await official.get('/attention')).body).toMatchObject({ count: 0, latest: null })
   })
 
   test('the poll changes only with the official’s own cases, and names none', async () => {
-    const poll = async () => (await official!.get('/attention')).body
+    const poll = async () => (await official.get('/attention')).body
     const quiet = await poll()
     const far = server.newCase({ facilityId: server.facilityId('DEMO-FAR') })
     await (await server.as('farnurse')).post('/cases', far)
     expect(await poll()).toEqual(quiet)
+    for (const scope of ['district', 'province', 'national'])
+      for (const [facility, count] of [
+        ['DEMO-CLINIC', 0],
+        ['DEMO-FAR', 1],
+      ] as const) {
+        const other = await server.asNew(`${scope}-official`, [facility])
+        expect((await other.get('/attention')).body.count).toBe(count)
+      }
 
     await notify('Routine', 'Tetanus')
     expect(await poll()).toEqual({ ...quiet, tag: expect.not.stringMatching(quiet.tag) })
@@ -231,23 +241,23 @@ describe('the list of cases that need attention', () => {
       tag: expect.any(String),
     })
     server.advance(1000)
-    await nurse!.post('/cases/batch', { cases: [sent] })
+    await nurse.post('/cases/batch', { cases: [sent] })
     expect(await poll()).toEqual(waiting)
 
-    await nurse!.post('/cases', { ...sent, version: 1, ...death() })
+    await nurse.post('/cases', { ...sent, version: 1, ...death() })
     const died = await poll()
     expect(died).toMatchObject({ count: 1, deaths: 1, tag: expect.not.stringMatching(waiting.tag) })
     expect(died.latest > waiting.latest).toBe(true)
-    await acknowledge(official!, (await official!.get('/cases?attention=true')).body)
+    await acknowledge(official, (await official.get('/cases?attention=true')).body)
   })
 
   test('watching leaves no audit entry until a case is shown', async () => {
     const before = await server.db.$count(auditEntries)
     for (const path of ['/attention', '/cases?attention=true', '/cases/counts'])
-      expect((await official!.get(path)).status).toBe(200)
+      expect((await official.get(path)).status).toBe(200)
     expect(await server.db.$count(auditEntries)).toBe(before)
-    await official!.get('/cases')
-    await official!.get('/cases?q=nobody')
+    await official.get('/cases')
+    await official.get('/cases?q=nobody')
     expect(await server.db.$count(auditEntries)).toBe(before + 2)
   })
 })

@@ -11,7 +11,7 @@ import { recordAudit } from '../audit/trail'
 import type { Routes } from '../http/api'
 import { idParams } from '../http/paging'
 import { duplicateRoutes } from '../patients/duplicateRoutes'
-import { readAttentionState } from './attentionList'
+import { attentionStateReader } from './attentionList'
 import { listChanges } from './changes'
 import { showCase } from './decide'
 import { casesSeenBy } from './filter'
@@ -21,6 +21,7 @@ import { idsOf } from './records'
 
 export const caseReadRoutes: Routes = (app, context) => {
   const { db } = context
+  const readAttentionState = attentionStateReader(db)
 
   app.get(
     '/cases',
@@ -70,7 +71,7 @@ export const caseReadRoutes: Routes = (app, context) => {
         response: { 200: attentionStateSchema },
       },
     },
-    ({ actor }) => readAttentionState(db, actor),
+    ({ actor }) => readAttentionState(actor),
   )
 
   app.get(
