@@ -15,6 +15,7 @@ import { fillCase } from './support/recordCase'
 import { expectRoomForLargeText } from './support/roomy'
 
 const TAGS = 'Submitted|Returned|Draft|Suspected|Probable|Confirmed'
+const SERVER_FAULT = { status: 500, json: { code: 'internal', message: 'Try later' } }
 const daysAgo = (days: number) => addToDay(dayOf(Date.now()), -days)
 const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name })
 
@@ -118,7 +119,11 @@ test('an empty list gains a case from another phone on Refresh, and no filter hi
   await expectAccessible(page)
 
   await nurse.notify()
+  await page.route(/changedSince/, route => route.fulfill(SERVER_FAULT))
   await button(page, 'Refresh').click()
+  await expect(shown(page, 'Could not load')).toBeInViewport()
+  await page.unrouteAll()
+  await button(page, 'Try again').click()
   await expectListed(page, 'Mokoena')
   await filterBy(page, 'Condition', 'Cholera')
   await field(page, 'Search').fill('Mokoena')
@@ -139,9 +144,7 @@ test('cases that the phone does not keep come from the server, page by page', as
   const official = await api('official')
   const oldest = await official.notify({ patient: { surname: 'Oldest' } })
   for (let made = 0; made < 60; made++) await official.notify()
-  await context.route(/changedSince/, route =>
-    route.fulfill({ status: 500, json: { code: 'internal', message: 'Try later' } }),
-  )
+  await context.route(/changedSince/, route => route.fulfill(SERVER_FAULT))
   await signIn(page, 'official')
   await openCases(page, 'Notified')
   await scrollTo(page, 'Zulu')

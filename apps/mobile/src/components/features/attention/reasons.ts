@@ -41,6 +41,6 @@ export function waitInWords({ attention }: ServerCase, now: number | undefined):
   if (!attention || now === undefined) return ''
   const minutes = Math.max(0, Math.floor((now - Date.parse(attention.since)) / 60_000))
   const hours = Math.floor(minutes / 60)
-  if (hours >= 24) return countOf(Math.floor(hours / 24), 'day')
-  return hours ? `${hours} h` : minutes ? `${minutes} min` : 'Just now'
+  const underADay = hours ? `${hours} h` : minutes ? `${minutes} min` : 'Just now'
+  return (hours < 24 ? underADay : countOf(Math.floor(hours / 24), 'day')).replace(' ', '\u00a0')
 }

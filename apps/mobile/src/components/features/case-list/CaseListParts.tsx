@@ -12,10 +12,12 @@ import { SearchBox } from '@/components/ui/SearchBox'
 import { Typography } from '@/components/ui/Typography'
 import { useAttentionState } from '@/hooks/useAttentionState'
 import type { CaseList } from '@/hooks/useCaseList'
+import { useIsWide } from '@/hooks/useIsWide'
 import { usePermission } from '@/hooks/usePermission'
 import type { ScreenRefresh } from '@/hooks/useScreenRefresh'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import type { SteadyRows } from '@/hooks/useSteadyRows'
+import { useWorkspace, useWorkspaceState } from '@/hooks/useWorkspace'
 import type { ListedCase } from '@/utils/caseOrder'
 import { casesInWords } from '@/utils/figures'
 import { CaseFilters } from './CaseFilters'
@@ -44,7 +46,9 @@ export function FindBox({
 }: Pick<CaseListProps, 'typed' | 'setTyped'>): ReactElement {
   return (
     <SearchBox
-      placeholder="Reference, name, ID, folder or barcode"
+      placeholder={
+        useIsWide() ? 'Reference, name, ID, folder or barcode' : 'Reference, name or number'
+      }
       value={typed}
       onChangeText={text => setTyped(text.slice(0, TEXT_LIMITS.search))}
     />
@@ -121,6 +125,8 @@ export function ListNotice(props: NoticeProps): ReactElement {
 export function RefreshNotice({ view, list }: NoticeProps): ReactElement | null {
   const access = useServerAccess()
   const poll = useAttentionState()
+  const workspace = useWorkspace()
+  const refreshError = useWorkspaceState(state => state.refreshError)
   if (view === 'found' && access === 'offline')
     return (
       <Notice
@@ -130,8 +136,16 @@ export function RefreshNotice({ view, list }: NoticeProps): ReactElement | null 
         message="Only your own cases on this device were searched."
       />
     )
-  if (view === 'captured') return null
-  const failed = list.error ? list : { error: poll.error, retry: () => void poll.refetch() }
+  // Captured cases are the phone's own, but a case that was returned comes with a refresh.
+  if (view === 'captured' && (access !== 'open' || !refreshError)) return null
+  const inBackground =
+    view === 'facilities'
+      ? { error: poll.error, retry: () => void poll.refetch() }
+      : {
+          error: refreshError ? new Error(refreshError) : null,
+          retry: () => void workspace.refresh(),
+        }
+  const failed = list.error ? list : inBackground
   const neverLoaded = view === 'facilities' && list.total === undefined
   return (
     <ServerWait

@@ -40,7 +40,7 @@ export function SideBySide({ cases }: { cases: [ServerCase, ServerCase] }): Reac
     return {
       label,
       values: values.map(words => words && shown(words)),
-      differs: values[0] !== values[1],
+      differs: values.every(Boolean) && values[0] !== values[1],
     }
   }
   const rows = [
