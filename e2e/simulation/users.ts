@@ -66,10 +66,16 @@ export async function userActions(world: World, phone: Phone, workspace: Workspa
 
   const entering =
     (id: string, values: Partial<CaseForm>, submitted: boolean): Rethink =>
-    (wish, field) =>
-      field in values
-        ? { value: values[field]!, submitted, since: storyOf(id).states.length }
-        : wish
+    (wish, field) => {
+      if (!(field in values)) return wish
+      const [{ states }, local] = [storyOf(id), shown.find(other => other.id === id)]
+      // Going back to the value that she began from asks only that her own sends leave it alone.
+      const since =
+        local?.base?.[field] === values[field]
+          ? states.findIndex(({ record }) => record?.acceptedAt === local?.acceptedAt)
+          : states.length
+      return { value: values[field]!, submitted, since }
+    }
 
   function askToSend({ id, acceptedAt, status }: LocalCase) {
     const desk = deskAt(id)

@@ -120,6 +120,19 @@ describe('an update', () => {
     expect((await phone.find(ids[0])).form.notes).toBe('')
   })
 
+  it('that takes back what an unanswered send said is kept when the case is returned', async () => {
+    const { phone, server } = await ward()
+    const id = await phone.notify('Mokoena', { notes: 'cough' })
+    const release = holdAnswers(server, 'sendCase')
+    await phone.amend(id, { notes: 'rash' })
+    const opened = await phone.find(id)
+    await release()
+    server.returnCase(id, 'Is the note right?')
+    await phone.refresh()
+    await phone.workspace().saveEdit(id, { ...opened.form, notes: 'cough' }, 'review', opened)
+    expect(await phone.find(id)).toMatchObject({ conflict: { form: { notes: 'cough' } } })
+  })
+
   it('that was begun before the reference came is no conflict', async () => {
     const { phone, server, id } = await withLostAnswer()
     const opened = await phone.find(id)

@@ -42,7 +42,7 @@ export function keepAsConflict(item: LocalCase, lost: Conflict, now: number): Lo
   // An editor that is still open saves later states of the same edit.
   const earlier = conflictsOf(item).find(({ lineage }) => lineage === lost.lineage)
   const others = conflictsOf(item).filter(other => other !== earlier)
-  const conflict = { ...lost, base: (earlier ?? lost).base }
+  const conflict = earlier && !(earlier.base && lost.base) ? { ...lost, base: earlier.base } : lost
 
   // She phoned, and was asked for a correction: the time of the call simply goes with that.
   const edits = editsIn(conflict, item.form, dayOf(now))

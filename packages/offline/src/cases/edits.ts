@@ -1,4 +1,14 @@
-import { isInOutbox, sameContent, type CaseContent, type CaseForm } from '@mcr/domain'
+import {
+  dayOf,
+  differingPaths,
+  givenAt,
+  isInOutbox,
+  mapFields,
+  sameContent,
+  valuesOf,
+  type CaseContent,
+  type CaseForm,
+} from '@mcr/domain'
 import { ShownError } from '../errors'
 import { instantOf } from '../time'
 import { keepAsConflict } from './conflicts'
@@ -33,6 +43,14 @@ export function newDraft(
   return withEvent(draft, null, stamp)
 }
 
+/** Typing a field back to what it first said is a change too: the server may have its later value. */
+function baseOfEdit(opened: LocalCase, form: CaseForm, now: number): CaseForm | null {
+  const base = acknowledgedForm(opened) ?? uneditedForm(opened)
+  if (!base) return null
+  const changed = differingPaths(valuesOf(base, dayOf(now)), valuesOf(form, dayOf(now)))
+  return mapFields(path => givenAt(changed.includes(path) ? base : opened.form, path))
+}
+
 export function applyEdit(item: LocalCase, editor: EditorState, now: number): LocalCase {
   const { form, step, opened } = editor
   const lineage = opened?.lineage ?? ''
@@ -41,8 +59,9 @@ export function applyEdit(item: LocalCase, editor: EditorState, now: number): Lo
     const saved = { ...withForm(item, form, now), step }
     return isOpen(item) || isOpen(saved) ? saved : item
   }
-  if (opened && saySame(form, opened.form, now)) return item
-  const base = (opened && (acknowledgedForm(opened) ?? uneditedForm(opened))) ?? null
+  const isUntouched = opened && saySame(form, opened.form, now)
+  if (isUntouched && item.conflict?.lineage !== lineage) return item
+  const base = opened ? baseOfEdit(opened, form, now) : null
   return keepAsConflict(item, { base, form, format: (opened ?? item).format, lineage }, now)
 }
 

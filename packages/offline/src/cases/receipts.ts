@@ -51,9 +51,11 @@ export function takeReceipt(
   stamp: EventStamp,
 ): LocalCase {
   const { status, version, era } = receipt
+  // A resend may find that the server had its version all along.
+  const isNew = version !== item.version || era !== item.era
   const acknowledged = {
-    ...withVersionOf(move(item, status, stamp, { version }), receipt),
-    handoff: null,
+    ...withVersionOf(move(item, status, stamp, isNew ? { version } : {}), receipt),
+    handoff: isNew ? null : item.handoff,
     submittedAt: item.submittedAt ?? receipt.acceptedAt,
   }
   const renumbered = sent.resend || (item.version > 0 && era !== item.era)

@@ -11,7 +11,7 @@ export function queueResend(item: LocalCase, stamp: EventStamp): LocalCase {
   if (!base) return item
   // The server accepted this content, so it is not judged again.
   const content = valuesOf(base, dayOf(stamp.now)) as CaseContent
-  const note = 'To be sent again, since the server was restored from a backup'
+  const note = 'The server no longer listed this version'
   return {
     ...(isWaiting(item) ? item : move(item, 'queued', stamp, { note })),
     ...NOT_WAITING,

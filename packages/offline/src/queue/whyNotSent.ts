@@ -78,7 +78,7 @@ export function whyNotSent(item: LocalCase, circumstances: Circumstances): NotSe
   }
   const sentences = [
     item.sends.some(send => send.resend) &&
-      'The server was restored from a backup, so this goes again.',
+      'The server no longer lists this version, so it goes again.',
     item.reassigned && 'A colleague has this case now, so an official decides on your changes.',
     causes[code],
   ]
