@@ -39,6 +39,8 @@ describe('a suspension', () => {
       phone.killAfterWrites(writes)
       await phone.does(void phone.workspace().refresh())
       died = !phone.isAlive()
+      // From its first write on, it needs no further word from the server.
+      await phone.connect(writes === 0)
       await phone.start()
       expect(recordsOn(phone)).toEqual([])
       expect([...phone.secrets.values].join()).not.toMatch(/owner|session/)

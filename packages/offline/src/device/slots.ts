@@ -37,7 +37,9 @@ export interface Slots {
   /** Rejects when the session may come back after a restart. */
   endSession(slot: Slot): Promise<void>
   unsentCases(slot: Slot): Promise<LocalCase[]>
-  wipe(slot: Slot): Promise<void>
+  /** Takes the key from the keychain. If the app dies after this, its next start does the rest. */
+  beginWipe(slot: Slot): Promise<void>
+  finishWipe(slot: Slot): Promise<void>
 }
 
 /** The list of slots must fit one keychain value. */
@@ -157,9 +159,8 @@ export function createSlots(options: DeviceOptions, keychain: Keychain): Slots {
       return [...records.values()].filter(isUnsent).sort((a, b) => a.order - b.order)
     },
 
-    async wipe({ id, userId, username }) {
-      await succeeds(keychain.owner(id).write({ userId, username, key: null }))
-      await erase(id, userId)
-    },
+    beginWipe: ({ id, userId, username }) =>
+      keychain.owner(id).write({ userId, username, key: null }),
+    finishWipe: ({ id, userId }) => erase(id, userId),
   }
 }

@@ -25,7 +25,7 @@ export function wipeInWords({ username, handedIn, unconfirmed, lost }: Wipe): st
     unconfirmed && `It tried to hand in ${unsent(unconfirmed)}, and has had no answer.`,
     lost && `${unsent(lost)} could not be handed in.`,
     unconfirmed + lost && 'Ask a colleague to notify whatever is missing.',
-    !(handedIn + unconfirmed + lost) && 'It had no unsent cases.',
+    !(handedIn + unconfirmed + lost) && 'It found no unsent cases.',
   ]
     .filter(Boolean)
     .join(' ')
@@ -49,14 +49,14 @@ async function erase(device: DeviceContext, account: Account): Promise<HandIn> {
   const { activeAccount, locked } = device.facts()
   if (activeAccount === account && !locked)
     device.update({ askedToSignIn: true, addressee: slot.username })
-  await closeAccount(device, account)
+  await Promise.all([succeeds(device.slots.beginWipe(slot)), closeAccount(device, account)])
 
   const unsent = await device.slots.unsentCases(slot).catch(() => [])
   const outbox = session ? unsent.flatMap(stored => handInOf(stored) ?? []) : []
   const cases = outbox.slice(0, MAX_HAND_IN_CASES)
   const lost = unsent.length - cases.length
   await noteWipe(device, slot.username, { handedIn: 0, unconfirmed: cases.length, lost })
-  await succeeds(device.slots.wipe(slot))
+  await succeeds(device.slots.finishWipe(slot))
   device.update({ accounts: device.facts().accounts.filter(other => other !== account) })
   return { cases, leftBehind: lost }
 }
