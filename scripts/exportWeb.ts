@@ -9,11 +9,13 @@ import { subsetWebFonts } from './subsetWebFonts'
 
 const FONT_SUBSETS = 'apps/mobile/assets/subsets'
 const ON_DEMAND_CACHE = 'on-demand'
+const WORKER_PARTS = ['scripts/keepViewerOnWeb.ts', 'scripts/openFromNotification.ts']
 
-async function keepViewerThroughUpdates(folder: string): Promise<void> {
+async function extendServiceWorker(folder: string): Promise<void> {
   const [viewer] = await glob('**/PdfPages-*.js', { cwd: folder })
   if (!viewer) throw new Error('The web export has no form viewer')
-  const { code } = await transform(await readFile('scripts/keepViewerOnWeb.ts'), {
+  const sources = await Promise.all(WORKER_PARTS.map(part => readFile(part, 'utf8')))
+  const { code } = await transform(sources.join('\n'), {
     loader: 'ts',
     format: 'iife',
     define: {
@@ -81,6 +83,6 @@ export async function exportWeb(folder: string): Promise<void> {
     },
   })
   await writeServiceWorker(folder)
-  await keepViewerThroughUpdates(folder)
+  await extendServiceWorker(folder)
   await precompress(folder)
 }
