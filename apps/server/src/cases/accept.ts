@@ -57,17 +57,18 @@ export async function storeNewCases(
 /** A case that the server lacks is new, unless its sender knows that it had a reference. */
 function firstVersion(sent: Submission, handedIn: boolean): CaseChange {
   const { receipt, formerReference, content, stamp } = sent
-  const first = firstState(sent)
+  const after = firstState(sent)
+  after.acceptedAt = sent.acceptAt
+  after.formerReference = formerReference
+  if (sent.createdAt) after.createdAt = new Date(sent.createdAt)
+  if (handedIn) after.classification = 'unverified'
+  if (receipt) {
+    after.reference = receipt.reference
+    after.submittedAt = new Date(receipt.submittedAt)
+  }
   const kind = receipt || formerReference ? 'restored' : 'notified'
   return {
-    after: {
-      ...first,
-      ...(sent.createdAt && { createdAt: new Date(sent.createdAt) }),
-      ...(receipt && { reference: receipt.reference, submittedAt: new Date(receipt.submittedAt) }),
-      ...(handedIn && { classification: 'unverified' }),
-      formerReference,
-      acceptedAt: sent.acceptAt,
-    },
+    after,
     event: { kind: handedIn ? 'handedIn' : kind },
     phoneEvents: sent.events,
     // The restore may have lost her link too.

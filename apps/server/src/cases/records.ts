@@ -128,8 +128,8 @@ export async function readCaseRecords(
 ): Promise<Placed<CaseRecord>[]> {
   const found = await readCases<RecordFacts>(context, viewer, selection, recordFactsFor(viewer))
   return found.map(({ secret, contents, events, proposals, duplicateOf, ...theirs }) => ({
-    ...theirs,
     events: withChanges(events, contents ?? {}),
+    ...theirs,
     seen: latestAcknowledgement(events),
     decision: decisionInForce(events),
     duplicateOf: theirs.linkedCases.length ? duplicateOf : null,
@@ -143,7 +143,8 @@ export async function readCaseRecords(
             secret,
             { caseId: theirs.id, userId: viewer.id },
             {
-              ...theirs,
+              reference: theirs.reference,
+              facilityId: theirs.facilityId,
               submittedAt: Date.parse(theirs.submittedAt),
               acceptedAt: Date.parse(theirs.acceptedAt),
             },
