@@ -93,9 +93,8 @@ function isKept(
   const isOwn = ({ record }: ServerState) =>
     states.some(state => state.madeBy === desk && state.record?.acceptedAt === record?.acceptedAt)
   return states.some((state, at) => {
-    const next = states[at + 1]
-    const stood = !next || (!holds(next, field, value) && next.madeBy !== desk)
-    return holds(state, field, value) && stood && (at >= since - 1 || isOwn(state))
+    if (!holds(state, field, value) || (at < since - 1 && !isOwn(state))) return false
+    return states.slice(at).find(later => !holds(later, field, value))?.madeBy !== desk
   })
 }
 
