@@ -10,18 +10,27 @@ import { useStartCase } from '@/hooks/useStartCase'
 import { DeleteDraft } from './DeleteDraft'
 import { OfficialActions } from './OfficialParts'
 
+interface Props {
+  shown: ShownCase
+  /** In place of going back. */
+  onDeleted?: () => void
+}
+
 /** The foot of Case Detail. */
-export function CaseActions({ shown }: { shown: ShownCase }): ReactElement {
+export function CaseActions({ shown, onDeleted }: Props): ReactElement {
   return (
     <>
       {shown.reference && <OfficialActions id={shown.id} />}
-      {shown.local && <OwnActions item={shown.local} />}
+      {shown.local && <OwnActions item={shown.local} onDeleted={onDeleted} />}
     </>
   )
 }
 
 /** Finish this case if it needs the user, or else begin the next. */
-function OwnActions({ item }: { item: LocalCase }): ReactElement {
+function OwnActions({
+  item,
+  onDeleted,
+}: { item: LocalCase } & Pick<Props, 'onDeleted'>): ReactElement {
   const router = useRouter()
   const { startSameCondition, startSameHousehold } = useStartCase()
   const { retry } = useSending()
@@ -45,7 +54,7 @@ function OwnActions({ item }: { item: LocalCase }): ReactElement {
     )
   return (
     <ActionRow>
-      {isDeletable(status) && <DeleteDraft id={id} />}
+      {isDeletable(status) && <DeleteDraft id={id} onDeleted={onDeleted} />}
       {status === 'failed' && (
         <ActionButton grow look="quiet" label="Retry" onPress={() => retry(id)} />
       )}

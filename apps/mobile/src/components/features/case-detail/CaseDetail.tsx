@@ -40,7 +40,7 @@ export function CaseDetail({ id, onClose }: Props): ReactElement {
           )}
         </PageHead>
       }
-      foot={shown && <CaseActions key={id} shown={shown} />}
+      foot={shown && <CaseActions key={id} shown={shown} onDeleted={onClose} />}
     >
       <PageScroll key={id} ref={scroll}>
         <ReassignedNotices caseId={id} />
