@@ -40,6 +40,13 @@ const nameOrBlank = (name: string): string => (name === NOT_GIVEN ? '' : name)
 const LIVES_ELSEWHERE = sql`${cases.patientDistrict} not in ('', ${DISTRICT_UNKNOWN}) and
   (${cases.facilityId}, ${cases.patientDistrict}) not in (select id, district from ${facilities})`
 
+/** Two facilities may each have a record of one patient, under the same ID number. */
+const ofPatient = (
+  id: string,
+): SQL => sql`(${cases.patientId} = ${id} or ${cases.identityKeys} && array(
+  select key from ${cases} as own, unnest(own.identity_keys) as key
+  where own.patient_id = ${id} and key like 'id:%'))`
+
 const inAreaOf = ({ province, district, subDistrict }: CaseFilter): SQL | undefined =>
   and(
     equals(facilities.province, province),
@@ -82,7 +89,7 @@ export const casesMatching = (filter: CaseFilter): SQL | undefined =>
     equals(cases.outcome, filter.outcome),
     equals(cases.sex, filter.sex),
     equals(AGE_GROUP, filter.ageGroup),
-    equals(cases.patientId, filter.patientId),
+    given(filter.patientId, ofPatient),
     // A household is known by its first case.
     given(filter.householdId, id => or(eq(cases.householdId, id), eq(cases.id, id))),
     given(filter.q, foundBy),

@@ -7,14 +7,18 @@ import { useTestServer, type TestUser } from '../test/harness'
 const surnamesOf = (page: any) => page.items.map((item: any) => item.patient.surname)
 
 /** Follows the cursor to the end. */
-async function everyPage(user: TestUser, query: string, betweenPages = async (_page: any) => {}) {
+async function everyPage(
+  user: TestUser,
+  query: string,
+  betweenPages?: (page: any) => Promise<void>,
+) {
   const surnames: string[] = []
   for (let cursor: string | null = ''; cursor !== null;) {
     const { status, body }: any = await user.get(`/cases?${query}${cursor && `&cursor=${cursor}`}`)
     expect(status).toBe(200)
     expect('total' in body).toBe(cursor === '')
     surnames.push(...surnamesOf(body))
-    await betweenPages(body)
+    await betweenPages?.(body)
     cursor = body.nextCursor
   }
   return surnames
@@ -37,6 +41,7 @@ describe('the list of cases', () => {
       sent[surname] = server.newCase({ patient: { surname, ...patient }, ...rest })
       expect((await by.post('/cases', sent[surname])).status).toBe(201)
     }
+    const passport = { idType: 'passport', idNumber: 'FN123456' }
     const hospital = { facilityId: server.facilityId('DEMO-HOSP') }
     const { district } = official.user.facilities.find(({ code }: any) => code === 'DEMO-HOSP')
 
@@ -55,7 +60,7 @@ describe('the list of cases', () => {
     })
     await notify(doctor, 'de Wet', {
       ...hospital,
-      patient: { district: 'Unknown' },
+      patient: { district: 'Unknown', ...passport },
       conditionId: server.conditionId('Tetanus'),
       diagnosisDate: daysAgo(3),
     })
@@ -65,7 +70,7 @@ describe('the list of cases', () => {
       format: 2,
       withdrawalReason: 'Error',
     })
-    await notify(official, 'Far', { facilityId: server.facilityId('DEMO-FAR') })
+    await notify(official, 'Far', { facilityId: server.facilityId('DEMO-FAR'), patient: passport })
     await notify(await server.as('farnurse'), 'Unseen', {
       facilityId: server.facilityId('DEMO-FAR'),
     })
@@ -112,6 +117,7 @@ describe('the list of cases', () => {
 
   test('a patient’s and a household’s cases can be listed', async () => {
     expect(await everyPage(official, `patientId=${sent.Zulu.patient.id}`)).toEqual(['Zulu'])
+    expect(await everyPage(official, `patientId=${sent.Far.patient.id}`)).toEqual(['Far', 'de Wet'])
     expect(await everyPage(official, `patientId=${sent.Unseen.patient.id}`)).toEqual([])
     expect(await everyPage(official, `householdId=${sent.Zulu.id}`)).toEqual(['Ábrahams', 'Zulu'])
   })

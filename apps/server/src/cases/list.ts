@@ -21,6 +21,9 @@ const SORT_KEYS: Partial<Record<CaseSort, { column: SQLWrapper; field: 'day' | '
   facility: { column: facilities.name, field: 'name' },
 }
 
+/** A search finds all of its matches before it sorts them, and so counts them on the way. */
+const isSearch = ({ q, patientId }: CaseQuery): boolean => Boolean(q || patientId)
+
 /** Skips each run with no case of those days, where a plain query would pass every newer case. */
 function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: CaseQuery): SQL {
   const newest = sql`least((select ${max(cases.serial)} from ${cases}), ${cursor?.serial ?? null})`
@@ -34,7 +37,7 @@ function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: Case
 }
 
 function sortedRows(matching: SQL, query: CaseQuery): SQL {
-  const { cursor, limit, q } = query
+  const { cursor, limit } = query
   const { sort, order } = orderInFull(query)
   const key = SORT_KEYS[sort]
   const [direction, beyond] = order === 'asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`]
@@ -45,10 +48,12 @@ function sortedRows(matching: SQL, query: CaseQuery): SQL {
       : sql`${cases.serial} ${beyond} ${cursor.serial}`)
   const where = and(matching, pastCursor)
   const days = diagnosedWithin(query)
-  if (days && !key && !q && order === 'desc') return newestOfDays(days, where, query)
+  if (days && !key && !isSearch(query) && order === 'desc') return newestOfDays(days, where, query)
 
-  // `offset 0` has a search find its matches first, and never walk every case in order for them.
-  const [counting, matchesFirst] = q ? [sql`, count(*) over ()::int as total`, sql`offset 0`] : []
+  // `offset 0` keeps PostgreSQL from walking every case in order to find a few.
+  const [counting, matchesFirst] = isSearch(query)
+    ? [sql`, count(*) over ()::int as total`, sql`offset 0`]
+    : []
   const keyName = key && sql.identifier(key.field)
   return sql`
     select * ${counting} from (
@@ -90,7 +95,7 @@ export async function listCases(
   query: CaseQuery,
 ): Promise<CasePage> {
   const { db } = context
-  const { attention, sort, cursor, limit, q } = query
+  const { attention, sort, cursor, limit } = query
   const byNeed = attention && !sort
   const field = byNeed ? 'waiting' : sort && SORT_KEYS[sort]?.field
   if (field && cursor && !(field in cursor))
@@ -102,7 +107,7 @@ export async function listCases(
     : inSortedOrder(db, matching, query)
   const [page, total = page.total] = await Promise.all([
     choosing.then(listed => readPage(context, actor, listed, limit)),
-    cursor || byNeed || q ? undefined : db.$count(cases, matching),
+    cursor || byNeed || isSearch(query) ? undefined : db.$count(cases, matching),
   ])
   return { ...page, total: cursor ? undefined : total }
 }
