@@ -80,7 +80,7 @@ test.describe('on a laptop', () => {
     await expectTopRows(page, 'Botha', 'Baloyi', 'Sithole')
     await expect(rows(page).nth(1)).toContainText('Death')
     await expect(tick(page, 'Baloyi')).not.toBeChecked()
-    await named(page, /^Show \d+ new/).click()
+    await button(page, 'Show 1 new').click()
     await expectTopRows(page, 'Baloyi', 'Chauke', 'Botha')
 
     await button(page, 'Acknowledge 38').click()

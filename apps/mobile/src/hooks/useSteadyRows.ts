@@ -7,10 +7,12 @@ const LINGER_MS = 3000
 
 export interface SteadyRows<Item> {
   rows: Item[]
-  /** True for a row that has left the list, and only stays so that the others do not move. */
+  /** True for a row that is no longer among the items, and only stays so that the others do not move. */
   hasLeft: (id: string) => boolean
-  /** New rows that wait at the end, though they belong higher up. */
-  outOfPlace: Item[]
+  /** True while some row is shown below where it belongs. */
+  outOfOrder: boolean
+  /** How many of those are new. */
+  newCount: number
   /** Puts the rows in their true order. */
   reorder: () => void
   /** Spread this on the view that holds the list. */
@@ -36,7 +38,7 @@ export function useSteadyRows<Item extends { id: string }>(
   const [pointerOver, setPointerOver] = useState(false)
   const [visits, setVisits] = useState(0)
   const justLeft = useSettled(visits, LINGER_MS) !== visits
-  const [before, setBefore] = useState({ listKey, rows: items })
+  const [before, setBefore] = useState({ listKey, rows: items, newIds: [] as string[] })
 
   const steady = (pointerOver || justLeft || inUse) && !off && before.listKey === listKey
   const kept = steady && items.length > 0 ? before.rows : []
@@ -46,7 +48,10 @@ export function useSteadyRows<Item extends { id: string }>(
     ...kept.map(row => current.get(row.id) ?? row),
     ...items.filter(item => !keptIds.has(item.id)),
   ]
-  if (before.listKey !== listKey || idsOf(before.rows) !== idsOf(rows)) setBefore({ listKey, rows })
+  const tooLow = shownTooLow(rows, items).map(row => row.id)
+  const newIds = tooLow.filter(id => !keptIds.has(id) || before.newIds.includes(id))
+  if (before.listKey !== listKey || idsOf(before.rows) !== idsOf(rows))
+    setBefore({ listKey, rows, newIds })
 
   const enter = (): void => setPointerOver(true)
   const leave = (): void => {
@@ -56,8 +61,9 @@ export function useSteadyRows<Item extends { id: string }>(
   return {
     rows,
     hasLeft: id => !current.has(id),
-    outOfPlace: shownTooLow(rows, items),
-    reorder: () => setBefore({ listKey, rows: [] }),
+    outOfOrder: tooLow.length > 0,
+    newCount: newIds.length,
+    reorder: () => setBefore({ listKey, rows: [], newIds: [] }),
     pointerWatch: {
       onPointerEnter: enter,
       onPointerLeave: leave,

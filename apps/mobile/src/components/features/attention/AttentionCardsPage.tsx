@@ -34,7 +34,7 @@ export function AttentionCardsPage(attention: AttentionList): ReactElement {
         </PageHead>
       }
       foot={
-        ticked.length + steady.outOfPlace.length > 0 && (
+        (ticked.length > 0 || steady.outOfOrder) && (
           <>
             <ShowNewRows {...steady} />
             {ticked.length > 0 && <AcknowledgeTicked ticked={ticked} />}

@@ -45,6 +45,8 @@ export function useAttentionList(wanted: boolean): AttentionList {
     listKey: JSON.stringify(filter),
     inUse: ticked.length > 0,
   })
+  // With more pages to come, a row that has left may only have moved to the next.
+  const isCleared = ({ id }: ServerCase): boolean => steady.hasLeft(id) && !server.more
 
   return {
     list: { ...server, awaiting: server.more ? 'server' : null },
@@ -70,8 +72,8 @@ export function useAttentionList(wanted: boolean): AttentionList {
         }
       },
     },
-    whyOf: item => (steady.hasLeft(item.id) ? undefined : reasonsOf(item)[0]) ?? CLEARED,
-    waitOf: item => (steady.hasLeft(item.id) ? '' : waitInWords(item, polledAt)),
+    whyOf: item => (isCleared(item) ? undefined : reasonsOf(item)[0]) ?? CLEARED,
+    waitOf: item => (isCleared(item) ? '' : waitInWords(item, polledAt)),
     onAcknowledged(ids) {
       steady.reorder()
       setTicks(ticked.filter(({ id }) => !ids.includes(id)).map(tickOf))

@@ -46,7 +46,7 @@ export function CaseCardsPage(props: CaseListProps): ReactElement {
           <ConnectionTag />
         </PageHead>
       }
-      foot={steady.outOfPlace.length > 0 && <ShowNewRows {...steady} />}
+      foot={steady.outOfOrder && <ShowNewRows {...steady} />}
     >
       <View {...steady.pointerWatch} style={styles.fill}>
         <CardList

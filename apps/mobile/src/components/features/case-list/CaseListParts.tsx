@@ -98,16 +98,14 @@ export function ListDownload({ view, filter }: CaseListProps): ReactElement | nu
 }
 
 /** New rows wait at the end while the list is in use. This brings them to their places. */
-export function ShowNewRows({ outOfPlace, reorder }: SteadyRows<unknown>): ReactElement | null {
-  if (!outOfPlace.length) return null
-  return (
-    <ActionButton
-      look="link"
-      icon="arrow-up"
-      label={`Show ${outOfPlace.length} new`}
-      onPress={reorder}
-    />
-  )
+export function ShowNewRows({
+  outOfOrder,
+  newCount,
+  reorder,
+}: SteadyRows<unknown>): ReactElement | null {
+  if (!outOfOrder) return null
+  const label = newCount ? `Show ${newCount} new` : 'Put in order'
+  return <ActionButton look="link" icon="arrow-up" label={label} onPress={reorder} />
 }
 
 type NoticeProps = Pick<CaseListProps, 'view' | 'list'>

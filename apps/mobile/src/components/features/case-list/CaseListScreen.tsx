@@ -18,7 +18,7 @@ const CaseTablePage = onDemandPart(
 
 /** One list of cases, drawn as cards on a phone and as a table where there is room. */
 export function CaseListScreen({ onBack }: { onBack?: () => void }): ReactElement {
-  const state = useCaseListState()
+  const state = useCaseListState(!onBack)
   const { view, filter, order } = state
   const list = useCaseList(view, filter, order)
   const refresh = useScreenRefresh(cacheKeys.cases)

@@ -28,7 +28,7 @@ export interface CaseListState {
 }
 
 /** Which cases the screen lists, and in what order. All of it but search text is in the address. */
-export function useCaseListState(): CaseListState {
+export function useCaseListState(hasTabs: boolean): CaseListState {
   const oversees = usePermission('oversee')
   const [place, setPlace] = useAddressState(placeSchema)
   const [order, setOrder] = useAddressState(caseOrderSchema)
@@ -46,6 +46,7 @@ export function useCaseListState(): CaseListState {
   function viewOf(): CaseListView {
     if (!worksOnPhone(filter)) return 'facilities'
     if (filter.q ?? filter.patientId ?? filter.householdId) return 'found'
+    if (!hasTabs) return oversees ? 'facilities' : 'found'
     return oversees && tab === 'notified' && !filter.mine ? 'facilities' : tab
   }
 
