@@ -4,6 +4,7 @@ import {
   conditionTerms,
   listSearcher,
   NAME_NOT_KNOWN,
+  patientIndex,
   patientKeysOf,
   patientScore,
   readPatientQuery,
@@ -68,6 +69,35 @@ describe('patient search', () => {
     ['', []],
     ['mokoxxa', []],
   ])('%j finds %j', (typed, names) => expect(found(typed)).toEqual(names))
+})
+
+it('narrows to candidates without losing any patient who would score', () => {
+  const name = fc.string({ unit: fc.constantFrom(...'abc '), maxLength: 6 })
+  const number = fc.string({ unit: fc.constantFrom(...'a12'), maxLength: 6 })
+  const patient = fc.record({
+    surname: name,
+    firstName: name,
+    idNumber: number,
+    folderNumber: number,
+    dateOfBirth: fc.constantFrom('2012-12-12', '1921-01-02', null),
+  })
+  const typed = fc.tuple(
+    name,
+    fc.oneof(fc.constantFrom('', '', '2/1/1921', '121212', '1921'), number),
+  )
+  let scored = 0
+  fc.assert(
+    fc.property(fc.array(patient, { minLength: 20 }), typed, (listed, parts) => {
+      const keys = listed.map(details => patientKeysOf({ ...patients[0]!, ...details }))
+      const readings = readPatientQuery(parts.join(' '), TODAY)
+      const scores = (own: (typeof keys)[number]) => patientScore(readings, own) > 0
+      const expected = keys.filter(scores)
+      scored += expected.length
+      expect(patientIndex(keys, own => own)(readings).filter(scores)).toEqual(expected)
+    }),
+    { ...SEEDED, numRuns: 1000 },
+  )
+  expect(scored).toBeGreaterThan(1000)
 })
 
 describe('condition search', () => {

@@ -1,3 +1,4 @@
 export * from './fold'
 export * from './listSearch'
+export * from './patientIndex'
 export * from './patientSearch'

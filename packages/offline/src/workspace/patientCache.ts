@@ -20,9 +20,10 @@ import {
 } from '@mcr/domain'
 import { openBucketCache } from '../store/bucketCache'
 import { CACHES } from '../store/layout'
-import { instantOf, latestFirst } from '../time'
+import { instantOf } from '../time'
 import type { LocalCase } from '../types'
 import type { WorkspaceParts } from './host'
+import { listPatients, type PatientList } from './patientList'
 
 export interface PatientActions {
   /** Reads the patient cache, after which searches answer from memory. */
@@ -62,28 +63,31 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
   })
   /** Outlives the stored point, so that full storage does not repeat the download every minute. */
   let point: string | undefined
-  /** Dropped whenever the cache changes. */
-  let listed: { newestFirst: KnownPatient[]; byId: Map<string, KnownPatient> } | undefined
+  let list: PatientList | undefined
+  let listIsStale = false
+  let loadedAll = false
 
   const today = (): string => dayOf(host.now())
-  const changing = <Result>(work: Promise<Result>): Promise<Result> =>
-    work.finally(() => (listed = undefined))
+  const changing = <Result>(work: Promise<Result>, changes = true): Promise<Result> =>
+    work.finally(() => (listIsStale ||= changes))
 
-  function notified(): NonNullable<typeof listed> {
-    if (listed) return listed
-    const newestFirst = cache
-      .loaded()
-      .map(({ patient }) => patient)
-      .sort((a, b) => latestFirst(a.updatedAt, b.updatedAt))
-    return (listed = { newestFirst, byId: new Map(newestFirst.map(known => [known.id, known])) })
+  function notified(): PatientList {
+    if (!list || listIsStale)
+      list = listPatients(
+        cache.loaded().map(met => met.patient),
+        list,
+      )
+    listIsStale = false
+    return list
   }
 
   const fieldsOf = onceEach(
     (form: CaseForm) => reviewForm(form, { today: today(), conditionById: () => undefined }).fields,
   )
 
-  const patientOf = onceEach(({ form, submittedAt, createdAt }: LocalCase): KnownPatient[] => {
-    const { patient, diagnosisDate: estimatedOn } = fieldsOf(form)
+  const patientOf = onceEach((item: LocalCase): KnownPatient[] => {
+    const { form, sends, submittedAt, createdAt } = item
+    const { patient, diagnosisDate: estimatedOn } = sends.at(-1)?.content ?? fieldsOf(form)
     const { data } = patientSchema.safeParse(patient)
     const updatedAt = submittedAt ?? createdAt
     return data ? [{ ...data, facilityId: form.facilityId, updatedAt, estimatedOn }] : []
@@ -97,12 +101,11 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
     return isNew && (step === 'clinical' || step === 'review')
   }
 
-  /** The patients of unsent cases, then the others, each newest first. */
-  function everyone(): KnownPatient[] {
+  /** Puts the patients of unsent cases first, and in the place of their cached records. */
+  function withUnsent(cached: KnownPatient[]): KnownPatient[] {
     const unsent = cases.open().filter(speaksForPatient).reverse().flatMap(patientOf)
-    const { newestFirst, byId } = notified()
-    const replaced = new Set(unsent.flatMap(({ id }) => byId.get(id) ?? []))
-    return unsent.concat(newestFirst.filter(known => !replaced.has(known)))
+    const replaced = new Set(unsent.map(({ id }) => id))
+    return unsent.concat(cached.filter(({ id }) => !replaced.has(id)))
   }
 
   function withCachedFolders(patient: KnownPatient): KnownPatient {
@@ -124,8 +127,10 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
       const isKnown = cached && JSON.stringify(patient) === JSON.stringify(cached)
       return isKnown ? [] : [{ id: met.id, patient, metAt }]
     })
-    return changing(cache.put(news))
+    return changing(cache.put(news), news.length > 0)
   }
+
+  const remove = (ids: string[]): Promise<boolean> => changing(cache.remove(ids), ids.length > 0)
 
   const isNoOlder = (met: KnownPatient, cached: KnownPatient): boolean =>
     met.updatedAt >= cached.updatedAt
@@ -134,20 +139,28 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
     put(patients, (met, cached) => met.facilityId === cached.facilityId || isNoOlder(met, cached))
 
   const actions: PatientActions = {
-    loadPatients: () => changing(cache.loadAll()),
+    async loadPatients() {
+      await changing(cache.loadAll(), !loadedAll)
+      loadedAll = true
+      // Listed now, so that the first key does not wait for it.
+      notified()
+    },
+
     rememberPatients: async patients => void (await putServed(patients)),
-    forgetPatients: async ids => void (await changing(cache.remove(ids))),
+    forgetPatients: async ids => void (await remove(ids)),
 
     searchPatients(typed, most = PATIENT_RESULTS) {
+      const { candidates, newestFirst } = notified()
+      const readings = readPatientQuery(typed, today())
       const found = typed.trim()
-        ? bestPatients(everyone(), readPatientQuery(typed, today()), most)
-        : onePerPerson(everyone().slice(0, most))
+        ? bestPatients(withUnsent(candidates(readings)), readings, most)
+        : onePerPerson(withUnsent(newestFirst.slice(0, most)).slice(0, most))
       return found.map(withCachedFolders)
     },
 
     localitiesAt(facilityId) {
       const used = new Map<string, { name: string; count: number }>()
-      for (const { locality, facilityId: at } of everyone()) {
+      for (const { locality, facilityId: at } of withUnsent(notified().newestFirst)) {
         if (!locality || at !== facilityId) continue
         const key = locality.toLowerCase()
         const { name, count } = used.get(key) ?? { name: locality, count: 0 }
@@ -183,7 +196,7 @@ export function openPatientCache({ vault, cases, host, state }: WorkspaceParts):
       const home = state.getState().user.activeFacilityId
       const cached = await Promise.all(removed.map(cache.find))
       const gone = removed.filter((_, place) => cached[place]?.patient.facilityId === home)
-      const stored = await Promise.all([putServed(patients), changing(cache.remove(gone))])
+      const stored = await Promise.all([putServed(patients), remove(gone)])
       if (stored.every(Boolean) && unbroken) await cache.writeMark(syncPoint)
       point = syncPoint
     },
