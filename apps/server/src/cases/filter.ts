@@ -106,8 +106,8 @@ export const casesMatching = (filter: CaseFilter): SQL | undefined =>
 export async function casesSeenBy(db: Db, actor: Actor, filter: CaseFilter): Promise<SQL> {
   const { overseen, inView } = await resolvedView(db, actor)
   return sql`${and(
-    // Her own case in another district is neither in her figures nor left out of them.
-    filter.counted === undefined ? inView : overseen,
+    // An official's own case in another district is neither in her figures nor left out of them.
+    filter.counted !== undefined && actor.role.canOversee ? overseen : inView,
     filter.mine ? ownCase(actor) : undefined,
     given(filter.attention, flag => holds(needsAttention(actor), flag)),
     casesMatching(filter),

@@ -139,6 +139,12 @@ describe('the list of cases', () => {
     )
   })
 
+  test('a reporter can list which of her own cases are counted', async () => {
+    const doctor = await server.as('doctor')
+    expect(await everyPage(doctor, 'counted=true')).toEqual(['Ábrahams', 'Zulu'])
+    expect(await everyPage(doctor, 'counted=false')).toEqual(['de Wet'])
+  })
+
   test('infection control lists everyone’s cases at its own facility', async () => {
     expect(await everyPage(await server.as('ipc'), '')).toEqual(['de Wet', 'Ábrahams'])
   })
