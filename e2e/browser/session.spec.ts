@@ -248,9 +248,7 @@ test.describe('on a phone', () => {
   })
 })
 
-test("a running app offers a new release, and a queued case outlasts it and the store's loss", async ({
-  page,
-}) => {
+test('a queued case outlasts the loss of localStorage', async ({ page }) => {
   await signIn(page, 'nurse')
   await goOffline(page)
   await recordCase(page)
@@ -259,15 +257,27 @@ test("a running app offers a new release, and a queued case outlasts it and the 
   await unlock(page)
   await expectCounts(page, { queued: 1 })
 
+  await goOnline(page)
+  await expectShown(page, /^Last sent today/)
+})
+
+test('a running app offers a new release, and a draft outlasts the reload', async ({ page }) => {
+  await signIn(page, 'nurse')
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true)
+  await startNewPatient(page)
+  await fillPatient(page)
+  await button(page, 'Save draft').click()
+  await expectCounts(page, { drafts: 1 })
+  await expectNotShown(page, 'A new version is ready')
+
   // Playwright cannot change a worker's script, but one at another address counts as new.
   await page.evaluate(`ServiceWorkerRegistration.prototype.update = () =>
-    navigator.serviceWorker.register('/app/sw.js?next-release'); null`)
-  await expectNotShown(page, 'A new version is ready')
-  await goOnline(page)
+      navigator.serviceWorker.register('/app/sw.js?next-release')
+    document.dispatchEvent(new Event('visibilitychange'))`)
   await expectShown(page, 'A new version is ready')
   await button(page, 'Reload').click()
   await unlock(page)
-  await expectShown(page, /^Last sent today/)
+  await expectCounts(page, { drafts: 1 })
 })
 
 test('a second tab waits its turn, and taking over loses no typing', async ({ page, context }) => {

@@ -1,5 +1,5 @@
-import { onlineManager } from '@tanstack/react-query'
 import { create } from 'zustand'
+import { device } from '@/lib/device'
 import type { WebApp } from './webApp'
 
 const LOOK_FOR_UPDATE_EVERY_MS = 5 * 60_000
@@ -23,11 +23,12 @@ async function keepOfflineAndCurrent(): Promise<void> {
 
   // A browser looks only when a page loads, and this one may stay open for weeks.
   function lookForUpdate(): void {
-    if (onlineManager.isOnline() && !document.hidden) registration.update().catch(console.warn)
+    if (device.state.getState().online && !document.hidden)
+      registration.update().catch(console.warn)
   }
   setInterval(lookForUpdate, LOOK_FOR_UPDATE_EVERY_MS)
   document.addEventListener('visibilitychange', lookForUpdate)
-  onlineManager.subscribe(lookForUpdate)
+  device.state.subscribe((_, before) => before.online || lookForUpdate())
 }
 
 function offerHomeScreen(): void {
