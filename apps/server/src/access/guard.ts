@@ -1,10 +1,10 @@
 import type { Permission } from '@mcr/domain'
 import type { FastifyRequest } from 'fastify'
-import { isIP } from 'node:net'
 import { contactRecorder } from '../accounts/contact'
 import type { Stamp } from '../audit/trail'
 import { passwordMark, type Claims } from '../auth/tokens'
 import type { Context } from '../context'
+import { addressOf } from '../http/address'
 import type { Api } from '../http/api'
 import { problems } from '../http/problems'
 import { currentEra } from '../restore/notice'
@@ -72,9 +72,7 @@ export function guardRoutes(app: Api, context: Context): void {
   app.decorateRequest('actor')
   app.decorateRequest('stamp', {
     getter(this: FastifyRequest): Stamp {
-      // Behind a trusted proxy the address is a header, which may hold anything.
-      const address = isIP(this.ip) ? this.ip : 'unknown'
-      return { at: now(), userId: this.actor?.id ?? null, address }
+      return { at: now(), userId: this.actor?.id ?? null, address: addressOf(this) }
     },
   })
   app.addHook('onReady', async () => void (await checkForRestore()))

@@ -1,5 +1,5 @@
 import { gt, max, sql } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
 import { auditEntries } from '../db/schema'
 import { PASSWORD, useTestServer } from '../test/harness'
 
@@ -111,5 +111,23 @@ describe('the log', () => {
     expect(log).toMatch(/"route":"\/patients"/)
     expect(log).toMatch(/"message":"23514"/)
     expect(log).not.toMatch(SECRETS)
+  })
+
+  it('holds no search text of a compressed download whose query fails', async () => {
+    const official = await server.as('official')
+    await server.db.execute(sql`alter table case_versions rename to away`)
+    onTestFinished(async () => {
+      await server.db.execute(sql`alter table away rename to case_versions`)
+    })
+    await official
+      .post('/cases/export', { type: 'csv', q: 'Qwabe' }, { 'accept-encoding': 'gzip' })
+      .catch(() => 'The connection is broken on purpose')
+    await expect.poll(() => server.logs.join('')).toMatch(/"message":"42P01"/)
+    expect(server.logs.join('')).not.toMatch(SECRETS)
+  })
+
+  it('holds no escape code from a forwarded address', async () => {
+    await server.anonymous.get('/me', { 'x-forwarded-for': '\u009b2J' })
+    await expect.poll(() => server.logs.join('')).toMatch(/"route":"\/me".*"address":"unknown"/)
   })
 })

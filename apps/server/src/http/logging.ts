@@ -4,6 +4,7 @@ import {
   type FastifyRequest,
   type FastifyServerOptions,
 } from 'fastify'
+import { addressOf } from './address'
 
 /** A message may quote a query's values, so only the kind of error and its place are kept. */
 export function describeError(error: unknown): { type: string; message: string; stack: string } {
@@ -26,7 +27,7 @@ class OneLineEach extends LogController {
     request: FastifyRequest,
     reply: FastifyReply,
   ): void {
-    const { method, routeOptions, ip, claims } = request
+    const { method, routeOptions, claims } = request
     request.log.info(
       {
         method,
@@ -34,7 +35,7 @@ class OneLineEach extends LogController {
         route: routeOptions.url,
         status: reply.statusCode,
         ms: Math.round(reply.elapsedTime),
-        address: ip,
+        address: addressOf(request),
         userId: claims?.sub,
         ...(err && { err }),
       },
@@ -51,6 +52,16 @@ export interface LogOptions {
 export const logging = (
   options: LogOptions,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> => ({
-  logger: { ...options, serializers: { err: describeError } },
+  logger: {
+    ...options,
+    serializers: { err: describeError },
+    hooks: {
+      // A plugin may log an error alone, and pino would then write out its whole message.
+      logMethod(args, log) {
+        const isBare = args.length === 1 && typeof args[0] === 'object'
+        log.apply(this, isBare ? [args[0], ''] : args)
+      },
+    },
+  },
   logController: new OneLineEach(),
 })
