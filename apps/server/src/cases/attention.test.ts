@@ -22,6 +22,11 @@ describe("a case enters an official's list", () => {
     expect(await routine.reasons()).toEqual(['death'])
   })
 
+  it('when it is a maternal death whose outcome was left unknown', async () => {
+    const maternal = await notify({ condition: 'MATERNAL-DEATH', outcome: 'unknown' })
+    expect(await maternal.reasons()).toEqual(['death'])
+  })
+
   it('when it is resubmitted after a return', async () => {
     const routine = await notify(ROUTINE)
     await routine.sendBack()
@@ -128,6 +133,20 @@ describe('a likely duplicate', () => {
       expect(await (await second).reasons()).toEqual(['likelyDuplicate'])
     },
   )
+
+  it('is not raised again by a repeat, however many cases share a folder number', async () => {
+    const { patient, ...routine } = inFolder()
+    const cases = Array.from({ length: 13 }, () => caseOf(cast.nurse, { ...routine, patient }))
+    const waiting = async () =>
+      (await cast.official.get(`/cases?attention=true&q=${patient.folderNumber}`)).body.total
+    await cast.nurse.post('/cases/batch', { cases })
+    expect(await waiting()).toBe(12)
+    await cast.official.post('/cases/acknowledge', {
+      cases: cases.map(({ id }) => ({ id, version: 1 })),
+    })
+    await cast.nurse.post('/cases/batch', { cases })
+    expect(await waiting()).toBe(0)
+  })
 
   it('is not a twin, another condition or a case of over 30 days ago', async () => {
     const patient = { firstName: 'Twin', sex: 'female' }

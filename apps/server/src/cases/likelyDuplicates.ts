@@ -2,8 +2,9 @@ import { DUPLICATE_WINDOW_DAYS, isLikelyDuplicate, type CaseContent } from '@mcr
 import { and, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import type { Db } from '../db/connection'
 import { attentionItems as items, cases, caseVersions } from '../db/schema'
+import { readStoredCases } from './state'
 
-/** A folder number such as "none" can be shared by any number of cases. */
+/** A folder number such as "none" can be shared by any number of cases. The earliest are taken. */
 const MOST_FOR_ONE_CASE = 10
 
 /** A condition on `cases`: it is counted, or may be once an official has verified it. */
@@ -19,11 +20,11 @@ export async function findLikelyDuplicates(db: Db, some: Notified[]): Promise<st
       (select content from ${caseVersions} where case_id = other.id and version = other.content_version)
     from ${cases} as own, lateral (
       select * from (
-        select id, content_version, condition_id, diagnosis_date from ${cases}
+        select id, serial, content_version, condition_id, diagnosis_date from ${cases}
         where identity_keys && own.identity_keys or patient_id = own.patient_id offset 0) as same
       where id <> own.id and condition_id = own.condition_id
         and abs(diagnosis_date - own.diagnosis_date) <= ${DUPLICATE_WINDOW_DAYS}
-      limit ${MOST_FOR_ONE_CASE}) as other
+      order by serial limit ${MOST_FOR_ONE_CASE}) as other
     where own.id in ${some.map(({ id }) => id)}`)
   return some.map(({ id, content }) =>
     rows.filter(row => row.of === id && isLikelyDuplicate(content, row.content)).map(row => row.id),
@@ -58,8 +59,13 @@ export async function reviewLikelyDuplicates(db: Db, changed: Notified): Promise
   const [others = []] = await findLikelyDuplicates(db, [changed])
   await flagDuplicates(db, changed.id, others)
 
-  const ended = pairs
+  const unfound = pairs
     .flatMap(({ caseId, otherCaseId }) => (caseId === changed.id ? (otherCaseId ?? []) : caseId))
     .filter(id => !others.includes(id))
+  if (!unfound.length) return
+  // The search has a limit, so a pair that it left out may still hold.
+  const ended = (await readStoredCases(db, unfound))
+    .filter(({ content }) => !isLikelyDuplicate(changed.content, content))
+    .map(({ id }) => id)
   if (ended.length) await db.delete(items).where(and(isPairWith([changed.id]), isPairWith(ended)))
 }

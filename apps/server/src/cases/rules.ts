@@ -1,5 +1,6 @@
 import {
   classificationOf,
+  MATERNAL_DEATH,
   type AttentionReason,
   type CaseContent,
   type EventKind,
@@ -13,7 +14,6 @@ import type { CaseState } from './state'
 /** Adding an address or a phone number does not change who the patient is. */
 const WHO = ['id', 'surname', 'firstName', 'idNumber', 'dateOfBirth', 'sex'] as const
 
-const isDeath = ({ outcome }: CaseContent): boolean => outcome === 'died'
 const isWithdrawn = ({ withdrawalReason }: CaseContent): boolean => Boolean(withdrawalReason)
 
 type Reasons = Partial<Record<AttentionReason, boolean>>
@@ -41,6 +41,9 @@ export function attentionAfter(
   const { content, classification, status } = after
   const isCategory1 = ({ conditionId }: CaseContent): boolean =>
     entryOf(conditions, conditionId).category === 'category1'
+  const isDeath = ({ conditionId, outcome }: CaseContent): boolean =>
+    outcome === 'died' ||
+    (outcome === 'unknown' && entryOf(conditions, conditionId).code === MATERNAL_DEATH)
   const became = (test: (of: CaseContent) => boolean): boolean =>
     test(content) && !(before && test(before.content))
   // A case from before the upgrade to 0.3.0 may be urgent without ever having been in a list.
