@@ -68,9 +68,16 @@ export async function readStoredCases(db: Db, ids: string[]): Promise<StoredCase
  * the cases that are linked to them as duplicates, so those are locked too, always in one order.
  */
 export async function lockCases(tx: Db, ids: string[]): Promise<StoredCase[]> {
-  await tx.execute(sql`
-    select from ${cases} where id = any(array(
-      select unnest(array[id, duplicate_of]) from ${cases} where id in ${ids} or duplicate_of in ${ids}))
-    order by id for no key update`)
-  return readStoredCases(tx, ids)
+  await tx.execute(sql`savepoint before_locks`)
+  for (;;) {
+    const { rows: locked } = await tx.execute<{ id: string }>(sql`
+      select id from ${cases} where id = any(array(
+        select unnest(array[id, duplicate_of]) from ${cases} where id in ${ids} or duplicate_of in ${ids}))
+      order by id for no key update`)
+    const stored = await readStoredCases(tx, ids)
+    const reached = stored.flatMap(one => [one.id, one.duplicateOf ?? one.id, ...one.duplicateIds])
+    if (reached.every(id => locked.some(row => row.id === id))) return stored
+    // A case or a link was made while this waited. Locking it now would break the order.
+    await tx.execute(sql`rollback to savepoint before_locks`)
+  }
 }
