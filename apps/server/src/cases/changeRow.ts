@@ -10,7 +10,7 @@ import {
 import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { AuditEntry, Stamp } from '../audit/trail'
-import { cases } from '../db/schema'
+import { cases, type EventDetail } from '../db/schema'
 import { patientFactsOf } from '../patients/keep'
 import { entryOf, type ReferenceData } from '../reference/referenceData'
 import { caseColumnsOf } from './columns'
@@ -23,9 +23,7 @@ export interface CaseChange {
   /** Missing for a new case. */
   before?: StoredCase
   after: CaseState
-  event: { kind: EventKind } & Partial<
-    Pick<CaseEvent, 'note' | 'byUserId' | 'classification' | 'assigneeName'>
-  >
+  event: { kind: EventKind } & Partial<Pick<CaseEvent, 'note' | 'byUserId'>> & EventDetail
   phoneEvents?: PhoneEvent[]
   /** A new case is otherwise stored only if its notifier is linked to its facility. */
   needsNoLink?: boolean

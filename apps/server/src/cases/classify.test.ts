@@ -1,7 +1,11 @@
-import { eq, inArray } from 'drizzle-orm'
+import { eq, inArray, sql } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
-import { cases, handoffs } from '../db/schema'
+import { freshActor } from '../auth/session'
+import { cases, handoffs, users } from '../db/schema'
 import { ALIVE, DIED, POSITIVE, useCasework } from '../test/casework'
+import { onPostgres } from '../test/database'
+import type { TestUser } from '../test/harness'
+import { classifyCase } from './classify'
 
 const { server, cast, notify } = useCasework()
 
@@ -140,6 +144,45 @@ describe('a duplicate', () => {
       expect(JSON.stringify(await one.read(by))).not.toMatch(
         new RegExp(`${other.id}|${other.answer.reference}`),
       )
+  })
+
+  it('shows its reason, which may name the other case, only to those who see both', async () => {
+    const [kept, duplicate] = [await notify(), await notify({}, cast.farnurse)]
+    const reason = `Same child as ${kept.answer.reference}`
+    await duplicate.classify('duplicate', { duplicateOf: kept.id, reason }, cast.national)
+    expect((await duplicate.read(cast.national)).decision.reason).toBe(reason)
+    expect((await duplicate.read(cast.farnurse)).decision.reason).toBe('')
+
+    await duplicate.classify('probable', { reason: 'Her twin' }, cast.national)
+    const notesFor = async (by: TestUser) =>
+      (await duplicate.read(by)).events.map(({ note }: any) => note)
+    expect(await notesFor(cast.national)).toEqual(['', reason, 'Her twin'])
+    expect(await notesFor(cast.farnurse)).toEqual(['', '', 'Her twin'])
+    const feed = await cast.farnurse.get('/cases?changedSince=start')
+    expect(String(feed.raw)).not.toMatch(new RegExp(`${kept.id}|${kept.answer.reference}`))
+  })
+
+  it.runIf(onPostgres)('takes updates to both cases that waited for the decision', async () => {
+    const [kept, duplicate] = [await notify(), await notify({}, cast.doctor)]
+    const [account] = await server.db.select().from(users).where(eq(users.id, cast.official.id))
+    const actor = await freshActor(server.app, server.context, account!)
+    const by = { actor, stamp: { at: new Date(), userId: actor.id, address: null } }
+    const waitingForLocks = sql`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`
+
+    const updates = await server.db.transaction(async db => {
+      await classifyCase({ ...server.context, db }, by, duplicate.id, {
+        version: 1,
+        classification: 'duplicate',
+        duplicateOf: kept.id,
+        reason: '',
+      })
+      const sent = [kept.update({ withdrawalReason: 'Mistake' }), duplicate.update(DIED)]
+      await expect.poll(async () => (await server.db.execute(waitingForLocks)).rows.length).toBe(2)
+      return sent
+    })
+    await Promise.all(updates)
+    expect(await tally(kept, duplicate)).toEqual({ cases: 1, deaths: 1 })
   })
 
   it('makes no chain or circle, and keeps no case that is uncounted or out of view', async () => {

@@ -44,7 +44,7 @@ export function classifyCase(
     if (isRepeat) return null
     return {
       after: { ...current, classification, duplicateOf, decidedBy },
-      event: { kind: 'classified', classification, note: reason },
+      event: { kind: 'classified', classification, note: reason, keptId: kept?.id },
     }
   })
 }

@@ -94,13 +94,20 @@ interface RecordFacts extends Pick<
   proposals: { id: string; byName: string; at: string; base: CaseContent; mine: CaseContent }[]
 }
 
+/** The reason for a duplicate may name the kept case, so it shows only to those who see that too. */
+const noteFor = (viewer: Actor): SQL => sql`case
+  when detail ->> 'keptId' is null
+    or (select ${caseInView(viewer)} from ${cases} where id = (detail ->> 'keptId')::uuid)
+  then note else '' end`
+
 const recordFactsFor = (viewer: Actor): SQL => sql`,
   'era', (select era from ${installation}), 'secret', (select signing_secret from ${installation}),
   'events', (
     select json_agg(jsonb_build_object(
       'id', id, 'caseId', case_id, 'kind', kind, 'fromStatus', from_status, 'toStatus', to_status,
       'at', ${isoTime(sql`at`)}, 'byUserId', by_user_id, 'byName', ${nameOf(sql`by_user_id`)},
-      'note', note, 'version', version) || coalesce(detail, '{}') order by position)
+      'note', ${noteFor(viewer)}, 'version', version
+    ) || coalesce(detail - 'keptId', '{}') order by position)
     from ${caseEvents} where case_id = cases.id),
   'contents', (
     select json_object_agg(version, content) from ${caseVersions}

@@ -157,6 +157,11 @@ export const caseVersions = pgTable(
   row => [primaryKey({ columns: [row.caseId, row.version] })],
 )
 
+export interface EventDetail extends Pick<CaseEvent, 'classification' | 'assigneeName'> {
+  /** The case that was kept, when this one was classified as its duplicate. It is never shown. */
+  keptId?: string
+}
+
 export const caseEvents = pgTable(
   'case_events',
   {
@@ -171,7 +176,7 @@ export const caseEvents = pgTable(
     byUserId: uuid().notNull(),
     note: text().notNull(),
     version: integer(),
-    detail: jsonb().$type<Pick<CaseEvent, 'classification' | 'assigneeName'>>(),
+    detail: jsonb().$type<EventDetail>(),
   },
   row => [primaryKey({ columns: [row.caseId, row.id] })],
 )
