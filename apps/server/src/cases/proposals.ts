@@ -53,8 +53,6 @@ export async function proposeChange(
   if (sent.resend && (sent.receipt?.acceptedAt ?? 0) <= stored.acceptedAt.getTime()) return false
   const base = await baseOf(tx, stored, sent)
   const { content, errors, actor, stamp } = onTopOf(base, sent)
-  if (!editsOf({ base, mine: content, theirs: stored.content }).length) return false
-  requireValid({ errors })
 
   const earlier = await tx
     .select()
@@ -63,6 +61,9 @@ export async function proposeChange(
   if (earlier.some(proposal => sameContent(proposal.content, content))) return true
   if (earlier.length >= MOST_FROM_ONE_USER)
     throw problems.forbidden('Someone else has this case now. Tell an official of this change.')
+  // After the limit, since this answer tells her whether the case already says what she sent.
+  if (!editsOf({ base, mine: content, theirs: stored.content }).length) return false
+  requireValid({ errors })
 
   await tx.insert(proposedChanges).values({
     caseId: stored.id,

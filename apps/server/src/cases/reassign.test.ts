@@ -132,6 +132,15 @@ describe("a former reporter's queued update", () => {
     expect(await cough.reasons()).toEqual([])
   })
 
+  it('tells her nothing of the case once she has reached her limit', async () => {
+    const { cough, send } = await reassigned()
+    await cough.update(DIED, cast.nurse)
+    for (let n = 0; n < 10; n++) await send({ notes: `Note ${n}` })
+    const [untrue, already] = [await send({ outcome: 'unknown' }), await send(DIED)]
+    expect(untrue.body.code).toBe('forbidden')
+    expect(already.body).toEqual(untrue.body)
+  })
+
   it("is accepted without undoing the new reporter's changes", async () => {
     const { cough, send, settle } = await reassigned()
     await send(DIED)
