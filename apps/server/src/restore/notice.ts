@@ -8,10 +8,12 @@ import { problems } from '../http/problems'
 
 /**
  * What a backup cannot carry with it: the cluster's identity, its timeline, which point-in-time
- * recovery and the promotion of a standby both end, and the table's own id, which pg_restore renews.
+ * recovery and the promotion of a standby both end, the database's id, which a copy from a template
+ * renews, and the table's own id, which pg_restore renews.
  */
 const FINGERPRINT = sql<string>`concat_ws('/', (pg_control_system()).system_identifier,
-  left(pg_walfile_name(pg_current_wal_lsn()), 8), installation.tableoid)`
+  left(pg_walfile_name(pg_current_wal_lsn()), 8),
+  (select oid from pg_database where datname = current_database()), installation.tableoid)`
 
 /** A condition on `installation`. While it holds, `currentEra` has work to do. */
 export const HAS_MOVED = sql<boolean>`${installation.fingerprint} is distinct from ${FINGERPRINT}`

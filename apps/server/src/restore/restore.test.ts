@@ -1,7 +1,11 @@
 import { desc, eq } from 'drizzle-orm'
-import { beforeEach, describe, expect, it } from 'vitest'
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest'
+import { createDatabase as createInCluster } from '../../../../e2e/support/postgres'
+import { openPostgres } from '../db/postgres'
 import { auditEntries } from '../db/schema'
 import { DIED, useCasework } from '../test/casework'
+import { createDatabase, onPostgres } from '../test/database'
+import { startTestServer } from '../test/harness'
 
 const { server, cast, signInAll, caseOf, notify } = useCasework()
 beforeEach(signInAll)
@@ -168,6 +172,22 @@ describe('after a restore', () => {
     expect((await sendAgain(lost)).body.reference).toBe(lost.answer.reference)
     expect((await cast.official.get('/me')).body.code).toBe('server_restored')
   })
+})
+
+it.runIf(onPostgres)('notices that it was started on a copy made from a template', async () => {
+  const original = await createDatabase()
+  onTestFinished(original.drop)
+  const first = await startTestServer({ connection: await openPostgres(original.url, 2) })
+  const { token } = await first.as('nurse').finally(first.close)
+
+  const copy = await createInCluster(process.env.TEST_DATABASE_URL!, original.name)
+  onTestFinished(copy.drop)
+  const second = await startTestServer({
+    connection: await openPostgres(copy.url, 2),
+    filled: true,
+  })
+  const { body } = await second.withToken(token).get('/me').finally(second.close)
+  expect(body.code).toBe('server_restored')
 })
 
 it('takes a receipt only as it was signed, for its own case, from its own reporter', async () => {
