@@ -225,6 +225,25 @@ describe('users import', () => {
     expect((await stat(passwords)).mode & 0o777).toBe(0o600)
   })
 
+  it('replaces lost passwords when asked, for listed accounts that never signed in', async () => {
+    const rowOf = (username: string) => `${username},A B,nurse,DEMO-HOSP,,`
+    const run = async (usernames: string[], ...options: string[]) =>
+      mcr(['users', 'import', await listOf(...usernames.map(rowOf)), ...options])
+    const [working, waiting, unlisted] = csvRows(
+      (await run(['working', 'waiting', 'unlisted'])).out,
+    )
+    await server.as('working', working!.password)
+
+    const mended = ['working', 'waiting', 'late']
+    expect((await run(mended, '--dry-run')).err).toMatch(/1 account yet.*--reissue/)
+    const { out, err } = await run(mended, '--reissue')
+    expect(err).toContain('1 added, 1 changed, 1 unchanged')
+    expect(csvRows(out).map(row => row.username)).toEqual(['waiting', 'late'])
+    for (const row of [...csvRows(out), working, unlisted])
+      await server.as(row!.username!, row!.password)
+    await expect(server.as('waiting', waiting!.password)).rejects.toThrow('incorrect')
+  })
+
   it('makes no account when the passwords cannot be kept, and spoils no other file', async () => {
     const list = await listOf('unkept,A B,nurse,DEMO-HOSP,,')
     const before = await readFile(list, 'utf8')

@@ -33,7 +33,10 @@ async function addToPasswordFile(path: string, issued: IssuedPassword[]): Promis
 export async function importUserList(
   { db, stamp, stdout, stderr }: Admin,
   file: string,
-  { passwords, ...options }: ImportOptions & { pending?: boolean; passwords?: string },
+  {
+    passwords,
+    ...options
+  }: ImportOptions & { pending?: boolean; reissue?: boolean; passwords?: string },
 ): Promise<void> {
   const keepPasswords = (issued: IssuedPassword[]): Promise<void> =>
     passwords === undefined ? printPasswords(stdout, issued) : addToPasswordFile(passwords, issued)

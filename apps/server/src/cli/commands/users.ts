@@ -49,6 +49,7 @@ export function addUserCommands(program: Command, host: Host): void {
     .action(accounts(m => m.addUser))
   importCommand(users, 'issue an account for each row of a list', IMPORT_HELP)
     .option('--passwords <file>', 'add the new passwords to this CSV, not to standard output')
+    .option('--reissue', 'also give a new password to each listed account that never signed in')
     .option(...PENDING)
     .action(imports(m => m.importUserList))
   users
