@@ -1,6 +1,6 @@
 import { callAbout } from '@mcr/domain'
 import { describe, expect, it } from 'vitest'
-import { canEdit, canTakeBack } from '../src'
+import { canEdit, canTakeBack, editsIn } from '../src'
 import { holdAnswers, ward, type Phone } from './ward'
 
 const DEATH = { outcome: 'died', dateOfDeath: '6/1/2027' } as const
@@ -131,6 +131,20 @@ describe('an update', () => {
     await phone.refresh()
     await phone.workspace().saveEdit(id, { ...opened.form, notes: 'cough' }, 'review', opened)
     expect(await phone.find(id)).toMatchObject({ conflict: { form: { notes: 'cough' } } })
+  })
+
+  it('does not push a queued death out of the conflict that both end up in', async () => {
+    const { phone, server, id } = await withLostAnswer()
+    await phone.amend(id, DEATH)
+    const opened = await phone.find(id)
+    server.returnCase(id, 'Add the address')
+    await phone.connect()
+    await phone.workspace().saveEdit(id, { ...opened.form, notes: 'At home' }, 'review', opened)
+    const { conflict, form } = await phone.find(id)
+    expect(editsIn(conflict, form, '2027-01-06')).toMatchObject([
+      { key: 'outcome' },
+      { key: 'notes' },
+    ])
   })
 
   it('that was begun before the reference came is no conflict', async () => {

@@ -40,13 +40,11 @@ export function withConflicts(item: LocalCase, conflicts: Conflict[], now: numbe
 /** Sets the user's changes beside a case whose form is now the server's. */
 export function keepAsConflict(item: LocalCase, lost: Conflict, now: number): LocalCase {
   // An editor that is still open saves later states of the same edit.
-  const earlier = conflictsOf(item).find(({ lineage }) => lineage === lost.lineage)
-  const others = conflictsOf(item).filter(other => other !== earlier)
-  const conflict = earlier && !(earlier.base && lost.base) ? { ...lost, base: earlier.base } : lost
+  const others = conflictsOf(item).filter(({ lineage }) => lineage !== lost.lineage)
 
   // She phoned, and was asked for a correction: the time of the call simply goes with that.
-  const edits = editsIn(conflict, item.form, dayOf(now))
+  const edits = editsIn(lost, item.form, dayOf(now))
   if (item.status === 'returned' && edits.length === 1 && edits[0]?.key === 'phonedAt')
     return withConflicts(withForm(item, withEdits(item.form, lost.form, edits), now), others, now)
-  return withConflicts(item, [...others, conflict], now)
+  return withConflicts(item, [...others, lost], now)
 }

@@ -1,11 +1,10 @@
 import {
-  dayOf,
+  caseFormOf,
   differingPaths,
   givenAt,
   isInOutbox,
   mapFields,
   sameContent,
-  valuesOf,
   type CaseContent,
   type CaseForm,
 } from '@mcr/domain'
@@ -43,12 +42,16 @@ export function newDraft(
   return withEvent(draft, null, stamp)
 }
 
-/** Typing a field back to what it first said is a change too: the server may have its later value. */
-function baseOfEdit(opened: LocalCase, form: CaseForm, now: number): CaseForm | null {
-  const base = acknowledgedForm(opened) ?? uneditedForm(opened)
-  if (!base) return null
-  const changed = differingPaths(valuesOf(base, dayOf(now)), valuesOf(form, dayOf(now)))
-  return mapFields(path => givenAt(changed.includes(path) ? base : opened.form, path))
+/**
+ * A field counts as changed when it differs from anything that she began from or sent. So typing
+ * it back to its first value is a change too, since the server may have its later one.
+ */
+function baseOfEdit(origins: CaseForm[], form: CaseForm): CaseForm | null {
+  if (!origins.length) return null
+  const changed = origins.map(origin => differingPaths(origin, form))
+  return mapFields(path =>
+    givenAt(origins.find((_, at) => changed[at]?.includes(path)) ?? form, path),
+  )
 }
 
 export function applyEdit(item: LocalCase, editor: EditorState, now: number): LocalCase {
@@ -60,8 +63,11 @@ export function applyEdit(item: LocalCase, editor: EditorState, now: number): Lo
     return isOpen(item) || isOpen(saved) ? saved : item
   }
   const isUntouched = opened && saySame(form, opened.form, now)
-  if (isUntouched && item.conflict?.lineage !== lineage) return item
-  const base = opened ? baseOfEdit(opened, form, now) : null
+  const earlier = item.conflict?.lineage === lineage ? item.conflict : undefined
+  if (isUntouched && !earlier) return item
+  const sent = opened?.sends.map(({ content }) => caseFormOf(content)) ?? []
+  const origins = [earlier?.base, opened?.base, ...sent, opened?.form].flatMap(from => from ?? [])
+  const base = earlier?.base === null ? null : baseOfEdit(origins, form)
   return keepAsConflict(item, { base, form, format: (opened ?? item).format, lineage }, now)
 }
 

@@ -19,6 +19,7 @@ import {
 } from '../cases/localCase'
 import { fromCopy, takeWaitingCopy } from '../cases/serverCopies'
 import { ShownError } from '../errors'
+import { requeue } from '../queue/outcomes'
 import type { Sender } from '../queue/sender'
 import type { CaseFeed } from './caseFeed'
 import type { WorkspaceParts } from './host'
@@ -135,7 +136,7 @@ export function createCaseActions(
         // refresh says again why it left.
         if (saySame(form, opened.form, host.now())) return undefined
         void feed.startOver()
-        return applyEdit(opened, editor, host.now())
+        return applyEdit(requeue(opened, '', stamp()), editor, host.now())
       }),
 
     discardEdit: id => cases.commit(id, item => item && discardEdit(item, host.now())),
