@@ -198,7 +198,6 @@ const TABLE = {
     revealedBy: {
       field: 'admission',
       when: (admission: FieldValue) => admission === 'transferred',
-      otherwise: 'A place of transfer needs the admission Transferred',
     },
   }),
   ward: clinical(2, 'Ward', text('shortText')),
