@@ -29,6 +29,10 @@ export interface AttentionList {
 // A case that changes loses its tick, so that what is acknowledged is what was read.
 const tickOf = ({ id, version }: ServerCase): string => `${id} ${version}`
 
+// Cleared unopened, an unverified case would never be classified, and so never counted.
+const isTickable = (item: ServerCase): boolean =>
+  clearsOnAcknowledging(item) && item.classification !== 'unverified'
+
 /** Needs attention, for the table and the cards alike. */
 export function useAttentionList(wanted: boolean): AttentionList {
   const [filter, setFilter] = useAddressState(filterSchema)
@@ -37,7 +41,7 @@ export function useAttentionList(wanted: boolean): AttentionList {
   const polledAt = useAttentionState().data?.polledAt
   const server = useServerCases({ ...filter, attention: true }, wanted)
 
-  const tickable = server.items.filter(clearsOnAcknowledging)
+  const tickable = server.items.filter(isTickable)
   const ticked = tickable.filter(item => ticks.includes(tickOf(item)))
   const mostAtOnce = tickable.slice(0, MAX_PAGE_SIZE)
   const allTicked = ticked.length > 0 && ticked.length >= mostAtOnce.length

@@ -1,13 +1,9 @@
-import { changesInWords, type ChangeInWords } from '@mcr/domain'
+import { changeLine, changesInWords } from '@mcr/domain'
 import type { ReactElement } from 'react'
 import { reasonsOf } from '@/components/features/attention/reasons'
 import { Notice } from '@/components/ui/Notice'
 import { useReference } from '@/hooks/useReference'
 import { useCaseRecord } from './useDecision'
-
-/** Outcome: Alive → Died */
-export const changeLine = ({ label, from, to }: ChangeInWords): string =>
-  `${label}: ${from && `${from} → `}${to || 'removed'}`
 
 /** Why the case is in the official's list and, if it is back there, what has changed. */
 export function AttentionNotice({ id }: { id: string }): ReactElement | null {
@@ -23,12 +19,19 @@ export function AttentionNotice({ id }: { id: string }): ReactElement | null {
     since.flatMap(event => event.changes ?? []),
     lookUps,
   )
+  const deathProposed = record.proposals
+    .flatMap(proposal => proposal.changes)
+    .some(({ path, to }) => path === 'outcome' && to === 'died')
+  const lines = [
+    ...(changes.length ? changes.map(changeLine) : [why]),
+    ...(deathProposed ? ['A proposed change reports a death.'] : []),
+  ]
   return (
     <Notice
       tone={reasons[0].tone}
       icon="alert-circle-outline"
       title={changes.length ? 'Changed since it was acknowledged' : 'Needs attention'}
-      message={changes.length ? changes.map(changeLine).join('\n') : why}
+      message={lines.join('\n')}
     />
   )
 }

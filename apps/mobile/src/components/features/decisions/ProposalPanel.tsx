@@ -1,4 +1,4 @@
-import { changesInWords, momentInWords, type CaseRecord } from '@mcr/domain'
+import { changeLine, changesInWords, momentInWords, type CaseRecord } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { ActionRow } from '@/components/ui/ActionRow'
@@ -7,7 +7,6 @@ import { Typography } from '@/components/ui/Typography'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
 import { useServerAccess } from '@/hooks/useServerAccess'
-import { changeLine } from './AttentionNotice'
 import { NoteModal } from './NoteModal'
 import { useDecision } from './useDecision'
 
