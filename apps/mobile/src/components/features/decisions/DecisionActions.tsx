@@ -10,6 +10,7 @@ import { showSnackbar } from '@/components/ui/showSnackbar'
 import { space } from '@/constants/theme'
 import { useServerAccess } from '@/hooks/useServerAccess'
 import { useSettled } from '@/hooks/useSettled'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
 import type { CaseSeen } from '@/services/api/decisions'
 import { NoteModal } from './NoteModal'
 import { ReturnCase } from './ReturnCase'
@@ -21,13 +22,14 @@ const TIME_TO_READ_MS = 2000
 export function DecisionActions({ id }: { id: string }): ReactElement | null {
   const record = useCaseRecord(id)
   const decides = useMayDecide(record)
+  const userId = useWorkspaceState(state => state.user.id)
   if (!record || !decides) return null
   const unseen = clearsOnAcknowledging(record) || !record.seen
+  const returnable =
+    record.status === 'submitted' && !record.withdrawalReason && record.assigneeId !== userId
   return (
     <View style={styles.row}>
-      {record.status === 'submitted' && !record.withdrawalReason && (
-        <ReturnCase record={record} style={styles.button} />
-      )}
+      {returnable && <ReturnCase record={record} style={styles.button} />}
       {unseen && <AcknowledgeCase record={record} />}
     </View>
   )
@@ -54,7 +56,7 @@ function AcknowledgeCase({ record }: { record: CaseRecord }): ReactElement {
         onPress={() =>
           mutate(
             { cases: [seen] },
-            { onError: ({ message }) => showSnackbar(`Not confirmed. ${message}`) },
+            { onError: ({ message }) => showSnackbar(`Acknowledgement not confirmed. ${message}`) },
           )
         }
         style={styles.button}
