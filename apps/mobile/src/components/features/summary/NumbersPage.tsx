@@ -57,7 +57,8 @@ export function NumbersPage(props: Props): ReactElement {
         <PageHead title={title} onBack={isWide ? undefined : goBack}>
           {filtersInHead && filters}
           {isWide && buttons}
-          <RefreshAction {...refresh} />
+          {/* A small phone has no room for it beside the weekly report's title. */}
+          {(isWide || inTabs) && <RefreshAction {...refresh} />}
           {!isWide && <ConnectionTag />}
         </PageHead>
       }
