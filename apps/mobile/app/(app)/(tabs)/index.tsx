@@ -67,10 +67,10 @@ export default function HomeScreen(): ReactElement {
             {/* On a wide screen the side navigation has it. */}
             {!wide && <ActionButton label="New case" icon="add" onPress={startBlank} />}
             <Shortcuts />
+            <UnfinishedCases />
             {reviews ? !twoColumns && <RecentUrgent /> : oversees && <HomeNumbers />}
             <HomeScreenOffer />
             <DemoNotice />
-            <UnfinishedCases />
           </View>
         </View>
       </PageScroll>
