@@ -22,6 +22,7 @@ export function CaseLine({ item }: { item: LocalCase | ServerCase }): ReactEleme
     local &&
       item.status === 'draft' &&
       `step ${placeOfStep(item.step) + 1} of ${EDITOR_STEPS.length}`,
+    local && item.form.withdrawalReason && item.base?.withdrawalReason === '' && 'to be withdrawn',
   ]
   const deadline = local ? deadlineOfUnsent(item, context) : null
   const grave = [condition?.category === 'category1' && 'category 1', outcome === 'died' && 'died']
