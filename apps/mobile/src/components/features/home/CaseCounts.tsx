@@ -7,7 +7,7 @@ import { SendingLine } from '@/components/features/outbox/SendingLine'
 import { Panel } from '@/components/ui/Panel'
 import { Tappable } from '@/components/ui/Tappable'
 import { Typography } from '@/components/ui/Typography'
-import { palette, space } from '@/constants/theme'
+import { palette, space, tones } from '@/constants/theme'
 import { useOpenCases } from '@/hooks/useOpenCases'
 import { useCheckContext } from '@/hooks/useReference'
 import { useWhyNotSent } from '@/hooks/useWhyNotSent'
@@ -41,6 +41,7 @@ export function CaseCounts(): ReactElement {
   const open = useOpenCases()
   const queued = open.filter(item => item.status === 'queued')
   const changed = open.filter(hasUnsentChanges).length
+  const returned = open.filter(item => item.status === 'returned').length
   return (
     <Panel>
       <View style={styles.row}>
@@ -63,6 +64,11 @@ export function CaseCounts(): ReactElement {
           )
         })}
       </View>
+      {returned > 0 && (
+        <Typography kind="label" color={tones.attention.ink}>
+          {countOf(returned, 'case')} came back for correction.
+        </Typography>
+      )}
       {changed > 0 && (
         <Typography kind="meta" muted>
           Your changes to {countOf(changed, 'notified case')} are not sent.
