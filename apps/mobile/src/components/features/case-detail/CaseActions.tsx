@@ -35,7 +35,8 @@ function OwnActions({
   const { startSameCondition, startSameHousehold } = useStartCase()
   const { retry } = useSending()
   const { id, status, form } = item
-  if (!isEditable(status) || !canEdit(item))
+  const halfUpdated = item.edited && !isEditable(status)
+  if (!(isEditable(status) || halfUpdated) || !canEdit(item))
     return (
       <ActionRow>
         <ActionButton
@@ -58,7 +59,11 @@ function OwnActions({
       {status === 'failed' && (
         <ActionButton grow look="quiet" label="Retry" onPress={() => retry(id)} />
       )}
-      <ActionButton grow label="Edit" onPress={() => router.navigate(`/record/${id}`)} />
+      <ActionButton
+        grow
+        label={halfUpdated ? 'Finish update' : 'Edit'}
+        onPress={() => router.navigate(`/record/${id}`)}
+      />
     </ActionRow>
   )
 }

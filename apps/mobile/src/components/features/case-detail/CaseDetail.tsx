@@ -8,7 +8,9 @@ import { Page } from '@/components/ui/Page'
 import { PageHead } from '@/components/ui/PageHead'
 import { PageScroll, type PageScrollHandle } from '@/components/ui/PageScroll'
 import { useGoBack } from '@/hooks/useGoBack'
+import { usePermission } from '@/hooks/usePermission'
 import { useShownCase } from '@/hooks/useShownCase'
+import { useWorkspaceState } from '@/hooks/useWorkspace'
 import { listedName } from '@/utils/caseFacts'
 import { CaseActions } from './CaseActions'
 import { CaseBody } from './CaseBody'
@@ -22,10 +24,13 @@ interface Props {
 export function CaseDetail({ id, onClose }: Props): ReactElement {
   const { shown, reading, missing, error, retry } = useShownCase(id)
   const goBack = useGoBack()
+  const reviews = usePermission('review')
+  const justReassigned = useWorkspaceState(state => state.reassigned.some(item => item.id === id))
   const scroll = useRef<PageScrollHandle>(null)
-  // What follows from a death or a conflict, such as the instruction to phone, shows at the top.
+  // What follows from a death, a withdrawal or a conflict shows at the top.
   const [outcome, inConflict] = [shown?.form.outcome, Boolean(shown?.local?.conflict)]
-  useEffect(() => scroll.current?.toTop(), [outcome, inConflict])
+  const withdrawn = Boolean(shown?.form.withdrawalReason)
+  useEffect(() => scroll.current?.toTop(), [outcome, withdrawn, inConflict])
   return (
     <Page
       head={
@@ -40,18 +45,25 @@ export function CaseDetail({ id, onClose }: Props): ReactElement {
           )}
         </PageHead>
       }
-      foot={shown && <CaseActions key={id} shown={shown} onDeleted={onClose} />}
+      foot={
+        shown &&
+        (shown.local !== undefined || reviews) && (
+          <CaseActions key={id} shown={shown} onDeleted={onClose} />
+        )
+      }
     >
       <PageScroll key={id} ref={scroll}>
         <ReassignedNotices caseId={id} />
         {shown ? (
           <CaseBody shown={shown} />
         ) : missing ? (
-          <EmptyMessage
-            icon="search-outline"
-            title="Case not found"
-            advice="There is no such case among those that you may see."
-          />
+          !justReassigned && (
+            <EmptyMessage
+              icon="search-outline"
+              title="Case not found"
+              advice="There is no such case among those that you may see. If it was yours, a colleague may have it now."
+            />
+          )
         ) : (
           !reading && <ServerWait waiting purpose="see this case" error={error} retry={retry} />
         )}

@@ -25,6 +25,7 @@ export function FollowUp({ shown, item }: { shown: ShownCase; item: LocalCase })
   const [dialog, setDialog] = useState<'death' | 'withdrawal'>()
   const { id, form, status } = item
   const urgent = useReference().conditionById(form.conditionId)?.category === 'category1'
+  const traced = urgent && item.facts?.counted !== false
 
   const mayHaveArrived = item.reference !== null || (status !== 'draft' && !canTakeBack(item))
   const amendable = mayHaveArrived && !item.conflict && !item.reassigned
@@ -72,7 +73,7 @@ export function FollowUp({ shown, item }: { shown: ShownCase; item: LocalCase })
           />
         )}
       </TilePanel>
-      {updatable && urgent && !form.patient.institution && !form.travelHistory && (
+      {updatable && traced && !form.patient.institution && !form.travelHistory && (
         <Notice
           tone="info"
           icon="information-circle-outline"

@@ -83,7 +83,9 @@ export function StatusPanel({ shown, item }: { shown: ShownCase; item: LocalCase
           </Typography>
         )}
         {Boolean(reason) && <Typography style={styles.centred}>“{reason}”</Typography>}
-        {notSent && <Typography style={styles.centred}>{notSent.message}</Typography>}
+        {notSent && !item.conflict && (
+          <Typography style={styles.centred}>{notSent.message}</Typography>
+        )}
         {!item.reference && (
           <Typography kind="detail" muted style={styles.centred}>
             Saved on this phone{deadline && ` · ${deadlineInWords(deadline, context.today)}`}
