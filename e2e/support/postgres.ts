@@ -61,7 +61,7 @@ export async function startCluster(settings: Record<string, string> = {}): Promi
   }
 }
 
-async function runOn(url: string, statement: string): Promise<void> {
+export async function runOn(url: string, statement: string): Promise<void> {
   const client = new pg.Client(url)
   await client.connect()
   await client.query(statement).finally(() => client.end())

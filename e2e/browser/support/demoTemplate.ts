@@ -1,13 +1,15 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { createDatabase } from '../../support/postgres'
+import { createDatabase, runOn } from '../../support/postgres'
 import { demoServer } from './demoServer'
 
 const CLUSTER_URL = process.env.TEST_DATABASE_URL
 
 async function onPostgres(original?: string) {
   const { name, url, drop } = await createDatabase(CLUSTER_URL!, original)
+  // The server would otherwise take the copy for a restore.
+  if (original) await runOn(url, 'update installation set fingerprint = null')
   return { name, settings: { DATABASE_URL: url }, remove: drop }
 }
 
