@@ -72,7 +72,7 @@ export function StatusPanel({ shown, item }: { shown: ShownCase; item: LocalCase
             <Typography kind="meta" muted>
               Reference
             </Typography>
-            <Typography kind="title" selectable>
+            <Typography kind="title" selectable style={styles.centred}>
               {item.reference}
             </Typography>
           </View>
@@ -142,5 +142,5 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   reference: { alignItems: 'center', maxWidth: '100%' },
-  centred: { textAlign: 'center' },
+  centred: { maxWidth: '100%', textAlign: 'center' },
 })
