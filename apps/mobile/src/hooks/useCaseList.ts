@@ -20,6 +20,8 @@ export interface CaseList {
   items: ListedCase[]
   /** Undefined while it is not known. */
   total?: number
+  /** A search found too many to count. */
+  moreThanTotal?: boolean
   /** What is still to come, and from where. */
   awaiting: 'store' | 'server' | null
   error?: Error | null

@@ -12,6 +12,7 @@ export interface ServerCases extends Omit<ServerPages<unknown>, 'pages'> {
   items: ServerCase[]
   /** Undefined until the first page is here. */
   total: number | undefined
+  moreThanTotal?: boolean
 }
 
 const JUST_POLLED_MS = 1000
@@ -47,5 +48,6 @@ export function useServerCases(params: CaseListParams, wanted = true): ServerCas
 
   // A case that changes between two pages can be on both.
   const byId = new Map(pages.flatMap(page => page.items).map(item => [item.id, item]))
-  return { ...paging, items: [...byId.values()], total: pages[0]?.total }
+  const { total, moreThanTotal } = pages[0] ?? {}
+  return { ...paging, items: [...byId.values()], total, moreThanTotal }
 }

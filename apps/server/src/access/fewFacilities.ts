@@ -30,7 +30,8 @@ export async function resolvedView(
   const { rows } = await db.execute<{ ids: string | null; linkedElsewhere: boolean }>(sql`
     select case when count(*) <> ${actor.referenceData.facilities.size}
         then array(${facilitiesInView(actor)})::text end as ids,
-      count(*) < (select count(*) from ${links} where ${links.userId} = ${actor.id}) as "linkedElsewhere"
+      ${actor.role.scope !== 'national'}
+        and count(*) < (select count(*) from ${links} where ${links.userId} = ${actor.id}) as "linkedElsewhere"
     from (${facilitiesInView(actor)}) as in_view`)
   const { ids = '{}', linkedElsewhere } = rows[0] ?? {}
   const seesEveryFacility = ids === null

@@ -1,4 +1,10 @@
-import { orderInFull, type CaseCounts, type CasePage, type CaseSort } from '@mcr/domain'
+import {
+  MAX_SEARCH_TOTAL,
+  orderInFull,
+  type CaseCounts,
+  type CasePage,
+  type CaseSort,
+} from '@mcr/domain'
 import { and, count, desc, inArray, max, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Actor } from '../access/actor'
 import { caseInView, rowByRow } from '../access/rules'
@@ -12,6 +18,7 @@ import { inOrderOfNeed } from './attentionList'
 import { casesSeenBy, diagnosedWithin } from './filter'
 import type { CaseQuery, Listed } from './query'
 import { readServerCases } from './records'
+import { foundBy } from './search'
 
 /** What each order sorts by before the serial number, and the cursor's name for it. */
 const SORT_KEYS: Partial<Record<CaseSort, { column: SQLWrapper; field: 'day' | 'name' }>> = {
@@ -23,6 +30,10 @@ const SORT_KEYS: Partial<Record<CaseSort, { column: SQLWrapper; field: 'day' | '
 
 /** A search finds all of its matches before it sorts them, and so counts them on the way. */
 const isSearch = ({ q, patientId }: CaseQuery): boolean => Boolean(q || patientId)
+
+/** Counting a name's every bearer takes longer than finding the newest, so this stops early. */
+const isCountLimited = (query: CaseQuery): boolean =>
+  Boolean(query.q) && !query.patientId && !query.attention && orderInFull(query).sort === 'received'
 
 /** Skips each run with no case of those days, where a plain query would pass every newer case. */
 function newestOfDays(days: SQL, where: SQL | undefined, { cursor, limit }: CaseQuery): SQL {
@@ -52,7 +63,10 @@ function sortedRows(matching: SQL, query: CaseQuery): SQL {
 
   // `offset 0` keeps PostgreSQL from walking every case in order to find a few.
   const [counting, matchesFirst] = isSearch(query)
-    ? [sql`, count(*) over ()::int as total`, sql`offset 0`]
+    ? [
+        sql`, count(*) over ()::int as total`,
+        isCountLimited(query) ? sql`limit ${MAX_SEARCH_TOTAL + 1}` : sql`offset 0`,
+      ]
     : []
   const keyName = key && sql.identifier(key.field)
   return sql`
@@ -101,10 +115,18 @@ export async function listCases(
   if (field && cursor && !(field in cursor))
     throw problems.invalid({ cursor: 'Must be the nextCursor of a page in the same order' })
 
-  const matching = await casesSeenBy(db, actor, byNeed ? { ...query, attention: undefined } : query)
+  const { q, ...rest } = query
+  const seen = await casesSeenBy(db, actor, byNeed ? { ...rest, attention: undefined } : rest)
+  const matching = q ? sql`${seen} and ${foundBy(q)}` : seen
   const choosing = byNeed
     ? inOrderOfNeed(db, actor, matching, query)
     : inSortedOrder(db, matching, query)
+  if (q && isCountLimited(query) && ((await choosing)[0]?.total ?? 0) > MAX_SEARCH_TOTAL) {
+    // So many cases match that reading them in order soon fills a page.
+    const listed = await inSortedOrder(db, sql`${seen} and ${rowByRow(foundBy(q))}`, rest)
+    const { items, nextCursor } = await readPage(context, actor, listed, limit)
+    return { items, nextCursor, ...(!cursor && { total: MAX_SEARCH_TOTAL, moreThanTotal: true }) }
+  }
   const [page, total = page.total] = await Promise.all([
     choosing.then(listed => readPage(context, actor, listed, limit)),
     cursor || byNeed || isSearch(query) ? undefined : db.$count(cases, matching),

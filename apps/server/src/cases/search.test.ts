@@ -1,5 +1,6 @@
 import { fitsCaseSearch, readCaseSearch } from '@mcr/domain'
-import { eq } from 'drizzle-orm'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { toSnakeCase } from 'drizzle-orm/casing'
 import fc from 'fast-check'
 import { beforeAll, expect, test } from 'vitest'
 import { cases } from '../db/schema'
@@ -106,4 +107,31 @@ test('a search finds only cases in view, and counts them beyond its first page',
   expect(await onServer('270107-000431', await server.as('farnurse'))).toEqual([])
   const { body } = await (await server.as('official')).get('/cases?q=mokoena&limit=1')
   expect([body.total, firstNamesOf(body.items)]).toEqual([2, ['Thabo']])
+})
+
+test('stops counting a very common name, and still pages through its cases in view', async () => {
+  const [nurse, far] = [await server.as('nurse'), await server.as('farnurse')]
+  const sent = server.newCase({ patient: { surname: 'Dlamini' } })
+  await nurse.post('/cases', sent)
+  const copied = sql.raw(
+    Object.entries(getTableColumns(cases))
+      .filter(
+        ([name, { generated }]) => !generated && !['id', 'serial', 'reference'].includes(name),
+      )
+      .map(([name]) => toSnakeCase(name))
+      .join(),
+  )
+  await server.db.execute(sql`insert into cases (id, serial, reference, ${copied})
+    select gen_random_uuid(), n, n, ${copied} from cases, generate_series(1001, 6100) as n where id = ${sent.id}`)
+  await server.db.execute(sql`insert into case_versions (case_id, version, content, received_at)
+    select cases.id, 1, content, received_at from cases, case_versions where case_id = ${sent.id} and serial > 1000`)
+
+  const first = (await nurse.get('/cases?q=dlam&limit=200')).body
+  expect(first).toMatchObject({ total: 5000, moreThanTotal: true })
+  const second = (await nurse.get(`/cases?q=dlam&limit=200&cursor=${first.nextCursor}`)).body
+  expect([...first.items, ...second.items].map(item => Number(item.reference))).toEqual(
+    Array.from({ length: 400 }, (_, place) => 6100 - place),
+  )
+  expect((await nurse.get('/cases?q=dlam&sort=patient')).body.total).toBe(5101)
+  expect((await far.get('/cases?q=dlam')).body).toEqual({ items: [], nextCursor: null, total: 0 })
 })

@@ -2,8 +2,14 @@ import { z } from 'zod'
 import { serverCaseSchema } from '../api'
 import { pageSchema } from '../inputs'
 
+export const MAX_SEARCH_TOTAL = 5000
+
 export const casePageSchema = pageSchema(serverCaseSchema).extend({
   total: z.number().optional().describe('On the first page: how many cases match'),
+  moreThanTotal: z
+    .boolean()
+    .optional()
+    .describe(`A search stopped counting at ${MAX_SEARCH_TOTAL}`),
 })
 
 /** Enough for an app to tell whether an official's lists have changed. It names no case. */

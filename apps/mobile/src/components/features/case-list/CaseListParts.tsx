@@ -79,10 +79,11 @@ export function ListFilters({ view, filter, setFilter, onBack }: CaseListProps):
   )
 }
 
-export function ListTotal({ total }: Pick<CaseList, 'total'>): ReactElement {
+export function ListTotal(props: Pick<CaseList, 'total' | 'moreThanTotal'>): ReactElement {
+  const { total, moreThanTotal } = props
   return (
     <Typography kind="emphasis" role="status">
-      {total !== undefined && casesInWords(total)}
+      {total !== undefined && `${moreThanTotal ? 'Over ' : ''}${casesInWords(total)}`}
     </Typography>
   )
 }
