@@ -18,7 +18,7 @@ const link = (page: Page, name: string) => page.getByRole('link', { name })
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Select ${name}` })
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true })
-const nextPoll = (page: Page) => page.clock.fastForward(8000)
+const nextPoll = (page: Page) => page.clock.fastForward(8500)
 
 async function clearSampleCases(official: any) {
   const { items } = await official.get('/cases?attention=true&limit=200')

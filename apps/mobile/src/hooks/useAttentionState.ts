@@ -12,7 +12,7 @@ import { useServerAccess } from './useServerAccess'
 import { useWorkspace } from './useWorkspace'
 
 /** Leaves 2 s to fetch a new case, and still show it within 10 s of its arrival. */
-const POLL_EVERY_MS = 8000
+const POLL_EVERY_MS = 8500
 
 type Polled = AttentionState & { polledAt: number }
 

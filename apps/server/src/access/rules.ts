@@ -15,8 +15,8 @@ export const rowByRow = (condition: SQL): SQL => sql`(select ${condition})`
 function inArea({ role, home }: Actor, facilityId: SQLWrapper): SQL {
   if (role.scope === 'facility' || role.scope === 'national') return sql`true`
   // `is true` keeps this from being planned as a join, as if it cut down the links once more.
-  return sql`(${facilityId} in (select area.id from ${facilities} as area
-    where area.${sql.identifier(role.scope)} = ${home[role.scope]})) is true`
+  return sql`exists (select from ${facilities} as area
+    where area.id = ${facilityId} and area.${sql.identifier(role.scope)} = ${home[role.scope]}) is true`
 }
 
 /** The facilities whose patients the actor may search. */

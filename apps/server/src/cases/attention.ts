@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { breadthOf, type Actor } from '../access/actor'
-import { caseOverseen, facilityInView } from '../access/rules'
+import { caseOverseen, facilityInView, rowByRow } from '../access/rules'
 import { attentionItems as items, cases } from '../db/schema'
 import { ASSIGNEE_IS_REACHABLE } from './assignee'
 import { MAY_COUNT } from './likelyDuplicates'
@@ -13,7 +13,10 @@ export function isOpenFor(actor: Actor): SQL {
   if (!actor.permissions.includes('review')) return sql`false`
   // Written into the query, so that PostgreSQL knows that it can use the index of open items.
   const breadth = sql.raw(String(breadthOf(actor.role)))
-  return sql`(${items.upTo} >= ${breadth} and ${facilityInView(actor, items.facilityId)}
+  const inView = facilityInView(actor, items.facilityId)
+  // The country has far fewer open items than facilities.
+  return sql`(${items.upTo} >= ${breadth}
+    and ${actor.role.scope === 'national' ? rowByRow(inView) : inView}
     and case ${items.reason}
       when 'likelyDuplicate' then ${holdsFor(items.caseId, MAY_COUNT)}
         and ${holdsFor(items.otherCaseId, sql`${MAY_COUNT} and ${caseOverseen(actor)}`)}
