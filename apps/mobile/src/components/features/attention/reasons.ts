@@ -36,6 +36,10 @@ export const reasonsOf = ({ attention }: ServerCase): Look[] =>
 export const clearsOnAcknowledging = ({ attention }: ServerCase): boolean =>
   Boolean(attention?.reasons.some(reason => reason !== 'proposedChange' && reason !== 'stranded'))
 
+/** Once cleared from the list, an unverified case would never be classified, and so never counted. */
+export const mustBeClassified = ({ classification }: ServerCase): boolean =>
+  classification === 'unverified'
+
 /** 4 min, 2 h, 1 day */
 export function waitInWords({ attention }: ServerCase, now: number | undefined): string {
   if (!attention || now === undefined) return ''

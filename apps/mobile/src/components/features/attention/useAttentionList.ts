@@ -9,7 +9,7 @@ import type { CaseList } from '@/hooks/useCaseList'
 import { useServerCases } from '@/hooks/useServerCases'
 import { useSteadyRows, type SteadyRows } from '@/hooks/useSteadyRows'
 import { listedName } from '@/utils/caseFacts'
-import { CLEARED, clearsOnAcknowledging, reasonsOf, waitInWords } from './reasons'
+import { CLEARED, clearsOnAcknowledging, mustBeClassified, reasonsOf, waitInWords } from './reasons'
 
 const filterSchema = caseFilterSchema.pick({ conditionId: true, outcome: true })
 
@@ -29,9 +29,8 @@ export interface AttentionList {
 // A case that changes loses its tick, so that what is acknowledged is what was read.
 const tickOf = ({ id, version }: ServerCase): string => `${id} ${version}`
 
-// Cleared unopened, an unverified case would never be classified, and so never counted.
 const isTickable = (item: ServerCase): boolean =>
-  clearsOnAcknowledging(item) && item.classification !== 'unverified'
+  clearsOnAcknowledging(item) && !mustBeClassified(item)
 
 /** Needs attention, for the table and the cards alike. */
 export function useAttentionList(wanted: boolean): AttentionList {

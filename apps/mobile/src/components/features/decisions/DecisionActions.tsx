@@ -2,7 +2,7 @@ import type { CaseRecord } from '@mcr/domain'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NOTE_ADVICE } from '@/components/features/attention/AttentionParts'
-import { clearsOnAcknowledging } from '@/components/features/attention/reasons'
+import { clearsOnAcknowledging, mustBeClassified } from '@/components/features/attention/reasons'
 import { useAcknowledge } from '@/components/features/attention/useAcknowledge'
 import { ActionButton } from '@/components/ui/ActionButton'
 import { IconButton } from '@/components/ui/IconButton'
@@ -24,7 +24,7 @@ export function DecisionActions({ id }: { id: string }): ReactElement | null {
   const decides = useMayDecide(record)
   const userId = useWorkspaceState(state => state.user.id)
   if (!record || !decides) return null
-  const unseen = clearsOnAcknowledging(record) || !record.seen
+  const unseen = !mustBeClassified(record) && (clearsOnAcknowledging(record) || !record.seen)
   const returnable =
     record.status === 'submitted' && !record.withdrawalReason && record.assigneeId !== userId
   return (
