@@ -183,11 +183,17 @@ export async function userActions(world: World, phone: Phone, workspace: Workspa
     await submitIfSaved(id)
   }
 
-  async function discard({ id, status }: LocalCase) {
+  async function discard({ id, status, base }: LocalCase) {
     world.note('discard', phone.name, id, status)
     if (status === 'draft') deskAt(id).wasShown = false
     const discarding = status === 'draft' ? workspace.deleteDraft(id) : workspace.discardEdit(id)
-    await intend(id, wish => (wish?.submitted ? wish : undefined), discarding)
+    // A call that met a return waits as an edit, and is among the changes that she is shown.
+    const unsentCall = status === 'returned' && !base?.phonedAt && 'phonedAt'
+    await intend(
+      id,
+      (wish, field) => (wish?.submitted && field !== unsentCall ? wish : undefined),
+      discarding,
+    )
   }
 
   const on = (weight: number, fits: (local: LocalCase) => unknown, act: typeof edit) => {
