@@ -1,9 +1,7 @@
 import { changeLine, changesBetween, changesInWords, countOf, valuesOf } from '@mcr/domain'
 import { canDiscardEdit, type LocalCase } from '@mcr/offline'
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { ConfirmModal } from '@/components/ui/ConfirmModal'
-import { ErrorNotice } from '@/components/ui/ErrorNotice'
+import { DiscardModal } from '@/components/features/cases/DiscardModal'
 import { Notice } from '@/components/ui/Notice'
 import { useToday } from '@/hooks/useDevice'
 import { useReference } from '@/hooks/useReference'
@@ -15,10 +13,6 @@ export function UnsentChanges({ item }: { item: LocalCase }): ReactElement | nul
   const lookUps = useReference()
   const today = useToday()
   const [asking, setAsking] = useState(false)
-  const discard = useMutation({
-    mutationFn: () => workspace.discardEdit(item.id),
-    onSuccess: () => setAsking(false),
-  })
   const changes = changesInWords(
     item.base ? changesBetween(valuesOf(item.base, today), valuesOf(item.form, today)) : [],
     lookUps,
@@ -36,17 +30,10 @@ export function UnsentChanges({ item }: { item: LocalCase }): ReactElement | nul
         }
       />
       {asking && (
-        <ConfirmModal
-          destructive
-          title="Discard your changes?"
-          message="Changes that you have not submitted cannot be brought back. The case itself stays."
-          confirmLabel="Discard"
-          busy={discard.isPending}
-          onConfirm={() => discard.mutate()}
+        <DiscardModal
+          discard={() => workspace.discardEdit(item.id).then(() => setAsking(false))}
           onCancel={() => setAsking(false)}
-        >
-          <ErrorNotice message={discard.error?.message} />
-        </ConfirmModal>
+        />
       )}
     </>
   )

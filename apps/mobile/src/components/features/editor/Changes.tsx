@@ -6,13 +6,11 @@ import {
   valuesOf,
   type ChangeInWords,
 } from '@mcr/domain'
-import { useMutation } from '@tanstack/react-query'
 import { useRouter } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
+import { DiscardModal } from '@/components/features/cases/DiscardModal'
 import { ActionButton } from '@/components/ui/ActionButton'
-import { ConfirmModal } from '@/components/ui/ConfirmModal'
-import { ErrorNotice } from '@/components/ui/ErrorNotice'
 import { Notice } from '@/components/ui/Notice'
 import { useToday } from '@/hooks/useDevice'
 import { useDraft, useEditor } from '@/hooks/useEditor'
@@ -58,10 +56,6 @@ export function DiscardChanges({ disabled }: { disabled: boolean }): ReactElemen
   const untouched = useStore(autosave.state, state => state.status === 'untouched')
   const [asking, setAsking] = useState(false)
   const leave = (): void => router.dismissTo(`/case/${opening.id}`)
-  const discard = useMutation({
-    mutationFn: () => autosave.discard().then(() => workspace.discardEdit(opening.id)),
-    onSuccess: leave,
-  })
   return (
     <>
       <ActionButton
@@ -72,18 +66,15 @@ export function DiscardChanges({ disabled }: { disabled: boolean }): ReactElemen
         onPress={untouched ? leave : () => setAsking(true)}
       />
       {asking && (
-        <ConfirmModal
-          destructive
-          title="Discard your changes?"
-          message="The case stays as it was before them."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          busy={discard.isPending}
-          onConfirm={() => discard.mutate()}
+        <DiscardModal
+          discard={() =>
+            autosave
+              .discard()
+              .then(() => workspace.discardEdit(opening.id))
+              .then(leave)
+          }
           onCancel={() => setAsking(false)}
-        >
-          <ErrorNotice message={discard.error?.message} />
-        </ConfirmModal>
+        />
       )}
     </>
   )
