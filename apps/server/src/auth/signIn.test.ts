@@ -133,7 +133,12 @@ describe('a rush of sign-ins', () => {
   function crowd(count: number, from: (n: number) => string) {
     let finish!: () => void
     const finished = new Promise<void>(resolve => (finish = resolve))
-    for (let n = 0; n < count; n++) void inPasswordQueue({ ip: from(n) } as any, () => finished)
+    // How many of the crowd are themselves turned away depends on the number of cores.
+    void Promise.allSettled(
+      Array.from({ length: count }, (_, n) =>
+        inPasswordQueue({ ip: from(n) } as any, () => finished),
+      ),
+    )
     return finish
   }
 

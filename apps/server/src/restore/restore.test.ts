@@ -99,6 +99,8 @@ describe('after a restore', () => {
     const references = []
     for (let times = 0; times < 3; times++) {
       references.push((await notify()).answer.reference, (await notify()).answer.reference)
+      // Restores are told apart by tenths of a second, and only a pretended one is quicker.
+      server.advance(100)
       await restore()
     }
     expect(new Set(references).size).toBe(6)
