@@ -15,6 +15,9 @@ export default defineConfig({
     include: ['{packages/*,apps/server,e2e}/**/*.test.ts'],
     sequence: { sequencer: SlowestFirst },
     maxWorkers: '100%',
+    // Loading the server afresh for each file took a fifth of the run.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

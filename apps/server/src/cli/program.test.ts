@@ -81,6 +81,7 @@ it('runs the demo as a process, hands its cases off, stops cleanly and exports t
     PORT: '0',
     DATA_DIR: await scratchFolder(),
     DATABASE_URL: database?.url,
+    DEMO_HISTORY: 'off',
     SURVEILLANCE_URL: receiver.url,
   }
   function start(...args: string[]) {
