@@ -15,11 +15,11 @@ const EMBEDDED_PASS = 'http/fuzz summary/agreement cases/attention db/migrations
 /** The longest first, so that no core is idle at the end. */
 const CHECKS: Record<string, string> = {
   'Web app in Chromium': `${onPostgres}playwright test`,
+  'Bundles for iOS and Android': 'npm run bundles -w apps/mobile',
   'Rules, store, server, simulation and package': hasPostgres
     ? `${onPostgres}vitest run`
     : 'vitest run --exclude "e2e/durability/**"',
   'Phone app under Jest, for iOS and Android': 'npm test -w apps/mobile',
-  'Bundles for iOS and Android': 'npm run bundles -w apps/mobile',
   ...(hasPostgres && { 'Server on the embedded database': `vitest run ${EMBEDDED_PASS}` }),
   Lint: 'eslint --max-warnings 0 .',
   Types: 'tsc && npm run types -w apps/mobile',

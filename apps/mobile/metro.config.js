@@ -7,6 +7,9 @@ const fontSubsets = process.env.WEB_FONT_SUBSETS
 // Checkouts share one cache, and a DOM component is compiled with its absolute path in it.
 config.cacheVersion = `${config.cacheVersion} ${__dirname}`
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(config.maxWorkers, 2)
+
 config.resolver.assetExts.push('woff2')
 
 config.resolver.resolveRequest = (context, name, platform) => {
