@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test'
-import { button, expect, field, signIn, test } from './support/fixtures'
+import { button, expect, field, FOR_ROUTES, signIn, test } from './support/fixtures'
 import { expectShown, openTab, REFERENCE } from './support/phone'
-import { fillCase, fillPatient, goToStep, startNewPatient } from './support/recordCase'
+import { fillCase, fillPatient, goToStep, recordCase, startNewPatient } from './support/recordCase'
 
 /** Taps twice on one spot, and checks that the second tap reaches no control. */
 async function doubleTap(page: Page, control: Locator, apartMs: number) {
@@ -54,6 +54,30 @@ test('a double tap on a patient, a condition or Delete draft does nothing on the
   await button(page, 'Search patients').click()
   await doubleTap(page, page.getByRole('button', { name: /male/i }).last(), 300)
   await expect(page).toHaveURL(/\/record\//)
+})
+
+test.describe('with two refused cases', () => {
+  test.use(FOR_ROUTES)
+
+  test('a double tap on Retry sends one and does not touch the other', async ({ page, api }) => {
+    await signIn(page, 'nurse')
+    await page.route('**/cases', route =>
+      route.fulfill({ status: 422, json: { code: 'invalid', message: 'Refused' } }),
+    )
+    for (const surname of ['Mokoena', 'Sithebe']) {
+      await recordCase(page, { surname })
+      await expectShown(page, 'Refused.')
+      await button(page, 'Back').click()
+    }
+    await page.unroute('**/cases')
+    await openTab(page, 'Outbox')
+    const retries = page.getByRole('button', { name: /^Retry/ })
+    await doubleTap(page, retries.first(), 500)
+    await expect(retries).toHaveCount(1)
+    await expect(page).toHaveURL(/\/outbox/)
+    const nurse = await api('nurse')
+    await expect.poll(async () => (await nurse.get('/cases')).items).toHaveLength(1)
+  })
 })
 
 test('a deliberate tap elsewhere acts at once', async ({ page }) => {
