@@ -96,4 +96,3 @@ export type CaseChanges = z.infer<typeof caseChangesSchema>
 export type PatientChanges = z.infer<typeof patientChangesSchema>
 export type SendAnswer = z.infer<typeof sendAnswerSchema>
 export type SyncState = z.infer<typeof syncStateSchema>
-export type DuplicateNotice = z.infer<typeof duplicateNoticeSchema>

@@ -10,7 +10,6 @@ export const CASE_STATUSES = [
 export const SERVER_STATUSES = ['submitted', 'returned'] as const
 
 export type CaseStatus = (typeof CASE_STATUSES)[number]
-export type ServerStatus = (typeof SERVER_STATUSES)[number]
 
 // A case leaves the queue when it is taken back, or when a refresh finds that it had arrived.
 const OUT_OF_THE_QUEUE = ['draft', 'submitted', 'returned'] as const

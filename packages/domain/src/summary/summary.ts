@@ -66,7 +66,6 @@ export const summarySchema = countsSchema.extend({
   ),
 })
 
-export type SummaryView = z.infer<typeof summaryViewSchema>
 export type SummaryQuery = z.infer<typeof summaryQuerySchema>
 export type Counts = z.infer<typeof countsSchema>
 export type CountedRow = z.infer<typeof countedRowSchema>
